@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/findChromium';
+
+// APP_URL points the tests at an app that is already being served, such as `npm run dev`.
+const runningApp = process.env.APP_URL;
+const exportedApp = 'http://127.0.0.1:8081';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  reporter: 'list',
+  use: {
+    baseURL: runningApp ?? exportedApp,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/Chicago',
+    actionTimeout: 20_000,
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+  },
+  webServer: runningApp
+    ? undefined
+    : {
+        command: 'sirv dist/dev/web --single --quiet --host 127.0.0.1 --port 8081',
+        url: exportedApp,
+      },
+});

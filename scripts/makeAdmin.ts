@@ -1,0 +1,10 @@
+/** For operators: `npm run make-admin -- EMAIL "Full Name"`. See docs/deploying.md. */
+import { makeAdmin } from '../functions/admin/makeAdmin';
+import { runScript } from './runCommand';
+
+runScript(async () => {
+  const [email, name] = process.argv.slice(2);
+  if (!email || !name) throw new Error('Usage: npm run make-admin -- EMAIL "Full Name"');
+  const passwordLink = await makeAdmin(email, name, new Date());
+  console.log(`${name} is an admin. They choose their password here:\n${passwordLink}`);
+});
