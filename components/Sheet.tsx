@@ -1,0 +1,103 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { createContext, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { columnWidth, radius, space, useTheme } from '../theme';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+
+export const InSheetContext = createContext(false);
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Drawn at the app's root, so it sees the theme and feedback but not the route or account. */
+  children: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is rendered: `{editing && <Sheet …>}`. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modal = useRef<BottomSheetModal>(null);
+  const close = useEffectEvent(onClose);
+
+  useEffect(() => {
+    const sheet = modal.current;
+    Keyboard.dismiss();
+    sheet?.present();
+    return () => sheet?.dismiss();
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => backButton.remove();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      // A sheet that its owner has already removed must not close the owner's next one.
+      onDismiss={() => modal.current && onClose()}
+      stackBehavior="push"
+      topInset={insets.top + space.xl}
+      keyboardBlurBehavior="restore"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      handleComponent={null}
+      backdropComponent={Scrim}
+      backgroundComponent={Surface}
+      style={{ marginHorizontal: Math.max(0, (width - columnWidth.app) / 2) }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Stack
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          gap="lg"
+          style={{ padding: space.lg, paddingBottom: insets.bottom + space.xl }}
+        >
+          <Row>
+            <Text variant="heading" role="heading" aria-level={2} style={{ flex: 1 }}>
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </Row>
+          <InSheetContext value>{children}</InSheetContext>
+        </Stack>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Scrim(props: BottomSheetBackdropProps) {
+  const { colors } = useTheme();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.55}
+      style={[props.style, { backgroundColor: colors.scrim }]}
+    />
+  );
+}
+
+function Surface({ style }: BottomSheetBackgroundProps) {
+  const { colors } = useTheme();
+  const corners = { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet };
+  return <View style={[style, corners, { backgroundColor: colors.background }]} />;
+}

@@ -1,0 +1,27 @@
+import { createContext, use } from 'react';
+
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
+
+export interface Feedback {
+  toast(message: string): void;
+  /** Tells the person why something failed. */
+  showFailure(error: unknown): void;
+  /** Sends a crash report, unless the error is an ordinary refusal. */
+  reportIfUnexpected(error: unknown): void;
+  /** Asks in a sheet, since `Alert.alert` does nothing in a browser. */
+  confirm(question: Question): Promise<boolean>;
+}
+
+export const FeedbackContext = createContext<Feedback | null>(null);
+
+export function useFeedback(): Feedback {
+  const feedback = use(FeedbackContext);
+  if (!feedback) throw new Error('useFeedback needs a FeedbackProvider above it.');
+  return feedback;
+}
