@@ -1,0 +1,5 @@
+import type { Notice } from './notice';
+
+export interface MessagesCollections {
+  notices: Notice;
+}

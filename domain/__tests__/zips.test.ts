@@ -1,0 +1,46 @@
+import { paymentMethods } from '../../data/account/profileFields';
+import { email, zip } from '../../data/fields';
+import { timeZoneLabels } from '../../data/timeZones';
+import { allZipPlaces, placeOfZip } from '../zips';
+
+test.each(['02134', ' 02134 ', '02134-1001'])('D2: ZIP %j is Allston', async (typed) => {
+  expect(await placeOfZip(zip.parse(typed))).toMatchObject({
+    zip: '02134',
+    city: 'Allston',
+    timeZone: 'America/New_York',
+  });
+});
+
+test('D2: a ZIP that does not exist gets a message beside its field', async () => {
+  await expect(placeOfZip('00000')).rejects.toMatchObject({
+    field: 'zip',
+    message: 'We can’t find the ZIP code 00000.',
+  });
+});
+
+test('D2: an email and a handle are the same as their clean forms', () => {
+  expect(email.parse(' Pat@Example.com ')).toBe('pat@example.com');
+  for (const venmo of ['@pat-lee', ' pat-lee ', 'https://account.venmo.com/u/pat-lee']) {
+    expect(paymentMethods.parse({ venmo, cashapp: '$patlee' })).toMatchObject({
+      venmo: 'pat-lee',
+      cashapp: 'patlee',
+    });
+  }
+});
+
+test.each([
+  ['96799', 'Pacific/Pago_Pago'],
+  ['04730', 'America/New_York'],
+  ['99742', 'America/Anchorage'],
+  ['79901', 'America/Denver'],
+  ['32501', 'America/Chicago'],
+  ['85001', 'America/Phoenix'],
+  ['00901', 'America/Puerto_Rico'],
+])('ZIP %s keeps %s time', async (code, timeZone) => {
+  expect((await placeOfZip(code)).timeZone).toBe(timeZone);
+});
+
+test('every ZIP’s zone can be picked in the app', async () => {
+  const zones = new Set((await allZipPlaces()).map((place) => place.timeZone));
+  expect([...zones].sort()).toEqual(Object.keys(timeZoneLabels).sort());
+});

@@ -1,0 +1,50 @@
+import { checkResultLabels } from '../../data/admin/calls';
+import { pathTo } from '../../data/links';
+import { Refusal } from '../../data/refusal';
+import { readPro } from '../account/standing';
+import { handler } from '../core/handler';
+import { notify } from '../core/notify';
+import { db, ref } from '../core/store';
+import { propagatePro } from '../propagate';
+import { recordDecision } from './recordDecision';
+
+export const decideVerification = handler(
+  'decideVerification',
+  { roles: ['admin'], limit: { perHour: 1000 } },
+  async (context, { proId, decision, checkResult, reason }) => {
+    const approved = decision === 'approve';
+    const verifyStatus = approved ? 'clear' : 'rejected';
+
+    // A decision can be reversed: after a dispute, or when the agency reports something new.
+    const changed = await db.runTransaction(async (tx) => {
+      const pro = await readPro(proId, tx);
+      if (!pro.checkConsent) {
+        throw new Refusal('no-consent', 'This pro has not authorized a background check.');
+      }
+      if (pro.verifyStatus === verifyStatus) return false;
+      tx.update(ref('proProfiles', proId), {
+        verifyStatus,
+        verifiedAt: approved ? context.now : null,
+        rejectionReason: approved ? null : reason,
+      });
+      recordDecision(context, tx, {
+        queue: 'verification',
+        subjectId: proId,
+        outcome: verifyStatus,
+        note: `${checkResultLabels[checkResult]}. ${reason}`.trim(),
+      });
+      return true;
+    });
+    if (!changed) return;
+
+    await propagatePro(context, proId);
+    await notify(context, [proId], {
+      key: `verification/${context.now.toISOString()}`,
+      topic: 'account',
+      title: approved ? 'You’re verified' : 'Your background check was not approved',
+      body: approved ? 'Families can now book and message you.' : 'See why, and how to dispute it.',
+      path: pathTo('Verification'),
+      aboutIds: [],
+    });
+  },
+);

@@ -1,0 +1,3 @@
+import type { Lifecycle } from '../../core/lifecycle';
+
+export const scheduleLifecycle: Lifecycle = {};
