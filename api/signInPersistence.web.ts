@@ -1,0 +1,1 @@
+export { browserLocalPersistence as signInPersistence } from 'firebase/auth';

@@ -1,0 +1,77 @@
+/** Sources describe a data need; `useLive` subscribes to them. */
+import { onSnapshot, type DocumentReference, type Query } from 'firebase/firestore';
+import { asRefusal } from './refusals';
+
+export interface Source<Data> {
+  /** Names the data and everything that selects it: equal keys mean the same data. */
+  key: string;
+  /** Keeps a copy on the phone, shown offline and while the server answers. */
+  stored?: boolean;
+  subscribe(onData: (data: Data) => void, onError: (error: unknown) => void): () => void;
+}
+
+type Options = Pick<Source<unknown>, 'stored'>;
+
+// Offline, Firestore answers from an empty cache. Only the server's word may replace what is shown.
+const withMetadata = { includeMetadataChanges: true };
+
+/** One document, live. Null when it does not exist. */
+export const liveRecord = <Stored>(
+  document: DocumentReference<Stored>,
+  options?: Options,
+): Source<Stored | null> => ({
+  ...options,
+  key: document.path,
+  subscribe: (onData, onError) =>
+    onSnapshot(
+      document,
+      withMetadata,
+      (snapshot) => !snapshot.metadata.fromCache && onData(snapshot.data() ?? null),
+      (error) => onError(asRefusal(error)),
+    ),
+});
+
+export const liveList = <Stored>(
+  key: string,
+  query: Query<Stored>,
+  options?: Options,
+): Source<Stored[]> => ({
+  ...options,
+  key,
+  subscribe: (onData, onError) =>
+    onSnapshot(
+      query,
+      withMetadata,
+      ({ metadata, docs }) => !metadata.fromCache && onData(docs.map((one) => one.data())),
+      (error) => onError(asRefusal(error)),
+    ),
+});
+
+/** Data that is asked for once, and again on retry. */
+export const fetched = <Data>(
+  key: string,
+  fetch: () => Promise<Data>,
+  options?: Options,
+): Source<Data> => ({
+  ...options,
+  key,
+  subscribe(onData, onError) {
+    let wanted = true;
+    fetch().then(
+      (data) => wanted && onData(data),
+      (error: unknown) => wanted && onError(asRefusal(error)),
+    );
+    return () => {
+      wanted = false;
+    };
+  },
+});
+
+/** Data known without asking, such as the events of no teams. */
+export const known = <Data>(key: string, data: Data): Source<Data> => ({
+  key,
+  subscribe(onData) {
+    onData(data);
+    return () => undefined;
+  },
+});

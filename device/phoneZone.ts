@@ -1,0 +1,2 @@
+/** Read before the polyfill replaces the engine's own DateTimeFormat. */
+export const phoneZone = Intl.DateTimeFormat().resolvedOptions().timeZone;

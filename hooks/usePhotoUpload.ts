@@ -1,0 +1,18 @@
+import { newId } from '../api/store';
+import { useIdentity } from '../stores/identity';
+import { useDevice, useServices } from './handedIn';
+
+/**
+ * Picks a photo, stores it in the user's folder and gives its URL (null if they backed out).
+ * Undefined where there is no MediaStore, so that screens do not offer photos.
+ */
+export function usePhotoUpload(folder: string): (() => Promise<string | null>) | undefined {
+  const { mediaStore } = useServices();
+  const { photos } = useDevice();
+  const uid = useIdentity((state) => state.identity?.uid);
+  if (!mediaStore || !uid) return undefined;
+  return async () => {
+    const photo = await photos.pick();
+    return photo && mediaStore.upload(photo, `users/${uid}/${folder}/${newId()}.jpg`);
+  };
+}

@@ -1,0 +1,64 @@
+import { useEffect } from 'react';
+import { signOut, type Identity } from '../api/account/signIn';
+import { Column } from '../components';
+import { AccountContext, useAccountOf, type Account } from '../hooks/account/useAccount';
+import { useDevice } from '../hooks/handedIn';
+import { LaunchScreen } from '../screens/account/LaunchScreen';
+import { UnavailableScreen } from '../screens/account/UnavailableScreen';
+import { followIdentity, useIdentity } from '../stores/identity';
+import { setOnline } from '../stores/network';
+import { AudienceStack } from './AudienceStack';
+import type { Audience } from './types';
+
+/** The sign-in and the live profile decide which routes exist, so onboarding resumes by itself. */
+export function RootNavigator() {
+  const { network } = useDevice();
+  const identity = useIdentity((state) => state.identity);
+  useEffect(() => followIdentity(), []);
+  useEffect(() => network.watch(setOnline), [network]);
+
+  if (identity) return <SignedIn key={identity.uid} identity={identity} />;
+  return (
+    <Column>
+      {identity === null ? (
+        <AudienceStack audience="signedOut" />
+      ) : (
+        <LaunchScreen onSignOut={signOut} />
+      )}
+    </Column>
+  );
+}
+
+function audienceOf(account: Account | null): Audience {
+  if (!account) return 'newcomer';
+  return account.pro?.onboarded === false ? 'newPro' : account.user.role;
+}
+
+function SignedIn({ identity }: { identity: Identity }) {
+  const state = useAccountOf(identity);
+  const account = state.data;
+
+  // A child never sets up a profile, so a sign-in with no address and no profile was removed.
+  const removed = account === null ? identity.email === '' : Boolean(account?.user.deletedAt);
+  useEffect(() => {
+    if (removed) void signOut();
+  }, [removed]);
+
+  return (
+    <Column width={account?.user.role === 'admin' ? 'console' : 'app'}>
+      {account === undefined || removed ? (
+        <LaunchScreen account={state} onSignOut={signOut} />
+      ) : account?.user.suspendedAt ? (
+        <UnavailableScreen
+          title="This account is suspended"
+          message="Pinnie’s safety team suspended it after reviewing a report."
+          onSignOut={signOut}
+        />
+      ) : (
+        <AccountContext value={account}>
+          <AudienceStack audience={audienceOf(account)} />
+        </AccountContext>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,58 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useLinkTo } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { TabBar } from '../components/TabBar';
+import { useAccount } from '../hooks/account/useAccount';
+import { usePreferences } from '../stores/preferences';
+import { useMessagingWhileSignedIn } from './messages/useMessagingWhileSignedIn';
+import { RouteFrame } from './RouteFrame';
+import { tabsFor } from './tabs';
+import type { TabParams } from './types';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+function useOpenPendingLink() {
+  const linkTo = useLinkTo();
+  const path = usePreferences((state) => state.pendingPath);
+  useEffect(() => {
+    if (!path) return;
+    // The navigator takes actions only once its own first effects have run.
+    const timer = setTimeout(() => {
+      usePreferences.setState({ pendingPath: null });
+      linkTo(path);
+    });
+    return () => clearTimeout(timer);
+  }, [path, linkTo]);
+}
+
+/** The role's tabs. It stays mounted under every other route while someone is signed in. */
+export function TabsRoute() {
+  const { role } = useAccount().user;
+  const tabs = tabsFor(role);
+  const { unreadCount } = useMessagingWhileSignedIn();
+  useOpenPendingLink();
+
+  return (
+    <Tabs.Navigator
+      initialRouteName={tabs.find((tab) => tab.name === 'Home')?.name}
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false, tabBarPosition: role === 'admin' ? 'top' : 'bottom' }}
+      screenLayout={({ children }) => <RouteFrame aboveTabs>{children}</RouteFrame>}
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          tabs={tabs.map(({ name, label = name, icon }, index) => ({
+            label,
+            icon,
+            active: index === state.index,
+            count: name === 'Messages' ? unreadCount : 0,
+            onPress: () => navigation.navigate(name),
+          }))}
+        />
+      )}
+    >
+      {tabs.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,45 @@
+import { saveProfile } from '../../api/account/profile';
+import { useFeedback } from '../../components';
+import type { Profile, TypedProfile } from '../../data/account/profileFields';
+import { centsAsTyped } from '../../domain/cents';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useServices } from '../../hooks/handedIn';
+import { usePhotoUpload } from '../../hooks/usePhotoUpload';
+import { EditProfileScreen } from '../../screens/account/EditProfileScreen';
+import { PaymentHandlesScreen } from '../../screens/account/PaymentHandlesScreen';
+import { useAppNavigation } from '../useAppNavigation';
+
+function useProfileEditing() {
+  const navigation = useAppNavigation();
+  const { toast } = useFeedback();
+  const { user, pro } = useAccount();
+  const profile: TypedProfile = {
+    ...user,
+    pro: pro && { ...pro, ratesCents: centsAsTyped(pro.ratesCents) },
+  };
+  async function onSave(edited: Profile) {
+    await saveProfile(user.id, edited);
+    toast('Saved');
+    navigation.goBack();
+  }
+  return { profile, onSave };
+}
+
+export function EditProfileRoute() {
+  return (
+    <EditProfileScreen
+      {...useProfileEditing()}
+      accountRole={useAccount().user.role}
+      onPickPhoto={usePhotoUpload('profile')}
+    />
+  );
+}
+
+export function PaymentHandlesRoute() {
+  return (
+    <PaymentHandlesScreen
+      {...useProfileEditing()}
+      cardsAvailable={Boolean(useServices().cardPayments)}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export interface AdminParams {
+  VerificationReview: { proId: string };
+}

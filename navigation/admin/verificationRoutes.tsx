@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { prosByStatus, proUnderReview, userUnderReview } from '../../api/admin/verification';
+import { call } from '../../api/call';
+import { AwaitRecord, useFeedback } from '../../components';
+import type { VerifyStatus } from '../../data/account/records';
+import { allLoaded, mapLoadable } from '../../data/loadable';
+import { useLive } from '../../hooks/useLive';
+import { useLivePages } from '../../hooks/useLivePages';
+import { VerificationQueueScreen } from '../../screens/admin/VerificationQueueScreen';
+import { VerificationReviewScreen } from '../../screens/admin/VerificationReviewScreen';
+import type { RouteProps } from '../types';
+import { useAppNavigation } from '../useAppNavigation';
+
+export function VerificationQueueRoute() {
+  const { navigate } = useAppNavigation();
+  const [status, setStatus] = useState<VerifyStatus>('pending');
+  return (
+    <VerificationQueueScreen
+      status={status}
+      pros={useLivePages((count) => prosByStatus(status, count))}
+      onStatus={setStatus}
+      onOpen={({ id }) => navigate('VerificationReview', { proId: id })}
+    />
+  );
+}
+
+export function VerificationReviewRoute({ navigation, route }: RouteProps<'VerificationReview'>) {
+  const { proId } = route.params;
+  const { toast } = useFeedback();
+  const state = mapLoadable(
+    allLoaded({ user: useLive(userUnderReview(proId)), pro: useLive(proUnderReview(proId)) }),
+    ({ user, pro }) => user && pro && { user, pro },
+  );
+  return (
+    <AwaitRecord title="Review a check" state={state}>
+      {(subject) => (
+        <VerificationReviewScreen
+          {...subject}
+          onDecide={async (decision) => {
+            await call('decideVerification', { proId, ...decision });
+            toast('Decision recorded');
+            navigation.goBack();
+          }}
+        />
+      )}
+    </AwaitRecord>
+  );
+}

@@ -1,0 +1,4 @@
+import type { Routes } from '../../types';
+import type { ReviewsParams } from './params';
+
+export const reviewsRoutes: Routes<ReviewsParams> = {};

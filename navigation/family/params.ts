@@ -1,0 +1,5 @@
+export interface FamilyParams {
+  MyFamily: undefined;
+  AddChild: undefined;
+  EditChild: { childId: string };
+}

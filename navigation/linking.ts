@@ -1,0 +1,30 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { linkBase, linkPaths } from '../data/links';
+import { usePreferences } from '../stores/preferences';
+import type { RootParams } from './types';
+
+type RouteName = keyof RootParams;
+
+/**
+ * Links for one audience's routes. A link to a subject that is opened before the person is
+ * through sign-up waits in the preferences; any other link outside their routes is ignored.
+ */
+export function linkingFor(
+  first: RouteName,
+  names: RouteName[],
+  arrived: boolean,
+): LinkingOptions<RootParams> {
+  return {
+    prefixes: [createURL('/'), 'pinnie://', `${linkBase}/`],
+    config: { initialRouteName: first, screens: linkPaths },
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      const target = state?.routes.at(-1)?.name ?? '';
+      if (!arrived && linkPaths[target]?.includes(':')) {
+        usePreferences.setState({ pendingPath: path.replace(/^\/?/, '/') });
+      }
+      return names.some((name) => name === target) ? state : undefined;
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export const useMessagingWhileSignedIn = () => ({ unreadCount: 0 });

@@ -1,0 +1,4 @@
+import type { Routes } from '../types';
+import type { MoneyParams } from './params';
+
+export const moneyRoutes: Routes<MoneyParams> = {};

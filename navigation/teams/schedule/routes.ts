@@ -1,0 +1,4 @@
+import type { Routes } from '../../types';
+import type { ScheduleParams } from './params';
+
+export const scheduleRoutes: Routes<ScheduleParams> = {};

@@ -1,0 +1,67 @@
+import {
+  ChoiceField,
+  Facts,
+  optionsOf,
+  Screen,
+  SubmitButton,
+  TextField,
+  useForm,
+} from '../../components';
+import { IdentityBand } from '../../components/account/IdentityBand';
+import { verifyBadges } from '../../components/account/verifyBadges';
+import type { ProProfile, User } from '../../data/account/records';
+import {
+  checkResultLabels,
+  verificationDecision,
+  verificationDecisionLabels,
+  type VerificationDecision,
+} from '../../data/admin/calls';
+import { listSports } from '../../data/sports';
+import { formatWhen, localZone } from '../../domain/timeLabels';
+
+interface VerificationReviewScreenProps {
+  user: User;
+  pro: ProProfile;
+  onDecide: (decision: VerificationDecision) => Promise<void>;
+}
+
+export function VerificationReviewScreen({ user, pro, onDecide }: VerificationReviewScreenProps) {
+  const form = useForm(verificationDecision, { reason: '' }, onDecide);
+  const consent = pro.checkConsent;
+  return (
+    <Screen title="Review a check" footer={<SubmitButton form={form} label="Record decision" />}>
+      <IdentityBand user={user} email={consent?.email ?? ''} />
+      <Facts
+        rows={{
+          Status: verifyBadges[pro.verifyStatus].label,
+          'Rejected because': pro.rejectionReason,
+          'Legal name': consent?.legalName,
+          Authorized: consent && formatWhen(consent.at, localZone()),
+          'ZIP code': user.zip,
+          Sports: listSports(pro.sports),
+          About: pro.bio,
+        }}
+      />
+      <ChoiceField
+        form={form}
+        name="checkResult"
+        label="The agency’s result"
+        options={optionsOf(checkResultLabels)}
+      />
+      <ChoiceField
+        form={form}
+        name="decision"
+        label="Decision"
+        hint="Rejecting hides their listings, cancels future bookings and voids open invoices."
+        options={optionsOf(verificationDecisionLabels)}
+      />
+      <TextField
+        form={form}
+        name="reason"
+        label="Reason"
+        hint="A rejected pro reads this."
+        multiline
+      />
+    </Screen>
+  );
+}

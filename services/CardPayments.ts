@@ -1,0 +1,1 @@
+export type CardPayments = object;

@@ -1,0 +1,67 @@
+import type { Source } from '../api/source';
+import { isRefusal } from '../data/refusal';
+import { readCopy, removeCopy, writeCopy } from './storedCopies';
+
+export interface Reading<Data> {
+  data?: Data;
+  error?: unknown;
+}
+
+const backoffMs = (failures: number) => Math.min(1000 * 2 ** failures, 60_000);
+
+/**
+ * Follows a source until stopped: the stored copy first, then the server's answers. After an
+ * error the last data stays, and it subscribes again with backoff.
+ */
+export function follow<Data>(
+  uid: string,
+  source: Source<Data>,
+  onReading: (reading: Reading<Data>) => void,
+): () => void {
+  let reading: Reading<Data> = {};
+  let wantsCopy = source.stored;
+  let failures = 0;
+  let unsubscribe: (() => void) | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const show = (next: Reading<Data>) => onReading((reading = next));
+  // A full disk costs the offline copy, not the live screen.
+  const spare = (storing: Promise<void>) => storing.catch(console.warn);
+
+  function onData(data: Data) {
+    wantsCopy = false;
+    failures = 0;
+    show({ data });
+    if (source.stored) void spare(writeCopy(uid, source.key, data));
+  }
+
+  function onError(error: unknown) {
+    // Access was taken away, so what was read with it goes too.
+    const denied = isRefusal(error, 'not-allowed');
+    if (denied) {
+      wantsCopy = false;
+      void spare(removeCopy(uid, source.key));
+    }
+    show({ data: denied ? undefined : reading.data, error });
+    clearTimeout(timer);
+    timer = setTimeout(subscribe, backoffMs(failures++));
+  }
+
+  function subscribe() {
+    unsubscribe?.();
+    unsubscribe = source.subscribe(onData, onError);
+  }
+
+  async function showCopy() {
+    const data = await readCopy<Data>(uid, source.key);
+    if (wantsCopy && data !== undefined) show({ ...reading, data });
+  }
+
+  if (wantsCopy) void spare(showCopy());
+  subscribe();
+  return () => {
+    wantsCopy = false;
+    clearTimeout(timer);
+    unsubscribe?.();
+  };
+}

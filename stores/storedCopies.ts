@@ -1,0 +1,35 @@
+/** What the phone keeps for the signed-in account, and for nobody else. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { parse, stringify } from 'devalue';
+
+const root = 'pinnie/account/';
+
+let owner: string | null = null;
+
+const folderOf = (uid: string) => `${root}${uid}/`;
+
+async function removeWhere(unwanted: (storageKey: string) => boolean) {
+  await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter(unwanted));
+}
+
+/** Called whenever the account changes, however it came to: signing out, revocation, deletion. */
+export function keepOnlyCopiesOf(uid: string | null): Promise<void> {
+  owner = uid;
+  return removeWhere((key) => key.startsWith(root) && !(owner && key.startsWith(folderOf(owner))));
+}
+
+export async function readCopy<Data>(uid: string, key: string): Promise<Data | undefined> {
+  const stored = await AsyncStorage.getItem(folderOf(uid) + key);
+  return stored === null ? undefined : (parse(stored) as Data);
+}
+
+export async function writeCopy(uid: string, key: string, data: unknown): Promise<void> {
+  // A listener's last answer can arrive just after its account signed out.
+  if (uid === owner) await AsyncStorage.setItem(folderOf(uid) + key, stringify(data));
+}
+
+export const removeCopy = (uid: string, key: string): Promise<void> =>
+  AsyncStorage.removeItem(folderOf(uid) + key);
+
+export const removeCopiesUnder = (uid: string, keyPrefix: string): Promise<void> =>
+  removeWhere((key) => key.startsWith(folderOf(uid) + keyPrefix));
