@@ -1,0 +1,38 @@
+import { refusedFor, stored } from '../../support/backend';
+import { freshId, newParent, newPro } from '../../support/people';
+
+const year = new Date().getUTCFullYear();
+const robin = { firstName: 'Robin', birthYear: year - 7, sports: ['soccer'] };
+
+test('a child starts with one guardian and every permission off, for a pro as for a parent', async () => {
+  const coach = await newPro('coach', { verifyStatus: 'pending' });
+  const { childId } = await coach.call('addChild', robin);
+  const child = await stored('children', childId);
+  expect(child).toMatchObject({
+    ...robin,
+    parentId: coach.uid,
+    guardianIds: [coach.uid],
+    loginUserId: null,
+  });
+  expect(Object.values(child.permissions)).toEqual([false, false, false, false, false]);
+});
+
+test.each([year + 1, year - 19])('a birth year of %d is refused', async (birthYear) => {
+  await expect((await newParent()).call('addChild', { ...robin, birthYear })).rejects.toMatchObject(
+    { field: 'birthYear' },
+  );
+});
+
+test('only the family changes a child, and an id in use cannot be taken', async () => {
+  const [pat, stranger] = await Promise.all([newParent(), newParent()]);
+  const childId = freshId();
+  await pat.call('addChild', { ...robin, childId });
+  await pat.call('updateChild', { ...robin, childId, firstName: 'Robyn' });
+  await pat.call('addChild', { ...robin, childId });
+  await refusedFor('not-found', stranger.call('updateChild', { ...robin, childId }));
+  await refusedFor('not-found', stranger.call('addChild', { ...robin, childId }));
+  expect(await stored('children', childId)).toMatchObject({
+    firstName: 'Robyn',
+    parentId: pat.uid,
+  });
+});

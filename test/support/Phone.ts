@@ -1,0 +1,123 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { formatDay, formatTimeOfDay } from '../../domain/timeLabels';
+
+const startingWith = (name) =>
+  typeof name === 'string'
+    ? new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}(?!\\w)`)
+    : name;
+
+/** One person's browser, driven by what they can see. A string matches the start of a control's name. */
+export class Phone {
+  constructor(page) {
+    this.page = page;
+  }
+
+  /** The last match, since a sheet is drawn after the screen that it covers. */
+  control(role, name) {
+    return this.page.getByRole(role, { name: startingWith(name) }).last();
+  }
+
+  text(words) {
+    // Tabs that are not in front stay in the page, hidden only from assistive technology.
+    const inFront = this.page.locator(':not([aria-hidden="true"] *)');
+    return this.page.getByText(words).and(inFront).filter({ visible: true });
+  }
+
+  tap(name) {
+    return this.control('button', name).click();
+  }
+
+  tab(name) {
+    return this.control('tab', name).click();
+  }
+
+  /** Taps a radio, a checkbox or a switch. */
+  choose(name) {
+    const [radio, checkbox, toggle] = ['radio', 'checkbox', 'switch'].map((role) =>
+      this.control(role, name),
+    );
+    return radio.or(checkbox).or(toggle).last().click();
+  }
+
+  async fill(valuesByLabel) {
+    for (const [label, value] of Object.entries(valuesByLabel))
+      await this.control('textbox', label).fill(value);
+  }
+
+  async inPicker(label, pick) {
+    await this.tap(`${label}:`);
+    const sheet = this.page.getByRole('dialog', { name: label, exact: true });
+    await pick(sheet, (name) => sheet.getByRole('radio', { name: startingWith(name) }).click());
+    await expect(sheet).toBeHidden();
+  }
+
+  select(label, option) {
+    return this.inPicker(label, (_, choose) => choose(option));
+  }
+
+  /** `day` is `YYYY-MM-DD`, in or after the month that the picker opens on. */
+  pickDate(label, day) {
+    return this.inPicker(label, async (sheet) => {
+      const month = sheet.getByText(/^[A-Z][a-z]+ \d{4}$/);
+      while ((await month.textContent()) !== formatDay(day, 'month')) {
+        await sheet.getByRole('button', { name: 'Next month' }).click();
+      }
+      await sheet.getByRole('button', { name: startingWith(formatDay(day)) }).click();
+    });
+  }
+
+  /** `time` is `HH:mm`. */
+  pickTime(label, time) {
+    return this.inPicker(label, async (_, choose) => {
+      for (const part of formatTimeOfDay(time).split(/(?=:)| /)) await choose(part);
+      await this.tap(`Set ${formatTimeOfDay(time)}`);
+    });
+  }
+
+  async upload(buttonName, files) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.tap(buttonName),
+    ]);
+    await chooser.setFiles(files);
+  }
+
+  async sees(...phrases) {
+    for (const words of phrases) await expect(this.text(words).first()).toBeVisible();
+  }
+
+  doesNotSee(words) {
+    return expect(this.text(words)).toHaveCount(0);
+  }
+
+  /** Checks the screen with axe. With SCREENSHOTS=folder, also saves it narrow and light, then wide and dark. */
+  async audit(name) {
+    await expect(this.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+    await this.expectAccessible(name);
+    const folder = process.env.SCREENSHOTS;
+    if (!folder) return;
+    const usual = this.page.viewportSize();
+    for (const [colorScheme, width] of [
+      ['light', 360],
+      ['dark', 430],
+    ]) {
+      await this.page.emulateMedia({ colorScheme });
+      if (usual.width < 500) await this.page.setViewportSize({ width, height: usual.height });
+      await this.page.waitForTimeout(300);
+      await this.page.screenshot({ path: `${folder}/${name}-${colorScheme}.png` });
+    }
+    await this.page.emulateMedia({ colorScheme: 'light' });
+    await this.page.setViewportSize(usual);
+  }
+
+  async expectAccessible(name) {
+    const axe = new AxeBuilder({ page: this.page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] });
+    const serious = (await axe.analyze()).violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+    expect.soft(serious, `axe on ${name}`).toEqual([]);
+  }
+}

@@ -1,0 +1,4 @@
+import '../../dev/emulatorEnv';
+import { db } from '../../functions/core/store';
+
+afterAll(() => db.terminate());

@@ -1,0 +1,53 @@
+/** For browser tests: `open(person)` gives that person a phone of their own. */
+import { test as base, expect } from '@playwright/test';
+import { signInWithoutPassword } from './people';
+import { Phone } from './Phone';
+
+export { expect };
+
+/** What Firebase Auth keeps in localStorage after a sign-in. */
+async function savedSignIn({ uid, email }) {
+  const { idToken, refreshToken } = await signInWithoutPassword(uid);
+  const stsTokenManager = {
+    accessToken: idToken,
+    refreshToken,
+    expirationTime: Date.now() + 3_000_000,
+  };
+  const user = {
+    uid,
+    email: email || undefined,
+    emailVerified: false,
+    isAnonymous: false,
+    providerData: [],
+    stsTokenManager,
+  };
+  return [{ name: 'firebase:authUser:emulator:[DEFAULT]', value: JSON.stringify(user) }];
+}
+
+export const test = base.extend({
+  open: async ({ browser, baseURL }, provide) => {
+    const contexts = [];
+    const crashes = [];
+
+    await provide(async (person = null, { path = '/', ...options } = {}) => {
+      const localStorage = person ? await savedSignIn(person) : [];
+      const storageState = { cookies: [], origins: [{ origin: baseURL, localStorage }] };
+      const context = await browser.newContext({ storageState, ...options });
+      contexts.push(context);
+      await context.route(/^https?:\/\/(?!127\.0\.0\.1[:/]|localhost[:/])/, (route) =>
+        route.abort(),
+      );
+      const page = await context.newPage();
+      page.on('pageerror', (error) => crashes.push(error.stack));
+      page.on(
+        'console',
+        (line) => line.text().startsWith('Crash report:') && crashes.push(line.text()),
+      );
+      await page.goto(path);
+      return new Phone(page);
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(crashes).toEqual([]);
+  },
+});
