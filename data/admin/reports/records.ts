@@ -1,1 +1,54 @@
-export type ReportsCollections = object;
+export const reportKindLabels = {
+  message: 'Message',
+  person: 'Person',
+  listing: 'Listing',
+  review: 'Review',
+  media: 'Photo or video',
+  invoice: 'Invoice',
+} as const;
+
+export const reportReasonLabels = {
+  unsafe: 'It feels unsafe',
+  unkind: 'It’s mean or bullying',
+  inappropriate: 'It’s not okay for kids',
+  misleading: 'It’s false, spam or a scam',
+  other: 'Something else',
+} as const;
+
+export type ReportKind = keyof typeof reportKindLabels;
+export type ReportOutcome = 'dismissed' | 'removed' | 'suspended';
+
+/** A piece of what was reported or of what surrounds it, copied so that later edits cannot hide it. */
+export interface Evidence {
+  authorId: string;
+  authorName: string;
+  text: string;
+  mediaUrl: string | null;
+  /** False for context, such as the messages before the reported one. */
+  reported: boolean;
+}
+
+export interface Report {
+  id: string;
+  kind: ReportKind;
+  targetId: string;
+  /** The conversation that a message or a person was reported from. */
+  conversationId: string | null;
+  reason: keyof typeof reportReasonLabels;
+  note: string;
+  reporterId: string;
+  reporterName: string;
+  fromChild: boolean;
+  /** Whose content or conduct it is. */
+  accusedId: string;
+  accusedName: string;
+  evidence: Evidence[];
+  /** Everyone whom the report names or quotes. */
+  aboutIds: string[];
+  status: 'open' | ReportOutcome;
+  createdAt: Date;
+}
+
+export interface ReportsCollections {
+  reports: Report;
+}

@@ -1,0 +1,5 @@
+import Papa from 'papaparse';
+
+/** CSV that spreadsheets open as UTF-8, and in which a cell like `=SUM(A1)` stays text. */
+export const toCsv = (header: string[], rows: (string | number)[][]): string =>
+  `\uFEFF${Papa.unparse([header, ...rows], { escapeFormulae: /^[=+\-@\t\r]/ })}`;
