@@ -1,1 +1,9 @@
-export type MoneyParams = object;
+export interface MoneyParams {
+  Invoice: { invoiceId: string };
+  NewInvoice: { payerId?: string; teamId?: string } | undefined;
+  BillRoster: { teamId: string };
+  Payments: undefined;
+  Finances: undefined;
+  Subscription: undefined;
+  FirstSubscription: undefined;
+}

@@ -1,0 +1,72 @@
+import { adultRoles } from '../../data/account/records';
+import { available, Refusal } from '../../data/refusal';
+import { recordCard, startCard } from '../../domain/money/transitions';
+import { dayMs, later, minuteMs } from '../../domain/time';
+import type { CallContext, Context } from '../core/context';
+import { handler } from '../core/handler';
+import { sweep } from '../core/job';
+import { collection } from '../core/store';
+import { readAsPayer } from './access';
+import { updateInvoice } from './invoiceStore';
+import {
+  applyTransition,
+  reconcileCardPayment,
+  transitionInvoice,
+  listMatchingPayments,
+} from './transitionInvoice';
+
+const payers = { roles: adultRoles, limit: { perHour: 120 } };
+
+const requireCards = ({ services }: Context) => available(services.cards, 'Paying by card');
+
+export const startCardPayment = handler(
+  'startCardPayment',
+  payers,
+  async (context, { invoiceId }) => {
+    requireCards(context);
+    const invoice = await transitionInvoice(
+      context,
+      await readAsPayer(context, invoiceId),
+      startCard,
+    );
+    return { alreadyPaid: invoice.status === 'paid' };
+  },
+);
+
+export const recoverCardPayment = handler(
+  'recoverCardPayment',
+  payers,
+  async (context, { invoiceId }) => {
+    requireCards(context);
+    await reconcileCardPayment(context, await readAsPayer(context, invoiceId));
+  },
+);
+
+export async function confirmCardPayment(
+  context: CallContext,
+  invoiceId: string,
+  cardPaymentId: string | undefined,
+): Promise<void> {
+  const cards = requireCards(context);
+  const payments = await listMatchingPayments(cards, await readAsPayer(context, invoiceId));
+  const payment = payments.find(({ id }) => id === cardPaymentId);
+  if (!payment) {
+    throw new Refusal('card-unconfirmed', 'We couldn’t match that card payment to this invoice.');
+  }
+  await applyTransition(context, invoiceId, recordCard(payment.id));
+}
+
+/** Finds charges whose phone never came back, and stops looking after a day. */
+export const recoverCardPayments = sweep({
+  schedule: 'every 5 minutes',
+  due: (now) => collection('invoices').where('cardStartedAt', '<=', later(now, -minuteMs)),
+  async settle(context, invoice) {
+    const isAbandoned = (startedAt: Date | null) =>
+      startedAt !== null && startedAt < later(context.now, -dayMs);
+    await reconcileCardPayment(context, invoice);
+    if (!context.services.cards || !isAbandoned(invoice.cardStartedAt)) return;
+    await updateInvoice(invoice.id, (current) =>
+      isAbandoned(current.cardStartedAt) ? { ...current, cardStartedAt: null } : current,
+    );
+  },
+});

@@ -1,0 +1,13 @@
+import { useFinances } from '../../hooks/money/useFinances';
+import { FinancesScreen } from '../../screens/money/FinancesScreen';
+import type { RouteProps } from '../types';
+
+export function FinancesRoute({ navigation: { navigate } }: RouteProps<'Finances'>) {
+  return (
+    <FinancesScreen
+      {...useFinances()}
+      actions={[{ label: 'New invoice', onPress: () => navigate('NewInvoice') }]}
+      onOpen={(invoiceId) => navigate('Invoice', { invoiceId })}
+    />
+  );
+}
