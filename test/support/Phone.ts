@@ -83,11 +83,11 @@ export class Phone {
     await chooser.setFiles(files);
   }
 
-  async sees(...phrases) {
+  async expectText(...phrases) {
     for (const words of phrases) await expect(this.text(words).first()).toBeVisible();
   }
 
-  doesNotSee(words) {
+  expectNoText(words) {
     return expect(this.text(words)).toHaveCount(0);
   }
 

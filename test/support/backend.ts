@@ -1,31 +1,37 @@
-/** For function tests: the stored records, a chosen clock, the jobs, and waiting for triggers. */
-import { setTimeout as pause } from 'node:timers/promises';
+/** Helpers for function tests: stored records, a fixed clock, scheduled jobs and polling. */
+import { setTimeout as sleep } from 'node:timers/promises';
 import { actAs } from '../../dev/actAs';
 import { devServices } from '../../dev/functions/services';
 import { jobs } from '../../functions/areas';
 import { read, ref } from '../../functions/core/store';
 
-export const stored = (path, id) => read(ref(path, id));
+const pollTimeoutMs = 45_000;
+const pollIntervalMs = 150;
 
-/** Calls made in this process at a chosen instant. The emulator runs one call at a time, so races use this too. */
-export const at = (now, person, services = devServices) =>
+export const readStored = (path, id) => read(ref(path, id));
+
+/**
+ * Returns a function that runs handlers in this process as `person`, with the clock at `now`.
+ * The Functions emulator runs one call at a time, so concurrency tests use this too.
+ */
+export const callAt = (now, person, services = devServices) =>
   actAs(person.uid, { now: new Date(now), email: person.email, services });
 
-/** Runs a job at a chosen instant, settling only this test's records among those that are due. */
+/** Runs the job `name` with the clock at `now`, only on the due records listed in `ids`. */
 export const runJob = (name, now, ids) =>
   jobs[name].run({ now: new Date(now), services: devServices }, (id) => ids.includes(id));
 
-export const refusedFor = (reason, attempt) => expect(attempt).rejects.toMatchObject({ reason });
+export const expectRefusal = (reason, promise) => expect(promise).rejects.toMatchObject({ reason });
 
-/** Repeats a check until it passes, for what a trigger does in its own time. */
-export async function eventually(check) {
-  const deadline = Date.now() + 45_000;
+/** Polls `assertion` until it stops throwing. Use it for the effects of Firestore triggers. */
+export async function waitUntil(assertion) {
+  const deadline = Date.now() + pollTimeoutMs;
   for (;;) {
     try {
-      return await check();
+      return await assertion();
     } catch (error) {
       if (Date.now() > deadline) throw error;
-      await pause(150);
+      await sleep(pollIntervalMs);
     }
   }
 }

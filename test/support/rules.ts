@@ -3,7 +3,7 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 import { projectId } from '../../dev/project';
 
-export { assertFails as denied, assertSucceeds as allowed } from '@firebase/rules-unit-testing';
+export { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
 let environment;
 
@@ -14,8 +14,8 @@ beforeAll(async () => {
 
 afterAll(() => environment.cleanup());
 
-/** A fresh client, signed in as this person or, given null, signed out: `as(pat).doc(path).get()`. */
-export const as = (person) =>
+/** Returns a new Firestore client authenticated as `person`, or unauthenticated for null. */
+export const getFirestoreAs = (person) =>
   (person
     ? environment.authenticatedContext(person.uid)
     : environment.unauthenticatedContext()

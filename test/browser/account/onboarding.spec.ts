@@ -4,16 +4,16 @@ import { freshEmail, freshId, newAdmin, newParent, newPro, password } from '../.
 
 test('a parent signs up, is interrupted, resumes, and adds a child', async ({ open }) => {
   const pat = await open();
-  await pat.sees('never miss a game');
+  await pat.expectText('never miss a game');
   await pat.audit('welcome');
   await pat.tap('Create an account');
   await pat.fill({ Email: 'pat@', Password: 'short' });
   await pat.tap('Continue');
-  await pat.sees('Enter an email address like', 'Use at least 8 characters.');
+  await pat.expectText('Enter an email address like', 'Use at least 8 characters.');
   await pat.audit('sign-up');
   await pat.fill({ Email: ` ${freshEmail().toUpperCase()} `, Password: password });
   await pat.tap('Continue');
-  await pat.sees('How will you use it?');
+  await pat.expectText('How will you use it?');
 
   await pat.page.reload();
   await pat.choose('Parent');
@@ -22,9 +22,9 @@ test('a parent signs up, is interrupted, resumes, and adds a child', async ({ op
   await pat.fill({ 'Your name': 'Pat Lee', 'ZIP code': '00000' });
   await pat.choose('Soccer');
   await pat.upload('Add a photo', 'assets/icon.png');
-  await pat.sees('Change photo');
+  await pat.expectText('Change photo');
   await pat.tap('Save profile');
-  await pat.sees('We can’t find the ZIP code 00000.');
+  await pat.expectText('We can’t find the ZIP code 00000.');
   await pat.audit('profile-setup');
   await pat.fill({ 'ZIP code': '78613' });
   await pat.tap('Save profile');
@@ -33,16 +33,16 @@ test('a parent signs up, is interrupted, resumes, and adds a child', async ({ op
   await pat.tap('Add a child');
   await pat.fill({ 'First name': 'Robin' });
   await pat.tap('Back');
-  await pat.sees('Discard your changes?');
+  await pat.expectText('Discard your changes?');
   await pat.audit('discard-question');
   await pat.tap('Keep editing');
   await pat.select('Birth year', String(new Date().getUTCFullYear() - 7));
   await pat.choose('Soccer');
   await pat.tap('Add child');
-  await pat.sees('Age 7 · Soccer');
+  await pat.expectText('Age 7 · Soccer');
   await pat.page.reload();
   await pat.tab('Family');
-  await pat.sees('Age 7 · Soccer');
+  await pat.expectText('Age 7 · Soccer');
   await pat.audit('family');
 });
 
@@ -54,10 +54,10 @@ test('a wrong password is explained, a forgotten one is reset, and the profile i
   await pat.tap('Sign in');
   await pat.fill({ Email: email, Password: 'not-the-one' });
   await pat.tap('Sign in');
-  await pat.sees('That email and password don’t match.');
+  await pat.expectText('That email and password don’t match.');
   await pat.tap('Forgot your password?');
   await pat.tap('Send the link');
-  await pat.sees('Check your email');
+  await pat.expectText('Check your email');
   expect(await devAction('readMail', email)).toMatchObject([{ subject: 'Reset your password' }]);
   await pat.tap('Back to sign in');
   await pat.fill({ Password: password });
@@ -68,10 +68,10 @@ test('a wrong password is explained, a forgotten one is reset, and the profile i
   await pat.tap('Edit profile');
   await pat.fill({ 'Your name': 'Pat Leigh' });
   await pat.tap('Save');
-  await pat.sees('Pat Leigh');
+  await pat.expectText('Pat Leigh');
   await pat.audit('settings');
   await pat.tap('Sign out');
-  await pat.sees('never miss a game');
+  await pat.expectText('never miss a game');
 });
 
 test('a pro authorizes a check, and reads the admin’s reason for rejecting it', async ({
@@ -85,24 +85,24 @@ test('a pro authorizes a check, and reads the admin’s reason for rejecting it'
   await jo.tap('Verification');
   await jo.fill({ 'Full legal name': legalName });
   await jo.tap('Start my check');
-  await jo.sees('The check cannot start without your authorization.');
+  await jo.expectText('The check cannot start without your authorization.');
   await jo.audit('check-consent');
   await jo.choose('I have read the disclosure');
   await jo.tap('Start my check');
-  await jo.sees('Your check is under way');
+  await jo.expectText('Your check is under way');
   await jo.audit('check-pending');
 
   const admin = await open(await newAdmin(), {
     viewport: { width: 1200, height: 800 },
     path: `/admin/check/${trainer.uid}`,
   });
-  await admin.sees(legalName);
+  await admin.expectText(legalName);
   await admin.choose('Records found');
   await admin.choose('Reject');
   await admin.fill({ Reason: 'The report lists a disqualifying offense.' });
   await admin.audit('admin-review');
   await admin.tap('Record decision');
   await admin.tab('Rejected');
-  await admin.sees(legalName);
-  await jo.sees('The report lists a disqualifying offense.', 'If this is wrong');
+  await admin.expectText(legalName);
+  await jo.expectText('The report lists a disqualifying offense.', 'If this is wrong');
 });

@@ -1,7 +1,7 @@
 import { makeAdmin } from '../../../functions/admin/makeAdmin';
 import { spendAllowance } from '../../../functions/core/rateLimit';
 import { auth, collection, readAll } from '../../../functions/core/store';
-import { refusedFor, stored } from '../../support/backend';
+import { expectRefusal, readStored } from '../../support/backend';
 import {
   callWith,
   decideCheck,
@@ -28,13 +28,13 @@ test('the server starts a pro’s 21-day trial, whatever the app claims', async 
     paymentMethods: { venmo: '@jo-park' },
     ...claimed,
   });
-  const pro = await stored('proProfiles', jo.uid);
+  const pro = await readStored('proProfiles', jo.uid);
   expect(pro).toMatchObject({
     verifyStatus: 'not_started',
     subStatus: 'trial',
     timeZone: 'America/New_York',
   });
-  expect(pro.trialEndsAt - (await stored('users', jo.uid)).createdAt).toBe(21 * 86_400_000);
+  expect(pro.trialEndsAt - (await readStored('users', jo.uid)).createdAt).toBe(21 * 86_400_000);
 });
 
 test.each([
@@ -49,37 +49,37 @@ test.each([
   await expect(pat.call('completeProfile', { ...profile, ...change })).rejects.toMatchObject({
     field,
   });
-  expect(await stored('users', pat.uid)).toBeUndefined();
+  expect(await readStored('users', pat.uid)).toBeUndefined();
 });
 
 test('repeating the setup neither restarts the trial nor changes the role', async () => {
   const jo = await newPro('trainer');
-  const before = await stored('proProfiles', jo.uid);
+  const before = await readStored('proProfiles', jo.uid);
   await jo.call('completeProfile', { ...profile, role: 'trainer', paymentMethods: { card: true } });
-  await refusedFor('not-allowed', jo.call('completeProfile', profile));
-  expect(await stored('proProfiles', jo.uid)).toEqual(before);
+  await expectRefusal('not-allowed', jo.call('completeProfile', profile));
+  expect(await readStored('proProfiles', jo.uid)).toEqual(before);
 });
 
 test('a call made while signed out, or by a sign-in that is gone, is refused', async () => {
   const gone = await newSignIn();
   await auth.deleteUser(gone.uid);
-  await refusedFor('signed-out', callWith(null)('completeProfile', profile));
-  await refusedFor('signed-out', gone.call('completeProfile', profile));
+  await expectRefusal('signed-out', callWith(null)('completeProfile', profile));
+  await expectRefusal('signed-out', gone.call('completeProfile', profile));
 });
 
 test('only an admin decides a check, only after consent, and the decision is recorded once', async () => {
   const jo = await newPro('trainer', { verifyStatus: 'not_started' });
   const approval = { proId: jo.uid, decision: 'approve', checkResult: 'clear' };
-  await refusedFor('no-consent', decideCheck(jo, 'approve'));
-  await refusedFor(
+  await expectRefusal('no-consent', decideCheck(jo, 'approve'));
+  await expectRefusal(
     'invalid-input',
     jo.call('requestVerification', { legalName: 'Jo Park', authorized: false }),
   );
   await jo.call('requestVerification', { legalName: 'Jo Park', authorized: true });
-  await refusedFor('not-allowed', jo.call('decideVerification', approval));
+  await expectRefusal('not-allowed', jo.call('decideVerification', approval));
   await decideCheck(jo, 'approve');
   await decideCheck(jo, 'approve');
-  expect((await stored('proProfiles', jo.uid)).verifyStatus).toBe('clear');
+  expect((await readStored('proProfiles', jo.uid)).verifyStatus).toBe('clear');
   expect(await readAll(collection('adminDecisions').where('subjectId', '==', jo.uid))).toHaveLength(
     1,
   );
@@ -92,11 +92,11 @@ test('a rejection needs a reason, and the pro cannot start over', async () => {
     field: 'reason',
   });
   await admin.call('decideVerification', { ...rejection, reason: 'A disqualifying record.' });
-  await refusedFor(
+  await expectRefusal(
     'already-decided',
     jo.call('requestVerification', { legalName: 'Jo', authorized: true }),
   );
-  expect(await stored('proProfiles', jo.uid)).toMatchObject({
+  expect(await readStored('proProfiles', jo.uid)).toMatchObject({
     verifyStatus: 'rejected',
     rejectionReason: 'A disqualifying record.',
   });
@@ -105,7 +105,7 @@ test('a rejection needs a reason, and the pro cannot start over', async () => {
 test('the operator’s script makes an admin, and never promotes an existing account', async () => {
   const email = freshEmail();
   expect(await makeAdmin(` ${email.toUpperCase()} `, 'Avery', new Date())).toContain('oobCode=');
-  expect((await stored('users', (await auth.getUserByEmail(email)).uid)).role).toBe('admin');
+  expect((await readStored('users', (await auth.getUserByEmail(email)).uid)).role).toBe('admin');
   await expect(makeAdmin((await newParent()).email, 'Pat', new Date())).rejects.toThrow(
     'already has a Pinnie account',
   );
@@ -117,6 +117,6 @@ test('a rate limit refuses past its allowance, until the hour is over', async ()
     spendAllowance({ now: new Date(Date.now() + minutes * 60_000) }, key, { perHour: 2 });
   await spend(0);
   await spend(1);
-  await refusedFor('rate-limited', spend(59));
+  await expectRefusal('rate-limited', spend(59));
   await spend(61);
 });

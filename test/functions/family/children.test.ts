@@ -1,4 +1,4 @@
-import { refusedFor, stored } from '../../support/backend';
+import { expectRefusal, readStored } from '../../support/backend';
 import { freshId, newParent, newPro } from '../../support/people';
 
 const year = new Date().getUTCFullYear();
@@ -7,7 +7,7 @@ const robin = { firstName: 'Robin', birthYear: year - 7, sports: ['soccer'] };
 test('a child starts with one guardian and every permission off, for a pro as for a parent', async () => {
   const coach = await newPro('coach', { verifyStatus: 'pending' });
   const { childId } = await coach.call('addChild', robin);
-  const child = await stored('children', childId);
+  const child = await readStored('children', childId);
   expect(child).toMatchObject({
     ...robin,
     parentId: coach.uid,
@@ -29,9 +29,9 @@ test('only the family changes a child, and an id in use cannot be taken', async 
   await pat.call('addChild', { ...robin, childId });
   await pat.call('updateChild', { ...robin, childId, firstName: 'Robyn' });
   await pat.call('addChild', { ...robin, childId });
-  await refusedFor('not-found', stranger.call('updateChild', { ...robin, childId }));
-  await refusedFor('not-found', stranger.call('addChild', { ...robin, childId }));
-  expect(await stored('children', childId)).toMatchObject({
+  await expectRefusal('not-found', stranger.call('updateChild', { ...robin, childId }));
+  await expectRefusal('not-found', stranger.call('addChild', { ...robin, childId }));
+  expect(await readStored('children', childId)).toMatchObject({
     firstName: 'Robyn',
     parentId: pat.uid,
   });
