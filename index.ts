@@ -1,4 +1,4 @@
-import './device/timeZoneSupport';
+import './device/polyfills';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { connect } from './api/connection';

@@ -7,10 +7,12 @@ export interface Source<Data> {
   key: string;
   /** Keeps a copy on the phone, shown offline and while the server answers. */
   stored?: boolean;
+  /** The copy's name, where it should outlive the key: yesterday's agenda still serves today. */
+  storedAs?: string;
   subscribe(onData: (data: Data) => void, onError: (error: unknown) => void): () => void;
 }
 
-type Options = Pick<Source<unknown>, 'stored'>;
+type Options = Pick<Source<unknown>, 'stored' | 'storedAs'>;
 
 // Offline, Firestore answers from an empty cache. Only the server's word may replace what is shown.
 const withMetadata = { includeMetadataChanges: true };
@@ -73,5 +75,24 @@ export const known = <Data>(key: string, data: Data): Source<Data> => ({
   subscribe(onData) {
     onData(data);
     return () => undefined;
+  },
+});
+
+/** Several lists as one, which answers once all of them have. */
+export const merged = <Item>(parts: Source<Item[]>[], options?: Options): Source<Item[]> => ({
+  ...options,
+  key: `[${parts.map((part) => part.key).join()}]`,
+  subscribe(onData, onError) {
+    const answers = new Map<Source<Item[]>, Item[]>();
+    const report = () =>
+      answers.size === parts.length && onData(parts.flatMap((part) => answers.get(part) ?? []));
+    if (parts.length === 0) report();
+    const stops = parts.map((part) =>
+      part.subscribe((items) => {
+        answers.set(part, items);
+        report();
+      }, onError),
+    );
+    return () => stops.forEach((stop) => stop());
   },
 });

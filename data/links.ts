@@ -1,7 +1,9 @@
 /** The address of everything that a notice, a mail or a shared link can open. */
 const paths = {
   Listing: 'listing/:listingId',
+  Book: 'book/:proId',
   Booking: 'booking/:bookingId',
+  WriteReview: 'review/:bookingId',
   Registration: 'registration/:registrationId',
   SignUps: 'sign-ups/:listingId',
   Thread: 'thread/:conversationId',

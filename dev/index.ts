@@ -1,5 +1,5 @@
 /** The dev entry: the real app, on the emulators, with stand-ins handed in. */
-import '../device/timeZoneSupport';
+import '../device/polyfills';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { signInPersistence } from '../api/signInPersistence';

@@ -2,18 +2,21 @@ import { useEffect } from 'react';
 import { signOut, type Identity } from '../api/account/signIn';
 import { Column } from '../components';
 import { AccountContext, useAccountOf, type Account } from '../hooks/account/useAccount';
+import { useDiscardSyncOnSignOut } from '../hooks/calendar/useRunningSync';
 import { useDevice } from '../hooks/handedIn';
 import { LaunchScreen } from '../screens/account/LaunchScreen';
 import { UnavailableScreen } from '../screens/account/UnavailableScreen';
 import { followIdentity, useIdentity } from '../stores/identity';
 import { setOnline } from '../stores/network';
 import { AudienceStack } from './AudienceStack';
+import { CalendarSync } from './calendar/CalendarSync';
 import type { Audience } from './types';
 
 /** The sign-in and the live profile decide which routes exist, so onboarding resumes by itself. */
 export function RootNavigator() {
   const { network } = useDevice();
   const identity = useIdentity((state) => state.identity);
+  useDiscardSyncOnSignOut();
   useEffect(() => followIdentity(), []);
   useEffect(() => network.watch(setOnline), [network]);
 
@@ -57,6 +60,7 @@ function SignedIn({ identity }: { identity: Identity }) {
       ) : (
         <AccountContext value={account}>
           <AudienceStack audience={audienceOf(account)} />
+          {account && <CalendarSync />}
         </AccountContext>
       )}
     </Column>

@@ -18,6 +18,7 @@ export function follow<Data>(
   source: Source<Data>,
   onReading: (reading: Reading<Data>) => void,
 ): () => void {
+  const copyKey = source.storedAs ?? source.key;
   let reading: Reading<Data> = {};
   let wantsCopy = source.stored;
   let failures = 0;
@@ -32,7 +33,7 @@ export function follow<Data>(
     wantsCopy = false;
     failures = 0;
     show({ data });
-    if (source.stored) void spare(writeCopy(uid, source.key, data));
+    if (source.stored) void spare(writeCopy(uid, copyKey, data));
   }
 
   function onError(error: unknown) {
@@ -40,7 +41,7 @@ export function follow<Data>(
     const denied = isRefusal(error, 'not-allowed');
     if (denied) {
       wantsCopy = false;
-      void spare(removeCopy(uid, source.key));
+      void spare(removeCopy(uid, copyKey));
     }
     show({ data: denied ? undefined : reading.data, error });
     clearTimeout(timer);
@@ -53,7 +54,7 @@ export function follow<Data>(
   }
 
   async function showCopy() {
-    const data = await readCopy<Data>(uid, source.key);
+    const data = await readCopy<Data>(uid, copyKey);
     if (wantsCopy && data !== undefined) show({ ...reading, data });
   }
 

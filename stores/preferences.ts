@@ -7,11 +7,13 @@ interface Preferences {
   theme: ThemeChoice;
   /** A link opened before signing in or up, which waits here until the person is through. */
   pendingPath: string | null;
+  /** The account whose calendar this phone keeps in sync. */
+  syncedUid: string | null;
 }
 
 /** What belongs to this phone rather than to an account. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ theme: 'system', pendingPath: null }), {
+  persist((): Preferences => ({ theme: 'system', pendingPath: null, syncedUid: null }), {
     name: 'pinnie/preferences',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),

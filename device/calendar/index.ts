@@ -1,1 +1,3 @@
-export const calendarDevice = {};
+import { phoneCalendar } from './phoneCalendar';
+
+export const calendarDevice = { phoneCalendar };

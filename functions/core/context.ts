@@ -1,4 +1,5 @@
 import type { User } from '../../data/account/records';
+import type { MediaServerServices } from '../media/services';
 import type { MoneyServerServices } from '../money/services';
 
 /** Plain text only, so that what users typed stays text. */
@@ -13,7 +14,7 @@ export interface Mailer {
 }
 
 /** Vendors' services, handed in by the entry. Calls that need an absent one refuse. */
-export interface ServerServices extends MoneyServerServices {
+export interface ServerServices extends MediaServerServices, MoneyServerServices {
   mailer?: Mailer;
 }
 

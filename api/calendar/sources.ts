@@ -1,0 +1,93 @@
+/** The three kinds of record behind a calendar, for one viewer and one stretch of time. */
+import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
+import { chunked } from '../../domain/lists';
+import { dayIn, dayMs, later, shiftDay, type Span } from '../../domain/time';
+import { liveList, merged } from '../source';
+import { fetchAll, records } from '../store';
+
+export interface CalendarViewer {
+  uid: string;
+  /** Set when the viewer is a child. */
+  childId: string | null;
+  /** Whether families can have bookings with the viewer. */
+  takesBookings: boolean;
+  teamIds: string[];
+}
+
+interface Selection {
+  span: Span;
+  /** Names the stored copy. */
+  storedAs?: string;
+  /** Limits each booking and event query to `count` records, and excludes cancelled events. */
+  count?: number;
+}
+
+export const calendarCopies = 'calendar/';
+
+/** The rules look each team up, and one request may make ten lookups. */
+const teamsPerQuery = 8;
+const longestEventMs = 15 * dayMs;
+
+/** The lower bound on `start` keeps the index scan short however long the history is. */
+const during = ({ start, end }: Span) => [
+  where('start', '>', later(start, -longestEventMs)),
+  where('start', '<', end),
+  where('end', '>', start),
+  orderBy('start'),
+];
+
+function bookingQueries(viewer: CalendarViewer, span: Span, statuses: string[]) {
+  const { uid, childId, takesBookings } = viewer;
+  const sides = [
+    childId
+      ? where('childIds', 'array-contains', childId)
+      : where('guardianIds', 'array-contains', uid),
+    ...(takesBookings ? [where('proId', '==', uid)] : []),
+  ];
+  return sides.map((side) =>
+    query(records('bookings'), side, where('status', 'in', statuses), ...during(span)),
+  );
+}
+
+const registrationQuery = ({ uid, childId }: CalendarViewer, span: Span, statuses: string[]) =>
+  query(
+    records('registrations'),
+    childId ? where('childId', '==', childId) : where('guardianIds', 'array-contains', uid),
+    where('status', 'in', statuses),
+    where('program.startDate', '<=', dayIn(span.end, 'UTC')),
+    where('program.endDate', '>=', shiftDay(dayIn(span.start, 'UTC'), -1)),
+    orderBy('program.startDate'),
+  );
+
+export function calendarSources(viewer: CalendarViewer, { span, storedAs, count }: Selection) {
+  const selected = [+span.start, +span.end, count, viewer.takesBookings].join();
+  const sourceOf = <Stored>(name: string, queries: Query<Stored>[], variant = '') =>
+    merged(
+      queries.map((one) => liveList(`${name}/${selected}/${variant}`, one)),
+      { stored: Boolean(storedAs), storedAs: `${calendarCopies}${storedAs}/${name}` },
+    );
+  const applyLimit = <Stored>(unlimited: Query<Stored>) =>
+    count ? query(unlimited, limit(count)) : unlimited;
+  const stillOn = count ? [where('status', '==', 'scheduled')] : [];
+  const eventQueries = chunked(viewer.teamIds, teamsPerQuery).map((teamIds) =>
+    query(records('events'), where('teamId', 'in', teamIds), ...stillOn, ...during(span)),
+  );
+  return {
+    bookings: sourceOf(
+      'bookings',
+      bookingQueries(viewer, span, ['requested', 'confirmed', 'completed']).map(applyLimit),
+    ),
+    events: sourceOf('events', eventQueries.map(applyLimit), viewer.teamIds.join()),
+    // No limit: season-long programs sort first by start date and would displace upcoming ones.
+    registrations: sourceOf('registrations', [registrationQuery(viewer, span, ['accepted'])]),
+  };
+}
+
+/** What no longer shows, but which an earlier export may have put in another calendar. */
+export async function fetchCalledOff(viewer: CalendarViewer, span: Span) {
+  const [registrations, ...bookings] = await Promise.all([
+    fetchAll(registrationQuery(viewer, span, ['withdrawn', 'declined'])),
+    ...bookingQueries(viewer, span, ['declined', 'cancelled']).map(fetchAll),
+  ]);
+  return { registrations, bookings: bookings.flat(), events: [] };
+}

@@ -1,0 +1,41 @@
+import Share from 'lucide-react-native/icons/share';
+import { Banner, Button, Sheet, Stack, SwitchRow, Text } from '..';
+import type { CalendarAccess } from '../../data/calendar/phoneCalendar';
+
+interface SyncSheetProps {
+  sync: { access: CalendarAccess; on: boolean; onChange: (on: boolean) => Promise<void> };
+  /** What an export would hold, such as "12 items in March 2027". Null when there is nothing. */
+  exportable: string | null;
+  onExport: () => Promise<void>;
+  onClose: () => void;
+}
+
+const obstacles: Partial<Record<CalendarAccess, string>> = {
+  denied:
+    'Pinnie doesn’t have permission to use your calendar. Allow it in your phone’s Settings to sync. Export still works.',
+  unavailable: 'Syncing needs the Pinnie app on your phone. Export works here.',
+};
+
+export function SyncSheet({ sync, exportable, onExport, onClose }: SyncSheetProps) {
+  const obstacle = obstacles[sync.access];
+  return (
+    <Sheet title="Sync and export" onClose={onClose}>
+      <SwitchRow
+        label="Sync to device"
+        hint="Keeps a Pinnie calendar on this phone up to date whenever the app is open."
+        value={sync.on}
+        disabled={Boolean(obstacle)}
+        onChange={sync.onChange}
+      />
+      {obstacle ? <Banner tone="attention" message={obstacle} /> : null}
+      <Stack gap="sm">
+        <Button label="Export (.ics file)" icon={Share} disabled={!exportable} onPress={onExport} />
+        <Text variant="detail" color="secondary" centered>
+          {exportable
+            ? `${exportable}, for Google, Apple or Outlook.`
+            : 'There is nothing in this view to export.'}
+        </Text>
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+// Browsers already have all that the phone build fills in.
+export {};

@@ -1,2 +1,0 @@
-// Browsers know every zone already.
-export {};

@@ -1,0 +1,30 @@
+/** How an item reads in another calendar, which has none of Pinnie's context around it. */
+import type { CalendarItem } from '../../data/calendar/items';
+import { linkBase } from '../../data/links';
+import { formatTimeOfDay } from '../timeLabels';
+import { listed } from '../words';
+import type { ChildNames } from './clashes';
+
+const linkLead = 'Open in Pinnie: ';
+
+export function describe(item: CalendarItem, names: ChildNames) {
+  const who = listed(item.childIds.flatMap((id) => names[id] ?? [])) || item.teamName;
+  const { dailyHours: hours } = item;
+  return {
+    title: [who && `${who}:`, item.title, item.status === 'requested' && '(requested)']
+      .filter(Boolean)
+      .join(' '),
+    notes: [
+      item.teamName,
+      hours && `${formatTimeOfDay(hours.from)} to ${formatTimeOfDay(hours.to)} each day`,
+      ...item.notes,
+      linkLead + linkBase + item.path,
+    ]
+      .filter(Boolean)
+      .join('\n'),
+  };
+}
+
+/** The link in notes that `describe` wrote. Undefined for an entry that someone else made. */
+export const linkIn = (notes: string): string | undefined =>
+  [...notes.matchAll(new RegExp(`${linkLead}(\\S+)`, 'g'))].at(-1)?.[1];
