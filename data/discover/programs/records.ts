@@ -1,34 +1,46 @@
+import type { ProgramDates, ProgramType } from '../records';
+
 export type RegistrationStatus = 'submitted' | 'accepted' | 'declined' | 'waitlisted' | 'withdrawn';
+export type Decision = 'accept' | 'decline' | 'waitlist';
 
 /** What a registration keeps of its listing, so that a calendar needs no second read. */
-export interface ProgramCopy {
-  type: 'team' | 'facility' | 'tournament' | 'league' | 'camp' | 'tryout';
+export interface ProgramCopy extends ProgramDates {
+  type: ProgramType;
   title: string;
   address: string;
   timeZone: string;
-  /** Both days are included, and both are null for a program without dates. */
-  startDate: string | null;
-  endDate: string | null;
-  /** `HH:mm`, or null where the program takes whole days. */
-  startTime: string | null;
-  endTime: string | null;
 }
 
 export interface Registration {
   id: string;
   listingId: string;
   organizerId: string;
+  /** The team whose roster the child joins when accepted. */
+  teamId: string | null;
   program: ProgramCopy;
   childId: string;
   childName: string;
+  birthYear: number;
   parentId: string;
   parentName: string;
   guardianIds: string[];
+  note: string;
   status: RegistrationStatus;
+  /** What caused the current status. `roster` is the child's removal from the team. */
+  cause: 'family' | 'organizer' | 'waitlist' | 'cancellation' | 'roster';
+  /** Frozen at sign-up. */
+  feeCents: number;
+  /** The latest acceptance's invoice. */
   invoiceId: string | null;
+  /** Whether this registration is what put the child on the roster. */
+  joinedRoster: boolean;
+  /** False until the invoice, the roster and the notices have followed the status. */
+  settled: boolean;
   /** Rises with each change that a calendar should pick up. */
   sequence: number;
   submittedAt: Date;
+  /** The time of the latest acceptance. */
+  acceptedAt: Date | null;
 }
 
 export interface ProgramsCollections {

@@ -1,3 +1,76 @@
+import type { Registration } from '../../../data/discover/programs/records';
+import { standingOf } from '../../../domain/account/standing';
+import type { Context } from '../../core/context';
 import type { Lifecycle } from '../../core/lifecycle';
+import { read, readAll, ref } from '../../core/store';
+import { queryOwnerListings } from '../listingStore';
+import { cancelProgram } from './cancel';
+import { transitionRegistration } from './enrollment';
+import { queryRegistrations } from './queries';
+import { buildWithdrawal } from './respond';
+import { settleProgram } from './settle';
 
-export const programsLifecycle: Lifecycle = {};
+/** Gives the place to the next in line, and tells the organizer without naming the child. */
+async function erase(context: Context, { id, listingId }: Registration) {
+  await transitionRegistration(context, id, (current) => buildWithdrawal(context, current));
+  await ref('registrations', id).update({ childName: 'A player' });
+  await settleProgram(context, listingId);
+  await ref('registrations', id).delete();
+}
+
+const toExportRow = ({
+  program,
+  childName,
+  status,
+  feeCents,
+  note,
+  submittedAt,
+}: Registration) => ({
+  program,
+  childName,
+  status,
+  feeCents,
+  note,
+  submittedAt,
+});
+
+const exportRegistrations = async (...party: Parameters<typeof queryRegistrations>) => ({
+  registrations: (await readAll(queryRegistrations(...party))).map(toExportRow),
+});
+
+export const programsLifecycle: Lifecycle = {
+  async userChanged(_, { id, name }) {
+    const made = await readAll(queryRegistrations('parentId', id));
+    for (const registration of made.filter(({ parentName }) => parentName !== name)) {
+      await ref('registrations', registration.id).update({ parentName: name });
+    }
+  },
+
+  async proChanged(context, pro) {
+    if (standingOf(pro, context.now) !== 'barred') return;
+    for (const { id } of await readAll(queryOwnerListings(pro.id)))
+      await cancelProgram(context, id);
+  },
+
+  async childChanged(_, { id, firstName, birthYear, guardianIds, parentId }) {
+    for (const registration of await readAll(queryRegistrations('childId', id))) {
+      // What a departed guardian signed up for passes to the owning parent, without their note.
+      const reassignedFields = !guardianIds.includes(registration.parentId) && {
+        parentId,
+        parentName: (await read(ref('users', parentId)))?.name ?? '',
+        note: '',
+      };
+      const copy = { childName: firstName, birthYear, guardianIds, ...reassignedFields };
+      await ref('registrations', registration.id).update(copy);
+    }
+  },
+
+  async eraseChild(context, { id }) {
+    for (const registration of await readAll(queryRegistrations('childId', id))) {
+      await erase(context, registration);
+    }
+  },
+
+  exportChild: ({ id }) => exportRegistrations('childId', id),
+  exportUser: ({ id }) => exportRegistrations('parentId', id),
+};

@@ -1,0 +1,99 @@
+/**
+ * A listing stores every filter value and word prefix that it matches as a key of one map. Each
+ * filter is then an equality, which Firestore combines without a composite index.
+ */
+import {
+  ageGroups,
+  listingTypeLabels,
+  listingTypePlurals,
+  skillLabels,
+  type Listing,
+  type ListingType,
+} from '../../data/discover/records';
+import type { ListingSearch } from '../../data/discover/search';
+import { listSports, type Sport } from '../../data/sports';
+import { unique } from '../lists';
+import { folded } from '../words';
+import { isProgramType } from './content';
+
+const minPrefixLength = 2;
+const maxPrefixLength = 10;
+const maxIndexedWords = 48;
+const maxSearchWords = 8;
+
+const typeSynonyms: Partial<Record<ListingType, string>> = {
+  media: 'photographers photography videographers',
+  trainer: 'training coach lessons',
+};
+
+type UntaggedListing = Omit<Listing, 'tags'>;
+
+/** The distinct words of `text`, in lower case, without accents and cut to `maxPrefixLength`. */
+function splitWords(text: string): string[] {
+  const words = folded(text)
+    .replace(/['’]/g, '')
+    .split(/[^\p{L}\p{N}]+/u)
+    .map((word) => [...word].slice(0, maxPrefixLength))
+    .filter((letters) => letters.length >= minPrefixLength)
+    .map((letters) => letters.join(''));
+  return unique(words);
+}
+
+function getPrefixes(word: string): string[] {
+  const letters = [...word];
+  const prefixes = [];
+  for (let length = minPrefixLength; length <= letters.length; length += 1) {
+    prefixes.push(letters.slice(0, length).join(''));
+  }
+  return prefixes;
+}
+
+/** `{ sport: ['golf'] }` becomes `['sport_golf']`. Null values are skipped. */
+const toTags = (valuesByKind: Record<string, readonly (string | null)[]>) =>
+  Object.entries(valuesByKind).flatMap(([kind, values]) =>
+    values.filter((value) => value !== null).map((value) => `${kind}_${value}`),
+  );
+
+export const getListingSports = (listing: UntaggedListing): Sport[] =>
+  isProgramType(listing.type) ? [listing.sport] : listing.owner.sports;
+
+/** The description, preceded by the bio on a trainer's or media pro's listing. */
+export function getAboutText({ type, owner, description }: UntaggedListing): string {
+  if (isProgramType(type)) return description;
+  return [owner.bio, description].filter(Boolean).join('\n\n');
+}
+
+export function buildListingTags(listing: UntaggedListing): Listing['tags'] {
+  const searchableText = [
+    listing.title,
+    listing.owner.name,
+    listingTypeLabels[listing.type],
+    listingTypePlurals[listing.type],
+    typeSynonyms[listing.type],
+    listSports(getListingSports(listing)),
+    listing.town,
+    listing.zip,
+    getAboutText(listing),
+  ].join(' ');
+  const tags = toTags({
+    type: [listing.type],
+    sport: getListingSports(listing),
+    age: listing.ageGroups.length > 0 ? listing.ageGroups : ageGroups,
+    skill: listing.skill ? [listing.skill] : Object.keys(skillLabels),
+    word: [
+      ...splitWords(searchableText).slice(0, maxIndexedWords).flatMap(getPrefixes),
+      ...listing.ageGroups.map(folded),
+    ],
+  });
+  return Object.fromEntries(tags.map((tag) => [tag, true]));
+}
+
+/** A listing matches the search if it has all of the returned tags. */
+export const buildSearchTags = ({ type, sport, ageGroup, skill, text }: ListingSearch): string[] =>
+  toTags({
+    type: [type],
+    sport: [sport],
+    age: [ageGroup],
+    skill: [skill],
+    word: splitWords(text).slice(0, maxSearchWords),
+  });

@@ -1,0 +1,117 @@
+/** What an owner does to their listing. */
+import { proRoles } from '../../data/account/records';
+import type { Listing, ListingCore } from '../../data/discover/records';
+import { Refusal } from '../../data/refusal';
+import { standingExplanations, standingOf } from '../../domain/account/standing';
+import type { Owner } from '../../domain/discover/compose';
+import {
+  buildEmptyListing,
+  canDelete,
+  getProgramDates,
+  isProgramType,
+  isTeamListing,
+} from '../../domain/discover/content';
+import { hasFinished } from '../../domain/discover/visibility';
+import { hiddenExplanations } from '../../domain/discover/format';
+import { counted } from '../../domain/words';
+import { placeOfZip } from '../../domain/zips';
+import { requireNotBarred } from '../account/standing';
+import type { CallContext } from '../core/context';
+import { handler } from '../core/handler';
+import { notFound, read, ref } from '../core/store';
+import { requireCoach, requireRunning } from '../teams/access';
+import { requireOwnListing, updateListing } from './listingStore';
+import { syncProgramCopies } from './programs/copies';
+import { promoteWaitlist } from './programs/enrollment';
+import { settleProgram } from './programs/settle';
+import { removeListing } from './removeListing';
+
+const ownerOptions = { roles: proRoles, limit: { perHour: 200 } };
+
+/** Stores an owner's change, and carries it through to the families who signed up. */
+async function editOwnListing(
+  context: CallContext,
+  listingId: string,
+  change: (stored: Listing | undefined, owner: Owner) => ListingCore,
+): Promise<void> {
+  await requireNotBarred(context);
+  const key = { id: listingId, ownerId: context.caller.id };
+  const listing = await updateListing(context, key, async (stored, owner, tx) => {
+    const changed = change(stored, owner);
+    if (changed.capacity !== null && changed.capacity < changed.enrolledCount) {
+      const taken = counted(changed.enrolledCount, 'spot');
+      const sentence = `${taken} are already taken. Waitlist or decline some sign-ups first.`;
+      throw new Refusal('capacity-below-enrolled', sentence, 'capacity');
+    }
+    return stored ? promoteWaitlist(context, tx, stored, changed) : changed;
+  });
+  if (!listing || !isProgramType(listing.type)) return;
+  await syncProgramCopies(context, listing);
+  await settleProgram(context, listingId);
+}
+
+function publishListing({ now }: CallContext, listing: ListingCore, { pro }: Owner): ListingCore {
+  if (listing.takenDown) throw new Refusal('taken-down', hiddenExplanations[listing.takenDown]);
+  if (standingOf(pro, now) === 'lapsed') {
+    throw new Refusal('pro-lapsed', standingExplanations.lapsed);
+  }
+  return { ...listing, chosenStatus: 'published' };
+}
+
+export const saveListing = handler('saveListing', ownerOptions, async (context, input) => {
+  const { caller, now } = context;
+  const { listingId: id, teamId: requestedTeamId, publish, ...content } = input;
+  const { type, zip } = content;
+  const teamId = (type === 'tryout' && requestedTeamId) || null;
+  if (teamId) requireRunning(await requireCoach(context, teamId));
+  const dates = { ...getProgramDates(content), timeZone: (await placeOfZip(zip)).timeZone };
+
+  await editOwnListing(context, id, (stored, owner) => {
+    if (!stored && (caller.role !== 'coach' || !isProgramType(type))) {
+      throw new Refusal('not-allowed', 'Only coaches and organizers can list a program.');
+    }
+    const before = stored
+      ? requireOwnListing(context, stored)
+      : buildEmptyListing({ id, ownerId: caller.id, type, zip, teamId, createdAt: now });
+    if (before.type !== type) throw notFound('listing');
+    if (dates.endDate !== before.endDate && hasFinished(dates, now)) {
+      const field = type === 'tryout' ? 'startDate' : 'endDate';
+      throw new Refusal('in-the-past', 'That has already passed. Pick a later date.', field);
+    }
+    const fromTeam = isTeamListing(before) && { title: before.title, sport: before.sport };
+    const after = { ...before, ...content, ...fromTeam };
+    return publish ? publishListing(context, after, owner) : after;
+  });
+});
+
+export const setListingStatus = handler('setListingStatus', ownerOptions, (context, input) =>
+  editOwnListing(context, input.listingId, (stored, owner) => {
+    const listing = requireOwnListing(context, stored);
+    return input.status === 'published'
+      ? publishListing(context, listing, owner)
+      : { ...listing, chosenStatus: 'hidden' };
+  }),
+);
+
+export const setRegistrationTerms = handler(
+  'setRegistrationTerms',
+  ownerOptions,
+  (context, { listingId, ...terms }) =>
+    editOwnListing(context, listingId, (stored) => ({
+      ...requireOwnListing(context, stored),
+      ...terms,
+    })),
+);
+
+export const deleteListing = handler(
+  'deleteListing',
+  ownerOptions,
+  async (context, { listingId }) => {
+    const stored = await read(ref('listings', listingId));
+    if (!stored) return;
+    if (!canDelete(requireOwnListing(context, stored))) {
+      throw new Refusal('not-allowed', 'This listing can be hidden, but not deleted.');
+    }
+    await removeListing(context, listingId);
+  },
+);

@@ -1,0 +1,24 @@
+import type { Registration } from '../../../data/discover/programs/records';
+import { isActive } from '../../../domain/discover/programs/enrollment';
+import { hasFinished } from '../../../domain/discover/visibility';
+import type { Context } from '../../core/context';
+import { pagesOf } from '../../core/store';
+import { transitionRegistration } from './enrollment';
+import { queryRegistrations } from './queries';
+import { settleProgram } from './settle';
+
+/** Calls off what lies ahead of a program: its families are told, and their invoices withdrawn. */
+export async function cancelProgram(context: Context, listingId: string): Promise<void> {
+  // A place on a roster is the team's to end, and a finished program's fee was earned.
+  const isCancellable = ({ status, teamId, program }: Registration) =>
+    status === 'accepted' ? !teamId && !hasFinished(program, context.now) : isActive(status);
+
+  for await (const page of pagesOf(queryRegistrations('listingId', listingId))) {
+    for (const { id } of page.filter(isCancellable)) {
+      await transitionRegistration(context, id, (current) =>
+        isCancellable(current) ? { status: 'declined', cause: 'cancellation' } : null,
+      );
+    }
+  }
+  await settleProgram(context, listingId);
+}

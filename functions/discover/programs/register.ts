@@ -1,0 +1,114 @@
+import { adultRoles } from '../../../data/account/records';
+import type { Registration } from '../../../data/discover/programs/records';
+import type { Listing } from '../../../data/discover/records';
+import type { Child } from '../../../data/family/records';
+import { Refusal } from '../../../data/refusal';
+import {
+  applyStatusChange,
+  isActive,
+  countOpenSpots,
+} from '../../../domain/discover/programs/enrollment';
+import { canSignUpAgain, acceptsSignUps } from '../../../domain/discover/programs/signUp';
+import { requireOpenPro } from '../../account/standing';
+import type { CallContext } from '../../core/context';
+import { digest } from '../../core/digest';
+import { handler } from '../../core/handler';
+import { db, notFound, read, readByIds, ref } from '../../core/store';
+import { readOwnChild } from '../../family/guardianship';
+import { buildProgramCopy } from './copies';
+import { writeEnrollment } from './enrollment';
+import { settleRegistration } from './settle';
+
+const maxWaitlistLength = 400;
+
+/** A listing shows its waitlist's ids, so an id holds something that only the family can read. */
+const getRegistrationId = (listingId: string, child: Child) =>
+  digest(`${listingId}/${child.id}/${+child.createdAt}`).slice(0, 24);
+
+function buildRegistration(
+  { caller, now }: CallContext,
+  listing: Listing,
+  child: Child,
+  note: string,
+): Registration {
+  return {
+    id: getRegistrationId(listing.id, child),
+    listingId: listing.id,
+    organizerId: listing.ownerId,
+    teamId: listing.teamId,
+    program: buildProgramCopy(listing),
+    childId: child.id,
+    childName: child.firstName,
+    birthYear: child.birthYear,
+    parentId: caller.id,
+    parentName: caller.name,
+    guardianIds: child.guardianIds,
+    note,
+    status: countOpenSpots(listing) > 0 ? 'submitted' : 'waitlisted',
+    cause: 'family',
+    // An organizer does not bill themselves for their own child.
+    feeCents: listing.ownerId === caller.id ? 0 : (listing.feeCents ?? 0),
+    invoiceId: null,
+    joinedRoster: false,
+    settled: false,
+    sequence: 0,
+    submittedAt: now,
+    acceptedAt: null,
+  };
+}
+
+/** What signing up again keeps of the earlier registration, so that it can still be settled. */
+function getRetainedFields(earlier: Registration): Partial<Registration> {
+  if (!canSignUpAgain(earlier)) {
+    const sentence = `The organizer declined ${earlier.childName}’s sign-up. Message them to ask again.`;
+    throw new Refusal('already-declined', sentence, 'childIds');
+  }
+  const { settled, invoiceId, joinedRoster, sequence } = earlier;
+  return { invoiceId: settled ? null : invoiceId, joinedRoster, sequence: sequence + 1 };
+}
+
+export const registerChildren = handler(
+  'registerChildren',
+  { roles: adultRoles, limit: { perHour: 60 } },
+  async (context, { listingId, childIds, note }) => {
+    const registrations = await db.runTransaction(async (tx) => {
+      const children = await Promise.all(childIds.map((id) => readOwnChild(context, id, tx)));
+      const ids = children.map((child) => getRegistrationId(listingId, child));
+      const stored = await readByIds('registrations', ids, tx);
+      const standing = stored.filter(({ status }) => isActive(status));
+      const joining = children.filter(({ id }) => !standing.some((one) => one.childId === id));
+      if (joining.length === 0) return standing;
+
+      let listing = await read(ref('listings', listingId), tx);
+      if (!listing || listing.status === 'draft') throw notFound('program');
+      await requireOpenPro(context, listing.ownerId);
+      if (!acceptsSignUps(listing, context.now)) {
+        throw new Refusal('registration-closed', 'Registration for this program is closed.');
+      }
+      for (const child of joining) {
+        const earlier = stored.find(({ childId }) => childId === child.id);
+        const registration: Registration = {
+          ...buildRegistration(context, listing, child, note),
+          ...(earlier && getRetainedFields(earlier)),
+        };
+        const { id, status } = registration;
+        listing = applyStatusChange(listing, { id, from: earlier?.status, to: status });
+        tx.set(ref('registrations', id), registration);
+        standing.push(registration);
+      }
+      if (listing.waitlist.length > maxWaitlistLength) {
+        throw new Refusal('waitlist-full', 'This program and its waitlist are both full.');
+      }
+      writeEnrollment(tx, listing);
+      return standing;
+    });
+
+    for (const one of registrations.filter(({ settled }) => !settled))
+      await settleRegistration(context, one);
+    return {
+      registrationIds: childIds.flatMap(
+        (childId) => registrations.find((one) => one.childId === childId)?.id ?? [],
+      ),
+    };
+  },
+);

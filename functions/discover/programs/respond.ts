@@ -1,0 +1,79 @@
+/** The organizer's decision on a registration, and the family's withdrawal. */
+import { adultRoles } from '../../../data/account/records';
+import type { Registration } from '../../../data/discover/programs/records';
+import { Refusal } from '../../../data/refusal';
+import { isActive, countOpenSpots } from '../../../domain/discover/programs/enrollment';
+import {
+  canDecide,
+  canWithdraw,
+  isFeeRetained,
+  statusByDecision,
+} from '../../../domain/discover/programs/signUp';
+import { hiddenExplanations } from '../../../domain/discover/format';
+import { requireGoodStanding, requireNotBarred } from '../../account/standing';
+import type { Context } from '../../core/context';
+import { handler } from '../../core/handler';
+import { notFound } from '../../core/store';
+import { transitionRegistration } from './enrollment';
+import { settleProgram } from './settle';
+
+async function transitionAndSettle(
+  ...[context, ...transition]: Parameters<typeof transitionRegistration>
+) {
+  const registration = await transitionRegistration(context, ...transition);
+  if (!registration) throw notFound('registration');
+  await settleProgram(context, registration.listingId);
+}
+
+export const decideRegistration = handler(
+  'decideRegistration',
+  { roles: ['coach'], limit: { perHour: 2000 } },
+  async (context, { registrationId, decision }) => {
+    await (decision === 'accept' ? requireGoodStanding : requireNotBarred)(context);
+    const transition = { status: statusByDecision[decision], cause: 'organizer' } as const;
+
+    await transitionAndSettle(context, registrationId, (registration, listing) => {
+      const { organizerId, status, childName } = registration;
+      if (organizerId !== context.caller.id || !listing) throw notFound('registration');
+      if (status === transition.status) return null;
+      if (!canDecide(registration)) {
+        throw new Refusal('withdrawn', `${childName} is no longer signed up.`);
+      }
+      if (listing.takenDown === 'archived' && (decision === 'accept' || status === 'accepted')) {
+        throw new Refusal('team-archived', hiddenExplanations.archived);
+      }
+      if (decision === 'accept' && status !== 'submitted' && countOpenSpots(listing) <= 0) {
+        throw new Refusal(
+          'program-full',
+          'Every spot is taken. Raise the capacity or free a spot.',
+        );
+      }
+      return transition;
+    });
+  },
+);
+
+/** A fee that stands leaves the registration, and is the organizer's to keep or void. */
+export const buildWithdrawal = ({ now }: Context, registration: Registration) =>
+  isActive(registration.status)
+    ? ({
+        status: 'withdrawn',
+        cause: 'family',
+        invoiceId: isFeeRetained(registration, now) ? null : registration.invoiceId,
+      } as const)
+    : null;
+
+export const withdrawRegistration = handler(
+  'withdrawRegistration',
+  { roles: adultRoles, limit: { perHour: 60 } },
+  (context, { registrationId }) =>
+    transitionAndSettle(context, registrationId, (registration, listing) => {
+      if (!registration.guardianIds.includes(context.caller.id)) throw notFound('registration');
+      const transition = buildWithdrawal(context, registration);
+      const seasonIsOver = listing?.takenDown === 'archived' && registration.status === 'accepted';
+      if (transition && (seasonIsOver || !canWithdraw(registration, context.now))) {
+        throw new Refusal('finished', 'This program has already finished.');
+      }
+      return transition;
+    }),
+);

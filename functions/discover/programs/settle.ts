@@ -1,0 +1,77 @@
+/** Makes the invoice, the roster and the notices follow a registration's status. Safe to repeat. */
+import type { Registration } from '../../../data/discover/programs/records';
+import { getFeeDueDate } from '../../../domain/discover/programs/signUp';
+import type { Context } from '../../core/context';
+import { sweep } from '../../core/job';
+import { collection, db, read, readAll, ref } from '../../core/store';
+import { recordClient } from '../../money/clients';
+import { issueInvoice, withdrawInvoice } from '../../money/issue';
+import { joinRoster, leaveRoster } from '../../teams/membership';
+import { notifyStatusChange } from './notices';
+import { queryRegistrations } from './queries';
+
+async function applyAcceptance(context: Context, registration: Registration) {
+  const { id, organizerId, parentId, childId, teamId, invoiceId, program } = registration;
+  const childIds = [childId];
+  await recordClient(context, { proId: organizerId, parentId, childIds });
+  const team = teamId && (await read(ref('teams', teamId)));
+  if (team) {
+    if (!team.childIds.includes(childId)) {
+      await ref('registrations', id).update({ joinedRoster: true });
+    }
+    await joinRoster(context, team.id, { id: childId });
+  }
+  if (!invoiceId) return;
+  await issueInvoice(context, {
+    invoiceId,
+    issuerId: organizerId,
+    payerId: parentId,
+    childIds,
+    items: [{ label: program.title, amountCents: registration.feeCents }],
+    dueDate: getFeeDueDate(program, context.now),
+    teamId,
+    registrationId: id,
+  });
+}
+
+async function revertAcceptance(context: Context, registration: Registration) {
+  const { id, childId, teamId, invoiceId, joinedRoster } = registration;
+  if (invoiceId) await withdrawInvoice(context, invoiceId);
+  if (!teamId || !joinedRoster) return;
+  if (await read(ref('teams', teamId))) await leaveRoster(context, teamId, childId);
+  await ref('registrations', id).update({ joinedRoster: false });
+}
+
+export async function settleRegistration(
+  context: Context,
+  registration: Registration,
+): Promise<void> {
+  await (registration.status === 'accepted' ? applyAcceptance : revertAcceptance)(
+    context,
+    registration,
+  );
+  await notifyStatusChange(context, registration);
+
+  // If the status moved on meanwhile, the work above may have undone that move's own.
+  const document = ref('registrations', registration.id);
+  const newer = await db.runTransaction(async (tx) => {
+    const current = await read(document, tx);
+    if (current?.sequence !== registration.sequence) return current;
+    tx.update(document, { settled: true });
+    return undefined;
+  });
+  if (newer) await settleRegistration(context, newer);
+}
+
+export async function settleProgram(context: Context, listingId: string): Promise<void> {
+  const unsettled = queryRegistrations('listingId', listingId).where('settled', '==', false);
+  for (const registration of await readAll(unsettled))
+    await settleRegistration(context, registration);
+}
+
+/** Finishes what an interrupted call left, if nobody tried it again. */
+export const settleRegistrations = sweep({
+  schedule: 'every 15 minutes',
+  due: () => collection('registrations').where('settled', '==', false),
+  settle: settleRegistration,
+});

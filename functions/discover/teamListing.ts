@@ -1,0 +1,34 @@
+import type { ListingCore } from '../../data/discover/records';
+import type { Team } from '../../data/teams/records';
+import { buildEmptyListing } from '../../domain/discover/content';
+import type { Context } from '../core/context';
+import { notFound, readAll } from '../core/store';
+import { queryOwnerListings, updateListing } from './listingStore';
+import { syncProgramCopies } from './programs/copies';
+
+const applyArchiveState = (team: Team, listing: ListingCore): ListingCore =>
+  listing.takenDown === 'removed'
+    ? listing
+    : { ...listing, takenDown: team.archivedAt ? 'archived' : null };
+
+/** Gives a team its draft listing and keeps its name in step. Archiving takes down its tryouts too. */
+export async function saveTeamListing(context: Context, team: Team): Promise<void> {
+  const key = { id: team.listingId, ownerId: team.coachId };
+  const listing = await updateListing(context, key, (stored, { user }) => {
+    if (stored && stored.teamId !== team.id) throw notFound('listing');
+    const fresh = buildEmptyListing({
+      ...key,
+      type: 'team',
+      teamId: team.id,
+      zip: user.zip,
+      createdAt: context.now,
+    });
+    return applyArchiveState(team, { ...fresh, ...stored, title: team.name, sport: team.sport });
+  });
+  if (listing) await syncProgramCopies(context, listing);
+
+  const ofTeam = await readAll(queryOwnerListings(team.coachId).where('teamId', '==', team.id));
+  for (const tryout of ofTeam.filter(({ type }) => type === 'tryout')) {
+    await updateListing(context, tryout, (stored) => stored && applyArchiveState(team, stored));
+  }
+}
