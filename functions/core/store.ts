@@ -68,3 +68,18 @@ export async function* pagesOf<Stored>(query: Query<Stored>, size = 200): AsyncG
     last = docs[size - 1];
   } while (last);
 }
+
+const deleteBatchSize = 300;
+
+/** Deletes every document that matches `query`, in batches. Subcollections are not deleted. */
+export async function deleteByQuery<Stored>(query: Query<Stored>): Promise<void> {
+  let deletedCount: number;
+  do {
+    const { docs } = await query.select().limit(deleteBatchSize).get();
+    if (docs.length === 0) return;
+    const batch = db.batch();
+    for (const document of docs) batch.delete(document.ref);
+    await batch.commit();
+    deletedCount = docs.length;
+  } while (deletedCount === deleteBatchSize);
+}
