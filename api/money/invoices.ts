@@ -22,7 +22,7 @@ interface InvoiceSelection {
   today: string;
 }
 
-function selected({ issuerId, teamId, filter, today }: InvoiceSelection) {
+function buildIssuedQuery({ issuerId, teamId, filter, today }: InvoiceSelection) {
   const open = where('status', '==', 'open');
   const filters: Record<InvoiceFilter, QueryConstraint[]> = {
     all: [newestFirst],
@@ -43,25 +43,48 @@ function selected({ issuerId, teamId, filter, today }: InvoiceSelection) {
 export const watchIssuedInvoices = (selection: InvoiceSelection, count: number) =>
   liveList(
     `invoices/issued/${JSON.stringify(selection)}/${count}`,
-    query(selected(selection), limit(count)),
+    query(buildIssuedQuery(selection), limit(count)),
   );
 
-export const fetchIssuedInvoices = (selection: InvoiceSelection) => fetchAll(selected(selection));
+export const fetchIssuedInvoices = (selection: InvoiceSelection) =>
+  fetchAll(buildIssuedQuery(selection));
 
-const received = (uid: string, key: string, ...constraints: QueryConstraint[]) =>
+const watchReceivedInvoices = (uid: string, key: string, ...constraints: QueryConstraint[]) =>
   liveList(
     `invoices/received/${uid}/${key}`,
     query(records('invoices'), where('guardianIds', 'array-contains', uid), ...constraints),
   );
 
 export const watchInvoicesToPay = (uid: string, count: number) =>
-  received(uid, `open/${count}`, where('waitingOn', '==', 'payer'), soonestFirst, limit(count));
+  watchReceivedInvoices(
+    uid,
+    `open/${count}`,
+    where('waitingOn', '==', 'payer'),
+    soonestFirst,
+    limit(count),
+  );
 
 export const watchUnsettledInvoices = (uid: string) =>
-  received(uid, 'unsettled', where('waitingOn', 'in', ['payer', 'issuer']), soonestFirst);
+  watchReceivedInvoices(
+    uid,
+    'unsettled',
+    where('waitingOn', 'in', ['payer', 'issuer']),
+    soonestFirst,
+  );
 
 export const watchSettledInvoices = (uid: string, count: number) =>
-  received(uid, `settled/${count}`, where('waitingOn', '==', null), newestFirst, limit(count));
+  watchReceivedInvoices(
+    uid,
+    `settled/${count}`,
+    where('waitingOn', '==', null),
+    newestFirst,
+    limit(count),
+  );
 
 export const watchInvoicesPaidSince = (uid: string, day: string) =>
-  received(uid, `paid/${day}`, where('status', '==', 'paid'), where('paidOn', '>=', day));
+  watchReceivedInvoices(
+    uid,
+    `paid/${day}`,
+    where('status', '==', 'paid'),
+    where('paidOn', '>=', day),
+  );

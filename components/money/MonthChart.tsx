@@ -14,7 +14,7 @@ const monthsPerPage = 6;
 const maxBarHeight = 72;
 
 /** Short enough to sit over a bar. */
-function rounded(cents: number): string {
+function formatBarLabel(cents: number): string {
   if (cents >= 1_000_000) return `$${Math.round(cents / 100_000)}k`;
   return cents < 50 ? '$0' : formatPrice(Math.round(cents / 100) * 100);
 }
@@ -68,7 +68,7 @@ export function MonthChart({ tally, thisMonth }: { tally: Tally; thisMonth: stri
             style={{ alignItems: 'center' }}
           >
             <Text variant="caption" color={cents > 0 ? 'text' : 'secondary'} numberOfLines={1}>
-              {rounded(cents)}
+              {formatBarLabel(cents)}
             </Text>
             <View
               style={{

@@ -60,13 +60,13 @@ export const moneyCalls = {
     }),
   ),
   /** One invoice for each active player, or each of `childIds`. A retry bills nobody twice. */
-  billRoster: replies<{ billed: number }>().takes(
+  billRoster: replies<{ invoiceCount: number }>().takes(
     terms.extend({ billingId: id, teamId: id, childIds: z.array(id).max(500).optional() }),
   ),
   reportInvoicePaid: takes(
     oneInvoice.extend({ method: keyOf(manualMethodLabels, 'Pick how you paid.') }),
   ),
-  /** Comes before a charge, so that the server looks for the payment even if the app never returns. */
+  /** Called before a charge, so that the server can reconcile it if the app never confirms it. */
   startCardPayment: replies<{ alreadyPaid: boolean }>().takes(oneInvoice),
   /** Records a card payment whose confirmation was interrupted, if there is one. */
   recoverCardPayment: takes(oneInvoice),

@@ -70,13 +70,13 @@ export interface Invoice {
   /** The day it was paid, in the issuer's zone. */
   paidOn: string | null;
   cardPaymentId: string | null;
-  /** Set while a card may have been charged without the server having heard. */
+  /** Set from the start of a card payment until it is recorded or abandoned. */
   cardStartedAt: Date | null;
-  /** What it was for was cancelled after the family paid, or said that they had. */
+  /** The booking or registration was cancelled after a payment was made or reported. */
   refundDue: boolean;
   /** A card payment landed after it was paid another way, and has not been returned yet. */
   paidTwice: boolean;
-  /** Whose move it is; null once nothing is left to do. */
+  /** The party that must act next; null once the invoice is settled. */
   waitingOn: 'payer' | 'issuer' | null;
   lastReminder: Reminder | null;
   remindAt: Date | null;
@@ -95,7 +95,7 @@ export interface Tally {
   reported?: Record<string, number>;
 }
 
-/** The one record that a pro and a family deal with each other. */
+/** Links a pro to a family that had a confirmed booking, a registration or a roster entry. */
 export interface Client {
   id: string;
   proId: string;

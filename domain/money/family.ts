@@ -9,7 +9,7 @@ export const getChildFields = (
   childNames: Object.fromEntries(children.map((child) => [child.id, child.firstName])),
 });
 
-/** Those who guard every child that a bill names, so that nobody learns of another child. */
+/** The guardians common to all `children`, so that no reader sees a child they do not guard. */
 export function getInvoiceGuardianIds(payerId: string, children: readonly Child[]): string[] {
   const shared = children[0]?.guardianIds.filter((adultId) =>
     children.every((child) => child.guardianIds.includes(adultId)),
@@ -17,7 +17,7 @@ export function getInvoiceGuardianIds(payerId: string, children: readonly Child[
   return shared?.length ? shared : [payerId];
 }
 
-/** The families of these children, each without its other children. */
+/** The clients that have any of `childIds`, each reduced to those children. */
 export const filterClientsByChildren = (
   childIds: readonly string[],
   clients: readonly Client[],

@@ -1,4 +1,3 @@
-/** What an invoice's fields mean at a given moment. */
 import type { Invoice, InvoiceItem, Reminder } from '../../data/money/records';
 import { sum } from '../lists';
 import { dayIn, instantAt, shiftDay } from '../time';
@@ -48,10 +47,11 @@ export function getInvoiceStage(invoice: Invoice, now: Date): InvoiceStage {
 
 function getNextReminderAt({ status, dueDate, timeZone, lastReminder, issuedAt }: Invoice) {
   if (status !== 'open' || lastReminder === 'overdue') return null;
-  const morning = (days: number) => instantAt(shiftDay(dueDate, days), reminderTime, timeZone);
-  const dueSoon = morning(-reminderDaysAhead);
-  // An invoice that arrives in its last days is its own reminder.
-  return lastReminder === null && dueSoon > issuedAt ? dueSoon : morning(1);
+  const getReminderTime = (days: number) =>
+    instantAt(shiftDay(dueDate, days), reminderTime, timeZone);
+  const dueSoon = getReminderTime(-reminderDaysAhead);
+  // An invoice issued after the `dueSoon` time gets only the overdue reminder.
+  return lastReminder === null && dueSoon > issuedAt ? dueSoon : getReminderTime(1);
 }
 
 function getWaitingOn({ status, refundDue, paidTwice }: Invoice): Invoice['waitingOn'] {
@@ -59,7 +59,7 @@ function getWaitingOn({ status, refundDue, paidTwice }: Invoice): Invoice['waiti
   return status === 'payer_reported' || refundDue || paidTwice ? 'issuer' : null;
 }
 
-/** Fills in the fields that exist only so that queries can find the invoice. */
+/** Sets the derived fields that queries filter on. */
 export const addQueryFields = (invoice: Invoice): Invoice => ({
   ...invoice,
   waitingOn: getWaitingOn(invoice),

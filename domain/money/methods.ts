@@ -20,14 +20,14 @@ export const getOfferedMethods = (offered: PaymentMethods): PayMethod[] =>
 export const getUsableMethods = (methods: PayMethod[], cardsAvailable: boolean): PayMethod[] =>
   cardsAvailable ? methods : methods.filter(isManual);
 
-/** The wanted methods that the pro offers. With none left it gives all, so that a bill can be paid. */
+/** The `requested` methods that the pro offers, or every offered method if none of them is. */
 export function resolvePayMethods(
   offered: PaymentMethods,
-  wanted: readonly PayMethod[] = allMethods,
+  requested: readonly PayMethod[] = allMethods,
 ): Pick<Invoice, 'methods' | 'handles'> {
   const all = getOfferedMethods(offered);
-  const kept = all.filter((method) => wanted.includes(method));
-  const methods = kept.length > 0 ? kept : all;
+  const matching = all.filter((method) => requested.includes(method));
+  const methods = matching.length > 0 ? matching : all;
   const handles = methods.filter(isManual).map((method) => [method, getHandle(offered, method)]);
   return { methods, handles: Object.fromEntries(handles) };
 }

@@ -3,21 +3,28 @@ import { range, sum } from '../lists';
 import { shiftMonth } from '../time';
 import { isPastDue } from './invoice';
 
-function placeOf({ status, dueDate, paidOn }: Invoice): [keyof Tally, string] | null {
-  if (status === 'open') return ['open', dueDate];
-  if (status === 'payer_reported') return ['reported', dueDate.slice(0, 7)];
-  return status === 'paid' && paidOn ? ['paid', paidOn.slice(0, 7)] : null;
+/** The tally entry that counts `invoice`. A void invoice is not counted. */
+function getTallyEntry({ status, dueDate, paidOn }: Invoice) {
+  if (status === 'open') return { field: 'open', key: dueDate } as const;
+  if (status === 'payer_reported') return { field: 'reported', key: dueDate.slice(0, 7) } as const;
+  if (status === 'paid' && paidOn) return { field: 'paid', key: paidOn.slice(0, 7) } as const;
+  return null;
 }
 
-/** What to add to a tally when an invoice is created or changes. Empty if no sum moves. */
-export function getTallyDelta(before: Invoice | null, after: Invoice): Tally {
-  if (before?.status === after.status) return {};
-  const from = before && placeOf(before);
-  const to = placeOf(after);
-  return {
-    ...(from && { [from[0]]: { [from[1]]: -after.totalCents } }),
-    ...(to && { [to[0]]: { [to[1]]: after.totalCents } }),
-  };
+/** The cents to add to a tally when the invoices `before` are replaced by the invoices `after`. */
+export function getTallyDelta(before: readonly Invoice[], after: readonly Invoice[]): Tally {
+  const delta: Tally = {};
+
+  function addAmount(invoice: Invoice, cents: number) {
+    const entry = getTallyEntry(invoice);
+    if (!entry) return;
+    const amounts = (delta[entry.field] ??= {});
+    amounts[entry.key] = (amounts[entry.key] ?? 0) + cents;
+  }
+
+  for (const invoice of before) addAmount(invoice, -invoice.totalCents);
+  for (const invoice of after) addAmount(invoice, invoice.totalCents);
+  return delta;
 }
 
 export interface Totals {
@@ -39,10 +46,10 @@ export function getTotals(
   };
 }
 
-/** What was collected in each of the `count` months up to `lastMonth`, oldest first. */
-export const getMonthlyCollected = ({ paid = {} }: Tally, lastMonth: string, count: number) =>
-  range(count).map((index) => {
-    const month = shiftMonth(lastMonth, index + 1 - count);
+/** The cents collected in each of the `monthCount` months up to `lastMonth`, oldest first. */
+export const getMonthlyCollected = ({ paid = {} }: Tally, lastMonth: string, monthCount: number) =>
+  range(monthCount).map((index) => {
+    const month = shiftMonth(lastMonth, index + 1 - monthCount);
     return { month, cents: paid[month] ?? 0 };
   });
 

@@ -1,6 +1,6 @@
 import { adultRoles } from '../../data/account/records';
 import { available, Refusal } from '../../data/refusal';
-import { recordCard, startCard } from '../../domain/money/transitions';
+import { recordCardPayment, markCardStarted } from '../../domain/money/transitions';
 import { dayMs, later, minuteMs } from '../../domain/time';
 import type { CallContext, Context } from '../core/context';
 import { handler } from '../core/handler';
@@ -15,19 +15,19 @@ import {
   listMatchingPayments,
 } from './transitionInvoice';
 
-const payers = { roles: adultRoles, limit: { perHour: 120 } };
+const payerOptions = { roles: adultRoles, limit: { perHour: 120 } };
 
 const requireCards = ({ services }: Context) => available(services.cards, 'Paying by card');
 
 export const startCardPayment = handler(
   'startCardPayment',
-  payers,
+  payerOptions,
   async (context, { invoiceId }) => {
     requireCards(context);
     const invoice = await transitionInvoice(
       context,
       await readAsPayer(context, invoiceId),
-      startCard,
+      markCardStarted,
     );
     return { alreadyPaid: invoice.status === 'paid' };
   },
@@ -35,7 +35,7 @@ export const startCardPayment = handler(
 
 export const recoverCardPayment = handler(
   'recoverCardPayment',
-  payers,
+  payerOptions,
   async (context, { invoiceId }) => {
     requireCards(context);
     await reconcileCardPayment(context, await readAsPayer(context, invoiceId));
@@ -53,10 +53,10 @@ export async function confirmCardPayment(
   if (!payment) {
     throw new Refusal('card-unconfirmed', 'We couldn’t match that card payment to this invoice.');
   }
-  await applyTransition(context, invoiceId, recordCard(payment.id));
+  await applyTransition(context, invoiceId, recordCardPayment(payment.id));
 }
 
-/** Finds charges whose phone never came back, and stops looking after a day. */
+/** Records charges that the app never confirmed. Clears `cardStartedAt` after 24 hours. */
 export const recoverCardPayments = sweep({
   schedule: 'every 5 minutes',
   due: (now) => collection('invoices').where('cardStartedAt', '<=', later(now, -minuteMs)),

@@ -1,38 +1,72 @@
+/** A `clients` document links a pro to a family. It is required for invoicing that family. */
 import { FieldValue } from 'firebase-admin/firestore';
 import { isProRole } from '../../data/account/records';
-import { getClientId } from '../../data/money/records';
+import type { Child } from '../../data/family/records';
+import { getClientId, type Client } from '../../data/money/records';
 import { unique } from '../../domain/lists';
 import { getChildFields } from '../../domain/money/family';
 import type { Context } from '../core/context';
-import { notFound, read, readByIds, ref } from '../core/store';
+import { db, notFound, read, readByIds, ref } from '../core/store';
 
-interface Parties {
+interface ClientLink {
   proId: string;
   parentId: string;
   childIds: readonly string[];
 }
 
-export async function readParties({ proId, parentId, childIds }: Parties) {
+/** Creates the client document, or adds `childIds` to it. Idempotent. */
+export async function recordClient(_: Context, link: ClientLink): Promise<void> {
+  const { proId, parentId } = link;
+  // A coach's own child can be on the coach's team.
+  if (proId === parentId) return;
   const [pro, parent, children] = await Promise.all([
     read(ref('users', proId)),
     read(ref('users', parentId)),
-    readByIds('children', unique(childIds)),
+    readByIds('children', unique(link.childIds)),
   ]);
   if (!pro || !isProRole(pro.role)) throw notFound('pro');
   if (!parent) throw notFound('family');
-  return { proName: pro.name, proRole: pro.role, parentName: parent.name, children };
-}
-
-/** Notes that a pro and a family deal with each other, which allows invoices. Safe to repeat. */
-export async function recordClient(_: Context, parties: Parties): Promise<void> {
-  const { proId, parentId } = parties;
-  // A coach's own child can be on the team.
-  if (proId === parentId) return;
-  const { children, ...names } = await readParties(parties);
   if (children.length === 0) return;
   const { childIds, childNames } = getChildFields(children);
   await ref('clients', getClientId(proId, parentId)).set(
-    { proId, parentId, ...names, childNames, childIds: FieldValue.arrayUnion(...childIds) },
+    {
+      proId,
+      proName: pro.name,
+      proRole: pro.role,
+      parentId,
+      parentName: parent.name,
+      childNames,
+      childIds: FieldValue.arrayUnion(...childIds),
+    },
     { merge: true },
   );
+}
+
+/**
+ * Copies the children's current names, and drops any child that was erased or that the parent no
+ * longer guards. Deletes the document when no child remains.
+ */
+export const refreshClient = (clientId: string): Promise<void> =>
+  db.runTransaction(async (tx) => {
+    const document = ref('clients', clientId);
+    const client = await read(document, tx);
+    if (!client) return;
+    const children = (await readByIds('children', client.childIds, tx)).filter(({ guardianIds }) =>
+      guardianIds.includes(client.parentId),
+    );
+    if (children.length === 0) tx.delete(document);
+    else tx.set(document, { ...client, ...getChildFields(children) });
+  });
+
+/** If `client.parentId` no longer guards `child`, the link moves to the child's owning parent. */
+export async function syncClientWithChild(
+  context: Context,
+  client: Client,
+  child: Child,
+): Promise<void> {
+  const { parentId, guardianIds } = child;
+  if (!guardianIds.includes(client.parentId) && guardianIds.includes(parentId)) {
+    await recordClient(context, { proId: client.proId, parentId, childIds: [child.id] });
+  }
+  await refreshClient(client.id);
 }

@@ -1,91 +1,81 @@
 import { isDeepStrictEqual } from 'node:util';
 import { proRoles } from '../../data/account/records';
-import { getClientId, payMethodLabels, type PayMethod } from '../../data/money/records';
+import {
+  getClientId,
+  payMethodLabels,
+  type Invoice,
+  type PayMethod,
+} from '../../data/money/records';
 import { available, Refusal } from '../../data/refusal';
-import { chunked } from '../../domain/lists';
 import { getBillablePlayers } from '../../domain/money/family';
 import { getOfferedMethods } from '../../domain/money/methods';
 import { requireGoodStanding } from '../account/standing';
 import type { CallContext } from '../core/context';
 import { digest } from '../core/digest';
 import { handler } from '../core/handler';
-import { collection, notFound, read, readAll, readByIds, ref } from '../core/store';
+import { collection, notFound, read, readAll, ref } from '../core/store';
 import { requireCoach, requireRunning } from '../teams/access';
-import { issueInvoice, type InvoiceOrder } from './issue';
+import { issueInvoices } from './issue';
 
-const issuedAtOnce = 25;
+const editableFields = ['payerId', 'items', 'dueDate', 'methods'] as const;
 
 async function requireIssuer(context: CallContext, methods: PayMethod[]): Promise<void> {
-  const offered = getOfferedMethods((await requireGoodStanding(context)).paymentMethods);
-  const missing = methods.find((method) => !offered.includes(method));
-  if (missing) {
-    const sentence = `Add ${payMethodLabels[missing]} to your payment methods first.`;
-    throw new Refusal('method-not-offered', sentence, 'methods');
+  const { paymentMethods } = await requireGoodStanding(context);
+  const offeredMethods = getOfferedMethods(paymentMethods);
+  const missingMethod = methods.find((method) => !offeredMethods.includes(method));
+  if (missingMethod) {
+    const message = `Add ${payMethodLabels[missingMethod]} to your payment methods first.`;
+    throw new Refusal('method-not-offered', message, 'methods');
   }
   if (methods.includes('card')) available(context.services.cards, 'Paying by card');
 }
 
-/** A form that was edited after its reply was lost must not seem to have sent the edits. */
-async function issueAll(context: CallContext, orders: InvoiceOrder[]): Promise<void> {
-  const byId = new Map(orders.map((order) => [order.invoiceId, order]));
-  const termsOf = (bill?: Pick<InvoiceOrder, 'payerId' | 'items' | 'dueDate'>) => [
-    bill?.payerId,
-    bill?.items,
-    bill?.dueDate,
-  ];
-  for (const sent of await readByIds('invoices', [...byId.keys()])) {
-    if (sent.issuerId !== context.caller.id) throw notFound('invoice');
-    if (!isDeepStrictEqual(termsOf(sent), termsOf(byId.get(sent.id)))) {
-      const sentence = 'This was sent before your last edits. Void it in Finances to start again.';
-      throw new Refusal('already-sent', sentence);
-    }
-  }
-  for (const some of chunked(orders, issuedAtOnce)) {
-    await Promise.all(some.map((order) => issueInvoice(context, order)));
-  }
+/** A form that was edited after a lost reply reuses its id; succeeding would drop the edits. */
+function requireSameTerms(stored: Invoice, requested: Invoice): void {
+  if (editableFields.every((field) => isDeepStrictEqual(stored[field], requested[field]))) return;
+  const message = 'This was sent before your last edits. Void it in Finances to start again.';
+  throw new Refusal('already-sent', message);
 }
 
 export const createInvoice = handler(
   'createInvoice',
   { roles: proRoles, limit: { perHour: 300 } },
-  async (context, order) => {
+  async (context, { invoiceId, payerId, childIds: selectedChildIds, ...terms }) => {
     const issuerId = context.caller.id;
     const [client] = await Promise.all([
-      read(ref('clients', getClientId(issuerId, order.payerId))),
-      requireIssuer(context, order.methods),
+      read(ref('clients', getClientId(issuerId, payerId))),
+      requireIssuer(context, terms.methods),
     ]);
-    if (order.teamId) await requireCoach(context, order.teamId);
+    if (terms.teamId) requireRunning(await requireCoach(context, terms.teamId));
     if (client?.proId !== issuerId) {
-      const sentence =
-        'You can only invoice a family that has booked, registered or joined a team.';
-      throw new Refusal('not-a-client', sentence, 'payerId');
+      const message = 'You can only invoice a family that has booked, registered or joined a team.';
+      throw new Refusal('not-a-client', message, 'payerId');
     }
-    const { childIds = client.childIds } = order;
+    const childIds = selectedChildIds ?? client.childIds;
     if (!childIds.every((childId) => client.childIds.includes(childId))) throw notFound('child');
-    await issueAll(context, [{ ...order, issuerId, childIds }]);
+    const recipient = { invoiceId, payerId, childIds };
+    await issueInvoices(context, { ...terms, issuerId }, [recipient], requireSameTerms);
   },
 );
 
 export const billRoster = handler(
   'billRoster',
   { roles: ['coach'], limit: { perHour: 30 } },
-  async (context, { billingId, childIds, ...terms }) => {
+  async (context, { billingId, childIds: selectedChildIds, ...terms }) => {
     await requireIssuer(context, terms.methods);
     const { id: teamId, coachId } = requireRunning(await requireCoach(context, terms.teamId));
     const roster = await readAll(collection('rosters').where('teamId', '==', teamId));
-    const orders = getBillablePlayers(roster, coachId)
-      .filter(({ childId }) => childIds?.includes(childId) ?? true)
+    const recipients = getBillablePlayers(roster, coachId)
+      .filter(({ childId }) => selectedChildIds?.includes(childId) ?? true)
       .map(({ childId, parentId }) => ({
-        ...terms,
         invoiceId: digest(`${teamId}/${billingId}/${childId}`).slice(0, 24),
-        issuerId: coachId,
         payerId: parentId,
         childIds: [childId],
       }));
-    if (orders.length === 0) {
+    if (recipients.length === 0) {
       throw new Refusal('nobody-to-bill', 'Nobody on the roster can be billed yet.');
     }
-    await issueAll(context, orders);
-    return { billed: orders.length };
+    await issueInvoices(context, { ...terms, issuerId: coachId }, recipients, requireSameTerms);
+    return { invoiceCount: recipients.length };
   },
 );

@@ -1,4 +1,4 @@
-/** The only writer of invoices, so that the tallies always move in the same commit. */
+/** Writes invoices and the issuer's tallies in one commit, so that the two always agree. */
 import { isDeepStrictEqual } from 'node:util';
 import {
   FieldValue,
@@ -6,50 +6,61 @@ import {
   type SetOptions,
   type Transaction,
 } from 'firebase-admin/firestore';
-import { getTallyPath, type Invoice } from '../../data/money/records';
+import { getTallyPath, type Invoice, type Tally } from '../../data/money/records';
 import { addQueryFields } from '../../domain/money/invoice';
 import { getTallyDelta } from '../../domain/money/tally';
 import { db, notFound, read, ref } from '../core/store';
 
-interface Commit {
+/** A WriteBatch or a Transaction. */
+interface Writer {
   set(document: DocumentReference, data: object, options: SetOptions): unknown;
 }
 
-const asIncrements = (amounts: Record<string, number>) =>
-  Object.fromEntries(
-    Object.entries(amounts).map(([key, cents]) => [key, FieldValue.increment(cents)]),
-  );
+type TallyOwner = Pick<Invoice, 'issuerId' | 'teamId'>;
 
-// Increments need no read, so a pro's invoices never wait for one another.
-function moveTallies(commit: Commit, before: Invoice | null, after: Invoice): void {
-  const parts = Object.entries(getTallyDelta(before, after));
-  if (parts.length === 0) return;
-  const change = Object.fromEntries(parts.map(([part, sums]) => [part, asIncrements(sums)]));
-  for (const teamId of new Set([null, after.teamId])) {
-    commit.set(db.doc(getTallyPath(after.issuerId, teamId).join('/')), change, { merge: true });
+/** Omits zero amounts and empty maps: merging an empty map would clear the stored one. */
+function buildIncrements(delta: Tally) {
+  const increments: Record<string, Record<string, FieldValue>> = {};
+  for (const [field, amounts] of Object.entries<Record<string, number>>({ ...delta })) {
+    for (const [key, cents] of Object.entries(amounts)) {
+      if (cents === 0) continue;
+      increments[field] = { ...increments[field], [key]: FieldValue.increment(cents) };
+    }
   }
+  return increments;
 }
 
-/** Fails with ALREADY_EXISTS, changing nothing, if any of them is already stored. */
-export async function storeNewInvoices(invoices: readonly Invoice[]): Promise<void> {
+function incrementTallies(writer: Writer, { issuerId, teamId }: TallyOwner, delta: Tally): void {
+  const increments = buildIncrements(delta);
+  if (Object.keys(increments).length === 0) return;
+  const paths = [getTallyPath(issuerId), ...(teamId ? [getTallyPath(issuerId, teamId)] : [])];
+  for (const path of paths) writer.set(db.doc(path.join('/')), increments, { merge: true });
+}
+
+/**
+ * Creates `invoices`, which share one `issuerId` and `teamId`, atomically. Fails with
+ * ALREADY_EXISTS if any id is taken.
+ */
+export async function createInvoices(invoices: readonly Invoice[]): Promise<void> {
+  const [first] = invoices;
+  if (!first) return;
   const batch = db.batch();
-  for (const invoice of invoices) {
+  for (const invoice of invoices)
     batch.create(ref('invoices', invoice.id), addQueryFields(invoice));
-    moveTallies(batch, null, invoice);
-  }
+  incrementTallies(batch, first, getTallyDelta([], invoices));
   await batch.commit();
 }
 
 export const updateInvoice = (
   invoiceId: string,
-  change: (invoice: Invoice, tx: Transaction) => Invoice | Promise<Invoice>,
+  update: (invoice: Invoice, tx: Transaction) => Invoice | Promise<Invoice>,
 ): Promise<Invoice> =>
   db.runTransaction(async (tx) => {
     const before = await read(ref('invoices', invoiceId), tx);
     if (!before) throw notFound('invoice');
-    const after = addQueryFields(await change(before, tx));
+    const after = addQueryFields(await update(before, tx));
     if (isDeepStrictEqual(before, after)) return before;
     tx.set(ref('invoices', invoiceId), after);
-    moveTallies(tx, before, after);
+    incrementTallies(tx, after, getTallyDelta([before], [after]));
     return after;
   });

@@ -1,28 +1,28 @@
 import type { Query } from 'firebase-admin/firestore';
 import { standingOf } from '../../domain/account/standing';
-import { forceWithdraw } from '../../domain/money/transitions';
+import { forceCancelInvoice } from '../../domain/money/transitions';
 import type { Lifecycle } from '../core/lifecycle';
 import { collection, pagesOf, readAll, ref } from '../core/store';
+import { refreshClient, syncClientWithChild } from './clients';
 import {
   eraseAdultFromInvoice,
   eraseChildFromInvoice,
-  refreshClient,
   refreshFamily,
   refreshTerms,
 } from './denormalizedFields';
 import { transitionInvoice } from './transitionInvoice';
 
-const invoices = () => collection('invoices');
-const clients = () => collection('clients');
-
-const naming = <Stored>(records: Query<Stored>, childId: string) =>
+const filterByChild = <Stored>(records: Query<Stored>, childId: string) =>
   records.where('childIds', 'array-contains', childId);
 
-async function forEach<Stored>(query: Query<Stored>, act: (record: Stored) => Promise<unknown>) {
-  for await (const page of pagesOf(query, 50)) await Promise.all(page.map(act));
+async function forEachRecord<Stored>(
+  query: Query<Stored>,
+  callback: (record: Stored) => Promise<unknown>,
+) {
+  for await (const page of pagesOf(query, 50)) await Promise.all(page.map(callback));
 }
 
-const copiedNames = [
+const nameFields = [
   ['invoices', 'issuer'],
   ['invoices', 'payer'],
   ['clients', 'pro'],
@@ -31,8 +31,8 @@ const copiedNames = [
 
 export const moneyLifecycle: Lifecycle = {
   async userChanged(_, { id, name }) {
-    for (const [path, side] of copiedNames) {
-      await forEach(
+    for (const [path, side] of nameFields) {
+      await forEachRecord(
         collection(path).where(`${side}Id`, '==', id).where(`${side}Name`, '!=', name),
         (stale) => ref(path, stale.id).update(`${side}Name`, name),
       );
@@ -41,51 +41,63 @@ export const moneyLifecycle: Lifecycle = {
 
   async proChanged(context, pro) {
     const barred = standingOf(pro, context.now) === 'barred';
-    await forEach(
-      invoices().where('issuerId', '==', pro.id).where('status', 'in', ['open', 'payer_reported']),
+    await forEachRecord(
+      collection('invoices')
+        .where('issuerId', '==', pro.id)
+        .where('status', 'in', ['open', 'payer_reported']),
       (invoice) =>
-        barred ? transitionInvoice(context, invoice, forceWithdraw) : refreshTerms(invoice, pro),
+        barred
+          ? transitionInvoice(context, invoice, forceCancelInvoice)
+          : refreshTerms(invoice, pro),
     );
   },
 
-  async childChanged(_, child) {
-    await forEach(naming(invoices(), child.id), refreshFamily);
-    await forEach(naming(clients(), child.id), ({ id }) => refreshClient(id));
+  async childChanged(context, child) {
+    await forEachRecord(filterByChild(collection('invoices'), child.id), refreshFamily);
+    await forEachRecord(filterByChild(collection('clients'), child.id), (client) =>
+      syncClientWithChild(context, client, child),
+    );
   },
 
   async eraseChild(_, child) {
-    await forEach(naming(invoices(), child.id), ({ id }) => eraseChildFromInvoice(id, child));
-    await forEach(naming(clients(), child.id), ({ id }) => refreshClient(id));
+    await forEachRecord(filterByChild(collection('invoices'), child.id), ({ id }) =>
+      eraseChildFromInvoice(id, child),
+    );
+    await forEachRecord(filterByChild(collection('clients'), child.id), ({ id }) =>
+      refreshClient(id),
+    );
   },
 
   async eraseUser(context, user) {
-    const concerned = [
-      invoices().where('issuerId', '==', user.id),
-      invoices().where('payerId', '==', user.id),
-      invoices().where('guardianIds', 'array-contains', user.id),
+    const queries = [
+      collection('invoices').where('issuerId', '==', user.id),
+      collection('invoices').where('payerId', '==', user.id),
+      collection('invoices').where('guardianIds', 'array-contains', user.id),
     ];
-    for (const query of concerned)
-      await forEach(query, ({ id }) => eraseAdultFromInvoice(context, id, user));
+    for (const query of queries)
+      await forEachRecord(query, ({ id }) => eraseAdultFromInvoice(context, id, user));
     for (const side of ['proId', 'parentId']) {
-      await forEach(clients().where(side, '==', user.id), ({ id }) => ref('clients', id).delete());
+      await forEachRecord(collection('clients').where(side, '==', user.id), ({ id }) =>
+        ref('clients', id).delete(),
+      );
     }
   },
 
   async exportChild(child) {
-    const all = await readAll(naming(invoices(), child.id));
+    const all = await readAll(filterByChild(collection('invoices'), child.id));
     return { invoices: all.filter(({ guardianIds }) => guardianIds.includes(child.parentId)) };
   },
 
   async exportUser(user) {
     const pro = (await ref('proProfiles', user.id).get()).data();
     const invoicesReceived = await readAll(
-      invoices().where('guardianIds', 'array-contains', user.id),
+      collection('invoices').where('guardianIds', 'array-contains', user.id),
     );
     // A rejected pro has lost access to families' data, and an export must not give it back.
     if (!pro || pro.verifyStatus === 'rejected') return { invoicesReceived };
     return {
       invoicesReceived,
-      invoicesIssued: await readAll(invoices().where('issuerId', '==', user.id)),
+      invoicesIssued: await readAll(collection('invoices').where('issuerId', '==', user.id)),
     };
   },
 };

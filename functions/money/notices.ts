@@ -6,36 +6,41 @@ import { formatDay } from '../../domain/timeLabels';
 import type { Context } from '../core/context';
 import { notify } from '../core/notify';
 
-type Wording = [title: string, body: string];
+type NoticeText = [title: string, body: string];
 
-function wordingOf(invoice: Invoice, event: InvoiceEvent): { family?: Wording; issuer?: Wording } {
+function getNoticeTexts(
+  invoice: Invoice,
+  event: InvoiceEvent,
+): { family?: NoticeText; issuer?: NoticeText } {
   const { issuerName: pro, payerName: payer } = invoice;
-  const bill = `${formatCents(invoice.totalCents)} for ${formatInvoiceTitle(invoice)}`;
+  const summary = `${formatCents(invoice.totalCents)} for ${formatInvoiceTitle(invoice)}`;
   switch (event.kind) {
     case 'issued':
-      return { family: [`New invoice from ${pro}`, `${bill}, due ${formatDay(invoice.dueDate)}.`] };
+      return {
+        family: [`New invoice from ${pro}`, `${summary}, due ${formatDay(invoice.dueDate)}.`],
+      };
     case 'reported':
-      return { issuer: [`${payer} says they’ve paid`, `Did you receive ${bill}?`] };
+      return { issuer: [`${payer} says they’ve paid`, `Did you receive ${summary}?`] };
     case 'notReceived':
-      return { family: ['Payment not received', `${pro} hasn’t received ${bill}.`] };
+      return { family: ['Payment not received', `${pro} hasn’t received ${summary}.`] };
     case 'paid':
       return {
-        family: ['Payment received', `${pro} received ${bill}. Your receipt is ready.`],
-        issuer: event.method === 'card' ? [`${payer} paid by card`, `${bill}.`] : undefined,
+        family: ['Payment received', `${pro} received ${summary}. Your receipt is ready.`],
+        issuer: event.method === 'card' ? [`${payer} paid by card`, `${summary}.`] : undefined,
       };
     case 'voided':
-      return { family: ['Invoice voided', `You no longer owe ${pro} ${bill}.`] };
+      return { family: ['Invoice voided', `You no longer owe ${pro} ${summary}.`] };
     case 'paidTwice':
     case 'refundDue': {
       const title = event.kind === 'paidTwice' ? 'An invoice was paid twice' : 'Refund due';
       return {
-        family: [title, `${pro} owes you a refund of ${bill}.`],
-        issuer: [title, `You owe ${payer} a refund of ${bill}.`],
+        family: [title, `${pro} owes you a refund of ${summary}.`],
+        issuer: [title, `You owe ${payer} a refund of ${summary}.`],
       };
     }
     case 'refunded':
     case 'extraRefunded':
-      return { family: ['Refund sent', `${pro} refunded ${bill}.`] };
+      return { family: ['Refund sent', `${pro} refunded ${summary}.`] };
   }
 }
 
@@ -45,16 +50,16 @@ export const getNoticeSubject = ({ id, issuerId, payerId, childIds }: Invoice) =
   aboutIds: [issuerId, payerId, ...childIds],
 });
 
-/** Tells each side of the latest thing that happened to an invoice, once. */
-export async function announce(context: Context, invoice: Invoice): Promise<void> {
+/** Notifies the payers or the issuer of the last event in `invoice.history`. Idempotent. */
+export async function notifyLatestEvent(context: Context, invoice: Invoice): Promise<void> {
   const event = invoice.history.at(-1);
   if (!event) return;
   const key = `invoice/${invoice.id}/${invoice.history.length}/${+event.at}`;
-  const tell = (userIds: string[], [title, body]: Wording) =>
+  const sendNotice = (userIds: string[], [title, body]: NoticeText) =>
     notify(context, userIds, { ...getNoticeSubject(invoice), key, topic: 'payments', title, body });
-  const { family, issuer } = wordingOf(invoice, event);
+  const { family, issuer } = getNoticeTexts(invoice, event);
   await Promise.all([
-    family && tell(invoice.guardianIds, family),
-    issuer && tell([invoice.issuerId], issuer),
+    family && sendNotice(invoice.guardianIds, family),
+    issuer && sendNotice([invoice.issuerId], issuer),
   ]);
 }

@@ -16,7 +16,7 @@ import { collection, db, ref } from '../core/store';
 import { propagatePro } from '../propagate';
 import type { PaidPlan } from './services';
 
-// A vendor renews at the period's end, and a paying pro must not lapse until the job has heard.
+// Keeps a renewing plan active between the end of its period and the next `renewPlans` run.
 const renewalGraceMs = dayMs;
 
 function buildPlanNotice(pro: ProProfile, now: Date): Pick<NoticeDraft, 'title' | 'body'> | null {
@@ -34,20 +34,20 @@ function buildPlanNotice(pro: ProProfile, now: Date): Pick<NoticeDraft, 'title' 
   };
 }
 
-/** Records what the vendor and the clock say of a pro's plan, and gives the vendor's answer. */
+/** Updates the profile of `proId` from the vendor's plan and `context.now`. Returns that plan. */
 export async function syncPlan(context: Context, proId: string): Promise<PaidPlan | null> {
   const { now, services } = context;
-  // Asked inside the transaction, so that an older answer cannot overwrite a newer one.
+  // The vendor is queried inside the transaction, so a stale response cannot overwrite a newer one.
   const { plan, pro, changed } = await db.runTransaction(async (tx) => {
     const stored = await readPro(proId, tx);
     const paid = (await services.plans?.getPlan(proId)) ?? null;
     const paidUntil = paid && later(paid.endsAt, paid.renews ? renewalGraceMs : 0);
     const planEndsAt = services.plans ? paidUntil : stored.planEndsAt;
     const subStatus = subStatusAt({ ...stored, planEndsAt }, now);
-    const differs =
+    const hasChanged =
       subStatus !== stored.subStatus || planEndsAt?.getTime() !== stored.planEndsAt?.getTime();
-    if (differs) tx.update(ref('proProfiles', proId), { planEndsAt, subStatus });
-    return { plan: paid, pro: { ...stored, planEndsAt, subStatus }, changed: differs };
+    if (hasChanged) tx.update(ref('proProfiles', proId), { planEndsAt, subStatus });
+    return { plan: paid, pro: { ...stored, planEndsAt, subStatus }, changed: hasChanged };
   });
   const notice = buildPlanNotice(pro, now);
   if (notice) {

@@ -15,13 +15,13 @@ export const remindPayers = sweep({
     if (!invoice?.remindAt || invoice.remindAt > context.now) return;
     const overdue = getInvoiceStage(invoice, context.now) === 'overdue';
     const reminder = overdue ? 'overdue' : 'dueSoon';
-    const bill = `${formatCents(invoice.totalCents)} to ${invoice.issuerName} for ${formatInvoiceTitle(invoice)}`;
+    const summary = `${formatCents(invoice.totalCents)} to ${invoice.issuerName} for ${formatInvoiceTitle(invoice)}`;
     await notify(context, invoice.guardianIds, {
       ...getNoticeSubject(invoice),
-      key: `invoice/${id}/${reminder}`,
+      key: `invoice/${id}/${reminder}/${invoice.dueDate}`,
       topic: 'reminders',
       title: overdue ? 'An invoice is overdue' : 'An invoice is due soon',
-      body: `${bill} ${overdue ? 'was' : 'is'} due ${formatDay(invoice.dueDate)}.`,
+      body: `${summary} ${overdue ? 'was' : 'is'} due ${formatDay(invoice.dueDate)}.`,
     });
     await updateInvoice(id, (current) =>
       current.lastReminder === 'overdue' ? current : { ...current, lastReminder: reminder },

@@ -1,5 +1,5 @@
 import { formatCents } from '../../domain/cents';
-import { forceWithdraw } from '../../domain/money/transitions';
+import { forceCancelInvoice } from '../../domain/money/transitions';
 import { formatDay } from '../../domain/timeLabels';
 import type { Reportable } from '../core/reportable';
 import { read, ref } from '../core/store';
@@ -21,6 +21,6 @@ export const invoiceReportable: Reportable = {
   },
   async remove(context, { targetId }) {
     const invoice = await read(ref('invoices', targetId));
-    if (invoice) await transitionInvoice(context, invoice, forceWithdraw);
+    if (invoice) await transitionInvoice(context, invoice, forceCancelInvoice);
   },
 };

@@ -1,41 +1,43 @@
 import type { Invoice } from '../../data/money/records';
-import { recordCard, type Move } from '../../domain/money/transitions';
+import { recordCardPayment, type Transition } from '../../domain/money/transitions';
 import type { Context } from '../core/context';
 import { updateInvoice } from './invoiceStore';
-import { announce } from './notices';
+import { notifyLatestEvent } from './notices';
 import type { CardPayment, CardRecords } from './services';
 
 export async function applyTransition(
   context: Context,
   invoiceId: string,
-  move: Move,
+  transition: Transition,
 ): Promise<Invoice> {
-  const moved = await updateInvoice(invoiceId, (invoice) => move(invoice, context.now));
-  await announce(context, moved);
-  return moved;
+  const updated = await updateInvoice(invoiceId, (invoice) => transition(invoice, context.now));
+  await notifyLatestEvent(context, updated);
+  return updated;
 }
 
-/** The vendor's payments that are for this invoice and this amount. */
-export const listMatchingPayments = async (
+/** The vendor's payments whose invoice id and amount both match `invoice`. */
+export async function listMatchingPayments(
   cards: CardRecords,
-  bill: Invoice,
-): Promise<CardPayment[]> =>
-  (await cards.listPayments(bill.id)).filter(({ amountCents }) => amountCents === bill.totalCents);
+  invoice: Invoice,
+): Promise<CardPayment[]> {
+  const payments = await cards.listPayments(invoice.id);
+  return payments.filter(({ amountCents }) => amountCents === invoice.totalCents);
+}
 
-/** Records a charge that the app started and never confirmed. */
+/** Records a charge that the app started but never confirmed, if the vendor has one. */
 export async function reconcileCardPayment(context: Context, invoice: Invoice): Promise<void> {
   const { cards } = context.services;
   if (!cards || !invoice.cardStartedAt) return;
   const [payment] = await listMatchingPayments(cards, invoice);
-  if (payment) await applyTransition(context, invoice.id, recordCard(payment.id));
+  if (payment) await applyTransition(context, invoice.id, recordCardPayment(payment.id));
 }
 
-/** Makes a move on the invoice as it truly stands, and tells those concerned. */
+/** Reconciles any unconfirmed charge first, so that `transition` sees the true status. */
 export async function transitionInvoice(
   context: Context,
   invoice: Invoice,
-  move: Move,
+  transition: Transition,
 ): Promise<Invoice> {
   await reconcileCardPayment(context, invoice);
-  return applyTransition(context, invoice.id, move);
+  return applyTransition(context, invoice.id, transition);
 }

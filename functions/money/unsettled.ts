@@ -4,7 +4,7 @@ import { collection, read, readAll, ref } from '../core/store';
 export const queryUnsettled = (side: 'issuerId' | 'payerId', uid: string) =>
   collection('invoices').where(side, '==', uid).where('waitingOn', 'in', ['payer', 'issuer']);
 
-/** What blocks deleting an account: bills to pay, confirm or void, and refunds that a pro owes. */
+/** The invoices that block deleting account `uid`: unpaid ones, and refunds that it owes. */
 export async function readUnsettledInvoices(uid: string): Promise<Invoice[]> {
   const [pro, issued, received] = await Promise.all([
     read(ref('proProfiles', uid)),

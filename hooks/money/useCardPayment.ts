@@ -5,11 +5,11 @@ import type { Invoice } from '../../data/money/records';
 import { isRefusal, Refusal } from '../../data/refusal';
 import { useServices } from '../handedIn';
 
-function explainInterruption(error: unknown): never {
+function rethrowChargeError(error: unknown): never {
   if (!isRefusal(error, 'offline')) throw error;
-  const sentence =
+  const message =
     "You're offline, and the payment may have gone through. Try again: you won’t be charged twice.";
-  throw new Refusal('offline', sentence);
+  throw new Refusal('offline', message);
 }
 
 /** Pays the invoice by card. Undefined where there is no card service. */
@@ -17,11 +17,11 @@ export function useCardPayment(invoice: Invoice): ((card: Card) => Promise<void>
   const { cardPayments } = useServices();
   const { id: invoiceId, issuerId, totalCents: amountCents } = invoice;
 
-  const recover = useEffectEvent(() => {
+  const recoverPayment = useEffectEvent(() => {
     // If this fails too, the server's own sweep records the payment.
     if (invoice.cardStartedAt) call('recoverCardPayment', { invoiceId }).catch(console.warn);
   });
-  useEffect(() => recover(), [invoiceId]);
+  useEffect(() => recoverPayment(), [invoiceId]);
 
   if (!cardPayments) return undefined;
   return async (card) => {
@@ -32,6 +32,6 @@ export function useCardPayment(invoice: Invoice): ((card: Card) => Promise<void>
       .then((cardPaymentId) =>
         call('markInvoicePaid', { invoiceId, method: 'card', cardPaymentId }),
       )
-      .catch(explainInterruption);
+      .catch(rethrowChargeError);
   };
 }

@@ -11,7 +11,7 @@ import { useServices } from '../handedIn';
 import { useLive } from '../useLive';
 import { useNow } from '../useNow';
 
-/** A plan that only the phone knows of may be an interrupted purchase, so the server is asked. */
+/** A plan that is active only on the device may be an interrupted purchase, so it is confirmed too. */
 async function fetchPlanTerm(service: SubscriptionService, status: SubStatus) {
   if (status !== 'active' && (await service.getStatus()).status !== 'active') return null;
   return call('confirmPlan', {}).catch((error: unknown) =>
@@ -30,7 +30,7 @@ export function usePlan() {
     subscriptions ? fetched(termKey, () => fetchPlanTerm(subscriptions, status)) : null,
   );
 
-  const confirmed = (change: () => Promise<void>) => async () => {
+  const withConfirmation = (change: () => Promise<void>) => async () => {
     requireOnline();
     await change();
     await call('confirmPlan', {});
@@ -41,9 +41,9 @@ export function usePlan() {
     now,
     term: term.data ?? null,
     actions: subscriptions && {
-      subscribe: confirmed(() => subscriptions.subscribe()),
-      restore: confirmed(() => subscriptions.restore()),
-      cancel: confirmed(() => subscriptions.cancel()),
+      subscribe: withConfirmation(() => subscriptions.subscribe()),
+      restore: withConfirmation(() => subscriptions.restore()),
+      cancel: withConfirmation(() => subscriptions.cancel()),
     },
   };
 }

@@ -1,18 +1,19 @@
 import { FinancesList } from '../../components/money/FinancesList';
-import type { Team } from '../../data/teams/records';
 import { useFinances } from '../../hooks/money/useFinances';
+import { useTeam } from '../../hooks/teams/useTeam';
 import { useAppNavigation } from '../useAppNavigation';
 
+const archivedMessage = 'This season is archived. You can still settle its invoices.';
+
 /** The head coach's Finances tab. */
-export function TeamFinances({ team }: { team: Team }) {
+export function TeamFinances({ teamId }: { teamId: string }) {
   const { navigate } = useAppNavigation();
-  const teamId = team.id;
+  const team = useTeam(teamId).data;
   const finances = useFinances(teamId);
-  const archived = 'This season is archived. You can still settle its invoices.';
   return (
     <FinancesList
       {...finances}
-      blockedReason={team.archivedAt ? archived : finances.blockedReason}
+      blockedReason={team?.archivedAt ? archivedMessage : finances.blockedReason}
       actions={[
         { label: 'Bill the roster', onPress: () => navigate('BillRoster', { teamId }) },
         { label: 'New invoice', onPress: () => navigate('NewInvoice', { teamId }) },

@@ -63,8 +63,8 @@ export function BillRosterRoute({ navigation, route }: RouteProps<'BillRoster'>)
           players={getBillablePlayers(roster, user.id)}
           defaults={defaults}
           onSend={async (draft) => {
-            const { billed } = await call('billRoster', { ...draft, billingId, teamId });
-            toast(`${counted(billed, 'invoice')} sent`);
+            const { invoiceCount } = await call('billRoster', { ...draft, billingId, teamId });
+            toast(`${counted(invoiceCount, 'invoice')} sent`);
             navigation.goBack();
           }}
         />

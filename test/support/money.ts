@@ -1,9 +1,9 @@
+/** Clients and invoices for tests. Handlers run in this process. */
+import { actAs } from '../../dev/actAs';
 import { testCards } from '../../dev/standIns/money/testCards';
-import { dayIn, shiftDay } from '../../domain/time';
 import { recordClient } from '../../functions/money/clients';
+import { getDayFromToday } from './dates';
 import { addChild, freshId, newParent, newPro } from './people';
-
-export const daysFromToday = (days) => shiftDay(dayIn(new Date(), 'America/Chicago'), days);
 
 export const makeClient = (pro, parent, childIds) =>
   recordClient(
@@ -11,34 +11,37 @@ export const makeClient = (pro, parent, childIds) =>
     { proId: pro.uid, parentId: parent.uid, childIds },
   );
 
-/** A cleared trainer, and a family that they may invoice. */
-export async function newClient(proProfile = {}) {
-  const [pro, parent] = await Promise.all([newPro('trainer', proProfile), newParent()]);
+/** Creates a cleared trainer and a family that the trainer may invoice. */
+export async function newClient(proProfile = {}, parentProfile = {}) {
+  const [pro, parent] = await Promise.all([
+    newPro('trainer', proProfile),
+    newParent(parentProfile),
+  ]);
   const childId = await addChild(parent);
   await makeClient(pro, parent, [childId]);
   return { pro, parent, childId };
 }
 
-/** The input of `createInvoice`: $150, due in two weeks, payable by card or Venmo. */
-export const invoiceFor = (parent, terms = {}) => ({
+/** The input of `createInvoice`. Defaults to $150, due in 14 days, payable by card or Venmo. */
+export const buildInvoiceInput = (parent, overrides = {}) => ({
   invoiceId: freshId(),
   payerId: parent.uid,
   items: [{ label: 'Spring dues', amountCents: 15000 }],
-  dueDate: daysFromToday(14),
+  dueDate: getDayFromToday(14),
   methods: ['card', 'venmo'],
-  ...terms,
+  ...overrides,
 });
 
-/** Gives the invoice's id. */
-export async function sendInvoice(pro, parent, terms) {
-  const invoice = invoiceFor(parent, terms);
-  await pro.call('createInvoice', invoice);
-  return invoice.invoiceId;
+/** Returns the id of the new invoice. */
+export async function sendInvoice(pro, parent, { now = new Date(), ...overrides } = {}) {
+  const input = buildInvoiceInput(parent, overrides);
+  await actAs(pro.uid, { now })('createInvoice', input);
+  return input.invoiceId;
 }
 
-export const fillCard = (phone, number = testCards.approved) =>
+export const fillCard = (phone, cardNumber = testCards.approved) =>
   phone.fill({
-    'Card number': number.replaceAll(' ', ''),
+    'Card number': cardNumber.replaceAll(' ', ''),
     Expires: `12${(new Date().getFullYear() + 2) % 100}`,
     'Security code': '123',
     'Billing ZIP code': '78613',

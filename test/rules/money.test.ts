@@ -1,0 +1,89 @@
+import { getClientId, getTallyPath } from '../../data/money/records';
+import { ref } from '../../functions/core/store';
+import { addGuardian } from '../support/family';
+import { newClient, sendInvoice } from '../support/money';
+import { endTrial, freshId, newChildLogin } from '../support/people';
+import { assertFails, assertSucceeds, getFirestoreAs } from '../support/rules';
+
+let pro, parent, guardian, child, other, invoicePath, clientPath, tallyPath;
+
+const readAs = (person, path) => getFirestoreAs(person).doc(path).get();
+
+const queryInvoicesAs = (person, ...filter) =>
+  getFirestoreAs(person)
+    .collection('invoices')
+    .where(...filter)
+    .get();
+
+beforeAll(async () => {
+  const [client, otherClient] = await Promise.all([newClient(), newClient()]);
+  ({ pro, parent } = client);
+  other = otherClient;
+  guardian = await addGuardian(parent, [client.childId]);
+  child = await newChildLogin(client.childId, { calendar: true, media: true });
+  invoicePath = `invoices/${await sendInvoice(pro, parent)}`;
+  clientPath = `clients/${getClientId(pro.uid, parent.uid)}`;
+  tallyPath = getTallyPath(pro.uid).join('/');
+});
+
+test('an invoice is read by its issuer and the child’s guardians only', async () => {
+  for (const person of [pro, parent, guardian]) await assertSucceeds(readAs(person, invoicePath));
+  for (const person of [other.pro, other.parent, child, null]) {
+    await assertFails(readAs(person, invoicePath));
+  }
+});
+
+test('an issuer lists their own invoices only', async () => {
+  await assertSucceeds(queryInvoicesAs(pro, 'issuerId', '==', pro.uid));
+  await assertFails(queryInvoicesAs(other.pro, 'issuerId', '==', pro.uid));
+});
+
+test('a guardian lists their own invoices only', async () => {
+  await assertSucceeds(queryInvoicesAs(parent, 'guardianIds', 'array-contains', parent.uid));
+  await assertFails(queryInvoicesAs(guardian, 'guardianIds', 'array-contains', parent.uid));
+});
+
+test('a tally is read by its pro only', async () => {
+  await assertSucceeds(readAs(pro, tallyPath));
+  for (const person of [parent, other.pro, null]) await assertFails(readAs(person, tallyPath));
+});
+
+test('a client document is read by its pro and its parent only', async () => {
+  for (const person of [pro, parent]) await assertSucceeds(readAs(person, clientPath));
+  for (const person of [other.pro, other.parent]) await assertFails(readAs(person, clientPath));
+});
+
+test('neither party updates or deletes an invoice, a tally or a client', async () => {
+  for (const person of [pro, parent]) {
+    for (const path of [invoicePath, tallyPath, clientPath]) {
+      await assertFails(getFirestoreAs(person).doc(path).update({ status: 'paid' }));
+      await assertFails(getFirestoreAs(person).doc(path).delete());
+    }
+  }
+});
+
+test('a pro cannot create an invoice or a client directly', async () => {
+  const firestore = getFirestoreAs(pro);
+  const parentId = other.parent.uid;
+  await assertFails(firestore.doc(`invoices/${freshId()}`).set({ issuerId: pro.uid }));
+  await assertFails(
+    firestore.doc(`clients/${getClientId(pro.uid, parentId)}`).set({ proId: pro.uid, parentId }),
+  );
+});
+
+test('a pro can edit their bio but not their plan', async () => {
+  const profile = getFirestoreAs(pro).doc(`proProfiles/${pro.uid}`);
+  const farFuture = new Date('2099-01-01');
+  await assertSucceeds(profile.update({ bio: 'Updated.' }));
+  await assertFails(profile.update({ subStatus: 'active' }));
+  await assertFails(profile.update({ planEndsAt: farFuture }));
+  await assertFails(profile.update({ trialEndsAt: farFuture }));
+});
+
+test('a lapsed pro reads their invoices, and a rejected pro does not', async () => {
+  const path = `invoices/${await sendInvoice(other.pro, other.parent)}`;
+  await endTrial(other.pro);
+  await assertSucceeds(readAs(other.pro, path));
+  await ref('proProfiles', other.pro.uid).update({ verifyStatus: 'rejected' });
+  await assertFails(readAs(other.pro, path));
+});
