@@ -12,7 +12,6 @@ import type { MediaCollections } from './media/records';
 import type { MessagesCollections } from './messages/records';
 import type { MoneyCollections } from './money/records';
 import type { TeamsCollections } from './teams/records';
-import type { ImportCollections } from './teams/import/records';
 import type { ScheduleCollections } from './teams/schedule/records';
 
 /** Every collection's name, with the type of its records. */
@@ -30,7 +29,6 @@ type Collections = AccountCollections &
   MessagesCollections &
   MoneyCollections &
   TeamsCollections &
-  ImportCollections &
   ScheduleCollections;
 
 type Name = keyof Collections;
