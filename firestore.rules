@@ -112,8 +112,329 @@ service cloud.firestore {
       allow read: if isAdult() && request.auth.uid in resource.data.guardianIds;
     }
 
+    // Reports, and the record of what was decided, are for admins alone.
+    match /reports/{reportId} {
+      allow read: if isAdmin();
+    }
     match /adminDecisions/{decisionId} {
       allow read: if isAdmin();
+    }
+
+    // ---- Families
+
+    // A parent sees where their consent stands, and the admin reviews signed forms.
+    match /consentChecks/{parentId} {
+      allow read: if (isSelf(parentId) && isAdult()) || isAdmin();
+    }
+
+    // A parent sees the guardians whom they have invited. Sign-in codes are read by nobody.
+    match /guardianInvitations/{invitationId} {
+      allow read: if isAdult() && isSelf(resource.data.parentId);
+    }
+
+    // ---- Discover
+
+    // Adults see what is published, and an owner all of their own. An owner edits through a call,
+    // since search fields, the waitlist and families' calendars must change with the content.
+    match /listings/{listingId} {
+      allow read: if isAdult()
+        && (resource.data.status == 'published' || isSelf(resource.data.ownerId));
+    }
+
+    // A registration is between the child's guardians and the organizer. It is on the child's calendar too.
+    match /registrations/{registrationId} {
+      allow read: if isAdult() && request.auth.uid in resource.data.guardianIds;
+      allow read: if isSelf(resource.data.organizerId) && isUnbarredPro();
+      allow read: if childMay('calendar') && resource.data.childId == me().child.childId;
+    }
+
+    // ---- Booking
+
+    // Any adult sees a trainer's weekly hours. Only that trainer writes them.
+    match /availability/{windowId} {
+      function isValid(window) {
+        return hasExactly(window, [
+            'trainerId', 'weekday', 'start', 'end', 'slotMinutes', 'capacity', 'priceCents', 'place'
+          ])
+          && isSelf(window.trainerId)
+          && window.weekday is int && window.weekday >= 0 && window.weekday <= 6
+          && isTimeOfDay(window.start) && isTimeOfDay(window.end) && window.start < window.end
+          && window.slotMinutes in [30, 45, 60, 90]
+          && window.capacity is int && window.capacity >= 1 && window.capacity <= 20
+          && isCents(window.priceCents) && isText(window.place, 0, 200);
+      }
+      allow read: if isAdult();
+      allow create: if isValid(request.resource.data) && hasRole(['trainer']);
+      allow update: if isSelf(resource.data.trainerId) && hasRole(['trainer'])
+        && isValid(request.resource.data);
+      allow delete: if isSelf(resource.data.trainerId) && hasRole(['trainer']);
+    }
+
+    // Any adult sees the dates that a trainer or media pro has blocked. Only that pro writes them.
+    match /blockedDates/{blockedId} {
+      function isValid(blocked) {
+        return hasExactly(blocked, ['trainerId', 'date']) && isSelf(blocked.trainerId)
+          && isDay(blocked.date) && blockedId == blocked.trainerId + '_' + blocked.date;
+      }
+      allow read: if isAdult();
+      allow create, update: if isValid(request.resource.data) && hasRole(['trainer', 'media']);
+      allow delete: if isSelf(resource.data.trainerId) && hasRole(['trainer', 'media']);
+    }
+
+    // A pro's holds name nobody, so any adult may count the seats. A child's stay on the server.
+    match /holds/{sheetId} {
+      allow read: if isAdult();
+    }
+
+    // A booking is seen by its pro, its guardians, and its children if they may see the calendar.
+    match /bookings/{bookingId} {
+      allow read: if (isAdult() && request.auth.uid in resource.data.guardianIds)
+        || (isSelf(resource.data.proId) && isUnbarredPro())
+        || (childMay('calendar') && me().child.childId in resource.data.childIds);
+    }
+
+    // Only the trainer knows which clients are confirmed automatically.
+    match /regulars/{regularId} {
+      allow read: if isSelf(resource.data.proId) && isUnbarredPro();
+    }
+
+    // Only the person who asked knows that they are waiting for a seat.
+    match /seatAlerts/{alertId} {
+      allow read: if isSelf(resource.data.userId) && isAdult();
+    }
+
+    // ---- Messages
+
+    // Members read a conversation, a child only within their permissions. The server writes it.
+    match /conversations/{conversationId} {
+      function admits(conversation) {
+        return request.auth != null && request.auth.uid in conversation.memberIds
+          && (isAdult() || childMay(conversation.permission));
+      }
+      function partIn(conversation) {
+        return conversation.members.get([request.auth.uid, 'part'], '');
+      }
+      function mayRead(conversation) {
+        return admits(conversation) && (partIn(conversation) != 'pro' || isUnbarredPro());
+      }
+      function inGoodStanding(pro) {
+        return pro.verifyStatus == 'clear' && (request.time < pro.trialEndsAt
+          || (pro.planEndsAt != null && request.time < pro.planEndsAt));
+      }
+      // Standing matters only to someone who takes part as a pro. Announcements are the staff's,
+      // and between teammates the guardians only read.
+      function mayWrite(conversation) {
+        let part = partIn(conversation);
+        return admits(conversation) && conversation.closed == null && (part == 'pro'
+          ? inGoodStanding(recordAt('proProfiles', request.auth.uid))
+          : conversation.kind != 'announcement'
+            && (conversation.permission != 'msgTeammates' || part == 'child'));
+      }
+      allow read: if admits(resource.data);
+
+      // A message is written once, by its sender, who can always check that it arrived.
+      match /messages/{messageId} {
+        function isValid(message) {
+          return hasExactly(message, ['conversationId', 'senderId', 'body', 'mediaUrl', 'sentAt'])
+            && messageId.matches('[A-Za-z0-9]{20}')
+            && message.conversationId == conversationId && message.sentAt == request.time
+            && isText(message.body, message.mediaUrl == null ? 1 : 0, 4000)
+            && (message.mediaUrl == null || isMediaUrl(message.mediaUrl));
+        }
+        allow read: if mayRead(recordAt('conversations', conversationId));
+        allow get: if isSelf(resource.data.senderId) && (isAdult() || isChild());
+        allow create: if isSelf(request.resource.data.senderId) && isValid(request.resource.data)
+          && mayWrite(recordAt('conversations', conversationId));
+      }
+
+      // A member marks how far they have read. Staff see the marks on their announcements.
+      match /readMarks/{uid} {
+        function announcesIn(conversation) {
+          return conversation.kind == 'announcement' && mayRead(conversation)
+            && partIn(conversation) == 'pro';
+        }
+        allow get: if isSelf(uid) && mayRead(recordAt('conversations', conversationId));
+        allow read: if announcesIn(recordAt('conversations', conversationId));
+        allow create, update: if isSelf(uid) && mayRead(recordAt('conversations', conversationId))
+          && request.resource.data == { 'readAt': request.time };
+      }
+    }
+
+    // The owner mutes conversations and clears what they have read. Only the server adds unread.
+    match /inboxes/{uid} {
+      function isValid(inbox, unreadBefore) {
+        let unread = inbox.get('unread', {}).diff(unreadBefore);
+        let mutedIds = inbox.get('mutedIds', []);
+        return inbox.keys().hasOnly(['unread', 'mutedIds'])
+          && unread.affectedKeys() == unread.removedKeys()
+          && mutedIds is list && mutedIds.size() <= 1000;
+      }
+      allow get: if isSelf(uid) && (isAdult() || isChild());
+      allow create, update: if isSelf(uid) && (isAdult() || isChild())
+        && isValid(request.resource.data, resource == null ? {} : resource.data.get('unread', {}));
+    }
+
+    // An adult's blocks are their own: the blocked person cannot see them.
+    match /blocks/{blockId} {
+      function isValid(block) {
+        return hasExactly(block, ['ownerId', 'blockedId', 'name']) && isSelf(block.ownerId)
+          && isText(block.blockedId, 1, 160) && block.blockedId != block.ownerId
+          && blockId == block.ownerId + '_' + block.blockedId && isText(block.name, 1, 80);
+      }
+      allow read, delete: if isAdult() && isSelf(resource.data.ownerId);
+      allow create, update: if isAdult() && isValid(request.resource.data);
+    }
+
+    // The server writes a notice. Its addressee reads it and marks it read.
+    match /notices/{noticeId} {
+      function isAddressee() {
+        return isSelf(resource.data.userId) && (isAdult() || isChild() || isAdmin());
+      }
+      allow read: if isAddressee();
+      allow update: if isAddressee() && changesOnly(['readAt'])
+        && request.resource.data.readAt == request.time;
+    }
+
+    // ---- Money
+
+    // An invoice is for its issuer and the billed family to read. Only the server writes it.
+    match /invoices/{invoiceId} {
+      allow read: if isAdult() && request.auth.uid in resource.data.guardianIds;
+      allow read: if isSelf(resource.data.issuerId) && isUnbarredPro();
+    }
+
+    // A pro reads their own running totals, which the server moves with each invoice.
+    match /proProfiles/{uid}/tallies/{tallyId} {
+      allow get: if isSelf(uid) && isUnbarredPro();
+    }
+
+    // That a pro and a family deal with each other is known to those two, and recorded by the server.
+    match /clients/{clientId} {
+      allow read: if isSelf(resource.data.parentId) && isAdult();
+      allow read: if isSelf(resource.data.proId) && isUnbarredPro();
+    }
+
+    // ---- Teams
+
+    // A team's record lists its people, so removing someone there ends all their access at once.
+    function isCoachOf(teamId) {
+      return isUnbarredPro() && recordAt('teams', teamId).coachId == request.auth.uid;
+    }
+    function isStaffOf(teamId) {
+      return isUnbarredPro() && request.auth.uid in recordAt('teams', teamId).staffIds;
+    }
+    function isGuardianOn(teamId) {
+      return isAdult() && request.auth.uid in recordAt('teams', teamId).guardianIds;
+    }
+    function isChildOn(teamId, permission) {
+      return childMay(permission) && me().child.childId in recordAt('teams', teamId).childIds;
+    }
+
+    // Staff, guardians, and players with any team permission see a team. Only the server writes it.
+    match /teams/{teamId} {
+      allow read: if isAdult() && request.auth.uid in resource.data.guardianIds;
+      allow read: if isUnbarredPro() && request.auth.uid in resource.data.staffIds;
+      allow read: if (childMay('calendar') || childMay('announcements')
+          || childMay('msgTeammates') || childMay('msgCoaches'))
+        && me().child.childId in resource.data.childIds;
+    }
+
+    // The owning parent writes a player's medical note. Only guardians and staff read it.
+    match /teams/{teamId}/medicalNotes/{childId} {
+      function isValid(note) {
+        return hasExactly(note, ['contactName', 'contactPhone', 'allergies'])
+          && isText(note.contactName, 0, 80) && isText(note.allergies, 0, 500)
+          && note.contactPhone is string && note.contactPhone.matches('([+][0-9]{8,15})?');
+      }
+      allow read: if isStaffOf(teamId);
+      allow get: if isAdult() && request.auth.uid in recordAt('children', childId).guardianIds;
+      allow create, update: if isAdult() && isSelf(recordAt('children', childId).parentId)
+        && childId in recordAt('teams', teamId).childIds
+        && recordAt('teams', teamId).archivedAt == null
+        && isValid(request.resource.data);
+    }
+
+    // The team sees its current players; only staff see who was removed.
+    match /rosters/{playerId} {
+      allow read: if isStaffOf(resource.data.teamId);
+      allow read: if resource.data.status in ['invited', 'active']
+        && (isGuardianOn(resource.data.teamId) || isChildOn(resource.data.teamId, 'msgTeammates'));
+    }
+
+    // Only the coach sees the addresses that they invited.
+    match /invitations/{invitationId} {
+      allow read: if isCoachOf(resource.data.teamId);
+    }
+
+    // ---- Schedule
+
+    // A team's staff and guardians see its events, as do its players with the calendar permission.
+    match /events/{eventId} {
+      allow get: if request.auth != null && resource == null;
+      allow read: if isGuardianOn(resource.data.teamId) || isStaffOf(resource.data.teamId)
+        || isChildOn(resource.data.teamId, 'calendar');
+    }
+
+    // What concerns one player is for the staff and that child's guardians, never another family.
+    function looksAfter(player) {
+      return isStaffOf(player.teamId)
+        || isAdult() && request.auth.uid in recordAt('children', player.childId).guardianIds;
+    }
+    match /attendance/{markId} {
+      allow read: if looksAfter(resource.data);
+    }
+    match /attendanceTotals/{playerId} {
+      allow read: if looksAfter(resource.data);
+    }
+    match /answerNotes/{noteId} {
+      allow read: if looksAfter(resource.data);
+    }
+
+    // ---- Media and reviews
+
+    // A delivery is private to its pro and the client's family. A child needs the media permission.
+    function canReadDelivery(delivery) {
+      return (isAdult() && request.auth.uid in delivery.guardianIds)
+        || (isSelf(delivery.proId) && isUnbarredPro())
+        || (childMay('media') && me().child.childId in delivery.childIds);
+    }
+    match /deliveries/{bookingId} {
+      allow get: if resource == null && (isAdult() || childMay('media'));
+      allow read: if canReadDelivery(resource.data);
+    }
+
+    // Adults see portfolios, and a media pro writes their own. Delivered files are the server's.
+    match /mediaItems/{itemId} {
+      function isOwnPortfolio(item) {
+        return isSelf(item.ownerId) && item.bookingId == null && hasRole(['media']);
+      }
+      function isValid(item) {
+        return hasExactly(item, [
+            'ownerId', 'bookingId', 'type', 'url', 'thumbnailUrl', 'caption', 'name', 'mimeType',
+            'bytes', 'seconds', 'createdAt'
+          ])
+          && item.type in ['photo', 'video'] && isMediaUrl(item.url)
+          && (item.thumbnailUrl == null || isMediaUrl(item.thumbnailUrl))
+          && isText(item.caption, 0, 200) && isText(item.name, 1, 255) && isText(item.mimeType, 1, 90)
+          && item.bytes is int && item.bytes >= 1 && item.bytes <= 30 * 1024 * 1024
+          && (item.seconds == null || (item.seconds is int && item.seconds >= 0 && item.seconds <= 86400));
+      }
+      function canStore(item) {
+        return isOwnPortfolio(item) && isUnbarredPro() && isValid(item);
+      }
+      allow read: if resource.data.bookingId == null
+        ? isAdult()
+        : canReadDelivery(recordAt('deliveries', resource.data.bookingId));
+      allow create: if canStore(request.resource.data) && request.resource.data.createdAt == request.time;
+      // A retried upload overwrites the whole document, including createdAt.
+      allow update: if isOwnPortfolio(resource.data) && canStore(request.resource.data)
+        && request.resource.data.createdAt in [resource.data.createdAt, request.time];
+      allow delete: if isOwnPortfolio(resource.data);
+    }
+
+    // Adults read reviews. The server writes them, with the rating that they add up to.
+    match /reviews/{bookingId} {
+      allow read: if isAdult();
     }
   }
 }

@@ -16,7 +16,13 @@ export const reportReasonLabels = {
 } as const;
 
 export type ReportKind = keyof typeof reportKindLabels;
-export type ReportOutcome = 'dismissed' | 'removed' | 'suspended';
+
+export const reportStatusLabels = {
+  open: 'Open',
+  removed: 'Removed',
+  suspended: 'Suspended',
+  dismissed: 'Dismissed',
+} as const;
 
 /** A piece of what was reported or of what surrounds it, copied so that later edits cannot hide it. */
 export interface Evidence {
@@ -45,7 +51,7 @@ export interface Report {
   evidence: Evidence[];
   /** Everyone whom the report names or quotes. */
   aboutIds: string[];
-  status: 'open' | ReportOutcome;
+  status: keyof typeof reportStatusLabels;
   createdAt: Date;
 }
 
