@@ -27,7 +27,7 @@ const onPhone = (platform, testMatch) => {
 module.exports = {
   testTimeout: 90_000,
   projects: [
-    onNode('logic', ['<rootDir>/{domain,data,api,functions,scripts}/**/__tests__/*.test.ts']),
+    onNode('logic', ['<rootDir>/{domain,data,api,functions,scripts,test}/**/__tests__/*.test.ts']),
     onPhone('ios', [
       '<rootDir>/{navigation,screens,components,theme,hooks,stores,device}/**/__tests__/*.test.{ts,tsx}',
     ]),

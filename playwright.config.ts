@@ -1,9 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/findChromium';
+import { devWebApp, productionWebApp } from './test/support/webApps';
 
 // APP_URL points the tests at an app that is already being served, such as `npm run dev`.
 const runningApp = process.env.APP_URL;
-const exportedApp = 'http://127.0.0.1:8081';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -14,7 +14,7 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   use: {
-    baseURL: runningApp ?? exportedApp,
+    baseURL: runningApp ?? devWebApp.url,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'America/Chicago',
@@ -25,8 +25,8 @@ export default defineConfig({
   },
   webServer: runningApp
     ? undefined
-    : {
-        command: 'sirv dist/dev/web --single --quiet --host 127.0.0.1 --port 8081',
-        url: exportedApp,
-      },
+    : [devWebApp, productionWebApp].map(({ directory, url }) => ({
+        command: `sirv ${directory} --single --quiet --host 127.0.0.1 --port ${new URL(url).port}`,
+        url,
+      })),
 });

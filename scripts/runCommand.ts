@@ -9,8 +9,15 @@ export const offlineEnv = {
   NO_UPDATE_NOTIFIER: '1',
 };
 
-export async function runCommand(command: string, args: string[]): Promise<void> {
-  const child = spawn(command, args, { stdio: 'inherit', env: { ...process.env, ...offlineEnv } });
+export async function runCommand(
+  command: string,
+  args: string[],
+  extraEnv: Record<string, string> = {},
+): Promise<void> {
+  const child = spawn(command, args, {
+    stdio: 'inherit',
+    env: { ...process.env, ...offlineEnv, ...extraEnv },
+  });
   await once(child, 'exit');
   if (child.exitCode !== 0) throw new Error(`"${command} ${args.join(' ')}" failed.`);
 }
