@@ -1,23 +1,37 @@
-import { Refusal } from '../data/refusal';
-import { safeFileName, type Files } from './filesContract';
+import { sanitizeFileName } from '../domain/media/fileNames';
+import { createDownloadRefusal, type Files } from './filesContract';
 
-function download(name: string, content: Blob) {
+// Chromium drops a page's downloads beyond ten per second.
+const downloadIntervalMs = 150;
+
+function downloadBlob(name: string, blob: Blob): void {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(content);
-  link.download = safeFileName(name);
+  link.href = URL.createObjectURL(blob);
+  link.download = sanitizeFileName(name);
   link.click();
   URL.revokeObjectURL(link.href);
 }
 
-async function blobAt(url: string): Promise<Blob> {
-  const response = await fetch(url);
-  if (!response.ok) throw new Refusal('download-failed', 'That file could not be downloaded.');
-  return response.blob();
+async function fetchBlob(url: string): Promise<Blob> {
+  const blob = await fetch(url)
+    .then((response) => (response.ok ? response.blob() : null))
+    .catch(() => null);
+  if (!blob) throw createDownloadRefusal();
+  return blob;
 }
 
 export const files: Files = {
-  sizeOf: async (uri) => (await blobAt(uri)).size,
+  hasShareSheet: false,
+  getSize: async (uri) => (await fetchBlob(uri)).size,
   shareText: async ({ name, mimeType }, text) =>
-    download(name, new Blob([text], { type: mimeType })),
-  shareUrl: async ({ name }, url) => download(name, await blobAt(url)),
+    downloadBlob(name, new Blob([text], { type: mimeType })),
+  shareUrl: async ({ name }, url) => downloadBlob(name, await fetchBlob(url)),
+
+  async downloadFiles(remoteFiles) {
+    for (const { name, url } of remoteFiles) {
+      downloadBlob(name, await fetchBlob(url));
+      await new Promise((resolve) => setTimeout(resolve, downloadIntervalMs));
+    }
+    return true;
+  },
 };

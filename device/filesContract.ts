@@ -1,14 +1,18 @@
 import type { LocalFile } from '../data/localFile';
+import { Refusal } from '../data/refusal';
 
-type Named = Pick<LocalFile, 'name' | 'mimeType'>;
+type FileDescriptor = Pick<LocalFile, 'name' | 'mimeType'>;
 
-/** Sharing opens the share sheet on a phone, and downloads in a browser. */
+/** `shareText` and `shareUrl` open the share sheet on a phone, and download in a browser. */
 export interface Files {
-  sizeOf(uri: string): Promise<number>;
-  shareText(file: Named, text: string): Promise<void>;
-  shareUrl(file: Named, url: string): Promise<void>;
+  hasShareSheet: boolean;
+  /** Resolves to the size in bytes. */
+  getSize(uri: string): Promise<number>;
+  shareText(file: FileDescriptor, text: string): Promise<void>;
+  shareUrl(file: FileDescriptor, url: string): Promise<void>;
+  /** On a phone the user picks the output directory. Resolves to false if they cancel. */
+  downloadFiles(remoteFiles: readonly { name: string; url: string }[]): Promise<boolean>;
 }
 
-/** Names come from what users typed, and must not become paths. */
-export const safeFileName = (name: string): string =>
-  name.replace(/[^\p{L}\p{N}._-]+/gu, '-').replace(/^[.-]+/, '');
+export const createDownloadRefusal = () =>
+  new Refusal('download-failed', 'That file could not be downloaded. Check your connection.');

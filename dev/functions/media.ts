@@ -1,24 +1,22 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
-import { dirname, join, normalize, resolve } from 'node:path';
 import { onRequest } from 'firebase-functions/https';
+import { mediaDirectory } from './mediaDirectory';
 
-// The emulator runs the bundle in dist/dev/functions.
-const folder = resolve('../../../dev/.data/media');
-
-/** Files for the browser's MediaStore stand-in, so that a second browser sees an upload. */
+/** HTTP storage for the browser's MediaStore stand-in, shared between browsers. */
 export const devMedia = onRequest({ cors: true }, async (request, response) => {
-  // Normalised from the root, a path cannot climb out of the folder.
-  const file = join(folder, normalize(`/${decodeURIComponent(request.path)}`));
+  const path = decodeURIComponent(request.path);
   if (request.method === 'PUT') {
-    await mkdir(dirname(file), { recursive: true });
-    await writeFile(file, request.rawBody);
+    await mediaDirectory.write(path, request.rawBody);
     response.sendStatus(204);
   } else if (request.method === 'DELETE') {
-    await rm(file, { recursive: true, force: true });
+    await mediaDirectory.remove(path);
     response.sendStatus(204);
   } else {
-    response.sendFile(file, { dotfiles: 'allow' }, (missing) => {
-      if (missing && !response.headersSent) response.sendStatus(404);
-    });
+    response.sendFile(
+      mediaDirectory.resolvePath(path),
+      { dotfiles: 'allow', maxAge: '1h' },
+      (error) => {
+        if (error && !response.headersSent) response.sendStatus(404);
+      },
+    );
   }
 });

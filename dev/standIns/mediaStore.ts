@@ -2,48 +2,55 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { offlineRefusal, Refusal } from '../../data/refusal';
 import type { MediaStore } from '../../services/MediaStore';
-import { functionsUrl } from '../project';
+import { getDevMediaUrl } from '../mediaUrl';
 
-const documentFolderStore: MediaStore = {
+const documentDirectoryStore: MediaStore = {
   async upload({ uri }, path, onProgress) {
-    const copy = new File(Paths.document, path);
-    copy.parentDirectory.create({ intermediates: true, idempotent: true });
-    await new File(uri).copy(copy, { overwrite: true });
+    const destination = new File(Paths.document, path);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(uri).copy(destination, { overwrite: true });
     onProgress?.(1);
-    return copy.uri;
+    return destination.uri;
   },
   getUrl: async (path) => new File(Paths.document, path).uri,
   async remove(path) {
-    const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
-    if (exists) new (isDirectory ? Directory : File)(Paths.document, path).delete();
+    const uri = Paths.join(Paths.document, path);
+    const { exists, isDirectory } = Paths.info(uri);
+    if (!exists) return;
+    const entry = isDirectory ? new Directory(uri) : new File(uri);
+    entry.delete();
   },
 };
 
-const urlOf = (path: string) =>
-  `${functionsUrl}/devMedia/${path.split('/').map(encodeURIComponent).join('/')}`;
-
-// XMLHttpRequest, because fetch does not report an upload's progress.
-const send = (method: string, path: string, body?: Blob, onProgress?: (share: number) => void) =>
-  new Promise<void>((resolve, reject) => {
+/** Uses XMLHttpRequest because fetch does not report upload progress. */
+function sendRequest(
+  method: 'PUT' | 'DELETE',
+  path: string,
+  body?: Blob,
+  onProgress?: (progress: number) => void,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
-    request.open(method, urlOf(path));
+    request.open(method, getDevMediaUrl(path));
     request.setRequestHeader('content-type', 'application/octet-stream');
     request.upload.onprogress = ({ loaded, total }) => onProgress?.(loaded / total);
     request.onerror = () => reject(offlineRefusal());
-    request.onload = () =>
-      request.status === 204
-        ? resolve()
-        : reject(new Refusal('upload-failed', 'The file could not be stored.'));
+    request.onload = () => {
+      if (request.status === 204) resolve();
+      else reject(new Refusal('upload-failed', 'The file could not be stored.'));
+    };
     request.send(body);
   });
+}
 
 const devEndpointStore: MediaStore = {
   async upload({ uri }, path, onProgress) {
-    await send('PUT', path, await (await fetch(uri)).blob(), onProgress);
-    return urlOf(path);
+    const response = await fetch(uri);
+    await sendRequest('PUT', path, await response.blob(), onProgress);
+    return getDevMediaUrl(path);
   },
-  getUrl: async (path) => urlOf(path),
-  remove: (path) => send('DELETE', path),
+  getUrl: async (path) => getDevMediaUrl(path),
+  remove: (path) => sendRequest('DELETE', path),
 };
 
-export const localMediaStore = Platform.OS === 'web' ? devEndpointStore : documentFolderStore;
+export const localMediaStore = Platform.OS === 'web' ? devEndpointStore : documentDirectoryStore;

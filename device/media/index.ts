@@ -1,1 +1,3 @@
-export const mediaDevice = {};
+import { mediaLibrary } from './library';
+
+export const mediaDevice = { mediaLibrary };

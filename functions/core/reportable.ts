@@ -11,5 +11,5 @@ export interface Reportable {
     target: ReportTarget,
   ): Promise<{ accusedId: string; evidence: Evidence[] }>;
   /** Safe to repeat, and its owner cannot undo it. Absent where there is nothing to remove. */
-  remove?(context: Context, target: ReportTarget): Promise<void>;
+  remove?(context: Context, report: ReportTarget & Pick<Report, 'accusedId'>): Promise<void>;
 }

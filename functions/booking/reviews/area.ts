@@ -1,6 +1,9 @@
 import type { reviewsCalls } from '../../../data/booking/reviews/calls';
 import type { Area } from '../../core/area';
+import { replyToReview, submitReview } from './handlers';
 
-export const reviewsArea = { handlers: {}, triggers: {}, jobs: {} } satisfies Area<
-  typeof reviewsCalls
->;
+export const reviewsArea = {
+  handlers: { submitReview, replyToReview },
+  triggers: {},
+  jobs: {},
+} satisfies Area<typeof reviewsCalls>;

@@ -1,1 +1,4 @@
-export type ReviewsParams = object;
+export interface ReviewsParams {
+  Reviews: { proId: string };
+  WriteReview: { bookingId: string };
+}

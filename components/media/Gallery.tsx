@@ -1,0 +1,36 @@
+import type { MediaItem } from '../../data/media/records';
+import { ItemButtons, type ItemActions } from './ItemButtons';
+import { MediaViewer } from './MediaViewer';
+
+const prefetchDistance = 3;
+
+interface GalleryProps {
+  items: readonly MediaItem[];
+  /** Renders nothing unless `items` contains this id, so removing the item closes the viewer. */
+  openId: string | null;
+  actions: ItemActions;
+  onOpen: (itemId: string | null) => void;
+  loadMore?: () => void;
+}
+
+/** A MediaViewer that pages through `items`. */
+export function Gallery({ items, openId, actions, onOpen, loadMore }: GalleryProps) {
+  const index = items.findIndex(({ id }) => id === openId);
+  const item = items[index];
+  if (!item) return null;
+
+  const closeViewer = () => onOpen(null);
+  function onStep(step: number) {
+    const nextItem = items[index + step];
+    if (nextItem) onOpen(nextItem.id);
+    if (index + prefetchDistance >= items.length) loadMore?.();
+  }
+  return (
+    <MediaViewer
+      media={item}
+      paging={{ index, count: items.length, onStep }}
+      actions={<ItemButtons {...actions} item={item} onCloseViewer={closeViewer} />}
+      onClose={closeViewer}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { StatusBar } from 'expo-status-bar';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Row, Stack, Text, useFeedback } from '..';
+import { mediaTypeLabels } from '../../data/media/records';
+import { space, useTheme } from '../../theme';
+import { FeedbackProvider } from '../FeedbackProvider';
+import { MediaContent, type ViewableMedia } from './MediaContent';
+
+interface Paging {
+  index: number;
+  count: number;
+  onStep: (step: 1 | -1) => void;
+}
+
+interface MediaViewerProps {
+  media: ViewableMedia;
+  /** Omit for a single item. */
+  paging?: Paging;
+  /** IconButtons with the `onHero` look. */
+  actions?: ReactNode;
+  onClose: () => void;
+}
+
+/** A full-screen modal for one photo or video. It is open while mounted. */
+export function MediaViewer({ media, paging, actions, onClose }: MediaViewerProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { reportIfUnexpected } = useFeedback();
+  return (
+    <Modal
+      aria-label={mediaTypeLabels[media.type]}
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      {/* A Modal is a separate native window, so it needs its own gesture root, sheets and toasts. */}
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.scrim }}>
+        <FeedbackProvider onUnexpectedError={reportIfUnexpected}>
+          <Row style={{ padding: space.md, marginTop: insets.top }}>
+            <IconButton icon={X} label="Close" look="onHero" onPress={onClose} />
+            <Stack grow />
+            {actions}
+          </Row>
+          <MediaContent key={media.url} media={media} onSwipe={paging?.onStep} />
+          <Stack style={{ padding: space.md, marginBottom: insets.bottom }}>
+            {media.caption ? (
+              <Text color="onHero" centered>
+                {media.caption}
+              </Text>
+            ) : null}
+            {paging && paging.count > 1 && <Pager {...paging} />}
+          </Stack>
+        </FeedbackProvider>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Pager({ index, count, onStep }: Paging) {
+  return (
+    <Row style={{ justifyContent: 'space-between' }}>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous"
+        look="onHero"
+        disabled={index === 0}
+        onPress={() => onStep(-1)}
+      />
+      <Text variant="label" color="onHeroSecondary" aria-live="polite">
+        {index + 1} of {count}
+      </Text>
+      <IconButton
+        icon={ChevronRight}
+        label="Next"
+        look="onHero"
+        disabled={index === count - 1}
+        onPress={() => onStep(1)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,40 @@
+import { AggregateField, GrpcStatus } from 'firebase-admin/firestore';
+import type { Rating } from '../../../domain/booking/reviews/rating';
+import type { Context } from '../../core/context';
+import { collection, failedWith, ref } from '../../core/store';
+import { propagatePro } from '../../propagate';
+
+async function aggregateRating(proId: string): Promise<Rating> {
+  const snapshot = await collection('reviews')
+    .where('proId', '==', proId)
+    .where('removed', '==', false)
+    .aggregate({ ratingCount: AggregateField.count(), starSum: AggregateField.sum('stars') })
+    .get();
+  const { ratingCount, starSum } = snapshot.data();
+  return { ratingAvg: ratingCount === 0 ? 0 : starSum / ratingCount, ratingCount };
+}
+
+/**
+ * Writes the aggregate of the reviews to the profile with a `lastUpdateTime` precondition, and
+ * repeats until both are equal. Concurrent calls therefore converge without holding locks.
+ */
+async function syncProfileRating(proId: string): Promise<void> {
+  for (;;) {
+    const snapshot = await ref('proProfiles', proId).get();
+    const pro = snapshot.data();
+    if (!pro) return;
+    const rating = await aggregateRating(proId);
+    if (rating.ratingAvg === pro.ratingAvg && rating.ratingCount === pro.ratingCount) return;
+    try {
+      await snapshot.ref.update(rating, { lastUpdateTime: snapshot.updateTime });
+    } catch (error) {
+      if (!failedWith(error, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ABORTED)) throw error;
+    }
+  }
+}
+
+/** Updates the rating on the profile of `proId` and on their listing. Idempotent. */
+export async function recalculateRating(context: Context, proId: string): Promise<void> {
+  await syncProfileRating(proId);
+  await propagatePro(context, proId);
+}

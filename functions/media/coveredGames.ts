@@ -1,0 +1,32 @@
+import { pathTo } from '../../data/links';
+import { isOpenAt } from '../../domain/booking/status';
+import { buildGameChangeNotice, getScheduleKey } from '../../domain/media/coverage';
+import { notify } from '../core/notify';
+import { collection, read, readAll, ref } from '../core/store';
+import { onWrite } from '../core/trigger';
+import { postBookingUpdate } from '../messages/bookingThread';
+
+/** Notifies both sides of each open gig when its game moves, is cancelled or is restored. */
+export const onCoveredGameChanged = onWrite('events', async (context, { before, after, id }) => {
+  if (!before || getScheduleKey(before) === getScheduleKey(after)) return;
+  const gigs = await readAll(collection('bookings').where('eventId', '==', id));
+  const openGigs = gigs.filter((gig) => isOpenAt(gig, context.now));
+  if (openGigs.length === 0) return;
+
+  // If `after` is stale, the invocation for the newer write sends the notice.
+  const currentGame = await read(ref('events', id));
+  if (getScheduleKey(currentGame) !== getScheduleKey(after)) return;
+
+  const notice = buildGameChangeNotice(before, after);
+  for (const gig of openGigs) {
+    const key = `game-changed/${gig.id}/${before.sequence}`;
+    await notify(context, [gig.proId, ...gig.guardianIds], {
+      ...notice,
+      key,
+      topic: 'bookings',
+      path: pathTo('Booking', gig.id),
+      aboutIds: [],
+    });
+    await postBookingUpdate(context, gig, key, notice.body);
+  }
+});

@@ -1,0 +1,24 @@
+import { listingById } from '../../api/discover/listings';
+import { getPortfolioSource } from '../../api/media/portfolio';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useUploader } from '../../hooks/media/useUploader';
+import { useLive } from '../../hooks/useLive';
+import { useLivePages } from '../../hooks/useLivePages';
+import { PortfolioScreen } from '../../screens/media/PortfolioScreen';
+import type { RouteProps } from '../types';
+import { useItemActions } from './useItemActions';
+
+export function PortfolioRoute({ route }: RouteProps<'Portfolio'>) {
+  const { user } = useAccount();
+  const proId = route.params?.proId ?? user.id;
+  const isOwner = proId === user.id && user.role === 'media';
+  return (
+    <PortfolioScreen
+      isOwner={isOwner}
+      proName={useLive(isOwner ? null : listingById(proId)).data?.owner.name}
+      items={useLivePages((count) => getPortfolioSource(proId, count))}
+      actions={useItemActions(proId)}
+      uploader={useUploader(null)}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { buildBooking } from '../../../domain/booking/transitions';
+import { dayMs, hourMs, later } from '../../../domain/time';
+import { ref } from '../../../functions/core/store';
+import { callAt } from '../../support/backend';
+import { testTimeZone } from '../../support/dates';
+import { addChild, freshId, newAdmin, newParent } from '../../support/people';
+
+/** Runs a handler in this process as `person`, at the current time. */
+export const callAs = (person, name, input) => callAt(new Date(), person)(name, input);
+
+/** Returns a parent with `childNames`, a map from child id to first name. */
+export async function createFamily(firstNames = ['Robin']) {
+  const parent = await newParent();
+  const childNames = {};
+  for (const firstName of firstNames) childNames[await addChild(parent, { firstName })] = firstName;
+  return { ...parent, childNames, childIds: Object.keys(childNames) };
+}
+
+/** Writes a booking that ended an hour ago, without an invoice or a thread, and returns it. */
+export async function insertCompletedBooking(pro, family, overrides = {}) {
+  const end = later(new Date(), -hourMs);
+  const requested = buildBooking({
+    id: freshId(),
+    kind: 'media',
+    proId: pro.uid,
+    proName: pro.name,
+    parentId: family.uid,
+    parentName: family.name,
+    childIds: family.childIds,
+    childNames: family.childNames,
+    guardianIds: [family.uid],
+    start: later(end, -hourMs),
+    end,
+    timeZone: testTimeZone,
+    place: 'Oak Park',
+    note: '',
+    priceCents: 0,
+    requestedAt: later(end, -dayMs),
+  });
+  const completion = { status: 'completed', closedAt: end, awaitsPro: false, dueAt: null };
+  const booking = { ...requested, ...completion, ...overrides };
+  await ref('bookings', booking.id).set(booking);
+  return booking;
+}
+
+/** Returns the report id. */
+export async function submitReport(reporter, kind, targetId) {
+  const reportId = freshId();
+  await callAs(reporter, 'submitReport', { reportId, kind, targetId, reason: 'unkind' });
+  return reportId;
+}
+
+export async function removeReportedContent(reportId) {
+  const decision = { reportId, outcome: 'removed', note: 'Breaks the rules.' };
+  await callAs(await newAdmin(), 'decideReport', decision);
+}
