@@ -32,14 +32,45 @@ export interface RosterEntry {
   birthYear: number | null;
   /** Text, since `07` and `00` are numbers on a shirt. */
   jersey: string;
-  /** The owning parent, who is billed. */
+  /** The owning parent, who is billed. Only an active player has a parent and guardians here. */
   parentId: string | null;
   guardianIds: string[];
   /** Names, by uid. */
   guardianNames: Record<string, string>;
 }
 
+export const invitedRoles = ['family', 'assistant'] as const;
+
+export type InvitedRole = (typeof invitedRoles)[number];
+
+/** One for each team, role and address, so that twins' parents get a single mail. */
+export interface Invitation {
+  id: string;
+  teamId: string;
+  role: InvitedRole;
+  email: string;
+  tokenHash: string;
+  /** The players added by name whom it is for. With none, the parent picks any of their children. */
+  playerIds: string[];
+  status: 'sent' | 'accepted' | 'expired' | 'revoked';
+  expiresAt: Date;
+  acceptedBy: string | null;
+}
+
+/** Kept under `teams/{teamId}`, with the child's id, so that it goes when the player does. */
+export interface MedicalNote {
+  id: string;
+  contactName: string;
+  /** `+15125550134`, or empty. */
+  contactPhone: string;
+  allergies: string;
+}
+
+export const medicalNotesPath = (teamId: string) => `teams/${teamId}/medicalNotes` as const;
+
 export interface TeamsCollections {
   teams: Team;
   rosters: RosterEntry;
+  invitations: Invitation;
+  medicalNotes: MedicalNote;
 }

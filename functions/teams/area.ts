@@ -1,4 +1,38 @@
 import type { teamsCalls } from '../../data/teams/calls';
 import type { Area } from '../core/area';
+import { acceptInvitation, previewInvitation } from './acceptance';
+import {
+  expireInvitations,
+  resendInvitation,
+  revokeInvitation,
+  sendInvitation,
+} from './invitationHandlers';
+import {
+  addChildToTeam,
+  leaveTeam,
+  removeAssistant,
+  removePlayer,
+  savePlayer,
+} from './rosterHandlers';
+import { archiveTeam, createTeam, reopenTeam, updateTeam } from './teamHandlers';
 
-export const teamsArea = { handlers: {}, triggers: {}, jobs: {} } satisfies Area<typeof teamsCalls>;
+export const teamsArea = {
+  handlers: {
+    createTeam,
+    updateTeam,
+    archiveTeam,
+    reopenTeam,
+    savePlayer,
+    addChildToTeam,
+    removePlayer,
+    leaveTeam,
+    removeAssistant,
+    sendInvitation,
+    resendInvitation,
+    revokeInvitation,
+    previewInvitation,
+    acceptInvitation,
+  },
+  triggers: {},
+  jobs: { expireInvitations },
+} satisfies Area<typeof teamsCalls>;

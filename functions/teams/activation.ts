@@ -1,0 +1,102 @@
+/** Puts children on a roster inside a transaction, so that a team's lists change with its entries. */
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Child } from '../../data/family/records';
+import { medicalNotesPath, type RosterEntry, type Team } from '../../data/teams/records';
+import { unique } from '../../domain/lists';
+import { initialOf, soleMatch } from '../../domain/teams/roster';
+import { collection, read, readAll, readByIds, ref } from '../core/store';
+import { requireRunning } from './access';
+import { requireRosterCapacity } from './players';
+import { invitationsOf, queryChildEntries, playersOf } from './queries';
+
+interface JoiningChild {
+  child: Child;
+  /** The player, added by name, whom the parent says this child is. */
+  claimed?: RosterEntry;
+}
+
+/** What a roster keeps of a child's profile. */
+export async function buildRosterCopy(tx: Transaction, child: Child) {
+  const { firstName, birthYear, parentId, guardianIds } = child;
+  const guardians = await readByIds('users', guardianIds, tx);
+  const guardianNames = Object.fromEntries(guardians.map(({ id, name }) => [id, name]));
+  return { firstName, birthYear, parentId, guardianIds, guardianNames };
+}
+
+/** A player added by name who is plainly this child, and whom no other family was invited for. */
+async function findMatchingEntry(tx: Transaction, entry: RosterEntry) {
+  const match = soleMatch(await readAll(playersOf(entry.teamId, 'invited'), tx), entry);
+  if (!match) return undefined;
+  const openInvitations = invitationsOf(entry.teamId)
+    .where('playerIds', 'array-contains', match.id)
+    .where('status', '==', 'sent');
+  return (await readAll(openInvitations.limit(1), tx)).length === 0 ? match : undefined;
+}
+
+/** The note that the parent keeps on the child's other teams, so that they write it only once. */
+async function findMedicalNote(tx: Transaction, childId: string) {
+  const running = collection('teams')
+    .where('childIds', 'array-contains', childId)
+    .where('archivedAt', '==', null);
+  for (const team of await readAll(running)) {
+    const note = await read(ref(medicalNotesPath(team.id), childId), tx);
+    if (note) return note;
+  }
+  return undefined;
+}
+
+async function planActivation(tx: Transaction, teamId: string, { child, claimed }: JoiningChild) {
+  const [[earlier], copy, note] = await Promise.all([
+    readAll(queryChildEntries(child.id).where('teamId', '==', teamId), tx),
+    buildRosterCopy(tx, child),
+    findMedicalNote(tx, child.id),
+  ]);
+  // A child's profile has no last name. The parent's stands in until the coach corrects it.
+  const [, ...parentLastNames] = (copy.guardianNames[child.parentId] ?? '').split(/\s+/);
+  const own: RosterEntry = {
+    id: `${teamId}_${child.id}`,
+    lastInitial: initialOf(parentLastNames.at(-1) ?? ''),
+    jersey: '',
+    ...earlier,
+    ...copy,
+    teamId,
+    childId: child.id,
+    status: 'active',
+  };
+  const isOnTeam = earlier?.status === 'active';
+  const named = claimed ?? (isOnTeam ? undefined : await findMatchingEntry(tx, own));
+  return { own, named, note, isOnTeam };
+}
+
+/** Reads, then writes: the transaction's own reads must come before this. */
+export async function activateChildren(
+  tx: Transaction,
+  team: Team,
+  joiningChildren: readonly JoiningChild[],
+): Promise<void> {
+  requireRunning(team);
+  const plans = await Promise.all(
+    joiningChildren.map((joining) => planActivation(tx, team.id, joining)),
+  );
+  const addedCount = plans.filter((plan) => !plan.isOnTeam && !plan.named).length;
+  await requireRosterCapacity(tx, team.id, addedCount);
+
+  const claimedIds = new Set<string>();
+  for (const { own, named, note, isOnTeam } of plans) {
+    if (named && !claimedIds.has(named.id)) {
+      claimedIds.add(named.id);
+      const [id, duplicateId] = isOnTeam ? [own.id, named.id] : [named.id, own.id];
+      const lastInitial = named.lastInitial || own.lastInitial;
+      tx.set(ref('rosters', id), { ...own, lastInitial, jersey: named.jersey || own.jersey });
+      tx.delete(ref('rosters', duplicateId));
+    } else {
+      tx.set(ref('rosters', own.id), own);
+    }
+    if (note && !isOnTeam) tx.set(ref(medicalNotesPath(team.id), note.id), note);
+  }
+  const children = joiningChildren.map((joining) => joining.child);
+  tx.update(ref('teams', team.id), {
+    childIds: unique([...team.childIds, ...children.map((child) => child.id)]),
+    guardianIds: unique([...team.guardianIds, ...children.flatMap((child) => child.guardianIds)]),
+  });
+}

@@ -1,0 +1,147 @@
+import { adultRoles } from '../../data/account/records';
+import type { Child } from '../../data/family/records';
+import { pathTo } from '../../data/links';
+import { Refusal } from '../../data/refusal';
+import type { Team } from '../../data/teams/records';
+import { unansweredStatuses } from '../../domain/teams/invitations';
+import { registrantStatuses } from '../../domain/teams/roster';
+import { dayIn } from '../../domain/time';
+import { requireGoodStanding } from '../account/standing';
+import type { CallContext } from '../core/context';
+import { handler } from '../core/handler';
+import { notify, type NoticeDraft } from '../core/notify';
+import { collection, db, notFound, read, readAll, ref } from '../core/store';
+import { endTeamRegistrations } from '../discover/programs/rosterRemoval';
+import { readChildAsParent } from '../family/guardianship';
+import { readTeam, requireCoach, requireRunning } from './access';
+import { joinRoster, leaveRoster } from './membership';
+import { savePlayers } from './players';
+import { invitationsOf, queryChildEntries } from './queries';
+import { leaveStaff } from './staff';
+
+const limit = { perHour: 600 };
+const coaches = { roles: ['coach'], limit } as const;
+
+/** Tells others of a change at most once a day, so that a retry is silent. */
+function notifyOthers(
+  context: CallContext,
+  team: Team,
+  userIds: string[],
+  notice: Omit<NoticeDraft, 'topic'>,
+) {
+  const key = `${notice.key}/${team.id}/${dayIn(context.now, team.timeZone)}`;
+  const others = userIds.filter((id) => id !== context.caller.id);
+  return notify(context, others, { ...notice, key, topic: 'teams' });
+}
+
+export const savePlayer = handler(
+  'savePlayer',
+  { roles: ['coach'] },
+  async (context, { teamId, ...player }) =>
+    savePlayers(await requireCoach(context, teamId), [player]),
+);
+
+/** A child whose family signed up with this coach, or who is the coach's own. */
+async function readRegistrant({ caller }: CallContext, childId: string): Promise<Child> {
+  const signUps = collection('registrations')
+    .where('organizerId', '==', caller.id)
+    .where('childId', '==', childId)
+    .where('status', 'in', registrantStatuses);
+  const [child, [signUp]] = await Promise.all([
+    read(ref('children', childId)),
+    readAll(signUps.limit(1)),
+  ]);
+  if (!child || !(signUp || child.guardianIds.includes(caller.id))) throw notFound('child');
+  return child;
+}
+
+export const addChildToTeam = handler('addChildToTeam', coaches, async (context, input) => {
+  const team = requireRunning(await requireCoach(context, input.teamId));
+  await requireGoodStanding(context);
+  const child = await readRegistrant(context, input.childId);
+  await joinRoster(context, team.id, child);
+  await notifyOthers(context, team, child.guardianIds, {
+    key: `player-added/${child.id}`,
+    title: `${child.firstName} is on ${team.name}`,
+    body: 'See the schedule, and add an emergency contact.',
+    path: pathTo('Team', team.id),
+    aboutIds: [child.id],
+  });
+});
+
+/**
+ * Takes `playerId` off its invitations, revoking those left without a player, and deletes the entry
+ * if no child is linked to it. Returns the linked child's id, or null.
+ */
+const detachPlayer = (teamId: string, playerId: string) =>
+  db.runTransaction(async (tx) => {
+    const entry = await read(ref('rosters', playerId), tx);
+    if (entry?.teamId !== teamId) return null;
+    const forPlayer = invitationsOf(teamId).where('playerIds', 'array-contains', playerId);
+    for (const invitation of await readAll(forPlayer, tx)) {
+      const playerIds = invitation.playerIds.filter((id) => id !== playerId);
+      const isObsolete = playerIds.length === 0 && unansweredStatuses.includes(invitation.status);
+      const status = isObsolete ? 'revoked' : invitation.status;
+      tx.update(ref('invitations', invitation.id), { playerIds, status });
+    }
+    if (!entry.childId) tx.delete(ref('rosters', playerId));
+    return entry.childId;
+  });
+
+export const removePlayer = handler('removePlayer', coaches, async (context, input) => {
+  const team = await requireCoach(context, input.teamId);
+  const childId = await detachPlayer(team.id, input.playerId);
+  if (!childId) return;
+  await leaveRoster(context, team.id, childId);
+  await endTeamRegistrations(context, team.id, childId);
+  const child = await read(ref('children', childId));
+  if (!child) return;
+  await notifyOthers(context, team, child.guardianIds, {
+    key: `player-removed/${childId}`,
+    title: `${child.firstName} is no longer on ${team.name}`,
+    body: 'The coach has changed the roster.',
+    path: pathTo('Child', childId),
+    aboutIds: [childId],
+  });
+});
+
+export const leaveTeam = handler(
+  'leaveTeam',
+  { roles: adultRoles, limit },
+  async (context, { teamId, childId }) => {
+    const child = await readChildAsParent(context, childId);
+    const [entry] = await readAll(queryChildEntries(childId).where('teamId', '==', teamId));
+    if (!entry) throw notFound('team');
+    await leaveRoster(context, teamId, childId);
+    await endTeamRegistrations(context, teamId, childId);
+    const team = await readTeam(teamId);
+    await notifyOthers(context, team, [team.coachId], {
+      key: `player-left/${childId}`,
+      title: `${child.firstName} has left ${team.name}`,
+      body: `${context.caller.name} took ${child.firstName} off the roster.`,
+      path: pathTo('Team', teamId),
+      aboutIds: [childId, context.caller.id],
+    });
+  },
+);
+
+export const removeAssistant = handler(
+  'removeAssistant',
+  coaches,
+  async (context, { teamId, userId }) => {
+    const stepsDown = userId === context.caller.id;
+    const team = await (stepsDown ? readTeam(teamId) : requireCoach(context, teamId));
+    if (userId === team.coachId) {
+      throw new Refusal('not-allowed', 'The head coach can’t leave. Archive the season instead.');
+    }
+    await leaveStaff(context, teamId, userId);
+    if (!team.staffIds.includes(userId)) return;
+    await notifyOthers(context, team, [team.coachId, userId], {
+      key: `assistant-left/${userId}`,
+      title: `The coaches of ${team.name} have changed`,
+      body: `${stepsDown ? `${context.caller.name} is` : 'You are'} no longer an assistant coach.`,
+      path: pathTo('Team', teamId),
+      aboutIds: [userId],
+    });
+  },
+);

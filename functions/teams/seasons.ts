@@ -1,0 +1,42 @@
+import { pathTo } from '../../data/links';
+import { medicalNotesPath, type Team } from '../../data/teams/records';
+import type { Context } from '../core/context';
+import { notify } from '../core/notify';
+import { db, ref } from '../core/store';
+import { saveTeamListing } from '../discover/teamListing';
+import { syncTeamConversations } from '../messages/teamConversations';
+import { readTeam } from './access';
+import { revokeAllInvitations } from './invitations';
+import { cancelFutureEvents } from './schedule/prune';
+
+const getMemberIdsExceptCoach = (team: Team): string[] =>
+  [...team.staffIds, ...team.guardianIds].filter((id) => id !== team.coachId);
+
+/** Updates the listing and conversations of `teamId` from the team record. Idempotent. */
+export async function syncTeamCopies(context: Context, teamId: string): Promise<void> {
+  const team = await readTeam(teamId);
+  await Promise.all([saveTeamListing(context, team), syncTeamConversations(context, teamId)]);
+}
+
+/** Revokes invitations, cancels future events and deletes medical notes. History stays readable. */
+export async function archiveSeason(context: Context, team: Team): Promise<void> {
+  const archivedAt = await db.runTransaction(async (tx) => {
+    const at = (await readTeam(team.id, tx)).archivedAt ?? context.now;
+    tx.update(ref('teams', team.id), { archivedAt: at });
+    return at;
+  });
+  await Promise.all([
+    revokeAllInvitations(team.id),
+    cancelFutureEvents(context, team.id),
+    db.recursiveDelete(db.collection(medicalNotesPath(team.id))),
+    syncTeamCopies(context, team.id),
+  ]);
+  await notify(context, getMemberIdsExceptCoach(team), {
+    key: `team-archived/${team.id}/${archivedAt.toISOString()}`,
+    topic: 'teams',
+    title: `The season is over for ${team.name}`,
+    body: 'You can still read its results and announcements.',
+    path: pathTo('Team', team.id),
+    aboutIds: [],
+  });
+}

@@ -1,0 +1,65 @@
+import { Refusal } from '../../data/refusal';
+import type { Transaction } from 'firebase-admin/firestore';
+import { requireNotBarred } from '../account/standing';
+import { handler } from '../core/handler';
+import { db, notFound, read, ref } from '../core/store';
+import { requireCoach, requireRunning } from './access';
+import { queryStaffedTeams } from './queries';
+import { syncTeamCopies, archiveSeason } from './seasons';
+
+const maxRunningTeams = 30;
+const coaches = { roles: ['coach'], limit: { perHour: 120 } } as const;
+
+async function requireTeamQuota(tx: Transaction, coachId: string): Promise<void> {
+  const running = queryStaffedTeams(coachId).where('archivedAt', '==', null);
+  if ((await tx.get(running.count())).data().count >= maxRunningTeams) {
+    const sentence = `You can run up to ${maxRunningTeams} teams. Archive a finished season first.`;
+    throw new Refusal('too-many-teams', sentence);
+  }
+}
+
+/** A coach may set a team up while their check is pending; inviting waits until it is clear. */
+export const createTeam = handler('createTeam', coaches, async (context, { teamId, ...fields }) => {
+  const { caller, now } = context;
+  await requireNotBarred(context);
+  await db.runTransaction(async (tx) => {
+    const existing = await read(ref('teams', teamId), tx);
+    if (existing?.coachId === caller.id) return;
+    if (existing) throw notFound('team');
+    await requireTeamQuota(tx, caller.id);
+    tx.create(ref('teams', teamId), {
+      ...fields,
+      id: teamId,
+      listingId: `team-${teamId}`,
+      coachId: caller.id,
+      staffIds: [caller.id],
+      staffNames: { [caller.id]: caller.name },
+      guardianIds: [],
+      childIds: [],
+      createdAt: now,
+      archivedAt: null,
+    });
+  });
+  await syncTeamCopies(context, teamId);
+});
+
+export const updateTeam = handler('updateTeam', coaches, async (context, { teamId, ...fields }) => {
+  requireRunning(await requireCoach(context, teamId));
+  await ref('teams', teamId).update(fields);
+  await syncTeamCopies(context, teamId);
+});
+
+export const archiveTeam = handler('archiveTeam', coaches, async (context, { teamId }) =>
+  archiveSeason(context, await requireCoach(context, teamId)),
+);
+
+export const reopenTeam = handler('reopenTeam', coaches, async (context, { teamId }) => {
+  const team = await requireCoach(context, teamId);
+  if (team.archivedAt) {
+    await db.runTransaction(async (tx) => {
+      await requireTeamQuota(tx, team.coachId);
+      tx.update(ref('teams', teamId), { archivedAt: null });
+    });
+  }
+  await syncTeamCopies(context, teamId);
+});

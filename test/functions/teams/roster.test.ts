@@ -1,0 +1,202 @@
+import { getAnnouncementsId, getTeamChatId } from '../../../data/messages/ids';
+import { medicalNotesPath } from '../../../data/teams/records';
+import { range } from '../../../domain/lists';
+import { ref } from '../../../functions/core/store';
+import { savePlayers } from '../../../functions/teams/players';
+import { expectRefusal, readStored } from '../../support/backend';
+import { newProgram, register } from '../../support/discover';
+import { addChild, freshEmail, freshId } from '../../support/people';
+import { addEvent } from '../../support/schedule';
+import { freshToken, invite, joinTeam, newTeam, removeFromTeam } from '../../support/teams';
+import {
+  addNamedPlayer,
+  createCoach,
+  createParent,
+  readInvitations,
+  readNoticeTitles,
+  readRoster,
+} from './fixtures';
+
+const medicalNote = { contactName: 'Pat Lee', contactPhone: '+15125550134', allergies: 'Peanuts' };
+
+let coach, otherCoach, parent, childId, siblingId, team;
+
+beforeAll(async () => {
+  [coach, otherCoach, parent] = await Promise.all([
+    createCoach(),
+    createCoach({ name: 'Alex Moss' }),
+    createParent(),
+  ]);
+  childId = await addChild(parent);
+  siblingId = await addChild(parent, { firstName: 'Kit' });
+});
+
+async function createTeam() {
+  team = await newTeam({ coach });
+}
+
+async function acceptAssistantInvitation(person) {
+  const token = await invite(team, person.email, { role: 'assistant' });
+  await person.call('acceptInvitation', { token });
+}
+
+describe('adding players', () => {
+  beforeEach(createTeam);
+
+  test('keeps only the initial of a last name and the digits of a jersey', async () => {
+    await addNamedPlayer(team, { lastInitial: ' ávila', jersey: '#07' });
+    expect(await readRoster(team)).toMatchObject([{ lastInitial: 'Á', jersey: '07' }]);
+  });
+
+  test('refuses the 251st player', async () => {
+    const fields = { firstName: 'Sam', lastInitial: '', jersey: '' };
+    await savePlayers(
+      team,
+      range(250).map(() => ({ playerId: freshId(), ...fields })),
+    );
+    await expectRefusal('roster-full', addNamedPlayer(team));
+  });
+
+  test('adds a child who registered with the coach', async () => {
+    await register(parent, await newProgram(coach), childId);
+    await coach.call('addChildToTeam', { teamId: team.id, childId });
+    expect(await readRoster(team)).toMatchObject([{ childId, status: 'active' }]);
+  });
+
+  test('refuses a child who never registered with the coach', async () => {
+    const input = { teamId: team.id, childId: siblingId };
+    await expectRefusal('not-found', coach.call('addChildToTeam', input));
+  });
+
+  test('a joining child replaces the one named player who matches', async () => {
+    const playerId = await addNamedPlayer(team, { firstName: 'robin', lastInitial: 'L' });
+    await joinTeam(team, parent, [childId]);
+    expect(await readRoster(team)).toMatchObject([{ id: playerId, childId }]);
+  });
+});
+
+describe('removing players', () => {
+  beforeEach(createTeam);
+
+  test('removes the family from the team’s conversations before the call returns', async () => {
+    await joinTeam(team, parent, [childId]);
+    await removeFromTeam(team, childId);
+    for (const conversationId of [getTeamChatId(team.id), getAnnouncementsId(team.id)]) {
+      expect((await readStored('conversations', conversationId)).memberIds).toEqual([coach.uid]);
+    }
+  });
+
+  test('keeps the guardian while a sibling remains', async () => {
+    await joinTeam(team, parent, [childId, siblingId]);
+    await removeFromTeam(team, childId);
+    const expected = { guardianIds: [parent.uid], childIds: [siblingId] };
+    expect(await readStored('teams', team.id)).toMatchObject(expected);
+  });
+
+  test('deletes the player’s medical note', async () => {
+    await joinTeam(team, parent, [childId]);
+    await ref(medicalNotesPath(team.id), childId).set(medicalNote);
+    await removeFromTeam(team, childId);
+    expect(await readStored(medicalNotesPath(team.id), childId)).toBeUndefined();
+  });
+
+  test('notifies the coach when a parent takes a child off the team', async () => {
+    await joinTeam(team, parent, [childId]);
+    await parent.call('leaveTeam', { teamId: team.id, childId });
+    const titles = await readNoticeTitles(coach, `/team/${team.id}`);
+    expect(titles).toContain('Robin has left Maple Foxes');
+  });
+});
+
+describe('assistants', () => {
+  beforeEach(createTeam);
+
+  test('a coach with a pending check cannot accept', async () => {
+    const pendingCoach = await createCoach({ verifyStatus: 'pending' });
+    await expectRefusal('pro-unverified', acceptAssistantInvitation(pendingCoach));
+  });
+
+  test('a parent cannot accept', async () => {
+    await expectRefusal('not-a-coach', acceptAssistantInvitation(parent));
+  });
+
+  test('an assistant can schedule an event', async () => {
+    await acceptAssistantInvitation(otherCoach);
+    const eventId = await addEvent(otherCoach, team.id);
+    expect(await readStored('events', eventId)).toMatchObject({ teamId: team.id });
+  });
+
+  test('a removed assistant cannot schedule an event', async () => {
+    await acceptAssistantInvitation(otherCoach);
+    await coach.call('removeAssistant', { teamId: team.id, userId: otherCoach.uid });
+    await expectRefusal('not-found', addEvent(otherCoach, team.id));
+  });
+});
+
+describe('calls reserved for the head coach', () => {
+  const inputsByCall = Object.entries({
+    updateTeam: { name: 'Renamed', season: 'Fall', sport: 'soccer', timeZone: 'America/Denver' },
+    archiveTeam: {},
+    reopenTeam: {},
+    savePlayer: { playerId: freshId(), firstName: 'June', lastInitial: '', jersey: '' },
+    addChildToTeam: { childId: freshId() },
+    removePlayer: { playerId: freshId() },
+    removeAssistant: { userId: freshId() },
+    sendInvitation: { invitees: [{ email: freshEmail(), token: freshToken() }] },
+    resendInvitation: { invitationId: freshId(), token: freshToken() },
+    revokeInvitation: { invitationId: freshId() },
+  });
+  let unrelatedTeam;
+
+  beforeAll(async () => {
+    unrelatedTeam = await newTeam({ coach });
+    await createTeam();
+    await acceptAssistantInvitation(otherCoach);
+  });
+
+  test.each(inputsByCall)('%s refuses another team’s coach', (name, input) =>
+    expectRefusal('not-found', otherCoach.call(name, { ...input, teamId: unrelatedTeam.id })),
+  );
+
+  test.each(inputsByCall)('%s refuses an assistant', (name, input) =>
+    expectRefusal('not-allowed', otherCoach.call(name, { ...input, teamId: team.id })),
+  );
+
+  test('savePlayer refuses the id of another team’s player', async () => {
+    const playerId = await addNamedPlayer(unrelatedTeam);
+    await expectRefusal('not-found', addNamedPlayer(team, { playerId }));
+  });
+});
+
+describe('an archived season', () => {
+  let eventId;
+
+  beforeAll(async () => {
+    await createTeam();
+    await joinTeam(team, parent, [childId]);
+    await ref(medicalNotesPath(team.id), childId).set(medicalNote);
+    await invite(team, freshEmail());
+    eventId = await addEvent(coach, team.id);
+    await coach.call('archiveTeam', { teamId: team.id });
+  });
+
+  test('has its future events cancelled', async () => {
+    expect(await readStored('events', eventId)).toMatchObject({ status: 'cancelled' });
+  });
+
+  test('has its open invitations revoked', async () => {
+    const statuses = (await readInvitations(team)).map(({ status }) => status);
+    expect(statuses.sort()).toEqual(['accepted', 'revoked']);
+  });
+
+  test('keeps no medical notes', async () => {
+    expect(await readStored(medicalNotesPath(team.id), childId)).toBeUndefined();
+  });
+
+  test('accepts new players only after it is reopened', async () => {
+    await expectRefusal('team-archived', addNamedPlayer(team));
+    await coach.call('reopenTeam', { teamId: team.id });
+    await addNamedPlayer(team);
+    expect(await readRoster(team)).toHaveLength(2);
+  });
+});
