@@ -1,3 +1,117 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Query } from 'firebase-admin/firestore';
+import type { Booking } from '../../data/booking/records';
+import { standingOf } from '../../domain/account/standing';
+import {
+  cancelIfOpen,
+  syncChildren,
+  removeChild,
+  removeUser,
+} from '../../domain/booking/participants';
+import { applyToSeries, getThreadBookingId } from '../../domain/booking/series';
+import { openStatuses } from '../../domain/booking/status';
+import { grouped, unique } from '../../domain/lists';
+import type { Context } from '../core/context';
 import type { Lifecycle } from '../core/lifecycle';
+import { collection, deleteByQuery, readAll, readByIds, ref } from '../core/store';
+import { updateBookings } from './bookingStore';
 
-export const bookingLifecycle: Lifecycle = {};
+const queryByPro = (proId: string) => collection('bookings').where('proId', '==', proId);
+const queryByParent = (parentId: string) =>
+  collection('bookings').where('parentId', '==', parentId);
+const queryByGuardian = (uid: string) =>
+  collection('bookings').where('guardianIds', 'array-contains', uid);
+const queryByChild = (childId: string) =>
+  collection('bookings').where('childIds', 'array-contains', childId);
+
+const queryOwnRecords = (uid: string) => ({
+  weeklyHours: collection('availability').where('trainerId', '==', uid),
+  blockedDates: collection('blockedDates').where('trainerId', '==', uid),
+  regulars: collection('regulars').where('proId', '==', uid),
+  seatAlerts: collection('seatAlerts').where('userId', '==', uid),
+});
+
+/** Updates one series per batch, so that each series sends one notice. */
+async function updateAll(
+  context: Context,
+  bookings: Booking[],
+  transition: (booking: Booking) => Booking,
+) {
+  const stale = bookings.filter((booking) => !isDeepStrictEqual(transition(booking), booking));
+  for (const weeks of grouped(stale, getThreadBookingId).values()) {
+    const ids = unique(weeks.map(({ id }) => id));
+    await updateBookings(context, { ids, plan: (current) => applyToSeries(current, transition) });
+  }
+}
+
+async function updateName(bookings: Query<Booking>, field: 'proName' | 'parentName', name: string) {
+  const stale = (await readAll(bookings)).filter((booking) => booking[field] !== name);
+  await Promise.all(stale.map(({ id }) => ref('bookings', id).update({ [field]: name })));
+}
+
+export const bookingLifecycle: Lifecycle = {
+  async userChanged(_, { id, name }) {
+    await updateName(queryByPro(id), 'proName', name);
+    await updateName(queryByParent(id), 'parentName', name);
+  },
+
+  async proChanged(context, pro) {
+    if (standingOf(pro, context.now) !== 'barred') return;
+    const open = await readAll(queryByPro(pro.id).where('status', 'in', openStatuses));
+    await updateAll(context, open, (booking) => cancelIfOpen(booking, 'pinnie', context.now));
+  },
+
+  async childChanged(context, child) {
+    const bookings = await readAll(queryByChild(child.id));
+    const children = await readByIds(
+      'children',
+      unique(bookings.flatMap(({ childIds }) => childIds)),
+    );
+    await updateAll(context, bookings, (booking) => syncChildren(booking, children, context.now));
+  },
+
+  async eraseChild(context, child) {
+    const bookings = await readAll(queryByChild(child.id));
+    await updateAll(context, bookings, (booking) => removeChild(booking, child.id, context.now));
+  },
+
+  async eraseUser(context, { id }) {
+    const queries: Query[] = [
+      ...Object.values(queryOwnRecords(id)),
+      collection('regulars').where('parentId', '==', id),
+      collection('seatAlerts').where('proId', '==', id),
+    ];
+    await Promise.all(queries.map(deleteByQuery));
+    const bookings = await Promise.all(
+      [queryByPro, queryByParent, queryByGuardian].map((buildQuery) => readAll(buildQuery(id))),
+    );
+    await updateAll(context, bookings.flat(), (booking) => removeUser(booking, id, context.now));
+  },
+
+  exportChild: async (child) => ({ bookings: await readAll(queryByChild(child.id)) }),
+
+  async exportUser({ id }) {
+    const sections: Record<string, Query> = {
+      bookings: queryByGuardian(id),
+      ...queryOwnRecords(id),
+    };
+    const sectionEntries = Object.entries(sections).map(async ([name, query]) => [
+      name,
+      await readAll(query),
+    ]);
+    // A pro's export omits all data about the families.
+    const appointments = (await readAll(queryByPro(id))).map(
+      ({ start, end, place, status, priceCents }) => ({
+        start,
+        end,
+        place,
+        status,
+        priceCents,
+      }),
+    );
+    return {
+      ...Object.fromEntries(await Promise.all(sectionEntries)),
+      bookingsAsPro: appointments,
+    };
+  },
+};

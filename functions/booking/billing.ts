@@ -1,0 +1,60 @@
+/** Synchronizes the invoice and the client record with a booking. */
+import { bookingKindLabels, type Booking } from '../../data/booking/records';
+import { isBillable } from '../../domain/booking/transitions';
+import { dayIn } from '../../domain/time';
+import { formatDay } from '../../domain/timeLabels';
+import type { Context } from '../core/context';
+import { read, ref } from '../core/store';
+import { recordClient } from '../money/clients';
+import { updateInvoice } from '../money/invoiceStore';
+import { issueInvoice, withdrawInvoice } from '../money/issue';
+
+function getInvoiceTerms({ kind, start, timeZone, priceCents }: Booking) {
+  const dueDate = dayIn(start, timeZone);
+  const label = `${bookingKindLabels[kind]} on ${formatDay(dueDate, 'date')}`;
+  return { dueDate, items: [{ label, amountCents: priceCents }] };
+}
+
+/** False once `parentId` is erased or removed as a guardian; no new records are created for them. */
+const isPayerGuardian = ({ guardianIds, parentId }: Booking) => guardianIds.includes(parentId);
+
+async function syncInvoice(context: Context, booking: Booking): Promise<void> {
+  const { id: bookingId, invoiceId, proId: issuerId, parentId: payerId, childIds } = booking;
+  if (!invoiceId) return;
+  if (!isBillable(booking)) return withdrawInvoice(context, invoiceId);
+  if (!isPayerGuardian(booking)) return;
+
+  // A closed booking's invoice is issued only if missing: its pro may since have been erased.
+  if (booking.status === 'confirmed' || !(await read(ref('invoices', invoiceId)))) {
+    const parties = { issuerId, payerId, childIds };
+    await issueInvoice(context, { ...parties, ...getInvoiceTerms(booking), invoiceId, bookingId });
+  }
+  // A concurrent cancellation may have run before the invoice existed.
+  const latest = (await read(ref('bookings', bookingId))) ?? booking;
+  if (!isBillable(latest)) return withdrawInvoice(context, invoiceId);
+
+  const kind = booking.lastChange?.kind;
+  if (kind === 'moved' || kind === 'autoMoved') {
+    await updateInvoice(invoiceId, (invoice) => ({
+      ...invoice,
+      ...getInvoiceTerms(latest),
+      lastReminder:
+        invoice.dueDate === getInvoiceTerms(latest).dueDate ? invoice.lastReminder : null,
+    }));
+  }
+}
+
+async function syncInvoices(context: Context, bookings: Booking[]): Promise<void> {
+  // Sequential, because every invoice updates the same tally document.
+  for (const booking of bookings) await syncInvoice(context, booking);
+}
+
+export async function syncBilling(context: Context, bookings: Booking[]): Promise<void> {
+  const confirmedBooking = bookings.find(
+    (booking) => booking.status === 'confirmed' && isPayerGuardian(booking),
+  );
+  await Promise.all([
+    confirmedBooking && recordClient(context, confirmedBooking),
+    syncInvoices(context, bookings),
+  ]);
+}

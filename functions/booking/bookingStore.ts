@@ -1,0 +1,137 @@
+/**
+ * Writes bookings and their holds in one batch with optimistic concurrency. Transactions would
+ * lock the day's bucket, and concurrent callers would abort one another.
+ */
+import { setTimeout as sleep } from 'node:timers/promises';
+import { GrpcStatus, type DocumentSnapshot } from 'firebase-admin/firestore';
+import type { Booking, Hold } from '../../data/booking/records';
+import { Refusal } from '../../data/refusal';
+import { buildExpiredRefusal } from '../../domain/booking/transitions';
+import { getBookingHolds, isHoldActive, isSameHold } from '../../domain/booking/holds';
+import { getNextDueTime } from '../../domain/booking/status';
+import { hourMs, later } from '../../domain/time';
+import type { Context } from '../core/context';
+import { collection, db, failedWith, readAll, ref } from '../core/store';
+import { runSideEffects } from './sideEffects';
+import { getOwnerHolds, readBuckets, stageBuckets, type LoadedBucket } from './holdBuckets';
+
+const maxAttempts = 25;
+const conflictStatuses = [
+  GrpcStatus.NOT_FOUND,
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.ABORTED,
+];
+
+/** Holds that belong to other bookings. */
+export interface OtherHolds {
+  proHolds: Hold[];
+  getChildHolds(childId: string): Hold[];
+}
+
+interface BookingUpdate {
+  ids: readonly string[];
+  /** Maps the stored bookings to their next state. An identical object is not written. */
+  plan(current: Booking[]): Booking[];
+  /** Throws if a changed booking conflicts with `otherHolds`. */
+  validate?(booking: Booking, otherHolds: OtherHolds): void;
+}
+
+function getOtherHolds({ id, proId }: Booking, buckets: LoadedBucket[]): OtherHolds {
+  const excludeOwn = (holds: Hold[]) => holds.filter((hold) => hold.bookingId !== id);
+  return {
+    proHolds: excludeOwn(getOwnerHolds(buckets, 'holds', proId)),
+    getChildHolds: (childId) => excludeOwn(getOwnerHolds(buckets, 'childHolds', childId)),
+  };
+}
+
+/** Detects a hold that a concurrent call with a later clock has already removed as expired. */
+function hasLostHold(
+  before: Booking,
+  after: Booking[],
+  buckets: LoadedBucket[],
+  now: Date,
+): boolean {
+  const lists = [
+    getOwnerHolds(buckets, 'holds', before.proId),
+    ...before.childIds.map((childId) => getOwnerHolds(buckets, 'childHolds', childId)),
+  ];
+  const includesHold = (holds: Hold[], hold: Hold) =>
+    holds.some((other) => isSameHold(other, hold));
+  return getBookingHolds(before)
+    .filter(
+      (hold) =>
+        hold.expiresAt &&
+        isHoldActive(hold, now) &&
+        includesHold(after.flatMap(getBookingHolds), hold),
+    )
+    .some((hold) => !lists.every((holds) => includesHold(holds, hold)));
+}
+
+/** At most an hour from `now`, so that the job retries the side effects of an interrupted call. */
+function getDueTimeAfterChange(booking: Booking, now: Date): Date {
+  const [next, recheck] = [getNextDueTime(booking, now), later(now, hourMs)];
+  return next && next < recheck ? next : recheck;
+}
+
+async function attemptCommit(
+  { ids, plan, validate }: BookingUpdate,
+  now: Date,
+): Promise<Booking[]> {
+  const snapshots = (await db.getAll(
+    ...ids.map((id) => ref('bookings', id)),
+  )) as DocumentSnapshot<Booking>[];
+  const current = snapshots.flatMap((snapshot) => snapshot.data() ?? []);
+  const planned = plan(current);
+  const changed = planned.filter((booking) => !current.includes(booking));
+  if (changed.length === 0) return planned;
+
+  const replaced = current.filter((booking) => changed.some(({ id }) => id === booking.id));
+  const buckets = await readBuckets([...replaced, ...changed]);
+  if (replaced.some((before) => hasLostHold(before, changed, buckets, now)))
+    throw buildExpiredRefusal();
+
+  const batch = db.batch();
+  stageBuckets(batch, buckets, changed, now);
+  for (const booking of changed) {
+    validate?.(booking, getOtherHolds(booking, buckets));
+    const { id, ...fields } = { ...booking, dueAt: getDueTimeAfterChange(booking, now) };
+    const lastUpdateTime = snapshots.find((snapshot) => snapshot.id === id)?.updateTime;
+    if (lastUpdateTime) batch.update(ref('bookings', id), fields, { lastUpdateTime });
+    else batch.create(ref('bookings', id), { id, ...fields });
+  }
+  await batch.commit();
+  return planned;
+}
+
+async function commitWithRetry(update: BookingUpdate, now: Date): Promise<Booking[]> {
+  for (let attempt = 1; attempt <= maxAttempts; attempt++) {
+    try {
+      return await attemptCommit(update, now);
+    } catch (error) {
+      if (!failedWith(error, ...conflictStatuses)) throw error;
+      await sleep(Math.random() * Math.min(200 * attempt, 1000));
+    }
+  }
+  throw new Refusal('busy', 'A lot of people are booking right now. Please try again.');
+}
+
+/** Atomically updates bookings of one pro, then runs their side effects. */
+export async function updateBookings(context: Context, update: BookingUpdate): Promise<Booking[]> {
+  const bookings = await commitWithRetry(update, context.now);
+  await runSideEffects(context, bookings);
+  return bookings;
+}
+
+export async function updateBooking(
+  context: Context,
+  bookingId: string,
+  transition: (booking: Booking) => Booking,
+): Promise<Booking | undefined> {
+  return (
+    await updateBookings(context, { ids: [bookingId], plan: (found) => found.map(transition) })
+  )[0];
+}
+
+export const readSeries = (seriesId: string) =>
+  readAll(collection('bookings').where('seriesId', '==', seriesId));

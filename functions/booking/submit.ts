@@ -1,0 +1,92 @@
+/** Shared by all new requests: loads the parties and stores the bookings idempotently. */
+import type { Booking } from '../../data/booking/records';
+import { Refusal } from '../../data/refusal';
+import { applyConfirmation, buildBooking } from '../../domain/booking/transitions';
+import { getTotalCents, mergeLastChanges } from '../../domain/booking/series';
+import { roleByKind, getSharedGuardianIds } from '../../domain/booking/sides';
+import { formatCents } from '../../domain/cents';
+import type { CallContext } from '../core/context';
+import { notFound, read, ref } from '../core/store';
+import { readOwnChild } from '../family/guardianship';
+import { updateBookings, type OtherHolds } from './bookingStore';
+import { requireNotSelf } from './schedule';
+import { isRegular } from './regulars';
+
+type Terms = Pick<Booking, 'start' | 'end' | 'timeZone' | 'place' | 'priceCents'> &
+  Partial<Pick<Booking, 'eventId' | 'seriesId'>>;
+
+interface Submission {
+  startsById: Record<string, Date>;
+  quotedCents: number | undefined;
+  /** Throws if `start` is not bookable. */
+  getTerms(start: Date): Terms;
+  validate(booking: Booking, otherHolds: OtherHolds): void;
+}
+
+export async function readParties(
+  context: CallContext,
+  { kind, proId, childIds, note }: Pick<Booking, 'kind' | 'proId' | 'childIds' | 'note'>,
+) {
+  const { caller, now } = context;
+  requireNotSelf(context, proId);
+  const [pro, regular, ...children] = await Promise.all([
+    read(ref('users', proId)),
+    isRegular(proId, caller.id),
+    ...childIds.map((childId) => readOwnChild(context, childId)),
+  ]);
+  if (!pro || pro.deletedAt || pro.role !== roleByKind[kind]) throw notFound('pro');
+  const guardianIds = getSharedGuardianIds(children);
+  if (children.some(({ parentId }) => !guardianIds.includes(parentId))) {
+    throw new Refusal('different-families', 'Book children from different families separately.');
+  }
+  const fields = {
+    kind,
+    proId,
+    proName: pro.name,
+    parentId: caller.id,
+    parentName: caller.name,
+    childIds,
+    childNames: Object.fromEntries(children.map(({ id, firstName }) => [id, firstName])),
+    guardianIds,
+    note,
+    requestedAt: now,
+  };
+  return { fields, regular };
+}
+
+export async function submitRequest(
+  context: CallContext,
+  { fields, regular }: Awaited<ReturnType<typeof readParties>>,
+  { startsById, quotedCents, getTerms, validate }: Submission,
+): Promise<void> {
+  function requireSameRequest({ id, parentId, proId, start, sequence }: Booking): void {
+    if (parentId !== fields.parentId) throw notFound('booking');
+    const mayHaveMoved = sequence > 1;
+    if (proId === fields.proId && (mayHaveMoved || +start === Number(startsById[id]))) return;
+    const sentence = 'Your earlier request went through. You’ll find it in your bookings.';
+    throw new Refusal('already-requested', sentence);
+  }
+
+  function buildBookings(): Booking[] {
+    const bookings = Object.entries(startsById).map(([id, start]) =>
+      buildBooking({ id, ...fields, ...getTerms(start) }),
+    );
+    const totalCents = getTotalCents(bookings);
+    if (quotedCents !== undefined && quotedCents !== totalCents) {
+      const sentence = `The price has just changed to ${formatCents(totalCents)}. Check it and send again.`;
+      throw new Refusal('price-changed', sentence);
+    }
+    return mergeLastChanges(
+      regular ? bookings.map((booking) => applyConfirmation(booking, 'autoConfirmed')) : bookings,
+    );
+  }
+
+  await updateBookings(context, {
+    ids: Object.keys(startsById),
+    plan(earlier) {
+      earlier.forEach(requireSameRequest);
+      return earlier.length > 0 ? earlier : buildBookings();
+    },
+    validate,
+  });
+}
