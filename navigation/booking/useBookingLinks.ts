@@ -1,0 +1,48 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Images from 'lucide-react-native/icons/images';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { MenuItem } from '../../components/Menu';
+import type { Booking, BookingSide } from '../../data/booking/records';
+import { getBookingThreadId } from '../../data/messages/ids';
+import { getThreadBookingId } from '../../domain/booking/series';
+import { formatCents } from '../../domain/cents';
+import { useAppNavigation } from '../useAppNavigation';
+
+/** Menu items that lead from a booking to its thread, invoice, delivery and a repeat booking. */
+export function useBookingLinks(booking: Booking, side: BookingSide): MenuItem[] {
+  const { navigate } = useAppNavigation();
+  const { id: bookingId, kind, status, proId, invoiceId } = booking;
+  const conversationId = getBookingThreadId(getThreadBookingId(booking));
+  const items: MenuItem[] = [
+    {
+      icon: MessageCircle,
+      title: 'Messages',
+      detail: `With ${side === 'pro' ? booking.parentName : booking.proName}`,
+      onPress: () => navigate('Thread', { conversationId }),
+    },
+  ];
+  if (invoiceId) {
+    items.push({
+      icon: ReceiptText,
+      title: 'Invoice',
+      detail: formatCents(booking.priceCents),
+      onPress: () => navigate('Invoice', { invoiceId }),
+    });
+  }
+  if (kind === 'media' && status === 'completed') {
+    items.push({
+      icon: Images,
+      title: 'Photos and videos',
+      onPress: () => navigate('Delivery', { bookingId }),
+    });
+  }
+  if (side === 'family' && status !== 'requested') {
+    items.push({
+      icon: CalendarPlus,
+      title: 'Book again',
+      onPress: () => navigate(kind === 'media' ? 'ProposeGig' : 'Book', { proId }),
+    });
+  }
+  return items;
+}
