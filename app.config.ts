@@ -18,6 +18,7 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: ink },
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: ink },
+  extra: { hasMapsKey: Boolean(mapsKey) },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: ink }],
     [

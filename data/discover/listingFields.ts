@@ -1,5 +1,6 @@
 /** A listing's rules, once for the editor and the server. */
 import { z } from 'zod';
+import { centsAsTyped } from '../../domain/cents';
 import { getContentErrors } from '../../domain/discover/content';
 import {
   cents,
@@ -13,7 +14,13 @@ import {
   typedCents,
   zip,
 } from '../fields';
-import { ageGroups, listingTypeLabels, skillLabels } from './records';
+import {
+  ageGroups,
+  listingTypeLabels,
+  skillLabels,
+  type ListingCore,
+  type RegistrationTerms,
+} from './records';
 
 const capacityHint = 'Enter a whole number from 1 to 5,000, or leave it empty.';
 const capacity = z.int(capacityHint).min(1, capacityHint).max(5000, capacityHint).nullable();
@@ -66,7 +73,23 @@ export function checkTypeFields(fields: ListingFields, check: z.RefinementCtx): 
 }
 
 export const termsForm = z.object(typedTerms);
-export const listingForm = listingFields.extend(typedTerms).superRefine(checkTypeFields);
+export const listingForm = listingFields
+  .extend({ ...typedTerms, publish: z.boolean() })
+  .superRefine(checkTypeFields);
 
 export type TypedTerms = z.input<typeof termsForm>;
 export type TypedListing = z.input<typeof listingForm>;
+export type ListingFormValues = z.output<typeof listingForm>;
+
+export const toTypedTerms = (terms: RegistrationTerms): TypedTerms => ({
+  registrationOpen: terms.registrationOpen,
+  feeCents: centsAsTyped(terms.feeCents),
+  capacity: terms.capacity?.toString() ?? '',
+});
+
+/** The editor's initial values. Parsing drops the fields of `listing` that are not editable. */
+export const toTypedListing = (listing: ListingCore): TypedListing => ({
+  ...listing,
+  ...toTypedTerms(listing),
+  publish: listing.chosenStatus === 'draft',
+});

@@ -35,6 +35,8 @@ export const ageGroups = [
   'U6', 'U7', 'U8', 'U9', 'U10', 'U11', 'U12', 'U13', 'U14', 'U15', 'U16', 'U17', 'U18',
 ] as const;
 
+export const ageGroupOptions = ageGroups.map((group) => ({ value: group, label: group }));
+
 export type ListingType = keyof typeof listingTypeLabels;
 /** What a coach or organizer lists, and families register for. */
 export type ProgramType = Exclude<ListingType, 'trainer' | 'media'>;

@@ -3,9 +3,18 @@ import type { AgeGroup, Listing, ListingType, Skill } from './records';
 
 export const searchDistances = [5, 10, 25, 50] as const;
 
+export const searchPageSize = 20;
+
 export interface Point {
   lat: number;
   lng: number;
+}
+
+/** The point that distances are measured from. */
+export interface SearchOrigin extends Point {
+  source: 'device' | 'zip';
+  /** Such as `Near Cedar Park, TX`. */
+  label: string;
 }
 
 /** Null means any. */

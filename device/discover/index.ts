@@ -1,1 +1,5 @@
-export const discoverDevice = {};
+import { location } from './location';
+import { createMapView } from './mapView';
+import { shareLink } from './shareLink';
+
+export const discoverDevice = { location, MapView: createMapView(), shareLink };

@@ -44,10 +44,6 @@ export function formatAges({ ageGroups: selected }: Pick<Listing, 'ageGroups'>):
   return ranges.map(({ first, last }) => (first === last ? first : `${first}–${last}`)).join(', ');
 }
 
-/** `4.0 (1)`. */
-export const formatRating = (rating: Pick<Listing, 'ratingAvg' | 'ratingCount'>): string =>
-  `${rating.ratingAvg.toFixed(1)} (${rating.ratingCount})`;
-
 /** `Trainer · Baseball, Softball`. */
 export const formatTypeAndSports = (listing: Listing): string =>
   `${listingTypeLabels[listing.type]} · ${listSports(getListingSports(listing))}`;

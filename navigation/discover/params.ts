@@ -1,1 +1,9 @@
-export type DiscoverParams = object;
+import type { ProgramType } from '../../data/discover/records';
+
+export interface DiscoverParams {
+  Listing: { listingId: string };
+  Explore: undefined;
+  MyListings: undefined;
+  NewListing: { type: ProgramType; teamId?: string };
+  EditListing: { listingId: string };
+}

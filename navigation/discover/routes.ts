@@ -1,6 +1,20 @@
+import Compass from 'lucide-react-native/icons/compass';
+import { adultRoles, proRoles } from '../../data/account/records';
 import type { AreaTabs, Routes } from '../types';
+import { DiscoverRoute } from './DiscoverRoute';
+import { EditListingRoute, NewListingRoute } from './editorRoutes';
+import { ListingRoute } from './ListingRoute';
+import { MyListingsRoute } from './MyListingsRoute';
 import type { DiscoverParams } from './params';
 
-export const discoverRoutes: Routes<DiscoverParams> = {};
+export const discoverRoutes: Routes<DiscoverParams> = {
+  Listing: { component: ListingRoute, audience: adultRoles },
+  Explore: { component: DiscoverRoute, audience: adultRoles },
+  MyListings: { component: MyListingsRoute, audience: proRoles },
+  NewListing: { component: NewListingRoute, audience: ['coach'] },
+  EditListing: { component: EditListingRoute, audience: proRoles },
+};
 
-export const discoverTabs: AreaTabs = {};
+export const discoverTabs: AreaTabs = {
+  Discover: { component: DiscoverRoute, icon: Compass },
+};

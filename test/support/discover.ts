@@ -1,47 +1,47 @@
-/** Listings and registrations for one test, made through the server's calls. */
-import { setTimeout as pause } from 'node:timers/promises';
-import { dayIn, shiftDay } from '../../domain/time';
-import { read, ref } from '../../functions/core/store';
+/** Listings and registrations for one test, created by running the handlers in this process. */
+import { callAt, readStored, waitUntil } from './backend';
+import { getDayFromToday } from './dates';
 import { addChild, freshId, newParent } from './people';
 
-export const daysFromToday = (days) => shiftDay(dayIn(new Date(), 'America/Chicago'), days);
+const letterByHexDigit = 'abcdefghiklmnopr';
 
-/** A word that no other test's listing holds, to search by. */
-export const freshWord = () =>
-  `Z${[...freshId().slice(0, 8)].map((digit) => 'abcdefghiklmnopr'[parseInt(digit, 16)]).join('')}`;
-
-/** A trainer's or media pro's own listing, once the trigger on their profile has made it. */
-export async function listingOf(pro) {
-  for (;;) {
-    const listing = await read(ref('listings', pro.uid));
-    if (listing) return listing;
-    await pause(150);
-  }
+/** Returns a search term that matches no other test's listings. */
+export function createUniqueWord() {
+  const letters = [...freshId().slice(0, 8)].map((digit) => letterByHexDigit[parseInt(digit, 16)]);
+  return `Z${letters.join('')}`;
 }
 
-/** What `saveListing` takes for a five-day camp that starts in 30 days. */
-export const campFields = (given = {}) => ({
+/** Resolves to a trainer's or media pro's listing, once the profile's trigger has created it. */
+export const waitForListing = (pro) =>
+  waitUntil(async () => {
+    const listing = await readStored('listings', pro.uid);
+    if (!listing) throw new Error(`listings/${pro.uid} does not exist.`);
+    return listing;
+  });
+
+/** The `saveListing` input of a published five-day camp that starts in 30 days. */
+export const buildCampInput = (overrides = {}) => ({
   listingId: freshId(),
   type: 'camp',
   title: 'Summer Skills Camp',
   sport: 'soccer',
   zip: '78613',
   address: '1901 Sun Chase Blvd',
-  startDate: daysFromToday(30),
-  endDate: daysFromToday(34),
+  startDate: getDayFromToday(30),
+  endDate: getDayFromToday(34),
   feeCents: 15000,
   publish: true,
-  ...given,
+  ...overrides,
 });
 
-/** A published camp, unless told otherwise. Gives the listing's id. */
-export async function newProgram(coach, given = {}) {
-  const fields = campFields(given);
-  await coach.call('saveListing', fields);
-  return fields.listingId;
+/** Saves `buildCampInput(overrides)` as `coach`, and returns the listing id. */
+export async function newProgram(coach, overrides = {}) {
+  const input = buildCampInput(overrides);
+  await callAt(new Date(), coach)('saveListing', input);
+  return input.listingId;
 }
 
-export const newTryout = (coach, teamId, given = {}) =>
+export const newTryout = (coach, teamId, overrides = {}) =>
   newProgram(coach, {
     type: 'tryout',
     title: 'Fall Tryout',
@@ -49,18 +49,19 @@ export const newTryout = (coach, teamId, given = {}) =>
     startTime: '09:00',
     endTime: '11:00',
     feeCents: null,
-    ...given,
+    ...overrides,
   });
 
-/** Gives the registration's id. */
-export async function register(parent, listingId, childId) {
-  const reply = await parent.call('registerChildren', { listingId, childIds: [childId] });
-  return reply.registrationIds[0];
+/** Returns the registration id. */
+export async function registerChild(parent, listingId, childId) {
+  const call = callAt(new Date(), parent);
+  const { registrationIds } = await call('registerChildren', { listingId, childIds: [childId] });
+  return registrationIds[0];
 }
 
-/** A new parent whose child is signed up for the program. */
+/** Returns a new parent, with the `childId` and `registrationId` of a sign-up for the program. */
 export async function newSignUp(listingId, { firstName = 'Robin', ...profile } = {}) {
   const parent = await newParent(profile);
   const childId = await addChild(parent, { firstName });
-  return { ...parent, childId, registrationId: await register(parent, listingId, childId) };
+  return { ...parent, childId, registrationId: await registerChild(parent, listingId, childId) };
 }

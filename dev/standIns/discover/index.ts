@@ -1,3 +1,7 @@
+import { Platform } from 'react-native';
 import type { Device } from '../../../device';
+import { KeylessMap } from './KeylessMap';
 
-export const discoverStandIns: Partial<Device> = {};
+/** Phones keep the real map. */
+export const discoverStandIns: Partial<Device> =
+  Platform.OS === 'web' ? { MapView: KeylessMap } : {};

@@ -1,4 +1,7 @@
 import type { Registration } from '../../../data/discover/programs/records';
+import type { Listing } from '../../../data/discover/records';
+import { countOpenSpots } from './enrollment';
+import { isFeeRetained } from './signUp';
 
 /** The title and message that explain a registration's status to the family. */
 export function describeStatus({ status, cause, childName, program, teamId }: Registration) {
@@ -42,4 +45,22 @@ export function describeStatus({ status, cause, childName, program, teamId }: Re
       message: 'You can sign up again while registration is open.',
     },
   }[status];
+}
+
+export function formatSignUpAction(listing: Listing): string {
+  if (countOpenSpots(listing) <= 0) return 'Join the waitlist';
+  return listing.type === 'tryout' ? 'Tryout sign-up' : 'Register';
+}
+
+/** What withdrawing at `now` does to the spot and the fee. */
+export function describeWithdrawal(registration: Registration, now: Date): string {
+  const { status, invoiceId, joinedRoster, childName } = registration;
+  if (status === 'waitlisted') return 'If you sign up again, you start at the end of the line.';
+  const spotText = joinedRoster
+    ? `${childName} leaves the team, and the spot can go to another child.`
+    : 'The spot can go to another child.';
+  if (status !== 'accepted' || !invoiceId) return spotText;
+  return isFeeRetained(registration, now)
+    ? `${spotText} The fee still applies, unless the organizer waives it.`
+    : `${spotText} Your invoice is voided, or marked for a refund if you have paid.`;
 }

@@ -1,1 +1,6 @@
-export type ProgramsParams = object;
+export interface ProgramsParams {
+  Register: { listingId: string };
+  Registration: { registrationId: string };
+  MyRegistrations: undefined;
+  SignUps: { listingId: string };
+}

@@ -1,0 +1,95 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ComponentProps, ReactNode } from 'react';
+import {
+  Badge,
+  Button,
+  IconButton,
+  Row,
+  Screen,
+  useFeedback,
+  type PressHandler,
+} from '../../components';
+import { getListingBadge } from '../../components/discover/badges';
+import { ListingHero } from '../../components/discover/ListingHero';
+import { VisibilityBanner } from '../../components/discover/VisibilityBanner';
+import { canDelete, isProgramType } from '../../domain/discover/content';
+
+interface OwnListingScreenProps extends ComponentProps<typeof VisibilityBanner> {
+  onEdit: PressHandler;
+  onHide: PressHandler;
+  onShare: PressHandler;
+  onOpenSignUps: PressHandler;
+  onDelete: () => Promise<void>;
+  /** The sections below the hero. */
+  children: ReactNode;
+}
+
+/** A listing as its owner sees it, with the controls for its status. */
+export function OwnListingScreen({ listing, children, ...actions }: OwnListingScreenProps) {
+  const { confirm } = useFeedback();
+  const isPublished = listing.status === 'published';
+
+  async function confirmAndDelete() {
+    const hasSignUps = listing.enrolledCount + listing.waitlist.length > 0;
+    const isConfirmed = await confirm({
+      title: `Delete ${listing.title}?`,
+      message: hasSignUps
+        ? 'Upcoming sign-ups are cancelled, the families are told, and their invoices are voided or marked for a refund. This can’t be undone.'
+        : 'This can’t be undone.',
+      confirmLabel: 'Yes, delete',
+      danger: true,
+    });
+    if (isConfirmed) await actions.onDelete();
+  }
+
+  return (
+    <Screen
+      title="Your listing"
+      actions={
+        isPublished && (
+          <IconButton icon={Share} label="Share link" look="plain" onPress={actions.onShare} />
+        )
+      }
+      footer={
+        <Row>
+          <Button grow look="outline" icon={Pencil} label="Edit" onPress={actions.onEdit} />
+          {isProgramType(listing.type) && (
+            <Button grow label="Sign-ups" onPress={actions.onOpenSignUps} />
+          )}
+        </Row>
+      }
+    >
+      <VisibilityBanner
+        listing={listing}
+        onPublish={actions.onPublish}
+        onSubscribe={actions.onSubscribe}
+      />
+      <ListingHero listing={listing} />
+      {isPublished && (
+        <Row wrap style={{ justifyContent: 'space-between' }}>
+          <Badge {...getListingBadge(listing)} />
+          <Button
+            small
+            look="tinted"
+            icon={EyeOff}
+            label="Hide from Discover"
+            onPress={actions.onHide}
+          />
+        </Row>
+      )}
+      {children}
+      {canDelete(listing) && (
+        <Button
+          small
+          look="danger"
+          icon={Trash}
+          label="Delete listing"
+          onPress={confirmAndDelete}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,200 @@
+import { dayMs, later } from '../../../domain/time';
+import { collection, readAll } from '../../../functions/core/store';
+import { callAt, expectRefusal, readStored } from '../../support/backend';
+import { getDayFromToday } from '../../support/dates';
+import { newProgram, registerChild } from '../../support/discover';
+import { newPro } from '../../support/people';
+import {
+  createFamilies,
+  decideRegistration,
+  readInvoice,
+  withdrawRegistration,
+} from './programFixtures';
+
+let coach, family, otherFamily;
+
+beforeAll(async () => {
+  coach = await newPro('coach');
+  [family, otherFamily] = await createFamilies(['Ada', 'Ben']);
+});
+
+const signUp = (listingId) => registerChild(family, listingId, family.childId);
+
+async function createAcceptedRegistration(programFields) {
+  const listingId = await newProgram(coach, programFields);
+  const registrationId = await signUp(listingId);
+  await decideRegistration(coach, registrationId, 'accept');
+  return { listingId, registrationId };
+}
+
+const readInvoices = (registrationId) =>
+  readAll(collection('invoices').where('registrationId', '==', registrationId));
+
+async function readNoticeTitles(person, path) {
+  const notices = await readAll(collection('notices').where('userId', '==', person.uid));
+  return notices.filter((notice) => notice.path === path).map(({ title }) => title);
+}
+
+describe('registerChildren', () => {
+  test('takes one spot when it is sent twice at once', async () => {
+    const listingId = await newProgram(coach);
+
+    await Promise.all([signUp(listingId), signUp(listingId)]);
+
+    expect((await readStored('listings', listingId)).enrolledCount).toBe(1);
+  });
+
+  test('notifies the organizer', async () => {
+    const listingId = await newProgram(coach);
+
+    await signUp(listingId);
+
+    expect(await readNoticeTitles(coach, `/sign-ups/${listingId}`)).toEqual(['Ada signed up']);
+  });
+
+  test('refuses when registration is closed', async () => {
+    await expectRefusal(
+      'registration-closed',
+      signUp(await newProgram(coach, { registrationOpen: false })),
+    );
+  });
+
+  test('refuses a draft', async () => {
+    await expectRefusal('not-found', signUp(await newProgram(coach, { publish: false })));
+  });
+
+  test('refuses an organizer whose check is pending', async () => {
+    const pendingCoach = await newPro('coach', { verifyStatus: 'pending' });
+    await expectRefusal('pro-unavailable', signUp(await newProgram(pendingCoach)));
+  });
+
+  test('refuses another family’s child', async () => {
+    await expectRefusal(
+      'not-found',
+      registerChild(family, await newProgram(coach), otherFamily.childId),
+    );
+  });
+});
+
+describe('decideRegistration', () => {
+  test('accepting invoices the fee that applied at sign-up', async () => {
+    const listingId = await newProgram(coach, { feeCents: 15000 });
+    const registrationId = await signUp(listingId);
+    await newProgram(coach, { listingId, feeCents: 20000 });
+
+    await decideRegistration(coach, registrationId, 'accept');
+
+    expect(await readInvoice(registrationId)).toMatchObject({
+      totalCents: 15000,
+      payerId: family.uid,
+      status: 'open',
+    });
+  });
+
+  test('accepting twice at once issues one invoice', async () => {
+    const registrationId = await signUp(await newProgram(coach));
+    const accept = () => decideRegistration(coach, registrationId, 'accept');
+
+    await Promise.all([accept(), accept()]);
+
+    expect(await readInvoices(registrationId)).toHaveLength(1);
+  });
+
+  test('accepting into a free program issues no invoice', async () => {
+    const { registrationId } = await createAcceptedRegistration({ feeCents: 0 });
+    expect(await readInvoices(registrationId)).toEqual([]);
+  });
+
+  test('declining an accepted registration voids its invoice', async () => {
+    const { registrationId } = await createAcceptedRegistration();
+
+    await decideRegistration(coach, registrationId, 'decline');
+
+    expect((await readInvoice(registrationId)).status).toBe('void');
+  });
+
+  test('a declined child cannot sign up again', async () => {
+    const listingId = await newProgram(coach);
+    await decideRegistration(coach, await signUp(listingId), 'decline');
+
+    await expectRefusal('already-declined', signUp(listingId));
+  });
+
+  test('refuses another organizer', async () => {
+    const registrationId = await signUp(await newProgram(coach));
+    await expectRefusal(
+      'not-found',
+      decideRegistration(await newPro('coach'), registrationId, 'accept'),
+    );
+  });
+
+  test('a lapsed organizer cannot accept', async () => {
+    const registrationId = await signUp(await newProgram(coach));
+    const afterTrial = later(new Date(), 22 * dayMs);
+
+    await expectRefusal(
+      'pro-lapsed',
+      decideRegistration(coach, registrationId, 'accept', afterTrial),
+    );
+  });
+
+  test('refuses a withdrawn registration', async () => {
+    const registrationId = await signUp(await newProgram(coach));
+    await withdrawRegistration(family, registrationId);
+
+    await expectRefusal('withdrawn', decideRegistration(coach, registrationId, 'accept'));
+  });
+});
+
+describe('withdrawRegistration', () => {
+  test('refuses another family', async () => {
+    const registrationId = await signUp(await newProgram(coach));
+    await expectRefusal('not-found', withdrawRegistration(otherFamily, registrationId));
+  });
+
+  test.each([
+    ['camp', 29, 'void'],
+    ['camp', 31, 'open'],
+    ['facility', 13, 'void'],
+    ['facility', 15, 'open'],
+  ])('from a %s after %i days leaves the invoice %s', async (type, dayCount, expected) => {
+    const { registrationId } = await createAcceptedRegistration({ type });
+    const { id: invoiceId } = await readInvoice(registrationId);
+
+    await withdrawRegistration(family, registrationId, `${getDayFromToday(dayCount)}T18:00:00Z`);
+
+    expect((await readStored('invoices', invoiceId)).status).toBe(expected);
+  });
+});
+
+describe('changing a program', () => {
+  test('new dates reach its registrations', async () => {
+    const { listingId, registrationId } = await createAcceptedRegistration();
+    const endDate = getDayFromToday(36);
+
+    await newProgram(coach, { listingId, endDate });
+
+    expect((await readStored('registrations', registrationId)).program.endDate).toBe(endDate);
+  });
+
+  test('a new address notifies each family once', async () => {
+    const listingId = await newProgram(coach);
+    const registrationId = await signUp(listingId);
+
+    await newProgram(coach, { listingId, address: '5 Elm St' });
+    await newProgram(coach, { listingId, address: '5 Elm St' });
+
+    expect(await readNoticeTitles(family, `/registration/${registrationId}`)).toEqual([
+      'Summer Skills Camp has changed',
+    ]);
+  });
+
+  test('deleting it cancels its registrations and their invoices', async () => {
+    const { listingId, registrationId } = await createAcceptedRegistration();
+
+    await callAt(new Date(), coach)('deleteListing', { listingId });
+
+    expect((await readStored('registrations', registrationId)).cause).toBe('cancellation');
+    expect((await readInvoice(registrationId)).status).toBe('void');
+  });
+});
