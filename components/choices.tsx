@@ -1,4 +1,5 @@
-import { ScrollView } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { radius, space, touchTarget, useTheme } from '../theme';
 import { Row } from './layout';
 import { Tappable, type PressHandler } from './Tappable';
@@ -96,14 +97,34 @@ export function Segmented<Value>(props: ChoiceProps<Value>) {
 
 /** A screen's own tabs or filters, in one line that scrolls to the screen's edges. */
 export function TabStrip<Value>(props: ChoiceProps<Value>) {
+  const scrollView = useRef<ScrollView>(null);
+  const [tabOffsets, setTabOffsets] = useState<Record<number, number>>({});
+  const selectedOffset = tabOffsets[props.options.findIndex(({ value }) => value === props.value)];
+
+  useEffect(() => {
+    if (selectedOffset === undefined) return;
+    // The margin keeps part of the previous tab visible.
+    scrollView.current?.scrollTo({ x: Math.max(0, selectedOffset - 3 * touchTarget) });
+  }, [selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg }}
     >
       <Row role="tablist" aria-label={props.label} style={{ paddingHorizontal: space.lg }}>
-        {chipsFor(props, { role: 'tab' })}
+        {chipsFor(props, { role: 'tab' }).map((chip, index) => (
+          <View
+            key={chip.key}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setTabOffsets((offsets) => ({ ...offsets, [index]: layout.x }))
+            }
+          >
+            {chip}
+          </View>
+        ))}
       </Row>
     </ScrollView>
   );
