@@ -1,5 +1,7 @@
 import type { NoticeTopic } from '../account/records';
 
+export const noticeRetentionDays = 90;
+
 export interface Notice {
   id: string;
   userId: string;

@@ -1,0 +1,59 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import type { Booking } from '../../data/booking/records';
+import { getBookingThreadId, getMessagesPath, getReadMarksPath } from '../../data/messages/ids';
+import { dayIn, timeIn } from '../../domain/time';
+import { formatDay, formatTimeOfDay } from '../../domain/timeLabels';
+import type { CallContext, Context } from '../core/context';
+import { digest } from '../core/digest';
+import { db, failedWith, read, ref } from '../core/store';
+import { buildParticipants, saveConversation, type ConversationSpec } from './saveConversation';
+
+export function buildBookingSpec(booking: Booking): ConversationSpec {
+  const { id, proId, guardianIds, childIds, start, timeZone } = booking;
+  const day = formatDay(dayIn(start, timeZone), 'short');
+  return {
+    kind: 'booking',
+    refId: id,
+    title: `Booking · ${day} at ${formatTimeOfDay(timeIn(start, timeZone))}`,
+    childIds,
+    participants: [
+      ...buildParticipants('pro', [proId]),
+      ...buildParticipants('guardian', guardianIds),
+    ],
+  };
+}
+
+/** Adds the system message `text` to the booking's thread, creating the thread. Idempotent per `key`. */
+export async function postBookingUpdate(
+  context: Context | CallContext,
+  booking: Booking,
+  key: string,
+  text: string,
+): Promise<void> {
+  const conversationId = getBookingThreadId(booking.id);
+  if (!(await read(ref('conversations', conversationId)))) {
+    await saveConversation(context, conversationId, async (_, existing) =>
+      existing ? null : buildBookingSpec(booking),
+    );
+  }
+  const id = digest(`${conversationId}/${key}`).slice(0, 24);
+  const message = {
+    id,
+    conversationId,
+    senderId: null,
+    body: text,
+    mediaUrl: null,
+    sentAt: context.now,
+  };
+  const batch = db.batch().create(ref(getMessagesPath(conversationId), id), message);
+  if ('caller' in context) {
+    // The caller's own action must not count as unread for them.
+    const readMark = { id: context.caller.id, readAt: context.now };
+    batch.set(ref(getReadMarksPath(conversationId), readMark.id), readMark);
+  }
+  try {
+    await batch.commit();
+  } catch (error) {
+    if (!failedWith(error, GrpcStatus.ALREADY_EXISTS)) throw error;
+  }
+}

@@ -1,0 +1,45 @@
+import type { Conversation } from '../../data/messages/records';
+import type { Context } from '../core/context';
+import { collection, pagesOf, read, ref } from '../core/store';
+import { onWrite } from '../core/trigger';
+import { buildBookingSpec } from './bookingThread';
+import { loadChildSpec } from './childConversations';
+import { listParticipants, saveConversation, type SpecLoader } from './saveConversation';
+import { loadTeamSpec } from './teamConversations';
+
+const pageSize = 50;
+
+const loadCurrentSpec: SpecLoader = async (tx, existing) => {
+  if (!existing) return null;
+  const { kind, refId, title, permission, childIds } = existing;
+  if (kind === 'direct' && permission) return loadChildSpec(tx, childIds, refId);
+  if (refId === null) return { kind, title, participants: listParticipants(existing) };
+  if (kind !== 'booking') return loadTeamSpec(tx, refId, kind);
+  const booking = await read(ref('bookings', refId), tx);
+  if (booking) return buildBookingSpec(booking);
+  return { ...existing, participants: listParticipants(existing), isEnded: true };
+};
+
+/** Recomputes a conversation of any kind from the users and records that it derives from. */
+export const reconcileConversation = (context: Context, { id }: Conversation): Promise<void> =>
+  saveConversation(context, id, loadCurrentSpec);
+
+/** Calls `callback` for every conversation whose array `field` contains `id`. */
+export async function forEachConversation(
+  field: 'memberIds' | 'barredIds' | 'referencedIds' | 'childIds',
+  id: string,
+  callback: (conversation: Conversation) => Promise<unknown>,
+): Promise<void> {
+  const query = collection('conversations').where(field, 'array-contains', id);
+  for await (const page of pagesOf(query, pageSize)) await Promise.all(page.map(callback));
+}
+
+export const onBlockWritten = onWrite('blocks', async (context, { before, after }) => {
+  const block = before ?? after;
+  const isUpdate = Boolean(before && after);
+  if (!block || isUpdate) return;
+  await forEachConversation('memberIds', block.ownerId, async (conversation) => {
+    if (conversation.memberIds.includes(block.blockedId))
+      await reconcileConversation(context, conversation);
+  });
+});

@@ -1,0 +1,126 @@
+/** Computes and writes a conversation's membership from a spec. */
+import { isDeepStrictEqual } from 'node:util';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Conversation, Member, MemberRole } from '../../data/messages/records';
+import { standingOf } from '../../domain/account/standing';
+import { unique } from '../../domain/lists';
+import type { Context } from '../core/context';
+import { collection, db, read, readAll, readByIds, ref } from '../core/store';
+import { clearUnreadState } from './inboxes';
+
+export interface Participant {
+  userId: string;
+  role: MemberRole;
+}
+
+/** A conversation's desired state, derived from its booking, team or users. */
+export interface ConversationSpec
+  extends
+    Pick<Conversation, 'kind'>,
+    Partial<Pick<Conversation, 'refId' | 'title' | 'permission' | 'childIds'>> {
+  /** A user listed more than once gets the first role that their standing allows. */
+  participants: Participant[];
+  isEnded?: boolean;
+}
+
+/** Resolves to null to leave the conversation unchanged. */
+export type SpecLoader = (
+  tx: Transaction,
+  existing: Conversation | undefined,
+) => Promise<ConversationSpec | null>;
+
+export const buildParticipants = (role: MemberRole, userIds: readonly string[]): Participant[] =>
+  userIds.map((userId) => ({ userId, role }));
+
+/** Returns the current members and the barred pros, each with their stored role. */
+export const listParticipants = ({ members, memberIds, barredIds }: Conversation): Participant[] =>
+  [...memberIds, ...barredIds].flatMap((userId) => {
+    const member = members[userId];
+    return member ? [{ userId, role: member.role }] : [];
+  });
+
+export const listUserIds = (participants: Participant[]): string[] =>
+  unique(participants.map(({ userId }) => userId));
+
+/** Loads the participants' details, leaving out deleted users and barred pros. */
+async function loadActiveMembers({ now }: Context, participants: Participant[], tx: Transaction) {
+  const [users, pros] = await Promise.all([
+    readByIds('users', listUserIds(participants), tx),
+    readByIds('proProfiles', listUserIds(participants.filter(({ role }) => role === 'pro')), tx),
+  ]);
+  const barredIds = pros.filter((pro) => standingOf(pro, now) === 'barred').map(({ id }) => id);
+  const allowed = participants.filter(
+    ({ userId, role }) => role !== 'pro' || !barredIds.includes(userId),
+  );
+  const activeMembers = new Map<string, Member>();
+  for (const { id, name, photoUrl, child, deletedAt } of users) {
+    const role = allowed.find(({ userId }) => userId === id)?.role;
+    if (!role || deletedAt) continue;
+    activeMembers.set(id, { name, photoUrl, role, childId: child?.childId ?? null });
+  }
+  return { activeMembers, barredIds };
+}
+
+/** Ignores a block between two guardians, which must not close their child's conversation. */
+async function hasBlockBetween(members: Map<string, Member>, tx: Transaction) {
+  const blocks = await readAll(
+    collection('blocks').where('ownerId', 'in', [...members.keys()]),
+    tx,
+  );
+  const isGuardian = (userId: string) => members.get(userId)?.role === 'guardian';
+  return blocks.some(
+    ({ ownerId, blockedId }) =>
+      members.has(blockedId) && !(isGuardian(ownerId) && isGuardian(blockedId)),
+  );
+}
+
+async function getClosedReason(
+  spec: ConversationSpec,
+  members: Map<string, Member>,
+  tx: Transaction,
+) {
+  if (spec.isEnded) return 'ended';
+  if (spec.kind === 'group' || spec.kind === 'announcement') return null;
+  const isProMissing = spec.participants.some(
+    ({ userId, role }) => role === 'pro' && !members.has(userId),
+  );
+  if (isProMissing || members.size < 2) return 'ended';
+  return (await hasBlockBetween(members, tx)) ? 'blocked' : null;
+}
+
+/** Creates or updates the conversation `id` in a transaction. Idempotent. */
+export async function saveConversation(
+  context: Context,
+  id: string,
+  loadSpec: SpecLoader,
+): Promise<void> {
+  const removedIds = await db.runTransaction(async (tx) => {
+    const existing = await read(ref('conversations', id), tx);
+    const spec = await loadSpec(tx, existing);
+    if (!spec) return [];
+    const { kind, refId = null, title = '', permission = null, childIds = [] } = spec;
+    const { activeMembers, barredIds } = await loadActiveMembers(context, spec.participants, tx);
+    const namedMembers = [...activeMembers].filter(
+      ([, { role }]) => kind !== 'announcement' || role !== 'child',
+    );
+    const members = { ...existing?.members, ...Object.fromEntries(namedMembers) };
+    const conversation: Conversation = {
+      id,
+      kind,
+      refId,
+      title,
+      permission,
+      childIds,
+      members,
+      barredIds,
+      memberIds: [...activeMembers.keys()],
+      referencedIds: unique([...Object.keys(members), ...childIds]).sort(),
+      closedReason: await getClosedReason(spec, activeMembers, tx),
+      lastMessage: existing?.lastMessage ?? null,
+      activeAt: existing?.activeAt ?? context.now,
+    };
+    if (!isDeepStrictEqual(existing, conversation)) tx.set(ref('conversations', id), conversation);
+    return existing?.memberIds.filter((userId) => !activeMembers.has(userId)) ?? [];
+  });
+  await clearUnreadState(id, removedIds);
+}

@@ -1,0 +1,81 @@
+import { adultRoles, isProRole, type User } from '../../data/account/records';
+import { Refusal } from '../../data/refusal';
+import { digest } from '../core/digest';
+import { handler } from '../core/handler';
+import { collection, notFound, read, readAll, ref } from '../core/store';
+import { loadChildSpec } from './childConversations';
+import { requireReachable } from './contacts';
+import { readRelationships, type Relationship } from './relationships';
+import { listParticipants, saveConversation, type SpecLoader } from './saveConversation';
+
+/** A child is keyed by `childId`, so a new login continues the same conversation. */
+function getDirectConversationId(users: User[]) {
+  const keys = users.map(({ id, child }) => (child ? `child/${child.childId}` : `adult/${id}`));
+  return `direct_${digest(keys.sort().join(' ')).slice(0, 32)}`;
+}
+
+/** Any adult may contact a pro from a listing: as `family`, or as `pro` if they have no children. */
+async function readListingRelationship(
+  caller: User,
+  recipient: User,
+): Promise<Relationship | undefined> {
+  if (caller.child || caller.id === recipient.id || !isProRole(recipient.role)) return undefined;
+  const children = collection('children').where('guardianIds', 'array-contains', caller.id);
+  const isParent = caller.role === 'parent' || (await readAll(children.limit(1))).length > 0;
+  return {
+    userId: recipient.id,
+    role: 'pro',
+    ownRole: isParent ? 'family' : 'pro',
+    description: '',
+  };
+}
+
+function createSpecLoader(caller: User, recipient: User, relationship: Relationship): SpecLoader {
+  const users = [caller, recipient];
+  const childIds = users.flatMap(({ child }) => child?.childId ?? []).sort();
+  const adultId = users.find(({ child }) => !child)?.id ?? null;
+  if (childIds.length > 0) return (tx) => loadChildSpec(tx, childIds, adultId);
+  return async (_, existing) => {
+    const existingParents = existing
+      ? listParticipants(existing).filter(({ role }) => role === 'family')
+      : [];
+    const callerParticipant = { userId: caller.id, role: relationship.ownRole };
+    return { kind: 'direct', participants: [...existingParents, callerParticipant, relationship] };
+  };
+}
+
+export const startConversation = handler(
+  'startConversation',
+  { roles: [...adultRoles, 'child'], limit: { perHour: 200 } },
+  async (context, { userId }) => {
+    const { caller } = context;
+    const unrelatedError = caller.child
+      ? new Refusal('not-allowed', 'Ask your parent')
+      : notFound('person');
+    const recipient = await read(ref('users', userId));
+    if (!recipient || recipient.deletedAt || recipient.suspendedAt) throw unrelatedError;
+
+    const conversationId = getDirectConversationId([caller, recipient]);
+    const [[knownRelationship], existing] = await Promise.all([
+      readRelationships(caller, recipient),
+      read(ref('conversations', conversationId)),
+    ]);
+    // An existing thread opens even if it is closed: the screen explains why.
+    const hasBecomeParent =
+      knownRelationship?.ownRole === 'family' && existing?.members[caller.id]?.role === 'pro';
+    if (existing?.memberIds.includes(caller.id) && !hasBecomeParent) return { conversationId };
+
+    // A listing must not readmit a barred pro to an existing thread.
+    const relationship =
+      knownRelationship ??
+      (existing ? undefined : await readListingRelationship(caller, recipient));
+    if (!relationship) throw unrelatedError;
+    await requireReachable(context, [relationship]);
+    await saveConversation(
+      context,
+      conversationId,
+      createSpecLoader(caller, recipient, relationship),
+    );
+    return { conversationId };
+  },
+);

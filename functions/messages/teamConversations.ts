@@ -1,0 +1,66 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { getAnnouncementsId, getTeamChatId } from '../../data/messages/ids';
+import type { Conversation } from '../../data/messages/records';
+import { chunked, unique } from '../../domain/lists';
+import type { Context } from '../core/context';
+import { collection, read, readAll, readByIds, ref } from '../core/store';
+import { buildChildParticipants, loadChildSpec } from './childConversations';
+import { buildParticipants, saveConversation, type ConversationSpec } from './saveConversation';
+
+const maxDisjunctionCount = 30;
+
+/** Returns the spec of a team's adult chat (`kind` is `group`) or of its announcements. */
+export async function loadTeamSpec(
+  tx: Transaction,
+  teamId: string,
+  kind: Conversation['kind'],
+): Promise<ConversationSpec> {
+  const team = await read(ref('teams', teamId), tx);
+  if (!team) return { kind, refId: teamId, participants: [], isEnded: true };
+  const base = { kind, refId: teamId, title: team.name, isEnded: team.archivedAt !== null };
+  const staff = buildParticipants('pro', team.staffIds);
+  const families = buildParticipants('family', team.guardianIds);
+  // A coach whose own child is on the team chats as `family` but announces as `pro`.
+  if (kind === 'group') return { ...base, participants: [...families, ...staff] };
+  const players = buildChildParticipants(
+    await readByIds('children', team.childIds, tx),
+    'announcements',
+  );
+  return {
+    ...base,
+    permission: 'announcements',
+    childIds: team.childIds,
+    participants: [...staff, ...families, ...players],
+  };
+}
+
+async function syncChildConversations(context: Context, childIds: string[]) {
+  const directQuery = collection('conversations').where('kind', '==', 'direct');
+  for (const chunk of chunked(childIds, maxDisjunctionCount)) {
+    const conversations = await readAll(directQuery.where('childIds', 'array-contains-any', chunk));
+    await Promise.all(
+      conversations.map((conversation) =>
+        saveConversation(context, conversation.id, (tx) =>
+          loadChildSpec(tx, conversation.childIds, conversation.refId),
+        ),
+      ),
+    );
+  }
+}
+
+/** Updates the team's announcements, adult chat and children's conversations from its record. */
+export async function syncTeamConversations(context: Context, teamId: string): Promise<void> {
+  const [team, announcements] = await Promise.all([
+    read(ref('teams', teamId)),
+    read(ref('conversations', getAnnouncementsId(teamId))),
+  ]);
+  // `announcements.childIds` still lists removed players. It is saved last, so a retry finds them.
+  const childIds = unique([team, announcements].flatMap((record) => record?.childIds ?? []));
+  await syncChildConversations(context, childIds);
+  await Promise.all([
+    saveConversation(context, getTeamChatId(teamId), (tx) => loadTeamSpec(tx, teamId, 'group')),
+    saveConversation(context, getAnnouncementsId(teamId), (tx) =>
+      loadTeamSpec(tx, teamId, 'announcement'),
+    ),
+  ]);
+}
