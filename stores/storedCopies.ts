@@ -31,5 +31,13 @@ export async function writeCopy(uid: string, key: string, data: unknown): Promis
 export const removeCopy = (uid: string, key: string): Promise<void> =>
   AsyncStorage.removeItem(folderOf(uid) + key);
 
-export const removeCopiesUnder = (uid: string, keyPrefix: string): Promise<void> =>
-  removeWhere((key) => key.startsWith(folderOf(uid) + keyPrefix));
+/** Removes the copies whose key starts with `keyPrefix`, except those under `retainedPrefix`. */
+export function removeCopiesUnder(
+  uid: string,
+  keyPrefix: string,
+  retainedPrefix?: string,
+): Promise<void> {
+  const isUnder = (key: string, prefix: string) => key.startsWith(folderOf(uid) + prefix);
+  const isRetained = (key: string) => retainedPrefix !== undefined && isUnder(key, retainedPrefix);
+  return removeWhere((key) => isUnder(key, keyPrefix) && !isRetained(key));
+}

@@ -1,1 +1,13 @@
-export const useMessagingWhileSignedIn = () => ({ unreadCount: 0 });
+import { useFeedback } from '../../components';
+import { countUnreadMessages } from '../../domain/messages/unread';
+import { useInbox } from '../../hooks/messages/useInbox';
+import { useMessagingSession } from '../../hooks/messages/useMessagingSession';
+import { usePushMessages } from '../../hooks/messages/usePushMessages';
+
+/** Runs the outbox and push delivery, and returns the Messages tab's badge count. Mount it once. */
+export function useMessagingWhileSignedIn(): { unreadCount: number } {
+  const { toast } = useFeedback();
+  useMessagingSession();
+  usePushMessages(({ title, body }) => toast(`${title}\n${body}`));
+  return { unreadCount: countUnreadMessages(useInbox()) };
+}

@@ -1,3 +1,4 @@
 import type { Services } from '../../../services';
+import { listenerPush } from './push';
 
-export const messagesStandIns: Services = {};
+export const messagesStandIns: Services = { push: listenerPush };

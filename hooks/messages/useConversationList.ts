@@ -1,0 +1,28 @@
+import { watchConversationList } from '../../api/messages/conversations';
+import type { Paged } from '../../data/loadable';
+import { canUseMessages } from '../../domain/messages/access';
+import { summarizeConversation, type ConversationSummary } from '../../domain/messages/summary';
+import { localZone } from '../../domain/timeLabels';
+import { useOutbox } from '../../stores/messages/outbox';
+import { useAccount } from '../account/useAccount';
+import { useLivePages } from '../useLivePages';
+import { useNow } from '../useNow';
+import { useBlockedIds } from './useBlockedIds';
+import { useInbox } from './useInbox';
+
+export function useConversationList(): Paged<ConversationSummary> {
+  const { user } = useAccount();
+  const state = useLivePages(
+    canUseMessages(user) ? (count) => watchConversationList(user, count) : null,
+  );
+  const context = {
+    viewerId: user.id,
+    inbox: useInbox(),
+    blockedIds: useBlockedIds(),
+    outbox: useOutbox((outbox) => outbox.entries),
+    now: useNow(),
+    zone: localZone(),
+  };
+  const data = state.data?.map((conversation) => summarizeConversation(conversation, context));
+  return { ...state, data };
+}
