@@ -1,5 +1,6 @@
 /** Sources describe a data need; `useLive` subscribes to them. */
 import { onSnapshot, type DocumentReference, type Query } from 'firebase/firestore';
+import { isRefusal } from '../data/refusal';
 import { asRefusal } from './refusals';
 
 export interface Source<Data> {
@@ -30,6 +31,15 @@ export const liveRecord = <Stored>(
       withMetadata,
       (snapshot) => !snapshot.metadata.fromCache && onData(snapshot.data() ?? null),
       (error) => onError(asRefusal(error)),
+    ),
+});
+
+/** Makes `source` report null, not an error, when the rules deny the read. */
+export const mapDeniedToNull = <Data>(source: Source<Data | null>): Source<Data | null> => ({
+  ...source,
+  subscribe: (onData, onError) =>
+    source.subscribe(onData, (error) =>
+      isRefusal(error, 'not-allowed') ? onData(null) : onError(error),
     ),
 });
 
