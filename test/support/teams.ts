@@ -1,6 +1,7 @@
 /** Teams for one test, made through the same calls that the app makes. */
 import { addChild, freshId, newParent, newPro } from './people';
 import { randomBytes } from 'node:crypto';
+import { readMail } from '../../dev/functions/mailbox';
 
 export const freshToken = () => randomBytes(24).toString('hex');
 
@@ -25,6 +26,12 @@ export async function invite(team, email, { role = 'family', playerIds = [] } = 
   const invitees = [{ email, token, playerIds }];
   await team.coach.call('sendInvitation', { teamId: team.id, role, invitees });
   return token;
+}
+
+/** Returns the in-app path of the link in the newest mail to `email`. */
+export async function readInvitationPath(email) {
+  const [mail] = await readMail(email);
+  return /\/join\/\w+/.exec(mail.text)[0];
 }
 
 /** Brings children whom a parent already has onto the team. */

@@ -1,0 +1,33 @@
+import { and, limit, or, orderBy, query, where } from 'firebase/firestore';
+import { liveList, liveRecord, mapDeniedToNull } from '../source';
+import { record, records } from '../store';
+
+/** The lists of a team that someone may be in, with the id that they would be there under. */
+export type Memberships = Partial<Record<'staffIds' | 'guardianIds' | 'childIds', string>>;
+
+/** Null if `teamId` does not exist or the user is not on the team. */
+export const teamById = (teamId: string) =>
+  mapDeniedToNull(liveRecord(record('teams', teamId), { stored: true }));
+
+function buildMemberFilter(memberships: Memberships) {
+  const entries = Object.entries(memberships);
+  return or(...entries.map(([field, id]) => where(field, 'array-contains', id)));
+}
+
+export const runningTeamsOf = (memberships: Memberships) =>
+  liveList(
+    `teams/running/${Object.entries(memberships).join()}`,
+    query(records('teams'), and(buildMemberFilter(memberships), where('archivedAt', '==', null))),
+    { stored: true },
+  );
+
+export const watchArchivedTeams = (memberships: Memberships, count: number) =>
+  liveList(
+    `teams/archived/${Object.entries(memberships).join()}/${count}`,
+    query(
+      records('teams'),
+      and(buildMemberFilter(memberships), where('archivedAt', '!=', null)),
+      orderBy('archivedAt', 'desc'),
+      limit(count),
+    ),
+  );

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { call } from '../../api/call';
+import { newId } from '../../api/store';
+import { loadInvitationPreview } from '../../api/teams/invitations';
+import { AwaitRecord, useFeedback } from '../../components';
+import type { InvitationPreview } from '../../data/teams/calls';
+import type { ChildSelection } from '../../domain/teams/childSelection';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useStanding } from '../../hooks/account/useStanding';
+import { useChildren } from '../../hooks/family/useChildren';
+import { useLive } from '../../hooks/useLive';
+import { useNow } from '../../hooks/useNow';
+import { AssistantInvitationScreen } from '../../screens/teams/AssistantInvitationScreen';
+import { ClosedInvitationScreen } from '../../screens/teams/ClosedInvitationScreen';
+import { FamilyInvitationScreen } from '../../screens/teams/FamilyInvitationScreen';
+import { SignedOutInvitationScreen } from '../../screens/teams/SignedOutInvitationScreen';
+import { useIdentity } from '../../stores/identity';
+import type { RouteProps } from '../types';
+import { StandingBanner } from './StandingBanner';
+
+export function TeamInvitationRoute({ navigation, route }: RouteProps<'TeamInvitation'>) {
+  const { token } = route.params;
+  const { toast } = useFeedback();
+  const isSignedIn = useIdentity((state) => Boolean(state.identity));
+
+  async function acceptInvitation(children: ChildSelection[]) {
+    const { teamId } = await call('acceptInvitation', { token, children });
+    toast('Welcome to the team');
+    navigation.replace('Team', { teamId });
+  }
+
+  return (
+    <AwaitRecord title="Invitation" state={useLive(loadInvitationPreview(token))}>
+      {(result) => {
+        if (result.preview === null) {
+          return (
+            <ClosedInvitationScreen explanation={result.explanation} onClose={navigation.goBack} />
+          );
+        }
+        const { preview } = result;
+        if (!isSignedIn) {
+          return (
+            <SignedOutInvitationScreen
+              preview={preview}
+              onSignUp={() => navigation.navigate('SignUp', { email: preview.email })}
+              onSignIn={() => navigation.navigate('SignIn', { email: preview.email })}
+            />
+          );
+        }
+        const Acceptance = preview.role === 'family' ? FamilyAcceptance : AssistantAcceptance;
+        return <Acceptance preview={preview} onAccept={acceptInvitation} />;
+      }}
+    </AwaitRecord>
+  );
+}
+
+interface AcceptanceProps {
+  preview: InvitationPreview;
+  onAccept: (children: ChildSelection[]) => Promise<void>;
+}
+
+function FamilyAcceptance({ preview, onAccept }: AcceptanceProps) {
+  const { email } = useAccount();
+  const now = useNow();
+  // Replaced only after a success, so that a retry cannot add the same child twice.
+  const [nextChildId, setNextChildId] = useState(newId);
+  return (
+    <AwaitRecord title="Invitation" state={useChildren()}>
+      {(ownChildren) => (
+        <FamilyInvitationScreen
+          preview={preview}
+          signedInEmail={email}
+          ownChildren={ownChildren}
+          now={now}
+          onAddChild={async (fields) => {
+            await call('addChild', { ...fields, childId: nextChildId, sports: [preview.sport] });
+            setNextChildId(newId());
+            return nextChildId;
+          }}
+          onAccept={onAccept}
+        />
+      )}
+    </AwaitRecord>
+  );
+}
+
+function AssistantAcceptance({ preview, onAccept }: AcceptanceProps) {
+  const { user, email } = useAccount();
+  const standing = useStanding();
+  return (
+    <AssistantInvitationScreen
+      preview={preview}
+      signedInEmail={email}
+      canAccept={user.role === 'coach' && standing === 'good'}
+      standingBanner={<StandingBanner />}
+      onAccept={() => onAccept([])}
+    />
+  );
+}
