@@ -21,7 +21,7 @@ export type ChangeKind =
   | 'moved'
   | 'autoMoved'
   | 'moveDeclined'
-  | 'applyMoveWithdrawal'
+  | 'moveWithdrawn'
   | 'moveExpired';
 
 /** A pending request for another slot. Both slots are held until the pro responds. */

@@ -83,7 +83,7 @@ export function describeChange(
       return addressToPro('A regular has moved a session', `Moved to ${when}.`);
     case 'moveDeclined':
       return addressToFamily('Move declined', `The move was declined. ${stays}`);
-    case 'applyMoveWithdrawal':
+    case 'moveWithdrawn':
       return addressToPro('Move withdrawn', `The request to move was withdrawn. ${stays}`);
     case 'moveExpired':
       return addressToBoth('Move expired', `The move wasn’t answered in time. ${stays}`);

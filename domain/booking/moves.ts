@@ -48,6 +48,4 @@ export function applyMoveDecision(booking: Booking, start: Date, decision: Decis
 }
 
 export const applyMoveWithdrawal = (booking: Booking, now: Date): Booking =>
-  getPendingMove(booking, now)
-    ? recordChange(booking, 'applyMoveWithdrawal', { move: null })
-    : booking;
+  getPendingMove(booking, now) ? recordChange(booking, 'moveWithdrawn', { move: null }) : booking;

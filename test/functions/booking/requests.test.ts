@@ -1,0 +1,217 @@
+import { range } from '../../../domain/lists';
+import { shiftDay } from '../../../domain/time';
+import { expectRefusal } from '../../support/backend';
+import {
+  addWindow,
+  blockDay,
+  buildSessionRequest,
+  createFamily,
+  createPermanentPro,
+  getSlotStart,
+} from '../../support/booking';
+import { addChild, freshId, newPro } from '../../support/people';
+import {
+  allocateMonday,
+  bookSession,
+  callAs,
+  firstMonday,
+  getOutcome,
+  readBooking,
+  readNoticeTitles,
+  requestSession,
+} from './helpers';
+
+let trainer, groupTrainer, pat, sam;
+
+beforeAll(async () => {
+  [trainer, groupTrainer, pat, sam] = await Promise.all([
+    createPermanentPro(),
+    createPermanentPro(),
+    createFamily(
+      'Pat Lee',
+      range(6).map((index) => `Robin ${index}`),
+    ),
+    createFamily('Sam Diaz', ['Alex']),
+  ]);
+  await Promise.all([
+    addWindow(trainer, firstMonday),
+    addWindow(groupTrainer, firstMonday, { capacity: 3 }),
+  ]);
+});
+
+test('a request stores the slot’s terms and the price for all its children', async () => {
+  const day = allocateMonday();
+  const childIds = pat.childIds.slice(0, 2);
+  const bookingId = await requestSession(groupTrainer, pat, getSlotStart(day), { childIds });
+  expect(await readBooking(bookingId)).toMatchObject({
+    status: 'requested',
+    priceCents: 12000,
+    place: 'Milburn Park',
+    end: new Date(getSlotStart(day, '18:00')),
+    invoiceId: null,
+  });
+});
+
+test('B1: of two concurrent requests for one seat, one is told that the slot is full', async () => {
+  const start = getSlotStart(allocateMonday());
+  const outcomes = await Promise.all(
+    [pat, sam].map((family) => getOutcome(requestSession(trainer, family, start))),
+  );
+  expect(outcomes.sort()).toEqual(['ok', 'slot-full']);
+});
+
+test('concurrent requests fill every seat of a group slot', async () => {
+  const start = getSlotStart(allocateMonday());
+  const outcomes = await Promise.all(
+    pat.childIds.map((childId) =>
+      getOutcome(requestSession(groupTrainer, pat, start, { childIds: [childId] })),
+    ),
+  );
+  expect(outcomes.sort()).toEqual(['ok', 'ok', 'ok', 'slot-full', 'slot-full', 'slot-full']);
+});
+
+test('a request sent twice concurrently notifies the trainer once', async () => {
+  const request = buildSessionRequest(trainer, [pat.childId], getSlotStart(allocateMonday()));
+  await Promise.all([callAs(pat)('createBooking', request), callAs(pat)('createBooking', request)]);
+  expect(await readNoticeTitles(trainer, `/booking/${request.bookingId}`)).toEqual([
+    'New booking request',
+  ]);
+});
+
+test('another family’s booking id cannot be reused', async () => {
+  const day = allocateMonday();
+  const bookingId = await requestSession(trainer, pat, getSlotStart(day));
+  await expectRefusal(
+    'not-found',
+    requestSession(trainer, sam, getSlotStart(day, '18:00'), { bookingId }),
+  );
+});
+
+test('a child cannot be booked with two pros at the same time', async () => {
+  const start = getSlotStart(allocateMonday());
+  const outcomes = await Promise.all(
+    [trainer, groupTrainer].map((pro) => getOutcome(requestSession(pro, sam, start))),
+  );
+  expect(outcomes.sort()).toEqual(['child-busy', 'ok']);
+});
+
+test.each([
+  ['slot-past', getSlotStart('2027-01-18'), {}],
+  ['too-far-ahead', getSlotStart('2028-01-31'), {}],
+  ['slot-unavailable', getSlotStart('2027-12-06', '17:30'), {}],
+  ['price-changed', getSlotStart('2027-12-06'), { quotedCents: 5000 }],
+  ['invalid-input', getSlotStart('2027-12-06'), { childIds: [] }],
+  ['invalid-input', getSlotStart('2027-12-06'), { note: 'x'.repeat(501) }],
+])('a request refused with %s stores nothing', async (reason, start, fields) => {
+  const bookingId = freshId();
+  await expectRefusal(reason, requestSession(trainer, pat, start, { bookingId, ...fields }));
+  expect(await readBooking(bookingId)).toBeUndefined();
+});
+
+test('a parent cannot book another family’s child', async () => {
+  const start = getSlotStart(allocateMonday());
+  await expectRefusal('not-found', requestSession(trainer, pat, start, { childIds: sam.childIds }));
+});
+
+test('a trainer cannot book themselves', async () => {
+  const family = { ...trainer, childId: await addChild(trainer) };
+  await expectRefusal(
+    'own-listing',
+    requestSession(trainer, family, getSlotStart(allocateMonday())),
+  );
+});
+
+test('a trainer whose check is pending cannot be booked', async () => {
+  const pending = await newPro('trainer', { verifyStatus: 'pending' });
+  await addWindow(pending, firstMonday);
+  await expectRefusal(
+    'pro-unavailable',
+    requestSession(pending, pat, getSlotStart(allocateMonday())),
+  );
+});
+
+test('a slot that overlaps a booking of another length is full', async () => {
+  const tuesday = shiftDay(allocateMonday(), 1);
+  await addWindow(groupTrainer, tuesday, { capacity: 3 });
+  await requestSession(groupTrainer, pat, getSlotStart(tuesday));
+  await addWindow(groupTrainer, tuesday, { capacity: 3, slotMinutes: 30 });
+  await expectRefusal(
+    'slot-full',
+    requestSession(groupTrainer, sam, getSlotStart(tuesday, '17:30')),
+  );
+});
+
+describe('B2: after the trainer blocks a booked date and raises the price', () => {
+  let wednesday, bookingId;
+
+  beforeAll(async () => {
+    wednesday = shiftDay(allocateMonday(2), 2);
+    await addWindow(trainer, wednesday);
+    bookingId = await bookSession(trainer, pat, getSlotStart(wednesday));
+    await Promise.all([
+      blockDay(trainer, wednesday),
+      addWindow(trainer, wednesday, { priceCents: 7500 }),
+    ]);
+  });
+
+  test('the booking stays confirmed at its original price', async () => {
+    expect(await readBooking(bookingId)).toMatchObject({ status: 'confirmed', priceCents: 6000 });
+  });
+
+  test('a new request for that date is refused', async () => {
+    await expectRefusal(
+      'date-blocked',
+      requestSession(trainer, sam, getSlotStart(wednesday, '18:00')),
+    );
+  });
+
+  test('a request for another date has the new price', async () => {
+    const nextId = await requestSession(trainer, sam, getSlotStart(shiftDay(wednesday, 7)));
+    expect((await readBooking(nextId)).priceCents).toBe(7500);
+  });
+});
+
+describe('media gigs', () => {
+  let mediaPro;
+
+  beforeAll(async () => {
+    mediaPro = await createPermanentPro('media');
+  });
+
+  const requestGig = (family, day, startTime, endTime) =>
+    requestSession(mediaPro, family, getSlotStart(day, startTime), {
+      kind: 'media',
+      end: getSlotStart(day, endTime),
+      place: 'Field 4',
+    });
+
+  test('a gig is priced by the hour', async () => {
+    const bookingId = await requestGig(pat, allocateMonday(), '10:00', '11:30');
+    expect(await readBooking(bookingId)).toMatchObject({ priceCents: 9000, place: 'Field 4' });
+  });
+
+  test('of two concurrent gigs that overlap across midnight UTC, one is refused', async () => {
+    const day = '2027-01-30';
+    const requests = [
+      requestGig(pat, day, '17:00', '19:00'),
+      requestGig(sam, day, '18:30', '20:00'),
+    ];
+    expect((await Promise.all(requests.map(getOutcome))).sort()).toEqual(['ok', 'slot-full']);
+  });
+
+  test('a gig may start when another ends', async () => {
+    const day = allocateMonday();
+    await requestGig(pat, day, '10:00', '11:00');
+    expect(await getOutcome(requestGig(sam, day, '11:00', '12:00'))).toBe('ok');
+  });
+
+  test('a gig on a blocked date is refused', async () => {
+    const day = allocateMonday();
+    await blockDay(mediaPro, day);
+    await expectRefusal('date-blocked', requestGig(pat, day, '10:00', '11:00'));
+  });
+
+  test('a gig that ends before it starts is refused', async () => {
+    await expectRefusal('invalid-input', requestGig(pat, allocateMonday(), '11:00', '10:00'));
+  });
+});
