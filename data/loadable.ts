@@ -12,6 +12,14 @@ export interface Paged<Item> extends Loadable<Item[]> {
   loadMore?: () => void;
 }
 
+/** Wraps `data` that is already in memory. */
+export const toLoaded = <Data>(data: Data): Loadable<Data> => ({
+  data,
+  loading: false,
+  error: null,
+  retry: () => undefined,
+});
+
 export function mapLoadable<From, To>(
   state: Loadable<From>,
   shape: (data: From) => To,

@@ -1,0 +1,22 @@
+import type { Mark, MarkCounts, TeamEvent } from '../../../data/teams/schedule/records';
+import { sum } from '../../lists';
+import { dayIn } from '../../time';
+
+export type MarksByPlayer = Record<string, Mark | null>;
+
+/** From the morning of the event's first day, since players arrive before the start. */
+export const canTakeAttendance = ({ status, start, timeZone }: TeamEvent, now: Date): boolean =>
+  status === 'scheduled' && dayIn(start, timeZone) <= dayIn(now, timeZone);
+
+export const sumMarkCounts = (counts: readonly MarkCounts[]): MarkCounts => ({
+  present: sum(counts.map(({ present }) => present)),
+  absent: sum(counts.map(({ absent }) => absent)),
+  excused: sum(counts.map(({ excused }) => excused)),
+});
+
+/** `80%`. An excused absence counts neither for nor against. */
+export const formatRate = ({ present, absent }: MarkCounts): string =>
+  present + absent === 0 ? '–' : `${Math.round((100 * present) / (present + absent))}%`;
+
+export const formatCounts = ({ present, absent, excused }: MarkCounts): string =>
+  `${present} present · ${absent} absent · ${excused} excused`;

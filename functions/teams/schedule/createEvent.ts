@@ -1,0 +1,44 @@
+import { Refusal } from '../../../data/refusal';
+import { maxRepeatDays } from '../../../data/teams/schedule/eventFields';
+import { newEvent } from '../../../domain/teams/schedule/revisions';
+import { toEventDetails, expandOccurrences } from '../../../domain/teams/schedule/wallClock';
+import { daysBetween } from '../../../domain/time';
+import { handler } from '../../core/handler';
+import { db, notFound, readByIds, ref } from '../../core/store';
+import { requireStaff } from '../access';
+import { requireCanEditSchedule, staffRoles } from './eventAccess';
+import { notifyEventRevision } from './eventNotices';
+
+export const createEvent = handler(
+  'createEvent',
+  { roles: staffRoles, limit: { perHour: 200 } },
+  async (context, { eventId, teamId, event, repeat, tellFamilies }) => {
+    const team = await requireStaff(context, teamId);
+    await requireCanEditSchedule(context, team);
+    if (
+      repeat &&
+      (repeat.until <= event.day || daysBetween(event.day, repeat.until) > maxRepeatDays)
+    ) {
+      const sentence = 'Pick a date after the first event, and within a year of it.';
+      throw new Refusal('invalid-input', sentence, 'repeat.until');
+    }
+
+    const events = expandOccurrences(event, repeat).map((fields, index) =>
+      newEvent({
+        ...toEventDetails(fields, team.timeZone),
+        id: index === 0 ? eventId : `${eventId}-${index}`,
+        teamId,
+        seriesId: repeat ? eventId : null,
+      }),
+    );
+    const eventIds = events.map(({ id }) => id);
+    await db.runTransaction(async (tx) => {
+      const existing = await readByIds('events', eventIds, tx);
+      if (existing.some((other) => other.teamId !== teamId)) throw notFound('event');
+      if (existing.length > 0) return;
+      for (const one of events) tx.create(ref('events', one.id), one);
+    });
+    if (tellFamilies) await notifyEventRevision(context, team, 'new on the schedule', events);
+    return { eventIds };
+  },
+);

@@ -1,0 +1,66 @@
+/** Who may do what to a team's events. */
+import { Refusal } from '../../../data/refusal';
+import type { Team } from '../../../data/teams/records';
+import type { TeamEvent } from '../../../data/teams/schedule/records';
+import { isOpen, type Involvement } from '../../../domain/teams/schedule/involvement';
+import { requireGoodStanding } from '../../account/standing';
+import type { CallContext, Context } from '../../core/context';
+import { notFound, read, ref } from '../../core/store';
+import { requireRunning, requireStaff } from '../access';
+import { updateInvolvement } from './eventStore';
+
+export const staffRoles = ['coach'] as const;
+
+async function readEvent(eventId: string): Promise<TeamEvent> {
+  const event = await read(ref('events', eventId));
+  if (!event) throw notFound('event');
+  return event;
+}
+
+/** A coach can plan a season while their check is pending. Reaching families takes good standing. */
+export async function requireCanEditSchedule(context: CallContext, team: Team): Promise<void> {
+  requireRunning(team);
+  if (team.guardianIds.length > 0) await requireGoodStanding(context);
+}
+
+export async function requireStaffEvent(context: CallContext, eventId: string) {
+  const event = await readEvent(eventId);
+  return { event, team: await requireStaff(context, event.teamId) };
+}
+
+/** For any of the team's adults. */
+export async function requireMemberEvent(context: CallContext, eventId: string) {
+  const event = await readEvent(eventId);
+  const team = await read(ref('teams', event.teamId));
+  const isGuardian = team?.guardianIds.includes(context.caller.id);
+  return { event, team: team && isGuardian ? team : await requireStaff(context, event.teamId) };
+}
+
+/** For a player's guardians and, where `staffToo`, for the staff on a family's behalf. */
+export async function requirePlayerEvent(
+  context: CallContext,
+  { eventId, childId }: { eventId: string; childId: string },
+  { staffToo = false } = {},
+) {
+  const [{ event, team }, child] = await Promise.all([
+    requireMemberEvent(context, eventId),
+    read(ref('children', childId)),
+  ]);
+  if (!child || !team.childIds.includes(childId)) throw notFound('player');
+  if (!child.guardianIds.includes(context.caller.id)) {
+    if (!staffToo) throw notFound('player');
+    await requireStaff(context, team.id);
+  }
+  return { event, team, child };
+}
+
+export const updateOpenEvent = (
+  { now }: Context,
+  eventId: string,
+  change: (event: TeamEvent) => Partial<Involvement>,
+) =>
+  updateInvolvement(eventId, (event) => {
+    if (isOpen(event, now)) return change(event);
+    const why = event.status === 'cancelled' ? 'was cancelled' : 'is over';
+    throw new Refusal('event-closed', `This event ${why}.`);
+  });

@@ -1,0 +1,75 @@
+/** Updates a team's events after its membership changes or its season ends. */
+import { pathTo } from '../../../data/links';
+import type { TeamEvent } from '../../../data/teams/schedule/records';
+import { isOpen, filterInvolvement } from '../../../domain/teams/schedule/involvement';
+import { applyCancellation } from '../../../domain/teams/schedule/revisions';
+import { counted } from '../../../domain/words';
+import type { Context } from '../../core/context';
+import { collection, db, read, readAll, readByIds, ref } from '../../core/store';
+import { notifyTeam } from './eventNotices';
+import { updateInvolvement, queryTeamEvents } from './eventStore';
+import { notifyRideWithdrawn } from './rideNotices';
+
+const queryUpcomingEvents = (teamId: string, now: Date) =>
+  queryTeamEvents(teamId).where('end', '>', now);
+
+/** Removes the answers, rides and duties of ids that fail `shouldKeep`, and notifies their riders. */
+export async function removeParticipants(
+  context: Context,
+  event: TeamEvent,
+  shouldKeep: (id: string) => boolean,
+): Promise<void> {
+  if (event.involvedIds.every(shouldKeep)) return;
+  const before = await updateInvolvement(event.id, (current) =>
+    filterInvolvement(current, shouldKeep),
+  );
+  if (!before || !isOpen(before, context.now)) return;
+  const riderIds = before.rides.flatMap((ride) => (shouldKeep(ride.driverId) ? [] : ride.childIds));
+  await notifyRideWithdrawn(context, before, riderIds.filter(shouldKeep));
+}
+
+/** Attendance taken before a parent joined becomes part of their child's history. */
+async function linkJoinedPlayers(teamId: string): Promise<void> {
+  const unlinked = await readAll(
+    collection('attendanceTotals').where('teamId', '==', teamId).where('childId', '==', null),
+  );
+  const playerIds = unlinked.map(({ playerId }) => playerId);
+  for (const { id, childId } of await readByIds('rosters', playerIds)) {
+    if (!childId) continue;
+    const batch = db.batch().update(ref('attendanceTotals', id), { childId });
+    for (const mark of await readAll(collection('attendance').where('playerId', '==', id))) {
+      batch.update(ref('attendance', mark.id), { childId });
+    }
+    await batch.commit();
+  }
+}
+
+export async function pruneSchedule(context: Context, teamId: string): Promise<void> {
+  // Events first: anyone who is in them had joined before the team is read.
+  const events = await readAll(queryUpcomingEvents(teamId, context.now));
+  const team = await read(ref('teams', teamId));
+  if (!team) return;
+  const members = new Set([...team.staffIds, ...team.guardianIds, ...team.childIds]);
+  await Promise.all(
+    events.map((event) => removeParticipants(context, event, (id) => members.has(id))),
+  );
+  await linkJoinedPlayers(teamId);
+}
+
+/** Cancels all that lies ahead, with one notice to the team. */
+export async function cancelFutureEvents(context: Context, teamId: string): Promise<void> {
+  const team = await read(ref('teams', teamId));
+  const [first, ...rest] = await db.runTransaction(async (tx) => {
+    const ahead = await readAll(queryUpcomingEvents(teamId, context.now), tx);
+    const scheduled = ahead.filter(({ status }) => status === 'scheduled');
+    for (const event of scheduled) tx.set(ref('events', event.id), applyCancellation(event, ''));
+    return scheduled;
+  });
+  if (!team || !first) return;
+  await notifyTeam(context, team, {
+    key: `schedule-ended/${first.id}/${first.sequence}`,
+    title: 'schedule cancelled',
+    body: `The season has ended, so ${counted(rest.length + 1, 'event')} won’t take place.`,
+    path: pathTo('Team', teamId),
+  });
+}

@@ -1,0 +1,64 @@
+import { pathTo } from '../../../data/links';
+import { Refusal } from '../../../data/refusal';
+import { formatArrival } from '../../../domain/teams/schedule/eventLabels';
+import { isOpen, unansweredChildIds } from '../../../domain/teams/schedule/involvement';
+import { getRecentNudgeTime } from '../../../domain/teams/schedule/headcount';
+import { dayMs, hourMs, later } from '../../../domain/time';
+import { handler } from '../../core/handler';
+import { sweep } from '../../core/job';
+import { notify } from '../../core/notify';
+import { collection, db, read, readByIds, ref } from '../../core/store';
+import { requireCanEditSchedule, requireStaffEvent, staffRoles } from './eventAccess';
+import { formatEventSummary } from './eventNotices';
+
+export const nudgeUnanswered = handler(
+  'nudgeUnanswered',
+  { roles: staffRoles, limit: { perHour: 60 } },
+  async (context, { eventId }) => {
+    const { event, team } = await requireStaffEvent(context, eventId);
+    await requireCanEditSchedule(context, team);
+    if (!isOpen(event, context.now)) {
+      throw new Refusal('event-closed', 'This event no longer takes answers.');
+    }
+    const nudgedAt = await db.runTransaction(async (tx) => {
+      const current = (await read(ref('events', eventId), tx)) ?? event;
+      const at = getRecentNudgeTime(current, context.now) ?? context.now;
+      tx.update(ref('events', eventId), { nudgedAt: at });
+      return at;
+    });
+    const children = await readByIds('children', unansweredChildIds(event, team.childIds));
+    const guardianIds = children.flatMap((child) => child.guardianIds);
+    await notify(context, guardianIds, {
+      key: `event-nudge/${eventId}/${+nudgedAt}`,
+      topic: 'teams',
+      title: `${team.name}: is your player going?`,
+      body: `${formatEventSummary(event)}. Your coach is waiting for an answer.`,
+      path: pathTo('Event', eventId),
+      aboutIds: [],
+    });
+  },
+);
+
+export const sendEventReminders = sweep({
+  schedule: 'every 60 minutes',
+  // Three runs see each event, so one that fails costs no reminder.
+  due: (now) =>
+    collection('events')
+      .where('start', '>', later(now, dayMs - 3 * hourMs))
+      .where('start', '<=', later(now, dayMs)),
+  async settle(context, event) {
+    const team = event.status === 'scheduled' && (await read(ref('teams', event.teamId)));
+    if (!team) return;
+    const arrival = formatArrival(event);
+    await notify(context, team.guardianIds, {
+      key: `event-reminder/${event.id}/${+event.start}`,
+      topic: 'reminders',
+      title: `${team.name}: coming up`,
+      body: [formatEventSummary(event), event.location, arrival && `Arrive by ${arrival}`]
+        .filter(Boolean)
+        .join(' · '),
+      path: pathTo('Event', event.id),
+      aboutIds: [],
+    });
+  },
+});

@@ -1,0 +1,118 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { pathTo } from '../../../data/links';
+import { Refusal } from '../../../data/refusal';
+import type { Scope } from '../../../data/teams/schedule/calls';
+import type { TeamEvent } from '../../../data/teams/schedule/records';
+import { canDeleteEvent } from '../../../domain/teams/schedule/involvement';
+import { canRecordResult, formatResult } from '../../../domain/teams/schedule/results';
+import {
+  applyCancellation,
+  applyEdit,
+  applyRestoration,
+} from '../../../domain/teams/schedule/revisions';
+import {
+  applySeriesEdit,
+  toEventDetails,
+  toEventFields,
+} from '../../../domain/teams/schedule/wallClock';
+import { dayMs, later } from '../../../domain/time';
+import { handler } from '../../core/handler';
+import { collection, db, notFound, read, readAll, ref } from '../../core/store';
+import { clearAttendance, refreshAttendanceCopies } from './attendance';
+import { requireCanEditSchedule, requireStaffEvent, staffRoles } from './eventAccess';
+import { formatEventSummary, notifyEventRevision, notifyTeam } from './eventNotices';
+import { queryTeamEvents } from './eventStore';
+
+const callOptions = { roles: staffRoles, limit: { perHour: 200 } };
+const resultNoticeWindowMs = 2 * dayMs;
+
+/** Returns the event `eventId`, then the later events of its series when `scope` is `following`. */
+async function readEventsInScope(eventId: string, scope: Scope, tx?: Transaction) {
+  const event = await read(ref('events', eventId), tx);
+  if (!event) throw notFound('event');
+  if (scope === 'one' || !event.seriesId) return [event] as const;
+  const series = queryTeamEvents(event.teamId).where('seriesId', '==', event.seriesId);
+  return [event, ...(await readAll(series.where('start', '>', event.start), tx))] as const;
+}
+
+/** Applies `transition` to each event in scope. Writes and returns only those that it changed. */
+const reviseEvents = (
+  eventId: string,
+  scope: Scope,
+  transition: (event: TeamEvent, selectedEvent: TeamEvent) => TeamEvent,
+): Promise<TeamEvent[]> =>
+  db.runTransaction(async (tx) => {
+    const events = await readEventsInScope(eventId, scope, tx);
+    const changedEvents = events
+      .map((event) => transition(event, events[0]))
+      .filter((event, index) => event !== events[index]);
+    for (const event of changedEvents) tx.set(ref('events', event.id), event);
+    return changedEvents;
+  });
+
+export const updateEvent = handler('updateEvent', callOptions, async (context, input) => {
+  const { team } = await requireStaffEvent(context, input.eventId);
+  await requireCanEditSchedule(context, team);
+  const changedEvents = await reviseEvents(input.eventId, input.scope, (event, selectedEvent) => {
+    const editedFields = toEventFields(toEventDetails(input.event, selectedEvent.timeZone));
+    const fields = applySeriesEdit(
+      toEventFields(event),
+      toEventFields(selectedEvent),
+      editedFields,
+    );
+    return applyEdit(event, toEventDetails(fields, event.timeZone));
+  });
+  await refreshAttendanceCopies(changedEvents);
+  if (!input.tellFamilies) return;
+  const scheduledEvents = changedEvents.filter(({ status }) => status === 'scheduled');
+  await notifyEventRevision(context, team, 'schedule change', scheduledEvents);
+});
+
+export const cancelEvent = handler('cancelEvent', callOptions, async (context, input) => {
+  const { team } = await requireStaffEvent(context, input.eventId);
+  const changedEvents = await reviseEvents(input.eventId, input.scope, (event) =>
+    applyCancellation(event, input.reason),
+  );
+  await notifyEventRevision(context, team, 'cancelled', changedEvents);
+});
+
+export const restoreEvent = handler('restoreEvent', callOptions, async (context, { eventId }) => {
+  const { team } = await requireStaffEvent(context, eventId);
+  await requireCanEditSchedule(context, team);
+  const changedEvents = await reviseEvents(eventId, 'one', applyRestoration);
+  await notifyEventRevision(context, team, 'back on', changedEvents);
+});
+
+export const deleteEvent = handler('deleteEvent', callOptions, async (context, input) => {
+  if (!(await read(ref('events', input.eventId)))) return;
+  const { team } = await requireStaffEvent(context, input.eventId);
+  const events = await readEventsInScope(input.eventId, input.scope);
+  if (!events.every((event) => canDeleteEvent(event, team, context.now))) {
+    throw new Refusal('event-open', 'Cancel upcoming events first, so that families are told.');
+  }
+  // `input.eventId` is deleted last, so that a retry still finds the rest of the series.
+  for (const event of [...events].reverse()) {
+    if (event.attendanceTaken) await clearAttendance(event);
+    const batch = db.batch().delete(ref('events', event.id));
+    const notes = await readAll(collection('answerNotes').where('eventId', '==', event.id));
+    for (const note of notes) batch.delete(ref('answerNotes', note.id));
+    await batch.commit();
+  }
+});
+
+export const recordResult = handler('recordResult', callOptions, async (context, input) => {
+  const { event, team } = await requireStaffEvent(context, input.eventId);
+  await requireCanEditSchedule(context, team);
+  if (!canRecordResult(event, context.now)) {
+    throw new Refusal('no-result-yet', 'A result can be recorded once a game has started.');
+  }
+  const { result } = input;
+  await ref('events', event.id).update({ result });
+  if (!result || context.now > later(event.end, resultNoticeWindowMs)) return;
+  await notifyTeam(context, team, {
+    key: `event-result/${event.id}/${result.us}-${result.them}`,
+    title: formatResult(result).toLowerCase(),
+    body: formatEventSummary(event),
+    path: pathTo('Event', event.id),
+  });
+});

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import {
+  watchPastEvents,
+  watchScoredEvents,
+  watchUpcomingEvents,
+} from '../../../api/teams/schedule/events';
+import type { Team } from '../../../data/teams/records';
+import { getOwnPlayers } from '../../../domain/teams/schedule/eventView';
+import { dayIn } from '../../../domain/time';
+import { useAccount } from '../../../hooks/account/useAccount';
+import { useScheduleExport } from '../../../hooks/teams/import/useSeasonExports';
+import { useIsStaff } from '../../../hooks/teams/schedule/useIsStaff';
+import { useRoster } from '../../../hooks/teams/useRoster';
+import { useLive } from '../../../hooks/useLive';
+import { useLivePages } from '../../../hooks/useLivePages';
+import { useNow } from '../../../hooks/useNow';
+import { ScheduleList, type Period } from '../../../screens/teams/schedule/ScheduleList';
+import { useAppNavigation } from '../../useAppNavigation';
+
+export function TeamSchedule({ team }: { team: Team }) {
+  const { navigate } = useAppNavigation();
+  const { id: uid, child } = useAccount().user;
+  const now = useNow();
+  const [period, setPeriod] = useState<Period>(team.archivedAt ? 'past' : 'upcoming');
+  const source = period === 'past' ? watchPastEvents : watchUpcomingEvents;
+  const events = useLivePages((count) => source(team, dayIn(now, team.timeZone), count), 20);
+  const shown = period === 'past' ? events.data?.filter(({ start }) => start <= now) : events.data;
+  const roster = useRoster(child ? undefined : team.id).data ?? [];
+  const childIds = getOwnPlayers({ roster, uid }).map(({ childId }) => childId);
+  return (
+    <ScheduleList
+      team={team}
+      period={period}
+      events={{ ...events, data: shown }}
+      scored={useLive(watchScoredEvents(team.id)).data ?? []}
+      viewer={{ uid, childIds, isStaff: useIsStaff(team) }}
+      now={now}
+      onPeriod={setPeriod}
+      onOpen={({ id }) => navigate('Event', { eventId: id })}
+      onAdd={() => navigate('NewEvent', { teamId: team.id })}
+      onImport={() => navigate('Import', { teamId: team.id, kind: 'schedule' })}
+      onExport={useScheduleExport(team)}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Users from 'lucide-react-native/icons/users';
+import { Button, List, optionsOf, Screen, Segmented, Stack, Text } from '../../../components';
+import { mapLoadable, type Loadable } from '../../../data/loadable';
+import type { RosterEntry } from '../../../data/teams/records';
+import { answerLabels, markLabels } from '../../../data/teams/schedule/records';
+import { playerName } from '../../../domain/teams/roster';
+import type { MarksByPlayer } from '../../../domain/teams/schedule/attendance';
+import { formatEventDays } from '../../../domain/teams/schedule/eventLabels';
+import type { EventView } from '../../../domain/teams/schedule/eventView';
+import { eventTitle } from '../../../domain/teams/schedule/title';
+import { space } from '../../../theme';
+
+interface TakeAttendanceScreenProps {
+  view: Pick<EventView, 'event' | 'roster'>;
+  marks: Loadable<MarksByPlayer>;
+  saving: boolean;
+  onMark: (changes: MarksByPlayer) => Promise<void>;
+}
+
+export function TakeAttendanceScreen({ view, marks, saving, onMark }: TakeAttendanceScreenProps) {
+  const { event, roster } = view;
+  const unmarked = roster.filter(({ id }) => !marks.data?.[id]);
+  const marked = roster.length - unmarked.length;
+
+  function renderRow(player: RosterEntry) {
+    const current = marks.data?.[player.id];
+    const answer = player.childId ? event.answers[player.childId] : undefined;
+    return (
+      <Stack gap="xs" style={{ marginBottom: space.sm }}>
+        <Text variant="strong">
+          {playerName(player)}
+          <Text variant="detail" color="secondary">
+            {player.jersey && ` · #${player.jersey}`}
+            {answer && ` · said ${answerLabels[answer].toLowerCase()}`}
+          </Text>
+        </Text>
+        <Segmented
+          label={playerName(player)}
+          options={optionsOf(markLabels)}
+          value={current}
+          onChange={(mark) => onMark({ [player.id]: mark === current ? null : mark })}
+        />
+      </Stack>
+    );
+  }
+
+  const footer = marks.data && roster.length > 0 && (
+    <>
+      <Text variant="label" color="secondary" centered role="status">
+        {`${marked} of ${roster.length} marked`}
+        {saving ? ' · Saving…' : marked > 0 && ' · Saved'}
+      </Text>
+      {unmarked.length > 0 && (
+        <Button
+          icon={CheckCheck}
+          label={marked === 0 ? 'All present' : 'Everyone else is present'}
+          onPress={() => onMark(Object.fromEntries(unmarked.map(({ id }) => [id, 'present'])))}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      fixed
+      title="Attendance"
+      subtitle={`${formatEventDays(event)} · ${eventTitle(event)}`}
+      footer={footer}
+    >
+      <List
+        state={mapLoadable(marks, () => roster)}
+        renderItem={renderRow}
+        empty={{ icon: Users, title: 'No players yet', message: 'Add players on the Roster tab.' }}
+      />
+    </Screen>
+  );
+}
