@@ -1,1 +1,5 @@
-export type ImportParams = object;
+import type { ImportKind } from '../../../data/teams/import/preview';
+
+export interface ImportParams {
+  Import: { teamId: string; kind: ImportKind };
+}

@@ -1,0 +1,133 @@
+/**
+ * The fields that a column can map to. Patterns match the header in lower case with only its
+ * letters and digits, and are listed in order of preference.
+ */
+export interface FieldSpec {
+  label: string;
+  patterns: RegExp[];
+  /** When set, several columns can map to the field, and their cells are joined with it. */
+  separator?: string;
+}
+
+export const ignoredColumnAnswer = 'ignore';
+
+export const scheduleFieldSpecs = {
+  date: {
+    label: 'Date',
+    patterns: [
+      /^(game|event|match|start|scheduled?)?dates?((and)?time|[mdy]{6,8})?$/,
+      /^(day(and)?date|firstday|when)$/,
+      /^day$/,
+    ],
+  },
+  startTime: {
+    label: 'Start time',
+    patterns: [
+      /^(game|event|match)?(starts?|begins?|kickoff|tipoff)(time|at)?(hhmm)?(ampm)?$/,
+      /^((game|event|match|practice)?times?(hhmm)?(ampm)?|from)$/,
+    ],
+  },
+  endDate: { label: 'End date', patterns: [/^(enddate((and)?time|[mdy]{6,8})?|lastday)$/] },
+  endTime: {
+    label: 'End time',
+    patterns: [/^(game|event|match)?(ends?|finish|stop)(time|at)?(hhmm)?(ampm)?$/, /^(to|until)$/],
+  },
+  duration: { label: 'Length', patterns: [/^(game|event)?(duration|length)/, /^(minutes|hours)$/] },
+  allDay: { label: 'All day', patterns: [/^allday(event)?$/, /^timetb[ad]$/] },
+  timeZone: { label: 'Time zone', patterns: [/^(timezone|tz)$/] },
+  kind: {
+    label: 'Type',
+    patterns: [/^(event|activity)?(type|kind)$/, /^((game|match)type|game(or)?(event|practice))$/],
+  },
+  name: {
+    label: 'Event name',
+    patterns: [/^(event|game)?(name|title)$/, /^(event|subject|shortlabel|activity|what|matchup)$/],
+  },
+  opponent: {
+    label: 'Opponent',
+    patterns: [/^(opponents?|opposingteam|opp|vs|versus|against|team2)(name)?$/],
+  },
+  opponentId: { label: 'Opponent ID', patterns: [/^team2id$/] },
+  team: { label: 'Team', patterns: [/^(our|my)?team1?(name)?$/, /^team1id$/] },
+  division: { label: 'Division', patterns: [/^(division|agegroup|subprogram)(name)?$/] },
+  homeTeam: { label: 'Home team', patterns: [/^hometeam(name)?$/, /^(home|hometeamid)$/] },
+  awayTeam: {
+    label: 'Away team',
+    patterns: [/^(away|visitor|visiting|guest)team(name)?$/, /^(away|visitors?|guest|awayteamid)$/],
+  },
+  homeOrAway: {
+    label: 'Home or away',
+    patterns: [/^(home(or)?(away|visitor)|h(or)?a|(team1)?ishome|homegame)$/],
+  },
+  location: {
+    label: 'Place',
+    patterns: [/^(game|event)?(location|venue|place|where|site|facility|complex|park)(name)?$/],
+  },
+  subLocation: {
+    label: 'Field or court',
+    patterns: [
+      /^(sublocation|subvenue|field|court|rink|gym|pitch|diamond|surface)(name|number|no)?$/,
+      /^(locationdetails?|fieldidentifier|locationfield|fieldlocation)$/,
+    ],
+  },
+  address: { label: 'Address', patterns: [/^(location|venue|field|street)?address$/] },
+  arrival: { label: 'Arrival', patterns: [/^(arriv|meetup|meettime|reporttime|calltime)/] },
+  uniform: { label: 'Uniform', patterns: [/^(uniform|jersey|kit|shirt)s?(colou?r)?$/] },
+  notes: {
+    label: 'Notes',
+    patterns: [/^(game|event)?(notes?|comments?|description|details|remarks|extralabel)$/],
+    separator: '\n',
+  },
+  status: { label: 'Status', patterns: [/^(game|event|match)?status$/] },
+  isCancelled: { label: 'Cancelled', patterns: [/^(is)?cancell?ed(yn)?$/] },
+  result: { label: 'Result', patterns: [/^(final)?score$/, /^results?$/] },
+  homeScore: { label: 'Home score', patterns: [/^home(team)?score$/] },
+  awayScore: { label: 'Away score', patterns: [/^(away|visitor)(team)?score$/] },
+} satisfies Record<string, FieldSpec>;
+
+export type ScheduleField = keyof typeof scheduleFieldSpecs;
+
+const playerPrefix = '((player|child|athlete|participant|member|student)s?)?';
+
+export const rosterFieldSpecs = {
+  firstName: {
+    label: 'First name',
+    patterns: [new RegExp(`^${playerPrefix}(first(name)?|givenname|fname)$`)],
+  },
+  lastName: {
+    label: 'Last name',
+    patterns: [new RegExp(`^${playerPrefix}(last(name|initial)?|surname|familyname|lname)$`)],
+  },
+  fullName: {
+    label: 'Full name',
+    patterns: [
+      /^(player|child|athlete|participant|member|student)s?(full)?(name)?$/,
+      /^(full)?names?$/,
+    ],
+  },
+  jersey: {
+    label: 'Jersey',
+    patterns: [
+      /^(player)?(jersey|uniform|shirt|player)(number|num|no)$/,
+      /^jersey$/,
+      /^(number|num|no)$/,
+    ],
+  },
+  birthDate: {
+    label: 'Birth date or year',
+    patterns: [
+      new RegExp(`^${playerPrefix}(birth(day|date|year)|(date|year)ofbirth|dob|yob|born)[mdy]*$`),
+    ],
+  },
+  email: {
+    label: 'Guardian’s email',
+    // Excludes addresses that are not a guardian's, so that a child is never mailed by default.
+    patterns: [/^(?!player|child|athlete|student|coach|emergency).*emails?(address(es)?)?\d*$/],
+    separator: ',',
+  },
+  team: { label: 'Team', patterns: [/^team(name)?$/] },
+  role: { label: 'Role', patterns: [/^((team|roster)?role|(member|roster)?type)$/] },
+  isNonPlayer: { label: 'Non-player', patterns: [/^(is)?nonplayer/] },
+} satisfies Record<string, FieldSpec>;
+
+export type RosterField = keyof typeof rosterFieldSpecs;

@@ -1,0 +1,48 @@
+import Papa from 'papaparse';
+import { Refusal } from '../../../../data/refusal';
+import type { SheetRow } from '../../../../data/teams/import/preview';
+import { unescapeFormula } from '../../../csv';
+import { hasContent, normalizeCell } from './cells';
+
+// The comma is last because it loses ties: dates and places contain commas in any file.
+const delimiters = ['\t', ';', '|', ','];
+const sampleRowCount = 40;
+
+function countSplitRows(text: string, delimiter: string): number {
+  const { data } = Papa.parse<string[]>(text, { delimiter, preview: sampleRowCount });
+  return data.filter((cells) => cells.length > 1).length;
+}
+
+/** Papa's own detection picks the comma when a title row precedes dates like `Tue, Mar 9, 2027`. */
+function selectDelimiter(text: string): string {
+  const counts = delimiters.map((delimiter) => countSplitRows(text, delimiter));
+  return delimiters[counts.indexOf(Math.max(...counts))] ?? ',';
+}
+
+/** Papa treats a quote as literal text when a space precedes it, as in `a, "b, c"`. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  const quotedCell = new RegExp(`(^|[${delimiter}\\n]) *("[^"]*(?:""[^"]*)*")`, 'g');
+  return text.replace(quotedCell, '$1$2');
+}
+
+export function parseDelimitedText(rawText: string): SheetRow[] {
+  const text = rawText.replace(/\r\n?/g, '\n');
+  const delimiter = selectDelimiter(text);
+  const { data, errors } = Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
+    delimiter,
+    newline: '\n',
+  });
+
+  const rows: SheetRow[] = [];
+  let line = 1;
+  for (const [rowIndex, cells] of data.entries()) {
+    if (rowIndex === errors[0]?.row) {
+      const message = `Line ${line} has a stray or unclosed quotation mark. Fix it and try again.`;
+      throw new Refusal('file-unreadable', message);
+    }
+    const row = { line, cells: cells.map((cell) => unescapeFormula(normalizeCell(cell))) };
+    if (hasContent(row)) rows.push(row);
+    line += cells.join('').split('\n').length;
+  }
+  return rows;
+}

@@ -1,0 +1,153 @@
+/** Matches imported rows to stored events. The preview and the server run the same plan. */
+import type { ImportedEvent } from '../../../../data/teams/import/calls';
+import type { EventFields } from '../../../../data/teams/schedule/eventFields';
+import type { TeamEvent } from '../../../../data/teams/schedule/records';
+import { formatResult } from '../../schedule/results';
+import { applyCancellation, applyEdit, applyRestoration } from '../../schedule/revisions';
+import { toEventDetails, toEventFieldsInZone } from '../../schedule/wallClock';
+import { addMatches } from '../matching';
+import { getNameKey } from '../questions';
+
+interface StoredEvent {
+  event: TeamEvent;
+  fields: EventFields;
+}
+
+export interface PlannedEvent {
+  values: ImportedEvent;
+  action: 'add' | 'change' | 'unchanged';
+  /** The stored event after the import, when `action` is `change`. */
+  updatedEvent: TeamEvent | null;
+  changeSummary: string;
+}
+
+interface PlanOptions {
+  timeZone: string;
+  updateSimilar: boolean;
+}
+
+const serializeFields = (fields: EventFields): string =>
+  JSON.stringify(fields, Object.keys(fields).sort());
+
+/** Identifies a row's content. An event with this `importKey` keeps any later manual edits. */
+export const getImportKey = ({ fields, status, result }: ImportedEvent): string =>
+  [serializeFields(fields), status, result?.us, result?.them].join('|');
+
+/** A game is identified by its opponent, and any other event by its name. */
+const getSubjectKey = ({ kind, opponent, name }: EventFields): string =>
+  `${kind}|${getNameKey(opponent || name || kind)}`;
+
+const matchByFields = (getKey: (fields: EventFields) => string | null) => ({
+  getRowKey: ({ fields }: ImportedEvent) => getKey(fields),
+  getRecordKey: ({ fields }: StoredEvent) => getKey(fields),
+});
+
+const sameImportKey = {
+  getRowKey: getImportKey,
+  getRecordKey: ({ event }: StoredEvent) => event.importKey,
+};
+const sameFields = matchByFields(serializeFields);
+const sameStartAndSubject = matchByFields(
+  (fields) => `${fields.day}|${fields.startTime}|${getSubjectKey(fields)}`,
+);
+const sameDayAndSubject = matchByFields((fields) => `${fields.day}|${getSubjectKey(fields)}`);
+const sameStartAndKind = matchByFields(({ day, startTime, kind }) => `${day}|${startTime}|${kind}`);
+const sameOpponentAndSide = matchByFields((fields) =>
+  fields.opponent ? `${getSubjectKey(fields)}|${fields.homeOrAway}` : null,
+);
+
+function findExactMatches(rows: readonly ImportedEvent[], stored: StoredEvent[]) {
+  const matches = new Map<ImportedEvent, StoredEvent>();
+  for (const rule of [sameImportKey, sameFields, sameStartAndSubject]) {
+    addMatches(matches, rows, stored, rule);
+  }
+  return matches;
+}
+
+/** Returns `exactMatches` plus the rows whose date, time or opponent seems to have changed. */
+function findSimilarMatches(
+  rows: readonly ImportedEvent[],
+  stored: StoredEvent[],
+  exactMatches: Map<ImportedEvent, StoredEvent>,
+) {
+  const matches = new Map(exactMatches);
+  addMatches(matches, rows, stored, sameDayAndSubject);
+  addMatches(matches, rows, stored, sameStartAndKind);
+  // A file that shares no event with the schedule is a new part of the season, with its rematches.
+  if (matches.size > 0) {
+    const movableGames = stored.filter(
+      ({ event }) => event.importKey && !event.result && !event.attendanceTaken,
+    );
+    addMatches(matches, rows, movableGames, sameOpponentAndSide);
+  }
+  return matches;
+}
+
+/** An empty cell or a missing column never erases a stored value. */
+function mergeFields(stored: EventFields, { fields, hasEndTime }: ImportedEvent): EventFields {
+  const isSameDay = fields.day === stored.day;
+  const keepsEnd = !hasEndTime && isSameDay && fields.startTime === stored.startTime;
+  return {
+    ...fields,
+    lastDay: keepsEnd ? stored.lastDay : fields.lastDay,
+    endTime: keepsEnd ? stored.endTime : fields.endTime,
+    name: fields.name || stored.name,
+    location: fields.location || stored.location,
+    opponent: fields.opponent || stored.opponent,
+    homeOrAway: fields.homeOrAway ?? stored.homeOrAway,
+    arriveMinutesEarly: fields.arriveMinutesEarly || stored.arriveMinutesEarly,
+    uniform: fields.uniform || stored.uniform,
+    notes: fields.notes || stored.notes,
+  };
+}
+
+function planUpdate(values: ImportedEvent, stored: StoredEvent, timeZone: string): PlannedEvent {
+  const unchanged = { values, action: 'unchanged', updatedEvent: null, changeSummary: '' } as const;
+  const importKey = getImportKey(values);
+  if (stored.event.importKey === importKey) return unchanged;
+
+  let event = stored.event;
+  const sentences: string[] = [];
+  const fields = mergeFields(stored.fields, values);
+  if (values.status === 'scheduled' && event.status === 'cancelled') {
+    event = applyRestoration(event);
+    sentences.push('It is back on.');
+  }
+  if (serializeFields(fields) !== serializeFields(stored.fields)) {
+    event = applyEdit(event, toEventDetails(fields, timeZone));
+    sentences.push(event.lastChange);
+  }
+  if (values.status === 'cancelled' && event.status === 'scheduled') {
+    event = applyCancellation(event, '');
+    sentences.push('It is cancelled.');
+  }
+  const { result } = values;
+  if (result && (result.us !== event.result?.us || result.them !== event.result.them)) {
+    event = { ...event, result };
+    sentences.push(`Result: ${formatResult(result)}.`);
+  }
+  if (event === stored.event) return unchanged;
+  const updatedEvent = { ...event, importKey };
+  return { values, action: 'change', updatedEvent, changeSummary: sentences.join(' ') };
+}
+
+/** Returns one PlannedEvent for each of `rows`, in order. */
+export function planScheduleImport(
+  rows: readonly ImportedEvent[],
+  events: readonly TeamEvent[],
+  { timeZone, updateSimilar }: PlanOptions,
+) {
+  const stored = [...events]
+    .sort((a, b) => +a.start - +b.start || (a.id < b.id ? -1 : 1))
+    .map((event) => ({ event, fields: toEventFieldsInZone(event, timeZone) }));
+  const exactMatches = findExactMatches(rows, stored);
+  const similarMatches = findSimilarMatches(rows, stored, exactMatches);
+  const matches = updateSimilar ? similarMatches : exactMatches;
+
+  const plannedEvents = rows.map((values): PlannedEvent => {
+    const match = matches.get(values);
+    if (match) return planUpdate(values, match, timeZone);
+    return { values, action: 'add', updatedEvent: null, changeSummary: '' };
+  });
+  return { plannedEvents, similarCount: similarMatches.size - exactMatches.size };
+}

@@ -1,0 +1,92 @@
+import { pathTo } from '../../../data/links';
+import type { ImportedEvent } from '../../../data/teams/import/calls';
+import type { Team } from '../../../data/teams/records';
+import type { TeamEvent } from '../../../data/teams/schedule/records';
+import { getImportKey, planScheduleImport } from '../../../domain/teams/import/schedule/planImport';
+import { newEvent } from '../../../domain/teams/schedule/revisions';
+import { toEventDetails } from '../../../domain/teams/schedule/wallClock';
+import { counted } from '../../../domain/words';
+import type { CallContext } from '../../core/context';
+import { handler } from '../../core/handler';
+import { db, newId, readAll, ref } from '../../core/store';
+import { requireStaff } from '../access';
+import { refreshAttendanceCopies } from '../schedule/attendance';
+import { requireCanEditSchedule, staffRoles } from '../schedule/eventAccess';
+import { formatEventSummary, notifyTeam } from '../schedule/eventNotices';
+import { queryTeamEvents } from '../schedule/eventStore';
+
+interface EventChange {
+  event: TeamEvent;
+  summary: string;
+}
+
+const maxChangesInNotice = 3;
+
+const buildImportedEvent = (team: Team, values: ImportedEvent): TeamEvent =>
+  newEvent({
+    ...toEventDetails(values.fields, team.timeZone),
+    id: newId(),
+    teamId: team.id,
+    status: values.status ?? 'scheduled',
+    result: values.result,
+    importKey: getImportKey(values),
+  });
+
+/** Sends one notice for the whole import. Past events are left out of it. */
+async function notifyImport(
+  context: CallContext,
+  team: Team,
+  addedEvents: TeamEvent[],
+  changes: EventChange[],
+): Promise<void> {
+  const upcomingAdded = addedEvents.filter(
+    ({ end, status }) => end > context.now && status === 'scheduled',
+  );
+  const upcomingChanges = changes.filter(({ event }) => event.end > context.now);
+  const firstEvent = upcomingAdded[0] ?? upcomingChanges[0]?.event;
+  if (!firstEvent) return;
+
+  const lines = upcomingChanges
+    .slice(0, maxChangesInNotice)
+    .map(({ event, summary }) => `${formatEventSummary(event)}. ${summary}`);
+  const unlistedCount = upcomingChanges.length - lines.length;
+  if (unlistedCount > 0) lines.push(`${counted(unlistedCount, 'more event')} changed.`);
+  if (upcomingAdded.length > 0) lines.push(`${counted(upcomingAdded.length, 'event')} added.`);
+  await notifyTeam(context, team, {
+    key: `schedule-import/${firstEvent.id}/${firstEvent.sequence}`,
+    title: 'schedule updated',
+    body: lines.join('\n'),
+    path: `${pathTo('Team', team.id)}?tab=schedule`,
+  });
+}
+
+export const importSchedule = handler(
+  'importSchedule',
+  { roles: staffRoles, limit: { perHour: 30 } },
+  async (context, { teamId, events, updateSimilar, tellFamilies }) => {
+    const team = await requireStaff(context, teamId);
+    await requireCanEditSchedule(context, team);
+
+    // Planning inside the transaction keeps concurrent imports from adding a row twice.
+    const { addedEvents, changes } = await db.runTransaction(async (tx) => {
+      const storedEvents = await readAll(queryTeamEvents(teamId), tx);
+      const options = { timeZone: team.timeZone, updateSimilar };
+      const { plannedEvents } = planScheduleImport(events, storedEvents, options);
+      const written = {
+        addedEvents: plannedEvents
+          .filter(({ action }) => action === 'add')
+          .map(({ values }) => buildImportedEvent(team, values)),
+        changes: plannedEvents.flatMap(({ updatedEvent, changeSummary }) =>
+          updatedEvent ? { event: updatedEvent, summary: changeSummary } : [],
+        ),
+      };
+      for (const event of written.addedEvents) tx.create(ref('events', event.id), event);
+      for (const { event } of written.changes) tx.set(ref('events', event.id), event);
+      return written;
+    });
+
+    await refreshAttendanceCopies(changes.map(({ event }) => event));
+    if (tellFamilies) await notifyImport(context, team, addedEvents, changes);
+    return { addedCount: addedEvents.length, changedCount: changes.length };
+  },
+);
