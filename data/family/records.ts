@@ -25,14 +25,59 @@ export interface Child {
   parentId: string;
   /** The owning parent and up to three more. */
   guardianIds: string[];
+  /** Names, by uid. */
+  guardianNames: Record<string, string>;
   firstName: string;
   birthYear: number;
   sports: Sport[];
   loginUserId: string | null;
+  /** The uids of earlier logins, under which the child may have written or uploaded. */
+  pastLoginIds: string[];
+  /** The owning parent's consent to the login, and the version of the notice that they read. */
+  consent: { parentId: string; at: Date; noticeVersion: string } | null;
   permissions: ChildPermissions;
   createdAt: Date;
 }
 
+/** A child's one live sign-in code. The id is the child's. */
+export interface ChildCode {
+  id: string;
+  codeDigest: string;
+  loginUserId: string;
+  requestId: string;
+  expiresAt: Date;
+}
+
+/** The subdirectory of `users/{uid}` in the MediaStore that holds photos of signed forms. */
+export const consentFormDirectory = 'consent';
+
+/** A parent's proof that consent to messaging comes from an adult. The id is the parent's uid. */
+export interface ConsentCheck {
+  id: string;
+  /** The parent's name at submission, which must match the form. */
+  parentName: string;
+  method: 'card' | 'form';
+  status: 'pending' | 'confirmed' | 'rejected';
+  /** The photo of the signed form, kept only until it is decided. */
+  formUrl: string | null;
+  rejectionReason: string | null;
+  submittedAt: Date;
+}
+
+/** The id is the digest of the link's token. */
+export interface GuardianInvitation {
+  id: string;
+  parentId: string;
+  /** Emptied on acceptance. */
+  email: string;
+  childIds: string[];
+  acceptedBy: string | null;
+  expiresAt: Date;
+}
+
 export interface FamilyCollections {
   children: Child;
+  childCodes: ChildCode;
+  consentChecks: ConsentCheck;
+  guardianInvitations: GuardianInvitation;
 }

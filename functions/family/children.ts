@@ -2,11 +2,11 @@ import { adultRoles } from '../../data/account/records';
 import { noPermissions } from '../../data/family/records';
 import { Refusal } from '../../data/refusal';
 import { profileBirthYears } from '../../domain/family/age';
+import { maxChildren } from '../../domain/family/guardians';
 import { handler } from '../core/handler';
-import { collection, db, newId, notFound, read, readAll, ref } from '../core/store';
-import { readOwnChild } from './guardianship';
-
-const maxChildren = 15;
+import { db, newId, notFound, read, readAll, ref } from '../core/store';
+import { propagateChild } from '../propagate';
+import { queryManagedChildren, readChildAsParent } from './guardianship';
 
 function requireChildhood(birthYear: number, now: Date): void {
   if (!profileBirthYears(now).includes(birthYear)) {
@@ -23,7 +23,7 @@ export const addChild = handler(
       const existing = await read(ref('children', childId), tx);
       if (existing?.parentId === caller.id) return;
       if (existing) throw notFound('child');
-      const own = await readAll(collection('children').where('parentId', '==', caller.id), tx);
+      const own = await readAll(queryManagedChildren(caller.id), tx);
       if (own.length >= maxChildren) {
         throw new Refusal('too-many-children', `An account holds up to ${maxChildren} children.`);
       }
@@ -32,7 +32,10 @@ export const addChild = handler(
         id: childId,
         parentId: caller.id,
         guardianIds: [caller.id],
+        guardianNames: { [caller.id]: caller.name },
         loginUserId: null,
+        pastLoginIds: [],
+        consent: null,
         permissions: noPermissions,
         createdAt: now,
       });
@@ -45,11 +48,12 @@ export const updateChild = handler(
   'updateChild',
   { roles: adultRoles },
   async (context, { childId, ...fields }) => {
-    const child = await readOwnChild(context, childId);
-    if (child.parentId !== context.caller.id) {
-      throw new Refusal('not-allowed', 'Only the parent who added this child can change that.');
-    }
-    if (fields.birthYear !== child.birthYear) requireChildhood(fields.birthYear, context.now);
-    await ref('children', childId).update(fields);
+    await db.runTransaction(async (tx) => {
+      const child = await readChildAsParent(context, childId, tx);
+      if (fields.birthYear !== child.birthYear) requireChildhood(fields.birthYear, context.now);
+      tx.update(ref('children', childId), fields);
+      if (child.loginUserId) tx.update(ref('users', child.loginUserId), { name: fields.firstName });
+    });
+    await propagateChild(context, childId);
   },
 );

@@ -18,14 +18,21 @@ import { useAppNavigation } from '../useAppNavigation';
 export function ProfileRoute() {
   const { navigate } = useAppNavigation();
   const { user, email, pro } = usePro();
-  const toolsByRole: Partial<Record<Role, MenuItem[]>> = {
+  const reviewsItem = {
+    icon: Star,
+    title: 'Reviews',
+    onPress: () => navigate('Reviews', { proId: user.id }),
+  };
+  const itemsByRole: Partial<Record<Role, MenuItem[]>> = {
     trainer: [
       { icon: CalendarClock, title: 'Availability', onPress: () => navigate('Availability') },
+      reviewsItem,
     ],
     media: [
       { icon: Images, title: 'Portfolio', onPress: () => navigate('Portfolio') },
-      { icon: PackageOpen, title: 'Deliveries', onPress: () => navigate('Deliveries') },
+      { icon: PackageOpen, title: 'Deliveries', onPress: () => navigate('CompletedGigs') },
       { icon: CalendarClock, title: 'Blocked dates', onPress: () => navigate('Availability') },
+      reviewsItem,
     ],
   };
   return (
@@ -34,16 +41,7 @@ export function ProfileRoute() {
       email={email}
       business={[
         { icon: Megaphone, title: 'Listings', onPress: () => navigate('MyListings') },
-        ...(toolsByRole[user.role] ?? []),
-        ...(user.role === 'coach'
-          ? []
-          : [
-              {
-                icon: Star,
-                title: 'Reviews',
-                onPress: () => navigate('Reviews', { proId: user.id }),
-              },
-            ]),
+        ...(itemsByRole[user.role] ?? []),
         { icon: ChartColumn, title: 'Finances', onPress: () => navigate('Finances') },
       ]}
       account={[

@@ -1,31 +1,37 @@
 import Constants from 'expo-constants';
-import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
-import Wallet from 'lucide-react-native/icons/wallet';
-import { signOut } from '../../api/account/signIn';
-import { isAdultRole } from '../../data/account/records';
+import { useFeedback } from '../../components';
 import { useAccount } from '../../hooks/account/useAccount';
 import { SettingsScreen } from '../../screens/account/SettingsScreen';
 import { usePreferences } from '../../stores/preferences';
-import { useAppNavigation } from '../useAppNavigation';
+import { useSignOut } from '../messages/useSignOut';
+import { useSettingsMenus } from './useSettingsMenus';
+
+const childSignOutQuestion = {
+  title: 'Sign out?',
+  message: 'You’ll need a new code from your parent to get back in.',
+  confirmLabel: 'Yes, sign out',
+  cancelLabel: 'Stay signed in',
+};
 
 export function SettingsRoute() {
-  const { navigate } = useAppNavigation();
-  const { user, email, pro } = useAccount();
-  const profile = [
-    { icon: UserRoundPen, title: 'Edit profile', onPress: () => navigate('EditProfile') },
-    ...(pro
-      ? [{ icon: Wallet, title: 'Payment handles', onPress: () => navigate('PaymentHandles') }]
-      : []),
-  ];
+  const { user, email } = useAccount();
+  const { confirm } = useFeedback();
+  const signOut = useSignOut();
+
+  async function handleSignOut() {
+    if (user.child && !(await confirm(childSignOutQuestion))) return;
+    await signOut();
+  }
+
   return (
     <SettingsScreen
       user={user}
       email={email}
-      menus={isAdultRole(user.role) ? { Profile: profile } : {}}
+      menus={useSettingsMenus()}
       theme={usePreferences((state) => state.theme)}
       version={Constants.expoConfig?.version ?? ''}
       onTheme={(theme) => usePreferences.setState({ theme })}
-      onSignOut={signOut}
+      onSignOut={handleSignOut}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { call } from '../../api/call';
 import { AwaitRecord } from '../../components';
-import { mapLoadable } from '../../data/loadable';
-import { useChildren } from '../../hooks/family/useChildren';
+import { useChild } from '../../hooks/family/useChild';
 import { useDraftId } from '../../hooks/useDraftId';
 import { useNow } from '../../hooks/useNow';
 import { ChildFormScreen } from '../../screens/family/ChildFormScreen';
@@ -23,9 +22,8 @@ export function AddChildRoute({ navigation }: RouteProps<'AddChild'>) {
 export function EditChildRoute({ navigation, route }: RouteProps<'EditChild'>) {
   const { childId } = route.params;
   const now = useNow();
-  const state = mapLoadable(useChildren(), (all) => all.find(({ id }) => id === childId) ?? null);
   return (
-    <AwaitRecord title="Edit child" state={state}>
+    <AwaitRecord title="Edit child" state={useChild(childId)}>
       {(child) => (
         <ChildFormScreen
           child={child}

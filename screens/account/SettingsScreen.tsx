@@ -1,6 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { Button, optionsOf, Screen, Section, Segmented, Text } from '../../components';
 import { IdentityBand } from '../../components/account/IdentityBand';
+import { PermissionSummary } from '../../components/family/PermissionSummary';
 import { Menu, type MenuItem } from '../../components/Menu';
 import type { User } from '../../data/account/records';
 import { themeLabels, type ThemeChoice } from '../../data/themeChoice';
@@ -27,6 +28,7 @@ export function SettingsScreen({
   return (
     <Screen title="Settings">
       <IdentityBand user={user} email={email} />
+      {user.child && <PermissionSummary permissions={user.child.permissions} />}
       {Object.entries(menus).map(([title, items]) => (
         <Menu key={title} title={title} items={items} />
       ))}

@@ -1,22 +1,29 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import { Avatar, Button, EmptyState, ListRow, Loaded, Screen, Section } from '../../components';
+import { Button, Card, EmptyState, Loaded, Screen, Section } from '../../components';
+import { ChildRow } from '../../components/family/ChildRow';
+import { FamilyTeams } from '../../components/family/FamilyTeams';
+import { LoginRow } from '../../components/family/LoginRow';
 import { Menu, type MenuItem } from '../../components/Menu';
 import type { Child } from '../../data/family/records';
 import type { Loadable } from '../../data/loadable';
-import { listSports } from '../../data/sports';
-import { ageOf } from '../../domain/family/age';
+import type { Team } from '../../data/teams/records';
 
 interface FamilyScreenProps {
   family: Loadable<Child[]>;
+  teams: Loadable<Team[]>;
+  viewerId: string;
   now: Date;
   menu: MenuItem[];
   onAddChild: () => void;
   onOpenChild: (child: Child) => void;
+  onManageLogin: (child: Child) => void;
+  onOpenTeam: (team: Team) => void;
 }
 
-export function FamilyScreen({ family, now, menu, onAddChild, onOpenChild }: FamilyScreenProps) {
-  const addChild = { label: 'Add a child', onPress: onAddChild };
+export function FamilyScreen(props: FamilyScreenProps) {
+  const { family, teams, viewerId, now, menu, onOpenChild, onManageLogin, onOpenTeam } = props;
+  const addChild = { label: 'Add a child', onPress: props.onAddChild };
   return (
     <Screen title="Family">
       <Section title="Children">
@@ -24,13 +31,14 @@ export function FamilyScreen({ family, now, menu, onAddChild, onOpenChild }: Fam
           {(children) => (
             <>
               {children.map((child) => (
-                <ListRow
-                  key={child.id}
-                  leading={<Avatar name={child.firstName} />}
-                  title={child.firstName}
-                  detail={`Age ${ageOf(child.birthYear, now)} · ${listSports(child.sports)}`}
-                  onPress={() => onOpenChild(child)}
-                />
+                <Card key={child.id}>
+                  <ChildRow child={child} now={now} onPress={() => onOpenChild(child)} />
+                  <LoginRow
+                    child={child}
+                    now={now}
+                    onManage={child.parentId === viewerId ? () => onManageLogin(child) : undefined}
+                  />
+                </Card>
               ))}
               {children.length > 0 ? (
                 <Button {...addChild} icon={Plus} look="tinted" />
@@ -46,6 +54,9 @@ export function FamilyScreen({ family, now, menu, onAddChild, onOpenChild }: Fam
           )}
         </Loaded>
       </Section>
+      {Boolean(family.data?.length) && (
+        <FamilyTeams teams={teams} family={family.data} onOpen={onOpenTeam} />
+      )}
       <Menu title="Your account" items={menu} />
     </Screen>
   );

@@ -1,1 +1,26 @@
-export const privacyCalls = {};
+import { z } from 'zod';
+import { replies, takes } from '../../callSpec';
+import { id } from '../../fields';
+import { newPassword, signInForm } from '../profileFields';
+
+export const reauthenticationForm = signInForm.pick({ password: true });
+export const passwordChangeForm = reauthenticationForm.extend({ newPassword });
+
+export type PasswordChange = z.output<typeof passwordChangeForm>;
+
+/** An invoice that must be settled or voided before the account can be deleted. */
+export interface DeletionBlocker {
+  invoiceId: string;
+  title: string;
+  remedy: string;
+}
+
+const emptyInput = z.object({}).nullish();
+
+export const privacyCalls = {
+  /** Exports `childId`, or if it is omitted, the caller and every child they manage. */
+  exportData: replies<{ json: string }>().takes(z.object({ childId: id.optional() })),
+  eraseChild: takes(z.object({ childId: id })),
+  listDeletionBlockers: replies<DeletionBlocker[]>().takes(emptyInput),
+  deleteAccount: takes(emptyInput),
+};

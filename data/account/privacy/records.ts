@@ -1,1 +1,12 @@
-export type PrivacyCollections = object;
+import type { Child } from '../../family/records';
+
+/** A pending erasure. `child` is the deleted document, kept until every lifecycle hook has run. */
+export interface ChildErasure {
+  id: string;
+  child: Child;
+  startedAt: Date;
+}
+
+export interface PrivacyCollections {
+  childErasures: ChildErasure;
+}

@@ -1,1 +1,7 @@
-export type PrivacyParams = object;
+export interface PrivacyParams {
+  NotificationSettings: undefined;
+  ChangePassword: undefined;
+  PrivacyNotice: undefined;
+  YourData: undefined;
+  DeleteAccount: undefined;
+}

@@ -1,0 +1,74 @@
+/** Every step is idempotent. The user document is deleted last: it marks the erasure as pending. */
+import type { Transaction } from 'firebase-admin/firestore';
+import type { User } from '../../../data/account/records';
+import type { Child } from '../../../data/family/records';
+import { pathTo } from '../../../data/links';
+import { excludeGuardian } from '../../../domain/family/guardians';
+import { buildLoginReset } from '../../../domain/family/login';
+import type { Context } from '../../core/context';
+import { notify } from '../../core/notify';
+import { collection, db, read, readAll, readByIds, ref } from '../../core/store';
+import { deleteLoginUser, finishLoginRemoval } from '../../family/childLogins';
+import { queryGuardedChildren } from '../../family/guardianship';
+import { lifecycles } from '../../lifecycles';
+import { deleteUserResources } from './cleanup';
+import { finishChildErasure, startChildErasure } from './eraseChild';
+
+/** Returns the longest-serving guardian, other than the parent, whose account is active. */
+async function findSuccessor(tx: Transaction, child: Child): Promise<User | undefined> {
+  const { guardianIds } = excludeGuardian(child, child.parentId);
+  const guardians = await readByIds('users', guardianIds, tx);
+  return guardians.find(({ deletedAt, suspendedAt }) => !deletedAt && !suspendedAt);
+}
+
+/**
+ * Removes `uid` from the child's guardians. If `uid` is the owning parent, the child passes to a
+ * successor without the login, or is erased when there is none. Returns the successor, if any.
+ */
+const detachGuardian = ({ now }: Context, uid: string, childId: string) =>
+  db.runTransaction(async (tx) => {
+    const childRef = ref('children', childId);
+    const child = await read(childRef, tx);
+    if (!child) return null;
+    const remainingGuardians = excludeGuardian(child, uid);
+    if (child.parentId !== uid) {
+      tx.update(childRef, remainingGuardians);
+      return null;
+    }
+    const successor = await findSuccessor(tx, child);
+    if (!successor) {
+      startChildErasure(tx, child, now);
+      return null;
+    }
+    deleteLoginUser(tx, child);
+    tx.update(childRef, {
+      ...remainingGuardians,
+      ...buildLoginReset(child),
+      parentId: successor.id,
+    });
+    return successor;
+  });
+
+const notifySuccessor = (context: Context, successor: User, { id, firstName, parentId }: Child) =>
+  notify(context, [successor.id], {
+    key: `child-transferred/${id}/${parentId}`,
+    topic: 'account',
+    title: `You now manage ${firstName}’s profile`,
+    body: `The parent who managed it deleted their account. Only you can give ${firstName} a login now.`,
+    path: pathTo('Child', id),
+    aboutIds: [id],
+  });
+
+export async function eraseAccount(context: Context, user: User): Promise<void> {
+  for (const child of await readAll(queryGuardedChildren(user.id))) {
+    const successor = await detachGuardian(context, user.id, child.id);
+    if (successor) await notifySuccessor(context, successor, child);
+    await finishLoginRemoval(context, child.id);
+  }
+  const pendingErasures = collection('childErasures').where('child.parentId', '==', user.id);
+  for (const { child } of await readAll(pendingErasures)) await finishChildErasure(context, child);
+
+  for (const area of lifecycles()) await area.eraseUser?.(context, user);
+  await deleteUserResources(context, user.id);
+  await db.batch().delete(ref('proProfiles', user.id)).delete(ref('users', user.id)).commit();
+}

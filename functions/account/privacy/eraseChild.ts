@@ -1,0 +1,44 @@
+/**
+ * Erasure first replaces the child's document with a `childErasures` document, so that no new
+ * record can refer to the child, and a job can resume an interrupted call.
+ */
+import type { Transaction } from 'firebase-admin/firestore';
+import { adultRoles } from '../../../data/account/records';
+import type { Child } from '../../../data/family/records';
+import { getLoginIds } from '../../../domain/family/login';
+import type { Context } from '../../core/context';
+import { handler } from '../../core/handler';
+import { db, read, ref } from '../../core/store';
+import { deleteLoginUser } from '../../family/childLogins';
+import { readChildAsParent } from '../../family/guardianship';
+import { lifecycles } from '../../lifecycles';
+import { deleteNoticesAbout, deleteUserResources } from './cleanup';
+
+export function startChildErasure(tx: Transaction, child: Child, now: Date): void {
+  deleteLoginUser(tx, child);
+  tx.delete(ref('children', child.id));
+  tx.set(ref('childErasures', child.id), { id: child.id, child, startedAt: now });
+}
+
+export async function finishChildErasure(context: Context, child: Child): Promise<void> {
+  for (const area of lifecycles()) await area.eraseChild?.(context, child);
+  await deleteNoticesAbout(child.id);
+  for (const uid of getLoginIds(child)) await deleteUserResources(context, uid);
+  await ref('childErasures', child.id).delete();
+}
+
+/** An open invoice does not block this call. It succeeds if `childId` is already erased. */
+export const eraseChild = handler(
+  'eraseChild',
+  { roles: adultRoles, limit: { perHour: 30 } },
+  async (context, { childId }) => {
+    await db.runTransaction(async (tx) => {
+      if (!(await read(ref('children', childId), tx))) return;
+      startChildErasure(tx, await readChildAsParent(context, childId, tx), context.now);
+    });
+    const erasure = await read(ref('childErasures', childId));
+    if (erasure?.child.parentId === context.caller.id) {
+      await finishChildErasure(context, erasure.child);
+    }
+  },
+);

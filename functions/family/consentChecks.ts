@@ -1,0 +1,100 @@
+/** Verifiable consent, required once of each parent before a messaging permission is enabled. */
+import { adultRoles } from '../../data/account/records';
+import { consentFormDirectory, type ConsentCheck } from '../../data/family/records';
+import { pathTo } from '../../data/links';
+import { Refusal } from '../../data/refusal';
+import { recordDecision } from '../admin/recordDecision';
+import type { CallContext, Context } from '../core/context';
+import { handler } from '../core/handler';
+import { notify } from '../core/notify';
+import { db, notFound, read, readAll, ref } from '../core/store';
+import { requireCardCheck } from '../money/cardCheck';
+import { queryManagedChildren } from './guardianship';
+
+type Submission = Pick<ConsentCheck, 'method' | 'status' | 'formUrl'>;
+
+const submissionOptions = { roles: adultRoles, limit: { perHour: 20 } };
+
+const deleteFormPhotos = ({ services }: Context, parentId: string) =>
+  services.mediaStore?.remove(`users/${parentId}/${consentFormDirectory}`);
+
+/** A confirmed check is final: a later submission does not replace it. */
+async function saveSubmission(context: CallContext, submission: Submission): Promise<void> {
+  const { caller, now } = context;
+  const status = await db.runTransaction(async (tx) => {
+    const checkRef = ref('consentChecks', caller.id);
+    const existing = await read(checkRef, tx);
+    if (existing?.status === 'confirmed') return existing.status;
+    if (existing?.formUrl && existing.formUrl === submission.formUrl) return existing.status;
+    tx.set(checkRef, {
+      ...submission,
+      id: caller.id,
+      parentName: caller.name,
+      rejectionReason: null,
+      submittedAt: now,
+    });
+    return submission.status;
+  });
+  if (status === 'confirmed') await deleteFormPhotos(context, caller.id);
+}
+
+export const confirmConsentByCard = handler(
+  'confirmConsentByCard',
+  submissionOptions,
+  async (context, { cardCheckId }) => {
+    await requireCardCheck(context, cardCheckId);
+    await saveSubmission(context, { method: 'card', status: 'confirmed', formUrl: null });
+  },
+);
+
+export const submitConsentForm = handler(
+  'submitConsentForm',
+  submissionOptions,
+  (context, { formUrl }) => saveSubmission(context, { method: 'form', status: 'pending', formUrl }),
+);
+
+async function notifyParent(context: Context, check: ConsentCheck): Promise<void> {
+  const children = await readAll(queryManagedChildren(check.id));
+  const child = children.find(({ loginUserId }) => loginUserId) ?? children[0];
+  if (!child) return;
+  const isApproved = check.status === 'confirmed';
+  await notify(context, [check.id], {
+    key: `consent/${check.submittedAt.toISOString()}`,
+    topic: 'account',
+    title: isApproved ? 'Your consent form was approved' : 'Your consent form needs another try',
+    body: check.rejectionReason ?? 'You can now turn on messaging for your child.',
+    path: pathTo('Child', child.id),
+    aboutIds: [],
+  });
+}
+
+export const decideConsentForm = handler(
+  'decideConsentForm',
+  { roles: ['admin'], limit: { perHour: 1000 } },
+  async (context, { parentId, decision, reason }) => {
+    const status = decision === 'approve' ? 'confirmed' : 'rejected';
+    const rejectionReason = decision === 'approve' ? null : reason;
+
+    const decidedCheck = await db.runTransaction(async (tx): Promise<ConsentCheck> => {
+      const checkRef = ref('consentChecks', parentId);
+      const check = await read(checkRef, tx);
+      if (!check) throw notFound('form');
+      const isRetry = check.status === status && check.method === 'form';
+      if (isRetry) return check;
+      if (check.status !== 'pending') {
+        throw new Refusal('already-decided', 'This consent has already been decided.');
+      }
+      tx.update(checkRef, { status, rejectionReason, formUrl: null });
+      recordDecision(context, tx, {
+        queue: 'consent',
+        subjectId: parentId,
+        outcome: status,
+        note: reason,
+      });
+      return { ...check, status, rejectionReason };
+    });
+
+    await deleteFormPhotos(context, parentId);
+    await notifyParent(context, decidedCheck);
+  },
+);

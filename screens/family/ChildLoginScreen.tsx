@@ -1,0 +1,97 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { Banner, Card, optionsOf, Screen, Section, SwitchRow, Text } from '../../components';
+import { Menu } from '../../components/Menu';
+import {
+  permissionLabels,
+  type Child,
+  type ChildPermission,
+  type ConsentCheck,
+} from '../../data/family/records';
+import { codeLifetimeMinutes } from '../../domain/family/signInCode';
+import { dayIn } from '../../domain/time';
+import { formatDay, localZone } from '../../domain/timeLabels';
+
+interface ChildLoginScreenProps {
+  child: Child;
+  consentStatus: ConsentCheck['status'] | undefined;
+  /** Set once a code has been mailed from this screen. */
+  codeMailedTo: string | null;
+  onPermission: (permission: ChildPermission, allowed: boolean) => unknown;
+  onMailCode: () => Promise<void>;
+  onSignOutEverywhere: () => Promise<void>;
+  onRemove: () => Promise<void>;
+}
+
+const permissionHints: Record<ChildPermission, string> = {
+  calendar: 'Their own practices, games and sessions',
+  announcements: 'What their coaches post to the team',
+  msgTeammates: 'You can read every message',
+  msgCoaches: 'Background-checked staff only, with you in the conversation',
+  media: 'Photos and videos delivered for them',
+};
+
+const consentMessages: Partial<Record<ConsentCheck['status'], string>> = {
+  pending: 'We’re reviewing your signed form. You can turn on messaging once it’s approved.',
+  rejected: 'Your signed form wasn’t approved. Tap a messaging switch to see why and try again.',
+};
+
+export function ChildLoginScreen({
+  child,
+  consentStatus,
+  codeMailedTo,
+  ...handlers
+}: ChildLoginScreenProps) {
+  const { firstName, permissions, consent } = child;
+  const consentMessage = consentStatus && consentMessages[consentStatus];
+  return (
+    <Screen title={`${firstName}’s login`}>
+      {codeMailedTo !== null && (
+        <Banner
+          tone="attention"
+          icon={MailCheck}
+          message={`We emailed a code to ${codeMailedTo}. On ${firstName}’s device, open Pinnie and tap “I’m a kid with a code”.`}
+        />
+      )}
+      <Section title="Permissions">
+        <Card>
+          {optionsOf(permissionLabels).map(({ value, label }) => (
+            <SwitchRow
+              key={value}
+              label={label}
+              hint={permissionHints[value]}
+              value={permissions[value]}
+              onChange={(allowed) => handlers.onPermission(value, allowed)}
+            />
+          ))}
+        </Card>
+        {consentMessage !== undefined && <Banner message={consentMessage} />}
+      </Section>
+      <Menu
+        title="Signing in"
+        items={[
+          {
+            icon: Mail,
+            title: 'Email me a sign-in code',
+            detail: `It works once, for ${codeLifetimeMinutes} minutes`,
+            onPress: handlers.onMailCode,
+          },
+          {
+            icon: LogOut,
+            title: 'Sign out everywhere',
+            detail: 'For a lost or borrowed device',
+            onPress: handlers.onSignOutEverywhere,
+          },
+          { icon: UserRoundX, title: 'Remove login', danger: true, onPress: handlers.onRemove },
+        ]}
+      />
+      {consent && (
+        <Text variant="caption" color="secondary" centered>
+          You consented to this login on {formatDay(dayIn(consent.at, localZone()), 'withYear')}.
+        </Text>
+      )}
+    </Screen>
+  );
+}

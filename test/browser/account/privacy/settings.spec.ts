@@ -1,0 +1,72 @@
+import { readFile } from 'node:fs/promises';
+import { read, ref } from '../../../../functions/core/store';
+import { expect, test } from '../../../support/browser';
+import { addChild, newChildLogin, newParent, password } from '../../../support/people';
+
+async function openSettings(open, person) {
+  const phone = await open(person);
+  await phone.tap('Settings');
+  return phone;
+}
+
+test('muting a notification topic is stored on the server', async ({ open }) => {
+  const parent = await newParent();
+  const phone = await openSettings(open, parent);
+  await phone.tap('Notifications');
+  await phone.choose('Reminders');
+  await expect(phone.control('switch', 'Reminders')).not.toBeChecked();
+  await phone.audit('notification-settings');
+  await expect
+    .poll(() => read(ref('users', parent.uid)))
+    .toMatchObject({ mutedTopics: ['reminders'] });
+});
+
+test('a changed password works at the next sign-in', async ({ open }) => {
+  const parent = await newParent();
+  const phone = await openSettings(open, parent);
+  await phone.tap('Change password');
+  await phone.fill({ 'Current password': 'wrong-password', 'New password': 'battery-staple' });
+  await phone.tap('Save password');
+  await phone.expectText('That’s not your current password.');
+  await phone.audit('change-password');
+  await phone.fill({ 'Current password': password });
+  await phone.tap('Save password');
+
+  await phone.tap('Sign out');
+  await phone.tap('Sign in');
+  await phone.fill({ Email: parent.email, Password: 'battery-staple' });
+  await phone.tap('Sign in');
+  await expect(phone.control('tab', 'Family')).toBeVisible();
+});
+
+test('the data export downloads the account and its children', async ({ open }) => {
+  const parent = await newParent();
+  await addChild(parent);
+  const phone = await openSettings(open, parent);
+  await phone.tap('Your data');
+  await phone.expectText('Export Robin’s data');
+  await phone.audit('your-data');
+  const [download] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.tap('Export everything'),
+  ]);
+  expect(JSON.parse(await readFile(await download.path(), 'utf8'))).toMatchObject({
+    profile: { email: parent.email },
+    children: [{ profile: { firstName: 'Robin' } }],
+  });
+});
+
+test('a child’s Settings offers only the privacy notice, the theme and signing out', async ({
+  open,
+}) => {
+  const childId = await addChild(await newParent());
+  const phone = await openSettings(open, await newChildLogin(childId, { calendar: true }));
+  await phone.expectText('What you can do', 'Theme', 'Sign out');
+  await phone.expectNoText(
+    /Edit profile|Notifications|password|Blocked people|Your data|Delete account/,
+  );
+  await phone.audit('child-settings');
+  await phone.tap('Privacy notice');
+  await phone.expectText('How long it’s kept');
+  await phone.audit('privacy-notice');
+});

@@ -1,0 +1,78 @@
+import { devServices } from '../../../../dev/functions/services';
+import { hourMs } from '../../../../domain/time';
+import { callAt, expectRefusal, readStored, runJob } from '../../../support/backend';
+import { findDocuments } from '../../../support/databaseScan';
+import { createChildLogin } from '../../../support/family';
+import { addHistory, createAdults, createChild } from '../../../support/history';
+
+let adults, child, sibling, history;
+
+beforeAll(async () => {
+  adults = await createAdults();
+  child = await createChild(adults.parent);
+  sibling = await createChild(adults.parent);
+  history = await addHistory(adults, child);
+});
+
+describe('exportData', () => {
+  const exportAs = async (person, input) => (await person.call('exportData', input)).json;
+
+  test('an account export includes the profile and every managed child', async () => {
+    const { profile, children } = JSON.parse(await exportAs(adults.parent, {}));
+    expect(profile).toMatchObject({ name: adults.parent.name, email: adults.parent.email });
+    const childNames = children.map((exported) => exported.profile.firstName);
+    expect(childNames.sort()).toEqual([child.name, sibling.name].sort());
+  });
+
+  test.each([
+    ['teams', 'carries an EpiPen'],
+    ['schedule', 'Río Rovers'],
+    ['programs', 'Summer Skills Camp'],
+    ['booking', 'Milburn Park'],
+    ['money', 'Dues for'],
+    ['media', '/deliveries/'],
+    ['messages', 'This is'],
+  ])('a child export includes the %s area', async (_, expectedText) => {
+    expect(await exportAs(adults.parent, { childId: child.id })).toContain(expectedText);
+  });
+
+  test('a child export omits siblings', async () => {
+    expect(await exportAs(adults.parent, { childId: sibling.id })).not.toContain(child.name);
+  });
+
+  test('the child’s coach cannot export the child', () =>
+    expectRefusal('not-found', exportAs(adults.coach, { childId: child.id })));
+});
+
+describe('eraseChild, with invoices open', () => {
+  beforeAll(() => adults.parent.call('eraseChild', { childId: child.id }));
+
+  test('leaves the child’s name in no document', async () => {
+    expect(await findDocuments([child.name])).toEqual([]);
+  });
+
+  test('deletes the login', async () => {
+    expect(await readStored('users', history.loginUserId)).toBeUndefined();
+  });
+
+  test('cancels future bookings', async () => {
+    expect(await readStored('bookings', history.futureBookingId)).toMatchObject({
+      status: 'cancelled',
+    });
+  });
+
+  test('keeps siblings', async () => {
+    expect(await readStored('children', sibling.id)).toMatchObject({ firstName: sibling.name });
+  });
+});
+
+test('finishChildErasures completes an interrupted erasure', async () => {
+  const { id: childId, name } = await createChild(adults.parent);
+  await createChildLogin(adults.parent, childId);
+  const mediaStore = { remove: () => Promise.reject(new Error('Storage timeout')) };
+  const call = callAt(Date.now(), adults.parent, { ...devServices, mediaStore });
+  await expect(call('eraseChild', { childId })).rejects.toThrow('Storage timeout');
+
+  await runJob('finishChildErasures', Date.now() + hourMs, [childId]);
+  expect(await findDocuments([name])).toEqual([]);
+});

@@ -1,0 +1,79 @@
+import { createConfirmedBooking } from '../../support/booking';
+import { findDocuments, getCollectionNames } from '../../support/databaseScan';
+import { getDayFromToday } from '../../support/dates';
+import { addGuardian } from '../../support/family';
+import { addHistory, createAdults, createChild } from '../../support/history';
+import { newParent } from '../../support/people';
+import { getFirestoreAs } from '../../support/rules';
+
+let parent, guardian, stranger, child, sibling, childDocuments;
+
+async function filterReadable(person, documents) {
+  const firestore = getFirestoreAs(person);
+  async function canRead({ path }) {
+    try {
+      return (await firestore.doc(path).get()).exists;
+    } catch (error) {
+      if (error.code !== 'permission-denied') throw error;
+      return false;
+    }
+  }
+  const results = await Promise.all(documents.map(canRead));
+  return documents.filter((_, index) => results[index]);
+}
+
+/** Returns the documents that contain any of `terms` and that an unrelated adult cannot read. */
+async function findPrivateDocuments(terms) {
+  const documents = await findDocuments(terms);
+  const publicDocuments = await filterReadable(stranger, documents);
+  return documents.filter((document) => !publicDocuments.includes(document));
+}
+
+beforeAll(async () => {
+  const adults = await createAdults();
+  parent = adults.parent;
+  [child, sibling, stranger] = await Promise.all([
+    createChild(parent),
+    createChild(parent),
+    newParent(),
+  ]);
+  const { teamId } = await addHistory(adults, child);
+  await createConfirmedBooking(adults.trainer, parent, [sibling.id], { day: getDayFromToday(20) });
+  guardian = await addGuardian(parent, [child.id]);
+  await createConfirmedBooking(adults.trainer, parent, [child.id, sibling.id], {
+    day: getDayFromToday(21),
+  });
+  await createConfirmedBooking(adults.trainer, guardian, [child.id], { day: getDayFromToday(22) });
+  childDocuments = await findPrivateDocuments([child.id, child.name, teamId]);
+});
+
+test('a guardian can read the child’s records in every area, including earlier ones', async () => {
+  expect(getCollectionNames(await filterReadable(guardian, childDocuments))).toEqual(
+    expect.arrayContaining([
+      'attendance',
+      'bookings',
+      'children',
+      'conversations',
+      'deliveries',
+      'events',
+      'invoices',
+      'mediaItems',
+      'medicalNotes',
+      'messages',
+      'registrations',
+      'rosters',
+      'teams',
+    ]),
+  );
+});
+
+test('a guardian can read no document that names another child of the family', async () => {
+  const siblingDocuments = await findPrivateDocuments([sibling.name]);
+  expect(siblingDocuments).not.toEqual([]);
+  expect(await filterReadable(guardian, siblingDocuments)).toEqual([]);
+});
+
+test('a removed guardian can read none of the child’s records once the call returns', async () => {
+  await parent.call('removeGuardian', { childId: child.id, guardianId: guardian.uid });
+  expect(await filterReadable(guardian, childDocuments)).toEqual([]);
+});
