@@ -9,6 +9,7 @@ import { Text } from './Text';
 
 const frames = {
   card: {},
+  tinted: {},
   ruled: {
     borderWidth: 0,
     borderBottomWidth: 1,
@@ -55,7 +56,7 @@ export function ListRow(props: ListRowProps) {
   } = props;
   const color = danger ? 'error' : 'text';
   return (
-    <Card onPress={onPress} style={frames[frame]}>
+    <Card onPress={onPress} fill={frame === 'tinted' ? 'tint' : 'background'} style={frames[frame]}>
       <Row gap="md">
         {icon ? <Icon glyph={icon} size={20} color={color} /> : leading}
         <Stack grow style={{ gap: 2 }}>

@@ -4,7 +4,7 @@ import { Row } from './layout';
 import type { PressHandler } from './Tappable';
 import { Text } from './Text';
 
-interface Stat {
+export interface Stat {
   label: string;
   value: string;
   note?: string;

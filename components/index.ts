@@ -40,7 +40,7 @@ export { Outcome } from './Outcome';
 export { Screen } from './Screen';
 export { Section } from './Section';
 export { Sheet } from './Sheet';
-export { StatTiles } from './StatTiles';
+export { StatTiles, type Stat } from './StatTiles';
 export { SwitchRow } from './SwitchRow';
 export { Tappable, type PressHandler } from './Tappable';
 export { Text } from './Text';

@@ -6,7 +6,6 @@ import { adminCalls } from './admin/calls';
 import { reportsCalls } from './admin/reports/calls';
 import { bookingCalls } from './booking/calls';
 import { reviewsCalls } from './booking/reviews/calls';
-import { calendarCalls } from './calendar/calls';
 import { discoverCalls } from './discover/calls';
 import { programsCalls } from './discover/programs/calls';
 import { familyCalls } from './family/calls';
@@ -24,7 +23,6 @@ export const calls = {
   ...reportsCalls,
   ...bookingCalls,
   ...reviewsCalls,
-  ...calendarCalls,
   ...discoverCalls,
   ...programsCalls,
   ...familyCalls,

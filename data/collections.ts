@@ -4,7 +4,6 @@ import type { AdminCollections } from './admin/records';
 import type { ReportsCollections } from './admin/reports/records';
 import type { BookingCollections } from './booking/records';
 import type { ReviewsCollections } from './booking/reviews/records';
-import type { CalendarCollections } from './calendar/records';
 import type { DiscoverCollections } from './discover/records';
 import type { ProgramsCollections } from './discover/programs/records';
 import type { FamilyCollections } from './family/records';
@@ -21,7 +20,6 @@ type Collections = AccountCollections &
   ReportsCollections &
   BookingCollections &
   ReviewsCollections &
-  CalendarCollections &
   DiscoverCollections &
   ProgramsCollections &
   FamilyCollections &

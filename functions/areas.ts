@@ -5,7 +5,6 @@ import { adminArea } from './admin/area';
 import { reportsArea } from './admin/reports/area';
 import { bookingArea } from './booking/area';
 import { reviewsArea } from './booking/reviews/area';
-import { calendarArea } from './calendar/area';
 import { discoverArea } from './discover/area';
 import { programsArea } from './discover/programs/area';
 import { familyArea } from './family/area';
@@ -26,7 +25,6 @@ const areas: Area<object>[] = [
   reportsArea,
   bookingArea,
   reviewsArea,
-  calendarArea,
   discoverArea,
   programsArea,
   familyArea,
@@ -46,7 +44,6 @@ export const handlers: Backend['handlers'] = {
   ...reportsArea.handlers,
   ...bookingArea.handlers,
   ...reviewsArea.handlers,
-  ...calendarArea.handlers,
   ...discoverArea.handlers,
   ...programsArea.handlers,
   ...familyArea.handlers,

@@ -1,28 +1,34 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useFeedback } from '../components';
 import { TabBar } from '../components/TabBar';
 import { useAccount } from '../hooks/account/useAccount';
 import { usePreferences } from '../stores/preferences';
+import { canOpenPath } from './linking';
 import { useMessagingWhileSignedIn } from './messages/useMessagingWhileSignedIn';
 import { RouteFrame } from './RouteFrame';
 import { tabsFor } from './tabs';
 import type { TabParams } from './types';
+import { useAppNavigation } from './useAppNavigation';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 function useOpenPendingLink() {
   const linkTo = useLinkTo();
+  const navigation = useAppNavigation();
+  const { toast } = useFeedback();
   const path = usePreferences((state) => state.pendingPath);
   useEffect(() => {
     if (!path) return;
     // The navigator takes actions only once its own first effects have run.
     const timer = setTimeout(() => {
       usePreferences.setState({ pendingPath: null });
-      linkTo(path);
+      if (canOpenPath(path, navigation.getState().routeNames)) linkTo(path);
+      else toast('That link isn’t for this account.');
     });
     return () => clearTimeout(timer);
-  }, [path, linkTo]);
+  }, [path, linkTo, navigation, toast]);
 }
 
 /** The role's tabs. It stays mounted under every other route while someone is signed in. */

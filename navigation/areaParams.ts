@@ -4,7 +4,6 @@ import type { AdminParams } from './admin/params';
 import type { ReportsParams } from './admin/reports/params';
 import type { BookingParams } from './booking/params';
 import type { ReviewsParams } from './booking/reviews/params';
-import type { CalendarParams } from './calendar/params';
 import type { DiscoverParams } from './discover/params';
 import type { ProgramsParams } from './discover/programs/params';
 import type { FamilyParams } from './family/params';
@@ -21,7 +20,6 @@ export type AreaParams = AccountParams &
   ReportsParams &
   BookingParams &
   ReviewsParams &
-  CalendarParams &
   DiscoverParams &
   ProgramsParams &
   FamilyParams &

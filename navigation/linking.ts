@@ -6,6 +6,11 @@ import type { RootParams } from './types';
 
 type RouteName = keyof RootParams;
 
+export function canOpenPath(path: string, routeNames: readonly string[]): boolean {
+  const routeName = getStateFromPath(path, { screens: linkPaths })?.routes.at(-1)?.name;
+  return routeName !== undefined && routeNames.includes(routeName);
+}
+
 /**
  * Links for one audience's routes. A link to a subject that is opened before the person is
  * through sign-up waits in the preferences; any other link outside their routes is ignored.
@@ -24,7 +29,7 @@ export function linkingFor(
       if (!arrived && linkPaths[target]?.includes(':')) {
         usePreferences.setState({ pendingPath: path.replace(/^\/?/, '/') });
       }
-      return names.some((name) => name === target) ? state : undefined;
+      return canOpenPath(path, names) ? state : undefined;
     },
   };
 }

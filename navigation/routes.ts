@@ -5,7 +5,6 @@ import { adminRoutes } from './admin/routes';
 import { reportsRoutes } from './admin/reports/routes';
 import { bookingRoutes } from './booking/routes';
 import { reviewsRoutes } from './booking/reviews/routes';
-import { calendarRoutes } from './calendar/routes';
 import { discoverRoutes } from './discover/routes';
 import { programsRoutes } from './discover/programs/routes';
 import { familyRoutes } from './family/routes';
@@ -26,7 +25,6 @@ export const routes: Routes<RootParams> = {
   ...reportsRoutes,
   ...bookingRoutes,
   ...reviewsRoutes,
-  ...calendarRoutes,
   ...discoverRoutes,
   ...programsRoutes,
   ...familyRoutes,

@@ -79,7 +79,9 @@ export function calendarSources(viewer: CalendarViewer, { span, storedAs, count 
     ),
     events: sourceOf('events', eventQueries.map(applyLimit), viewer.teamIds.join()),
     // No limit: season-long programs sort first by start date and would displace upcoming ones.
-    registrations: sourceOf('registrations', [registrationQuery(viewer, span, ['accepted'])]),
+    registrations: sourceOf('registrations', [
+      registrationQuery(viewer, span, ['submitted', 'accepted']),
+    ]),
   };
 }
 

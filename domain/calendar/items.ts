@@ -104,7 +104,9 @@ const wholeDays = (days: DayRange, zone: string) => ({
 
 function registrationItems({ program, ...registration }: Registration): CalendarItem[] {
   const { startDate: first, startTime: from, endTime: to, title, timeZone } = program;
-  if (!first) return [];
+  // A child attends a tryout before the decision; any other program only after acceptance.
+  const isAwaitingDecision = registration.status === 'submitted';
+  if (!first || (isAwaitingDecision && program.type !== 'tryout')) return [];
   const last = program.endDate ?? first;
   const item: CalendarItem = {
     ...plain,
@@ -115,7 +117,7 @@ function registrationItems({ program, ...registration }: Registration): Calendar
     timeZone,
     place: program.address,
     childIds: [registration.childId],
-    status: registration.status === 'accepted' ? 'confirmed' : 'cancelled',
+    status: isAwaitingDecision || registration.status === 'accepted' ? 'confirmed' : 'cancelled',
     sequence: registration.sequence,
     path: pathTo('Registration', registration.id),
   };

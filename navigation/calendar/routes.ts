@@ -1,10 +1,10 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import type { AreaTabs, Routes } from '../types';
+import House from 'lucide-react-native/icons/house';
+import type { AreaTabs } from '../types';
 import { CalendarRoute } from './CalendarRoute';
-import type { CalendarParams } from './params';
-
-export const calendarRoutes: Routes<CalendarParams> = {};
+import { HomeRoute } from './home/HomeRoute';
 
 export const calendarTabs: AreaTabs = {
   Calendar: { component: CalendarRoute, icon: CalendarDays },
+  Home: { component: HomeRoute, icon: House },
 };

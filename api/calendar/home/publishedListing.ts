@@ -3,7 +3,7 @@ import { liveList } from '../../source';
 import { records } from '../../store';
 
 /** At most one of the published listings of `ownerId`: enough to know whether there is any. */
-export const getPublishedListingSource = (ownerId: string) =>
+export const watchPublishedListing = (ownerId: string) =>
   liveList(
     `published-listing/${ownerId}`,
     query(

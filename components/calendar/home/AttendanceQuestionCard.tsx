@@ -34,7 +34,7 @@ export function AttendanceQuestionCard({
             key={value}
             small
             grow
-            look={value === 'going' ? 'primary' : 'outline'}
+            look="outline"
             label={label}
             name={`${label}: ${childName}, ${item.title}`}
             onPress={() => onAnswer(value)}

@@ -1,0 +1,92 @@
+import { readFileSync } from 'node:fs';
+import ICAL from 'ical.js';
+import { formatDay } from '../../../domain/timeLabels';
+import { createConfirmedBooking } from '../../support/booking';
+import { expect, test } from '../../support/browser';
+import { getDayFromToday } from '../../support/dates';
+import { newProgram, registerChild } from '../../support/discover';
+import { addChild, newPro } from '../../support/people';
+import { addEvent } from '../../support/schedule';
+import { newFamilyOn, newTeam } from '../../support/teams';
+
+test.describe.configure({ mode: 'default' });
+
+const gameDay = getDayFromToday(3);
+let parent;
+
+// Robin has a game and a camp. Sasha has training at the time of the game, at another location.
+test.beforeAll(async () => {
+  const [team, trainer] = await Promise.all([newTeam(), newPro('trainer')]);
+  parent = await newFamilyOn(team);
+  const siblingId = await addChild(parent, { firstName: 'Sasha' });
+  await addEvent(team.coach, team.id, { day: gameDay });
+  await createConfirmedBooking(trainer, parent, [siblingId], { day: gameDay, time: '09:00' });
+  const registrationId = await registerChild(parent, await newProgram(team.coach), parent.childId);
+  await team.coach.call('decideRegistration', { registrationId, decision: 'accept' });
+});
+
+async function openDevTools(phone) {
+  await phone.tap('Dev panel');
+  await phone.choose('Tools');
+}
+
+test('with calendar permission denied, Export shares every visible event @check-11', async ({
+  open,
+}) => {
+  const phone = await open(parent);
+  await openDevTools(phone);
+  await phone.choose('Deny calendar access');
+  await phone.tap('Close');
+  await phone.tab('Calendar');
+  await phone.expectText('Game vs. Río Rovers');
+
+  await phone.tap('Sync and export');
+  await phone.expectText('Pinnie doesn’t have permission to use your calendar.');
+  await expect(phone.control('switch', 'Sync to device')).toBeDisabled();
+  await phone.audit('calendar-sync-denied');
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Export')]);
+
+  const calendar = ICAL.Component.fromString(readFileSync(await download.path(), 'utf8'));
+  const summaries = calendar
+    .getAllSubcomponents('vevent')
+    .map((event) => event.getFirstPropertyValue('summary'));
+  expect(summaries.sort()).toEqual([
+    'Robin: Game vs. Río Rovers',
+    'Robin: Summer Skills Camp',
+    'Sasha: Training with Jo Park',
+  ]);
+});
+
+test('Sync to device adds one entry for each item', async ({ open }) => {
+  const phone = await open(parent);
+  await phone.tab('Calendar');
+  await phone.tap('Sync and export');
+  await phone.choose('Sync to device');
+  await phone.tap('Close');
+
+  await openDevTools(phone);
+  await phone.expectText('3 entries synced');
+});
+
+test('the child filter keeps a clash with a sibling marked', async ({ open }) => {
+  const phone = await open(parent);
+  await phone.tab('Calendar');
+  await phone.expectText('Robin has Game vs. Río Rovers somewhere else then');
+  await phone.audit('calendar-agenda');
+
+  await phone.tab('Robin');
+  await phone.expectNoText('Robin has Game vs. Río Rovers somewhere else then');
+  await phone.expectText('Sasha has Training with Jo Park somewhere else then');
+});
+
+test('an item in the month view opens its detail', async ({ open }) => {
+  const phone = await open(parent);
+  await phone.tab('Calendar');
+  await phone.choose('Month');
+  if (gameDay.slice(0, 7) !== getDayFromToday(0).slice(0, 7)) await phone.tap('Next month');
+  await phone.tap(`${formatDay(gameDay)}, 2 items, with a clash`);
+  await phone.audit('calendar-month');
+
+  await phone.tap('Game vs. Río Rovers');
+  await phone.expectText('Is Robin going?', 'Oak Park, Field 3');
+});
