@@ -10,7 +10,7 @@ export interface ZipPlace {
 }
 
 // Half a megabyte, so it loads on first use and not with the app.
-const loadRows = async () => (await import('../data/zipTable.json')).default.rows;
+const loadRows = async () => (await import('../data/zipRows.js')).zipRows;
 
 function parseRow(row: string): ZipPlace {
   const [zip = '', city = '', state = '', lat, lng, timeZone = ''] = row.split('|');

@@ -3,9 +3,11 @@ import '../../dev/emulatorEnv';
 import { randomUUID } from 'node:crypto';
 import { noPermissions } from '../../data/family/records';
 import { Refusal } from '../../data/refusal';
+import { actAs } from '../../dev/actAs';
 import { authUrl, functionsUrl } from '../../dev/project';
 import { newUser } from '../../functions/account/newUser';
 import { auth, ref } from '../../functions/core/store';
+import { propagatePro } from '../../functions/propagate';
 
 export const password = 'correct-horse';
 export const freshId = () => randomUUID().replaceAll('-', '').slice(0, 20);
@@ -38,6 +40,15 @@ export const callWith = (token) => async (name, data) => {
   return result;
 };
 
+const copyAsJson = (value) => JSON.parse(JSON.stringify(value ?? null));
+
+/**
+ * Runs handlers in this process, on the Auth and Firestore emulators. The Functions emulator runs
+ * one request at a time, so test setup sent through it delays every trigger and browser call.
+ */
+const createInProcessCaller = (uid, email) => async (name, data) =>
+  copyAsJson(await actAs(uid, { email })(name, copyAsJson(data)));
+
 /** A sign-in with no profile yet. */
 export async function newSignIn(email = freshEmail()) {
   const { localId, idToken } = await authRequest('signUp', { email, password });
@@ -47,8 +58,9 @@ export async function newSignIn(email = freshEmail()) {
 export async function newParent(profile = {}) {
   const person = await newSignIn(profile.email);
   const given = { role: 'parent', name: 'Pat Lee', zip: '78613', sports: ['soccer'], ...profile };
-  await person.call('completeProfile', given);
-  return { ...person, name: given.name };
+  const call = createInProcessCaller(person.uid, person.email);
+  await call('completeProfile', given);
+  return { ...person, name: given.name, call, callOverHttp: person.call };
 }
 
 export async function newAdmin() {
@@ -57,7 +69,12 @@ export async function newAdmin() {
   await ref('users', person.uid).create(
     newUser({ id: person.uid, role: 'admin', name, createdAt: new Date() }),
   );
-  return { ...person, name };
+  return {
+    ...person,
+    name,
+    call: createInProcessCaller(person.uid, person.email),
+    callOverHttp: person.call,
+  };
 }
 
 /** A trainer, coach or media pro who has been through onboarding, and is clear unless told otherwise. */
@@ -77,11 +94,17 @@ export async function newPro(role, { verifyStatus = 'clear', ...profile } = {}) 
     paymentMethods,
     ...profile,
   });
-  await ref('proProfiles', pro.uid).update({ onboarded: true });
-  if (verifyStatus !== 'not_started')
-    await pro.call('requestVerification', { legalName: pro.name, authorized: true });
-  if (verifyStatus === 'clear') await decideCheck(pro, 'approve');
-  if (verifyStatus === 'rejected') await decideCheck(pro, 'reject');
+  // One write instead of the three verification calls, since each write fires a trigger.
+  const now = new Date();
+  await ref('proProfiles', pro.uid).update({
+    onboarded: true,
+    verifyStatus,
+    checkConsent:
+      verifyStatus === 'not_started' ? null : { legalName: pro.name, email: pro.email, at: now },
+    verifiedAt: verifyStatus === 'clear' ? now : null,
+    rejectionReason: verifyStatus === 'rejected' ? 'See the report.' : null,
+  });
+  await propagatePro({ now, services: {} }, pro.uid);
   return pro;
 }
 
@@ -121,7 +144,14 @@ export async function newChildLogin(childId, allowed = {}) {
   );
   await ref('children', childId).update({ loginUserId: uid, permissions });
   const { idToken } = await signInWithoutPassword(uid);
-  return { uid, childId, name, email: '', call: callWith(idToken) };
+  return {
+    uid,
+    childId,
+    name,
+    email: '',
+    call: createInProcessCaller(uid, ''),
+    callOverHttp: callWith(idToken),
+  };
 }
 
 export const signInWithoutPassword = async (uid) =>
