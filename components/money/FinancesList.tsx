@@ -42,12 +42,16 @@ export interface FinancesListProps {
   onFilter: (filter: InvoiceFilter) => void;
   onOpen: (invoiceId: string) => void;
   onExport: () => Promise<void>;
+  /** Whether `blockedReason` is a lapsed plan, which `onOpenPlan` resolves. */
+  isLapsed: boolean;
+  onOpenPlan: () => void;
 }
 
 /** Totals, the chart and the invoices, for a pro or for one team. Put it in `<Screen fixed>`. */
 export function FinancesList(props: FinancesListProps) {
   const { tally, invoices, filter, zone, now, blockedReason, actions } = props;
   const [title, message] = emptyStates[filter];
+  const planAction = { label: 'See your plan', onPress: props.onOpenPlan };
   return (
     <List
       state={invoices}
@@ -60,7 +64,11 @@ export function FinancesList(props: FinancesListProps) {
           {invoices.data && !invoices.error && <LoadStatus state={tally} />}
           {tally.data && <Summary tally={tally.data} zone={zone} now={now} />}
           {blockedReason ? (
-            <Banner tone="attention" message={blockedReason} />
+            <Banner
+              tone="attention"
+              message={blockedReason}
+              action={props.isLapsed ? planAction : undefined}
+            />
           ) : (
             <Row>
               {actions.map((action, index) => (

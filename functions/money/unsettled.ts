@@ -1,7 +1,7 @@
 import type { Invoice } from '../../data/money/records';
 import { collection, read, readAll, ref } from '../core/store';
 
-export const queryUnsettled = (side: 'issuerId' | 'payerId', uid: string) =>
+const queryUnsettled = (side: 'issuerId' | 'payerId', uid: string) =>
   collection('invoices').where(side, '==', uid).where('waitingOn', 'in', ['payer', 'issuer']);
 
 /** The invoices that block deleting account `uid`: unpaid ones, and refunds that it owes. */

@@ -28,6 +28,7 @@ export function useFinances(teamId?: string) {
     now,
     zone: pro.timeZone,
     blockedReason: standing === 'good' ? null : standingExplanations[standing],
+    isLapsed: standing === 'lapsed',
     tally: mapLoadable(useLive(watchTally(pro.id, teamId)), (tally) => tally ?? {}),
     invoices: useLivePages((count) => watchIssuedInvoices(selection, count), invoicePageSize),
     filter,

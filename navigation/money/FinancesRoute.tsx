@@ -7,6 +7,7 @@ export function FinancesRoute({ navigation: { navigate } }: RouteProps<'Finances
     <FinancesScreen
       {...useFinances()}
       actions={[{ label: 'New invoice', onPress: () => navigate('NewInvoice') }]}
+      onOpenPlan={() => navigate('Subscription')}
       onOpen={(invoiceId) => navigate('Invoice', { invoiceId })}
     />
   );

@@ -13,11 +13,12 @@ export function TeamFinances({ teamId }: { teamId: string }) {
   return (
     <FinancesList
       {...finances}
-      blockedReason={team?.archivedAt ? archivedMessage : finances.blockedReason}
+      blockedReason={finances.blockedReason ?? (team?.archivedAt ? archivedMessage : null)}
       actions={[
         { label: 'Bill the roster', onPress: () => navigate('BillRoster', { teamId }) },
         { label: 'New invoice', onPress: () => navigate('NewInvoice', { teamId }) },
       ]}
+      onOpenPlan={() => navigate('Subscription')}
       onOpen={(invoiceId) => navigate('Invoice', { invoiceId })}
     />
   );

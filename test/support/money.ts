@@ -1,6 +1,7 @@
 /** Clients and invoices for tests. Handlers run in this process. */
 import { actAs } from '../../dev/actAs';
 import { testCards } from '../../dev/standIns/money/testCards';
+import { collection, readAll } from '../../functions/core/store';
 import { recordClient } from '../../functions/money/clients';
 import { getDayFromToday } from './dates';
 import { addChild, freshId, newParent, newPro } from './people';
@@ -38,6 +39,9 @@ export async function sendInvoice(pro, parent, { now = new Date(), ...overrides 
   await actAs(pro.uid, { now })('createInvoice', input);
   return input.invoiceId;
 }
+
+export const readIssuedInvoices = (pro) =>
+  readAll(collection('invoices').where('issuerId', '==', pro.uid));
 
 export const fillCard = (phone, cardNumber = testCards.approved) =>
   phone.fill({

@@ -1,8 +1,8 @@
 import { getDayFromToday } from '../../support/dates';
-import { sendInvoice } from '../../support/money';
+import { readIssuedInvoices, sendInvoice } from '../../support/money';
 import { freshId } from '../../support/people';
 import { newAssistantOn, newFamilyOn, newTeam, removeFromTeam } from '../../support/teams';
-import { callAs, expectRefusalWithoutChange, readIssuedInvoices, readTotals } from './helpers';
+import { callAs, expectRefusalWithoutChange, readTotals } from './helpers';
 
 let team, coach, family, twinsFamily;
 

@@ -4,13 +4,11 @@ import { getTotals } from '../../../domain/money/tally';
 import { collection, readAll } from '../../../functions/core/store';
 import { callAt, expectRefusal, readStored } from '../../support/backend';
 import { testTimeZone } from '../../support/dates';
+import { readIssuedInvoices } from '../../support/money';
 
 export const callAs = (person, name, input) => callAt(Date.now(), person)(name, input);
 
 export const readInvoice = (invoiceId) => readStored('invoices', invoiceId);
-
-export const readIssuedInvoices = (pro) =>
-  readAll(collection('invoices').where('issuerId', '==', pro.uid));
 
 export async function readTotals(pro, { teamId, now = new Date() } = {}) {
   const tally = await readStored(...getTallyPath(pro.uid, teamId));

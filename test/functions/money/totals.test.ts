@@ -5,8 +5,8 @@ import { updateInvoice } from '../../../functions/money/invoiceStore';
 import { withdrawInvoice } from '../../../functions/money/issue';
 import { dayIn } from '../../../domain/time';
 import { getDayFromToday, testTimeZone } from '../../support/dates';
-import { newClient, sendInvoice } from '../../support/money';
-import { approveCharge, callAs, readIssuedInvoices, readTotals } from './helpers';
+import { newClient, readIssuedInvoices, sendInvoice } from '../../support/money';
+import { approveCharge, callAs, readTotals } from './helpers';
 
 const invoicesPerRun = 3;
 
