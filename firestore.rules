@@ -205,34 +205,35 @@ service cloud.firestore {
 
     // ---- Messages
 
-    // Members read a conversation, a child only within their permissions. The server writes it.
+    // Members read a conversation, a child only with its `permission`. Only the server writes it.
     match /conversations/{conversationId} {
-      function admits(conversation) {
+      function isMember(conversation) {
         return request.auth != null && request.auth.uid in conversation.memberIds
           && (isAdult() || childMay(conversation.permission));
       }
-      function partIn(conversation) {
-        return conversation.members.get([request.auth.uid, 'part'], '');
+      function getMemberRole(conversation) {
+        return conversation.members.get([request.auth.uid, 'role'], '');
       }
-      function mayRead(conversation) {
-        return admits(conversation) && (partIn(conversation) != 'pro' || isUnbarredPro());
+      function canReadMessages(conversation) {
+        return isMember(conversation) && (getMemberRole(conversation) != 'pro' || isUnbarredPro());
       }
-      function inGoodStanding(pro) {
+      function isInGoodStanding(pro) {
         return pro.verifyStatus == 'clear' && (request.time < pro.trialEndsAt
           || (pro.planEndsAt != null && request.time < pro.planEndsAt));
       }
-      // Standing matters only to someone who takes part as a pro. Announcements are the staff's,
-      // and between teammates the guardians only read.
-      function mayWrite(conversation) {
-        let part = partIn(conversation);
-        return admits(conversation) && conversation.closed == null && (part == 'pro'
-          ? inGoodStanding(recordAt('proProfiles', request.auth.uid))
+      // Standing applies only to the `pro` role. Only that role sends announcements, and only
+      // children send between teammates.
+      function canSendMessage(conversation) {
+        let role = getMemberRole(conversation);
+        return isMember(conversation) && conversation.closedReason == null && (role == 'pro'
+          ? isInGoodStanding(recordAt('proProfiles', request.auth.uid))
           : conversation.kind != 'announcement'
-            && (conversation.permission != 'msgTeammates' || part == 'child'));
+            && (conversation.permission != 'msgTeammates' || role == 'child'));
       }
-      allow read: if admits(resource.data);
+      allow read: if isMember(resource.data);
 
-      // A message is written once, by its sender, who can always check that it arrived.
+      // A message is created by its sender and is then immutable. The sender can always get it,
+      // which distinguishes a denied resend from a denied send.
       match /messages/{messageId} {
         function isValid(message) {
           return hasExactly(message, ['conversationId', 'senderId', 'body', 'mediaUrl', 'sentAt'])
@@ -241,32 +242,32 @@ service cloud.firestore {
             && isText(message.body, message.mediaUrl == null ? 1 : 0, 4000)
             && (message.mediaUrl == null || isMediaUrl(message.mediaUrl));
         }
-        allow read: if mayRead(recordAt('conversations', conversationId));
+        allow read: if canReadMessages(recordAt('conversations', conversationId));
         allow get: if isSelf(resource.data.senderId) && (isAdult() || isChild());
         allow create: if isSelf(request.resource.data.senderId) && isValid(request.resource.data)
-          && mayWrite(recordAt('conversations', conversationId));
+          && canSendMessage(recordAt('conversations', conversationId));
       }
 
-      // A member marks how far they have read. Staff see the marks on their announcements.
+      // A member writes their own read mark. Staff read the marks on their announcements.
       match /readMarks/{uid} {
-        function announcesIn(conversation) {
-          return conversation.kind == 'announcement' && mayRead(conversation)
-            && partIn(conversation) == 'pro';
+        function isAnnouncer(conversation) {
+          return conversation.kind == 'announcement' && canReadMessages(conversation)
+            && getMemberRole(conversation) == 'pro';
         }
-        allow get: if isSelf(uid) && mayRead(recordAt('conversations', conversationId));
-        allow read: if announcesIn(recordAt('conversations', conversationId));
-        allow create, update: if isSelf(uid) && mayRead(recordAt('conversations', conversationId))
-          && request.resource.data == { 'readAt': request.time };
+        allow get: if isSelf(uid) && canReadMessages(recordAt('conversations', conversationId));
+        allow read: if isAnnouncer(recordAt('conversations', conversationId));
+        allow create, update: if isSelf(uid) && request.resource.data == { 'readAt': request.time }
+          && canReadMessages(recordAt('conversations', conversationId));
       }
     }
 
-    // The owner mutes conversations and clears what they have read. Only the server adds unread.
+    // The owner sets `mutedIds` and removes `unread` entries. Only the server adds entries.
     match /inboxes/{uid} {
-      function isValid(inbox, unreadBefore) {
-        let unread = inbox.get('unread', {}).diff(unreadBefore);
+      function isValid(inbox, previousUnread) {
+        let unreadDiff = inbox.get('unread', {}).diff(previousUnread);
         let mutedIds = inbox.get('mutedIds', []);
         return inbox.keys().hasOnly(['unread', 'mutedIds'])
-          && unread.affectedKeys() == unread.removedKeys()
+          && unreadDiff.affectedKeys() == unreadDiff.removedKeys()
           && mutedIds is list && mutedIds.size() <= 1000;
       }
       allow get: if isSelf(uid) && (isAdult() || isChild());
@@ -274,7 +275,7 @@ service cloud.firestore {
         && isValid(request.resource.data, resource == null ? {} : resource.data.get('unread', {}));
     }
 
-    // An adult's blocks are their own: the blocked person cannot see them.
+    // Only its owner, an adult, reads or writes a block.
     match /blocks/{blockId} {
       function isValid(block) {
         return hasExactly(block, ['ownerId', 'blockedId', 'name']) && isSelf(block.ownerId)
@@ -285,13 +286,13 @@ service cloud.firestore {
       allow create, update: if isAdult() && isValid(request.resource.data);
     }
 
-    // The server writes a notice. Its addressee reads it and marks it read.
+    // The server creates a notice. Its recipient reads it and sets `readAt`.
     match /notices/{noticeId} {
-      function isAddressee() {
+      function isRecipient() {
         return isSelf(resource.data.userId) && (isAdult() || isChild() || isAdmin());
       }
-      allow read: if isAddressee();
-      allow update: if isAddressee() && changesOnly(['readAt'])
+      allow read: if isRecipient();
+      allow update: if isRecipient() && changesOnly(['readAt'])
         && request.resource.data.readAt == request.time;
     }
 
@@ -376,18 +377,18 @@ service cloud.firestore {
     }
 
     // What concerns one player is for the staff and that child's guardians, never another family.
-    function looksAfter(player) {
+    function canReadPlayerRecord(player) {
       return isStaffOf(player.teamId)
         || isAdult() && request.auth.uid in recordAt('children', player.childId).guardianIds;
     }
     match /attendance/{markId} {
-      allow read: if looksAfter(resource.data);
+      allow read: if canReadPlayerRecord(resource.data);
     }
     match /attendanceTotals/{playerId} {
-      allow read: if looksAfter(resource.data);
+      allow read: if canReadPlayerRecord(resource.data);
     }
     match /answerNotes/{noteId} {
-      allow read: if looksAfter(resource.data);
+      allow read: if canReadPlayerRecord(resource.data);
     }
 
     // ---- Media and reviews

@@ -1,2 +1,2 @@
-/** Each row is `zip|city|state|lat|lng|timeZone`, sorted by ZIP code. */
-export const zipRows: string[];
+/** Rows of `zip|city|state|lat|lng|timeZone`, separated by semicolons. */
+export const zipRows: string;

@@ -1,4 +1,4 @@
-/** Who decided what about whom, and why. Never changed once written. */
+/** An audit record. Only erasure changes it, by redacting names from `note`. */
 export interface AdminDecision {
   id: string;
   adminId: string;

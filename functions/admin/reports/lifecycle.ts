@@ -1,38 +1,74 @@
+/** Reports and decisions outlive an account, so that deleting it cannot end an investigation. */
 import type { Report } from '../../../data/admin/reports/records';
 import { getLoginIds } from '../../../domain/family/login';
+import { withoutName } from '../../../domain/withoutName';
 import type { Lifecycle } from '../../core/lifecycle';
 import { collection, pagesOf, readAll, ref } from '../../core/store';
 
-const anonymous = 'Deleted user';
+const deletedUserName = 'Deleted user';
 
-/** A report outlives an account, or deleting one would end an inquiry. The name in it does not. */
-async function anonymize(subjectId: string, name: string, uids: string[]) {
-  const scrub = (text: string) => (name ? text.replaceAll(name, anonymous) : text);
-  const nameFor = (id: string, copied: string) => (uids.includes(id) ? anonymous : scrub(copied));
-  const anonymized = (report: Report) => ({
-    reporterName: nameFor(report.reporterId, report.reporterName),
-    accusedName: nameFor(report.accusedId, report.accusedName),
-    note: scrub(report.note),
-    evidence: report.evidence.map((one) => ({
-      ...one,
-      authorName: nameFor(one.authorId, one.authorName),
-      text: scrub(one.text),
+interface ErasedPerson {
+  name: string;
+  userIds: string[];
+}
+
+function redactReport(report: Report, { name, userIds }: ErasedPerson) {
+  const redactAuthor = (userId: string, authorName: string) =>
+    userIds.includes(userId) ? deletedUserName : authorName;
+  return {
+    reporterName: redactAuthor(report.reporterId, report.reporterName),
+    accusedName: redactAuthor(report.accusedId, report.accusedName),
+    note: withoutName(report.note, name),
+    evidence: report.evidence.map((evidence) => ({
+      ...evidence,
+      authorName: redactAuthor(evidence.authorId, evidence.authorName),
+      text: withoutName(evidence.text, name),
     })),
-  });
-  for await (const page of pagesOf(
-    collection('reports').where('aboutIds', 'array-contains', subjectId),
-  )) {
-    await Promise.all(page.map((report) => ref('reports', report.id).update(anonymized(report))));
+  };
+}
+
+async function redactDecisions(subjectId: string, name: string) {
+  const decisions = await readAll(collection('adminDecisions').where('subjectId', '==', subjectId));
+  await Promise.all(
+    decisions.map(({ id, note }) =>
+      ref('adminDecisions', id).update({ note: withoutName(note, name) }),
+    ),
+  );
+}
+
+async function redactReportsAbout(subjectId: string, person: ErasedPerson) {
+  const query = collection('reports').where('aboutIds', 'array-contains', subjectId);
+  for await (const reports of pagesOf(query)) {
+    for (const report of reports) {
+      await ref('reports', report.id).update(redactReport(report, person));
+      await redactDecisions(report.id, person.name);
+    }
   }
 }
 
 export const reportsLifecycle: Lifecycle = {
-  eraseChild: (_, child) => anonymize(child.id, child.firstName, getLoginIds(child)),
-  eraseUser: (_, user) => anonymize(user.id, user.name, [user.id]),
+  async eraseChild(_, child) {
+    // A report by or about a guardian can name the child in its text.
+    for (const subjectId of [child.id, ...child.guardianIds]) {
+      await redactReportsAbout(subjectId, { name: child.firstName, userIds: getLoginIds(child) });
+      await redactDecisions(subjectId, child.firstName);
+    }
+  },
+
+  async eraseUser(_, user) {
+    await redactReportsAbout(user.id, { name: user.name, userIds: [user.id] });
+    await redactDecisions(user.id, user.name);
+  },
+
   async exportUser(user) {
-    const made = await readAll(collection('reports').where('reporterId', '==', user.id));
+    const reports = await readAll(collection('reports').where('reporterId', '==', user.id));
     return {
-      reports: made.map(({ kind, reason, note, createdAt }) => ({ kind, reason, note, createdAt })),
+      reports: reports.map(({ kind, reason, note, createdAt }) => ({
+        kind,
+        reason,
+        note,
+        createdAt,
+      })),
     };
   },
 };
