@@ -12,11 +12,11 @@ export function requireParty(
   booking: Booking | undefined,
   ...sides: BookingSide[]
 ): Booking {
-  const includesHold = {
+  const isCallerOnSide = {
     pro: booking?.proId === caller.id,
     family: booking?.guardianIds.includes(caller.id),
   };
-  if (!booking || !sides.some((side) => includesHold[side])) throw notFound('booking');
+  if (!booking || !sides.some((side) => isCallerOnSide[side])) throw notFound('booking');
   return booking;
 }
 

@@ -52,26 +52,27 @@ function hasLostHold(
   buckets: LoadedBucket[],
   now: Date,
 ): boolean {
-  const lists = [
+  const storedHoldsByOwner = [
     getOwnerHolds(buckets, 'holds', before.proId),
     ...before.childIds.map((childId) => getOwnerHolds(buckets, 'childHolds', childId)),
   ];
   const includesHold = (holds: Hold[], hold: Hold) =>
     holds.some((other) => isSameHold(other, hold));
-  return getBookingHolds(before)
-    .filter(
-      (hold) =>
-        hold.expiresAt &&
-        isHoldActive(hold, now) &&
-        includesHold(after.flatMap(getBookingHolds), hold),
-    )
-    .some((hold) => !lists.every((holds) => includesHold(holds, hold)));
+  const holdsAfter = after.flatMap(getBookingHolds);
+  const pendingHolds = getBookingHolds(before).filter(
+    (hold) => hold.expiresAt && isHoldActive(hold, now),
+  );
+  const retainedHolds = pendingHolds.filter((hold) => includesHold(holdsAfter, hold));
+  return retainedHolds.some(
+    (hold) => !storedHoldsByOwner.every((holds) => includesHold(holds, hold)),
+  );
 }
 
 /** At most an hour from `now`, so that the job retries the side effects of an interrupted call. */
 function getDueTimeAfterChange(booking: Booking, now: Date): Date {
-  const [next, recheck] = [getNextDueTime(booking, now), later(now, hourMs)];
-  return next && next < recheck ? next : recheck;
+  const nextDueTime = getNextDueTime(booking, now);
+  const retryTime = later(now, hourMs);
+  return nextDueTime && nextDueTime < retryTime ? nextDueTime : retryTime;
 }
 
 async function attemptCommit(
@@ -128,9 +129,11 @@ export async function updateBooking(
   bookingId: string,
   transition: (booking: Booking) => Booking,
 ): Promise<Booking | undefined> {
-  return (
-    await updateBookings(context, { ids: [bookingId], plan: (found) => found.map(transition) })
-  )[0];
+  const [booking] = await updateBookings(context, {
+    ids: [bookingId],
+    plan: (current) => current.map(transition),
+  });
+  return booking;
 }
 
 export const readSeries = (seriesId: string) =>

@@ -5,9 +5,8 @@ import { getNextDueTime, getReminderTime, isOpenAt } from '../../domain/booking/
 import { formatWhen } from '../../domain/timeLabels';
 import type { Context } from '../core/context';
 import { sweep } from '../core/job';
-import { notify } from '../core/notify';
 import { collection, db, read, ref } from '../core/store';
-import { buildNoticeContent } from './sideEffects';
+import { notifySides } from './sideEffects';
 import { readSeries, updateBooking, updateBookings } from './bookingStore';
 
 async function sendReminder(context: Context, booking: Booking): Promise<void> {
@@ -15,8 +14,8 @@ async function sendReminder(context: Context, booking: Booking): Promise<void> {
   if (status !== 'confirmed' || context.now < getReminderTime(booking) || context.now >= start)
     return;
   const whenAndWhere = [formatWhen(start, timeZone), place].filter(Boolean).join(', ');
-  await notify(context, [booking.proId, ...booking.guardianIds], {
-    ...buildNoticeContent(booking, `${whenAndWhere}.`),
+  await notifySides(context, booking, ['pro', 'family'], {
+    body: `${whenAndWhere}.`,
     key: `booking-reminder/${id}/${+start}`,
     topic: 'reminders',
     title: kind === 'media' ? 'Shoot coming up' : 'Session coming up',

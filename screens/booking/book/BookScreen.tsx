@@ -94,8 +94,8 @@ export function BookScreen(props: BookScreenProps) {
     <Screen
       // Remounting resets the scroll offset for each step.
       key={step.name}
-      title={`Book ${proName}`}
-      subtitle={`Step ${stepIndex + 1} of ${steps.length}`}
+      title="Book a session"
+      subtitle={`Step ${stepIndex + 1} of ${steps.length} · ${proName}`}
       onBack={stepIndex > 0 ? showPreviousStep : undefined}
       toolbar={<StepProgress stepIndex={stepIndex} stepCount={steps.length} />}
       footer={footer}

@@ -1,5 +1,5 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { Banner, Card, ChipChoice, Field, Loaded, SwitchRow } from '../../../components';
+import { Banner, ChipChoice, Field, Loaded, Stack, SwitchRow } from '../../../components';
 import { maxSeriesWeeks } from '../../../data/booking/limits';
 import type { Loadable } from '../../../data/loadable';
 import type { SeriesPreview } from '../../../domain/booking/slotOptions';
@@ -22,7 +22,7 @@ export interface WeeklyRepeatProps {
 export function WeeklyRepeat({ weekCount, preview, onChangeWeekCount }: WeeklyRepeatProps) {
   const isWeekly = weekCount > 1;
   return (
-    <Card>
+    <Stack>
       <SwitchRow
         label="Repeat weekly"
         hint={`The same time, for up to ${maxSeriesWeeks} weeks`}
@@ -54,7 +54,7 @@ export function WeeklyRepeat({ weekCount, preview, onChangeWeekCount }: WeeklyRe
           </Loaded>
         </>
       )}
-    </Card>
+    </Stack>
   );
 }
 
