@@ -4,7 +4,7 @@ import { liveList } from '../source';
 import { records } from '../store';
 
 /** Read whole: the server caps a roster's size. */
-export const rosterOf = (teamId: string) =>
+export const watchRoster = (teamId: string) =>
   liveList(
     `rosters/of/${teamId}`,
     query(

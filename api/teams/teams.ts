@@ -6,7 +6,7 @@ import { record, records } from '../store';
 export type Memberships = Partial<Record<'staffIds' | 'guardianIds' | 'childIds', string>>;
 
 /** Null if `teamId` does not exist or the user is not on the team. */
-export const teamById = (teamId: string) =>
+export const watchTeam = (teamId: string) =>
   mapDeniedToNull(liveRecord(record('teams', teamId), { stored: true }));
 
 function buildMemberFilter(memberships: Memberships) {
@@ -14,7 +14,7 @@ function buildMemberFilter(memberships: Memberships) {
   return or(...entries.map(([field, id]) => where(field, 'array-contains', id)));
 }
 
-export const runningTeamsOf = (memberships: Memberships) =>
+export const watchActiveTeams = (memberships: Memberships) =>
   liveList(
     `teams/running/${Object.entries(memberships).join()}`,
     query(records('teams'), and(buildMemberFilter(memberships), where('archivedAt', '==', null))),

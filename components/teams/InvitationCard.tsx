@@ -1,5 +1,5 @@
 import type { Invitation } from '../../data/teams/records';
-import { invitationStatusAt } from '../../domain/teams/invitations';
+import { getInvitationStatus } from '../../domain/teams/invitations';
 import { dayIn } from '../../domain/time';
 import { formatDay, localZone } from '../../domain/timeLabels';
 import { listed } from '../../domain/words';
@@ -23,7 +23,7 @@ interface InvitationCardProps {
 
 export function InvitationCard(props: InvitationCardProps) {
   const { invitation, playerNames = [], now, actions } = props;
-  const isExpired = invitationStatusAt(invitation, now) === 'expired';
+  const isExpired = getInvitationStatus(invitation, now) === 'expired';
   const expiryDate = formatDay(dayIn(invitation.expiresAt, localZone()), 'date');
   return (
     <Card>

@@ -37,7 +37,11 @@ export function MedicalNoteCard({ note, onCall }: MedicalNoteCardProps) {
       <Banner
         icon={HeartPulse}
         tone={note?.allergies ? 'attention' : 'info'}
-        message={note?.allergies || 'No allergy note has been added.'}
+        message={
+          note?.allergies
+            ? `Allergies and medical needs: ${note.allergies}`
+            : 'No allergy note has been added.'
+        }
       />
     </Stack>
   );

@@ -1,5 +1,5 @@
 import type { Invitation, RosterEntry } from '../../data/teams/records';
-import { invitationStatusAt } from '../../domain/teams/invitations';
+import { getInvitationStatus } from '../../domain/teams/invitations';
 import type { BadgeProps } from '../Badge';
 
 /** `invitations` is undefined for viewers who cannot read them, and while they load. */
@@ -12,8 +12,8 @@ export function getPlayerBadge(
   if (!invitations) return { label: 'Not joined', tone: 'waiting' };
   const statuses = invitations
     .filter(({ playerIds }) => playerIds.includes(player.id))
-    .map((invitation) => invitationStatusAt(invitation, now));
+    .map((invitation) => getInvitationStatus(invitation, now));
   if (statuses.includes('sent')) return { label: 'Invited', tone: 'waiting' };
-  if (statuses.includes('expired')) return { label: 'Invitation expired', tone: 'problem' };
+  if (statuses.includes('expired')) return { label: 'Expired', tone: 'problem' };
   return { label: 'Not invited', tone: 'waiting' };
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { replies, takes } from '../callSpec';
 import { email, id, requiredText, sport, text, timeZone } from '../fields';
 import type { Sport } from '../sports';
-import { initialOf } from '../../domain/teams/roster';
+import { getInitial } from '../../domain/teams/roster';
 import { invitedRoles, type InvitedRole, type RosterEntry } from './records';
 
 export const maxInviteesAtOnce = 100;
@@ -20,7 +20,7 @@ export type TeamFields = z.output<typeof teamFields>;
 export const playerFields = z.object({
   firstName: requiredText(40, 'Enter a first name.'),
   /** A whole last name may be typed; only its initial is kept. */
-  lastInitial: text(60).transform(initialOf),
+  lastInitial: text(60).transform(getInitial),
   jersey: text(10)
     .transform((typed) => typed.replace(/^#\s*/, ''))
     .pipe(z.string().regex(/^\d{0,3}$/, 'Enter a number of up to 3 digits.')),

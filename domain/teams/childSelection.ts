@@ -1,7 +1,7 @@
 /** The children whom a parent selects when accepting an invitation. */
 import type { Child } from '../../data/family/records';
 import type { InvitedPlayer } from '../../data/teams/calls';
-import { soleMatch } from './roster';
+import { findUniqueMatch } from './roster';
 
 export interface ChildSelection {
   childId: string;
@@ -21,8 +21,8 @@ export function suggestSelections(
   }
   const candidates = children.map((child) => ({ ...child, lastInitial: '' }));
   return players.flatMap((player) => {
-    const child = soleMatch(candidates, player);
-    const isMutualMatch = child && soleMatch(players, child) === player;
+    const child = findUniqueMatch(candidates, player);
+    const isMutualMatch = child && findUniqueMatch(players, child) === player;
     return isMutualMatch ? [{ childId: child.id, playerId: player.id }] : [];
   });
 }

@@ -3,10 +3,10 @@ import { dayMs, later } from '../time';
 
 export const invitationDays = 14;
 
-export const invitationExpiryFrom = (sentAt: Date): Date => later(sentAt, invitationDays * dayMs);
+export const getInvitationExpiry = (sentAt: Date): Date => later(sentAt, invitationDays * dayMs);
 
 /** Decided from the clock: the stored status only records an expiry. */
-export const invitationStatusAt = (
+export const getInvitationStatus = (
   { status, expiresAt }: Pick<Invitation, 'status' | 'expiresAt'>,
   now: Date,
 ): Invitation['status'] => (status === 'sent' && now >= expiresAt ? 'expired' : status);

@@ -11,32 +11,32 @@ type Named = Pick<RosterEntry, 'firstName' | 'lastInitial'>;
 type Described = Named & Pick<RosterEntry, 'birthYear'>;
 
 /** All that Pinnie keeps of a child's last name. */
-export const initialOf = (lastName: string): string =>
+export const getInitial = (lastName: string): string =>
   /\p{L}/u.exec(lastName.normalize('NFC').toUpperCase())?.[0] ?? '';
 
 /** `Maya W.` */
-export const playerName = ({ firstName, lastInitial }: Named): string =>
+export const formatPlayerName = ({ firstName, lastInitial }: Named): string =>
   lastInitial ? `${firstName} ${lastInitial}.` : firstName;
 
-const alphabet = new Intl.Collator('en-US');
+const nameCollator = new Intl.Collator('en-US');
 
-export const inNameOrder = <Player extends Named>(players: readonly Player[]): Player[] =>
-  [...players].sort((a, b) => alphabet.compare(playerName(a), playerName(b)));
+export const sortPlayersByName = <Player extends Named>(players: readonly Player[]): Player[] =>
+  [...players].sort((a, b) => nameCollator.compare(formatPlayerName(a), formatPlayerName(b)));
 
-const agree = <Value>(a: Value, b: Value) => !a || !b || a === b;
+const isEqualOrUnknown = <Value>(a: Value, b: Value) => !a || !b || a === b;
 
 /** The one player whose name and birth year fit this child. With two that fit, it does not guess. */
-export function soleMatch<Player extends Described>(
+export function findUniqueMatch<Player extends Described>(
   players: readonly Player[],
   child: Described,
 ): Player | undefined {
-  const fitting = players.filter(
+  const matches = players.filter(
     (player) =>
       folded(player.firstName) === folded(child.firstName) &&
-      agree(folded(player.lastInitial), folded(child.lastInitial)) &&
-      agree(player.birthYear, child.birthYear),
+      isEqualOrUnknown(folded(player.lastInitial), folded(child.lastInitial)) &&
+      isEqualOrUnknown(player.birthYear, child.birthYear),
   );
-  return fitting.length === 1 ? fitting[0] : undefined;
+  return matches.length === 1 ? matches[0] : undefined;
 }
 
 /** Filters `players` by name, guardian name or exact jersey number, ignoring case and accents. */
@@ -44,7 +44,7 @@ export function searchPlayers(players: RosterEntry[], searchText: string): Roste
   const term = folded(searchText).replace(/^#/, '');
   if (term === '') return players;
   return players.filter((player) => {
-    const names = [playerName(player), ...Object.values(player.guardianNames)];
+    const names = [formatPlayerName(player), ...Object.values(player.guardianNames)];
     return player.jersey === term || names.some((name) => folded(name).includes(term));
   });
 }

@@ -7,8 +7,8 @@ import { pathTo } from '../../data/links';
 import { Refusal } from '../../data/refusal';
 import type { Invitation, Team } from '../../data/teams/records';
 import { unique } from '../../domain/lists';
-import { invitationStatusAt } from '../../domain/teams/invitations';
-import { soleMatch } from '../../domain/teams/roster';
+import { getInvitationStatus } from '../../domain/teams/invitations';
+import { findUniqueMatch } from '../../domain/teams/roster';
 import { listed } from '../../domain/words';
 import { requireGoodStanding, requireOpenPro } from '../account/standing';
 import type { CallContext } from '../core/context';
@@ -43,7 +43,7 @@ async function readInvitation(token: string, tx?: Transaction): Promise<Invitati
 }
 
 function requireOpen(invitation: Invitation, now: Date): void {
-  const status = invitationStatusAt(invitation, now);
+  const status = getInvitationStatus(invitation, now);
   if (status !== 'sent') throw refusalsByStatus[status]();
 }
 
@@ -85,7 +85,8 @@ async function addInvitedChildren(
   const named = await readByIds('rosters', invitation.playerIds, tx);
   const unclaimed = named.filter(({ status }) => status === 'invited');
   const joiningChildren = chosen.map(({ child, playerId }) => {
-    if (!playerId) return { child, claimed: soleMatch(unclaimed, { ...child, lastInitial: '' }) };
+    if (!playerId)
+      return { child, claimed: findUniqueMatch(unclaimed, { ...child, lastInitial: '' }) };
     const claimed = unclaimed.find(({ id }) => id === playerId);
     if (!claimed) {
       throw new Refusal('player-taken', 'The roster has changed. Open the link again to see how.');

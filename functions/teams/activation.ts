@@ -3,11 +3,11 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Child } from '../../data/family/records';
 import { medicalNotesPath, type RosterEntry, type Team } from '../../data/teams/records';
 import { unique } from '../../domain/lists';
-import { initialOf, soleMatch } from '../../domain/teams/roster';
+import { getInitial, findUniqueMatch } from '../../domain/teams/roster';
 import { collection, read, readAll, readByIds, ref } from '../core/store';
 import { requireRunning } from './access';
 import { requireRosterCapacity } from './players';
-import { invitationsOf, queryChildEntries, playersOf } from './queries';
+import { queryInvitations, queryChildEntries, queryPlayers } from './queries';
 
 interface JoiningChild {
   child: Child;
@@ -25,9 +25,9 @@ export async function buildRosterCopy(tx: Transaction, child: Child) {
 
 /** A player added by name who is plainly this child, and whom no other family was invited for. */
 async function findMatchingEntry(tx: Transaction, entry: RosterEntry) {
-  const match = soleMatch(await readAll(playersOf(entry.teamId, 'invited'), tx), entry);
+  const match = findUniqueMatch(await readAll(queryPlayers(entry.teamId, 'invited'), tx), entry);
   if (!match) return undefined;
-  const openInvitations = invitationsOf(entry.teamId)
+  const openInvitations = queryInvitations(entry.teamId)
     .where('playerIds', 'array-contains', match.id)
     .where('status', '==', 'sent');
   return (await readAll(openInvitations.limit(1), tx)).length === 0 ? match : undefined;
@@ -55,7 +55,7 @@ async function planActivation(tx: Transaction, teamId: string, { child, claimed 
   const [, ...parentLastNames] = (copy.guardianNames[child.parentId] ?? '').split(/\s+/);
   const own: RosterEntry = {
     id: `${teamId}_${child.id}`,
-    lastInitial: initialOf(parentLastNames.at(-1) ?? ''),
+    lastInitial: getInitial(parentLastNames.at(-1) ?? ''),
     jersey: '',
     ...earlier,
     ...copy,

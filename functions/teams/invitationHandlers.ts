@@ -1,5 +1,5 @@
 import { pathTo } from '../../data/links';
-import { invitationStatusAt } from '../../domain/teams/invitations';
+import { getInvitationStatus } from '../../domain/teams/invitations';
 import { dayIn } from '../../domain/time';
 import { handler } from '../core/handler';
 import { sweep } from '../core/job';
@@ -43,7 +43,7 @@ export const expireInvitations = sweep({
     await db.runTransaction(async (tx) => {
       const current = await read(ref('invitations', id), tx);
       if (!current) return;
-      tx.update(ref('invitations', id), { status: invitationStatusAt(current, context.now) });
+      tx.update(ref('invitations', id), { status: getInvitationStatus(current, context.now) });
     });
   },
 });

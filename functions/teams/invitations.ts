@@ -4,8 +4,8 @@ import type { InvitationsSent, Invitee } from '../../data/teams/calls';
 import type { Invitation, InvitedRole, Team } from '../../data/teams/records';
 import { chunked, grouped, unique } from '../../domain/lists';
 import {
-  invitationExpiryFrom,
-  invitationStatusAt,
+  getInvitationExpiry,
+  getInvitationStatus,
   unansweredStatuses,
 } from '../../domain/teams/invitations';
 import { requireGoodStanding } from '../account/standing';
@@ -15,7 +15,7 @@ import { spendAllowance } from '../core/rateLimit';
 import { db, notFound, read, readAll, readByIds, ref } from '../core/store';
 import { requireRunning } from './access';
 import { buildInvitationMail } from './invitationMail';
-import { invitationsOf } from './queries';
+import { queryInvitations } from './queries';
 
 /** Two addresses for each player of a full roster, and some to spare. */
 const mailLimit = { perHour: 600 };
@@ -46,7 +46,7 @@ async function createInvitationSender(context: CallContext, team: Team, count: n
         teamId: team.id,
         tokenHash,
         status: 'sent',
-        expiresAt: invitationExpiryFrom(context.now),
+        expiresAt: getInvitationExpiry(context.now),
         acceptedBy: null,
       };
       tx.set(document, invitation);
@@ -66,7 +66,7 @@ async function createInvitationSender(context: CallContext, team: Team, count: n
 
 /** Whether an address already holds, or has used, an invitation for all of these players. */
 function isAlreadyInvited(stored: Invitation, playerIds: readonly string[], now: Date): boolean {
-  const status = invitationStatusAt(stored, now);
+  const status = getInvitationStatus(stored, now);
   const stands = status === 'sent' || (status === 'accepted' && playerIds.length > 0);
   return stands && playerIds.every((id) => stored.playerIds.includes(id));
 }
@@ -127,7 +127,7 @@ export async function revokeUnusedInvitation(team: Team, invitationId: string): 
 }
 
 export async function revokeAllInvitations(teamId: string): Promise<void> {
-  const unanswered = invitationsOf(teamId).where('status', 'in', unansweredStatuses);
+  const unanswered = queryInvitations(teamId).where('status', 'in', unansweredStatuses);
   await db.runTransaction(async (tx) => {
     for (const { id } of await readAll(unanswered, tx)) {
       tx.update(ref('invitations', id), { status: 'revoked' });

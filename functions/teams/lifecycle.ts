@@ -2,14 +2,14 @@ import { FieldPath } from 'firebase-admin/firestore';
 import type { User } from '../../data/account/records';
 import { medicalNotesPath, type RosterEntry, type Team } from '../../data/teams/records';
 import { standingOf } from '../../domain/account/standing';
-import { playerName } from '../../domain/teams/roster';
+import { formatPlayerName } from '../../domain/teams/roster';
 import { readAuthEmail } from '../account/privacy/authAccounts';
 import type { Context } from '../core/context';
 import type { Lifecycle } from '../core/lifecycle';
 import { collection, db, deleteByQuery, read, readAll, ref } from '../core/store';
 import { readTeam } from './access';
 import { leaveRoster, refreshRosterEntry } from './membership';
-import { invitationsOf, queryChildEntries, playersOf, queryStaffedTeams } from './queries';
+import { queryInvitations, queryChildEntries, queryPlayers, queryStaffedTeams } from './queries';
 import { archiveSeason } from './seasons';
 import { leaveStaff } from './staff';
 
@@ -33,8 +33,8 @@ async function syncGuardianEntries(context: Context, guardianId: string): Promis
 /** Archives `team` and deletes the records that only its head coach could manage. */
 async function closeOrphanedTeam(context: Context, team: Team): Promise<void> {
   await archiveSeason(context, team);
-  await deleteByQuery(invitationsOf(team.id));
-  await deleteByQuery(playersOf(team.id, 'invited'));
+  await deleteByQuery(queryInvitations(team.id));
+  await deleteByQuery(queryPlayers(team.id, 'invited'));
 }
 
 async function exportRosterEntry(entry: RosterEntry, childId: string) {
@@ -45,7 +45,7 @@ async function exportRosterEntry(entry: RosterEntry, childId: string) {
   return {
     team: team.name,
     season: team.season,
-    listedAs: playerName(entry),
+    listedAs: formatPlayerName(entry),
     jersey: entry.jersey,
     status: entry.status,
     emergencyContact: note?.contactName ?? '',

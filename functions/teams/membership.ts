@@ -12,7 +12,7 @@ import { recordClient } from '../money/clients';
 import { readTeam } from './access';
 import { activateChildren, buildRosterCopy } from './activation';
 import { emptyFamilyFields } from './players';
-import { queryChildEntries, playersOf } from './queries';
+import { queryChildEntries, queryPlayers } from './queries';
 import { pruneSchedule } from './schedule/prune';
 
 /** Updates the conversations and future events of `teamId` to its current members. Idempotent. */
@@ -50,7 +50,7 @@ export async function joinRoster(
 
 /** The team's guardians without this player's, except those who have a sibling on it. */
 async function getRemainingGuardianIds(tx: Transaction, team: Team, entry: RosterEntry) {
-  const family = playersOf(team.id, 'active').where(
+  const family = queryPlayers(team.id, 'active').where(
     'guardianIds',
     'array-contains-any',
     entry.guardianIds,

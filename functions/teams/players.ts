@@ -5,7 +5,7 @@ import type { RosterEntry, Team } from '../../data/teams/records';
 import { maxPlayers } from '../../domain/teams/roster';
 import { db, notFound, readByIds, ref } from '../core/store';
 import { requireRunning } from './access';
-import { playersOf } from './queries';
+import { queryPlayers } from './queries';
 
 export interface NamedPlayer extends PlayerFields {
   playerId: string;
@@ -20,7 +20,7 @@ export async function requireRosterCapacity(
   added: number,
 ): Promise<void> {
   if (added === 0) return;
-  const { count } = (await tx.get(playersOf(teamId, 'invited', 'active').count())).data();
+  const { count } = (await tx.get(queryPlayers(teamId, 'invited', 'active').count())).data();
   if (count + added > maxPlayers) {
     throw new Refusal('roster-full', `A roster holds up to ${maxPlayers} players.`);
   }

@@ -1,7 +1,7 @@
 import type { RosterEntry } from '../../data/teams/records';
 import { collection } from '../core/store';
 
-export const playersOf = (teamId: string, ...statuses: RosterEntry['status'][]) =>
+export const queryPlayers = (teamId: string, ...statuses: RosterEntry['status'][]) =>
   collection('rosters').where('teamId', '==', teamId).where('status', 'in', statuses);
 
 /** The roster entries of `childId` on every team, including removed ones. */
@@ -11,5 +11,5 @@ export const queryChildEntries = (childId: string) =>
 export const queryStaffedTeams = (uid: string) =>
   collection('teams').where('staffIds', 'array-contains', uid);
 
-export const invitationsOf = (teamId: string) =>
+export const queryInvitations = (teamId: string) =>
   collection('invitations').where('teamId', '==', teamId);

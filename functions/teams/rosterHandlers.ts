@@ -16,7 +16,7 @@ import { readChildAsParent } from '../family/guardianship';
 import { readTeam, requireCoach, requireRunning } from './access';
 import { joinRoster, leaveRoster } from './membership';
 import { savePlayers } from './players';
-import { invitationsOf, queryChildEntries } from './queries';
+import { queryInvitations, queryChildEntries } from './queries';
 import { leaveStaff } from './staff';
 
 const limit = { perHour: 600 };
@@ -77,7 +77,7 @@ const detachPlayer = (teamId: string, playerId: string) =>
   db.runTransaction(async (tx) => {
     const entry = await read(ref('rosters', playerId), tx);
     if (entry?.teamId !== teamId) return null;
-    const forPlayer = invitationsOf(teamId).where('playerIds', 'array-contains', playerId);
+    const forPlayer = queryInvitations(teamId).where('playerIds', 'array-contains', playerId);
     for (const invitation of await readAll(forPlayer, tx)) {
       const playerIds = invitation.playerIds.filter((id) => id !== playerId);
       const isObsolete = playerIds.length === 0 && unansweredStatuses.includes(invitation.status);

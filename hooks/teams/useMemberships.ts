@@ -1,5 +1,5 @@
 import type { Memberships } from '../../api/teams/teams';
-import { childSeesTeams } from '../../domain/teams/access';
+import { canChildSeeTeams } from '../../domain/teams/access';
 import { useAccount } from '../account/useAccount';
 import { useStanding } from '../account/useStanding';
 
@@ -10,7 +10,7 @@ import { useStanding } from '../account/useStanding';
 export function useMemberships(): Memberships | null {
   const { id, role, child } = useAccount().user;
   const standing = useStanding();
-  if (child) return childSeesTeams(child.permissions) ? { childIds: child.childId } : null;
+  if (child) return canChildSeeTeams(child.permissions) ? { childIds: child.childId } : null;
   const canBeStaff = role === 'coach' && standing !== 'barred';
   return canBeStaff ? { staffIds: id, guardianIds: id } : { guardianIds: id };
 }

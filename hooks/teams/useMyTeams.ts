@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { known } from '../../api/source';
-import { runningTeamsOf } from '../../api/teams/teams';
+import { watchActiveTeams } from '../../api/teams/teams';
 import { mapLoadable, type Loadable } from '../../data/loadable';
 import type { Team } from '../../data/teams/records';
 import { useLive } from '../useLive';
@@ -13,6 +13,6 @@ const sortByName = (teams: Team[]) => [...teams].sort((a, b) => a.name.localeCom
 /** The unarchived teams that the signed-in user is on, as staff, guardian or player. */
 export function useMyTeams(): Loadable<Team[]> {
   const memberships = useMemberships();
-  const teams = useLive(memberships ? runningTeamsOf(memberships) : noTeams);
+  const teams = useLive(memberships ? watchActiveTeams(memberships) : noTeams);
   return useMemo(() => mapLoadable(teams, sortByName), [teams]);
 }

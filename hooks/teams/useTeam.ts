@@ -1,5 +1,5 @@
-import { teamById } from '../../api/teams/teams';
+import { watchTeam } from '../../api/teams/teams';
 import { useLive } from '../useLive';
 
 /** Waits while the id is not known yet. */
-export const useTeam = (teamId: string | undefined) => useLive(teamId ? teamById(teamId) : null);
+export const useTeam = (teamId: string | undefined) => useLive(teamId ? watchTeam(teamId) : null);

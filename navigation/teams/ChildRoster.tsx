@@ -1,10 +1,10 @@
 import { getContactsSource } from '../../api/messages/conversations';
 import { known } from '../../api/source';
-import { rosterOf } from '../../api/teams/roster';
+import { watchRoster } from '../../api/teams/roster';
 import type { ChildPermissions } from '../../data/family/records';
 import { mapLoadable } from '../../data/loadable';
 import type { RosterEntry, Team } from '../../data/teams/records';
-import { inNameOrder } from '../../domain/teams/roster';
+import { sortPlayersByName } from '../../domain/teams/roster';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useLive } from '../../hooks/useLive';
 import { ChildOverview } from '../../screens/teams/ChildOverview';
@@ -21,7 +21,7 @@ interface ChildRosterProps {
 
 export function ChildRoster({ team, childId, permissions }: ChildRosterProps) {
   const { user } = useAccount();
-  const roster = useLive(permissions.msgTeammates ? rosterOf(team.id) : emptyRoster);
+  const roster = useLive(permissions.msgTeammates ? watchRoster(team.id) : emptyRoster);
   const contacts = useLive(permissions.msgTeammates ? getContactsSource(user) : null).data;
   const getMessageHandler = useMessageHandlers(team);
   const isTeammate = (player: RosterEntry) =>
@@ -31,7 +31,7 @@ export function ChildRoster({ team, childId, permissions }: ChildRosterProps) {
     <ChildOverview
       team={team}
       permissions={permissions}
-      teammates={mapLoadable(roster, (players) => inNameOrder(players.filter(isTeammate)))}
+      teammates={mapLoadable(roster, (players) => sortPlayersByName(players.filter(isTeammate)))}
       nextEvent={permissions.calendar && <NextEvent team={team} />}
       getCoachMessageHandler={getMessageHandler}
       getTeammateMessageHandler={(teammateId) => {

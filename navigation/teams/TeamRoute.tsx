@@ -1,7 +1,7 @@
 import { AwaitRecord } from '../../components';
 import { AskYourParent } from '../../components/family/AskYourParent';
 import type { TeamTab } from '../../data/teams/tabs';
-import { childSeesTeams } from '../../domain/teams/access';
+import { canChildSeeTeams } from '../../domain/teams/access';
 import { getTeamTabs } from '../../domain/teams/viewer';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useTeamMembership, type TeamMembership } from '../../hooks/teams/useTeamMembership';
@@ -22,7 +22,7 @@ export function TeamRoute({ navigation, route }: RouteProps<'Team'>) {
   const { teamId, tab: requestedTab } = route.params;
   const { child } = useAccount().user;
   const state = useTeamMembership(teamId);
-  if (child && !childSeesTeams(child.permissions)) return <AskYourParent area="Team" />;
+  if (child && !canChildSeeTeams(child.permissions)) return <AskYourParent area="Team" />;
   if (state.data === null) return <NoTeamAccessScreen />;
   return (
     <AwaitRecord title="Team" state={state}>

@@ -1,7 +1,7 @@
 import { AwaitRecord, useFeedback } from '../../components';
 import { mapLoadable } from '../../data/loadable';
 import { formatInvitationsSent } from '../../domain/teams/labels';
-import { playerName } from '../../domain/teams/roster';
+import { formatPlayerName } from '../../domain/teams/roster';
 import { usePendingInvitations } from '../../hooks/teams/usePendingInvitations';
 import { useRoster } from '../../hooks/teams/useRoster';
 import { useSendInvitations } from '../../hooks/teams/useSendInvitations';
@@ -24,7 +24,7 @@ export function InviteToTeamRoute({ navigation, route }: RouteProps<'InviteToTea
   return (
     <InviteScreen
       role={role}
-      subtitle={player ? `For ${playerName(player)}` : team?.name}
+      subtitle={player ? `For ${formatPlayerName(player)}` : team?.name}
       standingBanner={<StandingBanner />}
       onSend={async (emails) => {
         toast(formatInvitationsSent(await sendInvitations(emails)));

@@ -5,11 +5,10 @@ import { Banner, List, Section } from '../../components';
 import { JerseyTile } from '../../components/teams/JerseyTile';
 import { PersonRow, type GetMessageHandler } from '../../components/teams/PersonRow';
 import { StaffList } from '../../components/teams/StaffList';
-import { TeamBanner } from '../../components/teams/TeamBanner';
 import type { ChildPermissions } from '../../data/family/records';
 import type { Loadable } from '../../data/loadable';
 import type { RosterEntry, Team } from '../../data/teams/records';
-import { playerName } from '../../domain/teams/roster';
+import { formatPlayerName } from '../../domain/teams/roster';
 
 const noTeammates = {
   icon: Users,
@@ -43,7 +42,6 @@ export function ChildOverview(props: ChildOverviewProps) {
       state={teammates}
       header={
         <>
-          <TeamBanner team={team} details={['You’re on this team!']} />
           {props.nextEvent}
           <Section title="Coaches">
             {permissions.msgCoaches ? (
@@ -61,7 +59,7 @@ export function ChildOverview(props: ChildOverviewProps) {
       renderItem={(player) => (
         <PersonRow
           leading={<JerseyTile player={player} />}
-          name={playerName(player)}
+          name={formatPlayerName(player)}
           onMessage={player.childId ? getTeammateMessageHandler(player.childId) : undefined}
         />
       )}

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { Avatar, Banner, Button, ChoiceCard, Section } from '../../components';
+import { Avatar, Banner, Button, ChoiceCard, Section, Text } from '../../components';
 import { NewChildSheet } from '../../components/teams/NewChildSheet';
 import type { Child } from '../../data/family/records';
 import type { InvitationPreview, InvitedPlayer } from '../../data/teams/calls';
@@ -11,7 +11,7 @@ import {
   toggleSelection,
   type ChildSelection,
 } from '../../domain/teams/childSelection';
-import { playerName } from '../../domain/teams/roster';
+import { formatPlayerName } from '../../domain/teams/roster';
 import { listed } from '../../domain/words';
 import { InvitationScreen } from './InvitationScreen';
 
@@ -31,6 +31,7 @@ export function FamilyInvitationScreen(props: FamilyInvitationScreenProps) {
     suggestSelections(preview.players, ownChildren),
   );
   const [newChild, setNewChild] = useState<{ player?: InvitedPlayer } | null>(null);
+  const selectedPlayerIds = selections.map(({ playerId }) => playerId);
 
   const toggleChild = (selection: ChildSelection) =>
     setSelections((current) => toggleSelection(current, selection));
@@ -42,7 +43,10 @@ export function FamilyInvitationScreen(props: FamilyInvitationScreenProps) {
 
   /** `player` is undefined when the invitation names nobody. */
   const renderPicker = (player?: InvitedPlayer) => (
-    <Section key={player?.id} title={player ? `Who is ${playerName(player)}?` : 'Who is joining?'}>
+    <Section
+      key={player?.id}
+      title={player ? `Who is ${formatPlayerName(player)}?` : 'Who is joining?'}
+    >
       {ownChildren.map((child) => {
         const selection = { childId: child.id, playerId: player?.id };
         return (
@@ -57,12 +61,14 @@ export function FamilyInvitationScreen(props: FamilyInvitationScreenProps) {
           />
         );
       })}
-      <Button
-        label={player ? `Add ${player.firstName} to my family` : 'Add a child'}
-        icon={Plus}
-        look={ownChildren.length === 0 ? 'strong' : 'outline'}
-        onPress={() => setNewChild({ player })}
-      />
+      {!(player && selectedPlayerIds.includes(player.id)) && (
+        <Button
+          label={player ? `Add ${player.firstName} to my family` : 'Add a child'}
+          icon={Plus}
+          look={ownChildren.length === 0 ? 'strong' : 'outline'}
+          onPress={() => setNewChild({ player })}
+        />
+      )}
     </Section>
   );
 
@@ -85,6 +91,12 @@ export function FamilyInvitationScreen(props: FamilyInvitationScreenProps) {
         />
       )}
       {preview.players.length > 0 ? preview.players.map(renderPicker) : renderPicker()}
+      {ownChildren.length === 0 && preview.alreadyJoined.length === 0 && (
+        <Text variant="detail" color="secondary">
+          If another parent already has your child on Pinnie, ask them to invite you as a guardian
+          instead.
+        </Text>
+      )}
       {newChild && (
         <NewChildSheet
           defaults={{

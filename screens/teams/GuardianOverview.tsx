@@ -8,7 +8,7 @@ import { StaffList } from '../../components/teams/StaffList';
 import { mapLoadable, type Loadable } from '../../data/loadable';
 import type { RosterEntry, Team } from '../../data/teams/records';
 import { formatGuardianNames } from '../../domain/teams/labels';
-import { playerName } from '../../domain/teams/roster';
+import { formatPlayerName } from '../../domain/teams/roster';
 
 interface GuardianOverviewProps {
   team: Team;
@@ -31,7 +31,7 @@ export function GuardianOverview(props: GuardianOverviewProps) {
     <ListRow
       key={player.id}
       leading={<JerseyTile player={player} />}
-      title={playerName(player)}
+      title={formatPlayerName(player)}
       detail={
         isOwnPlayer(player) ? 'Emergency details and attendance' : formatGuardianNames(player)
       }

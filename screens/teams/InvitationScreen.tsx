@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Facts, Screen } from '../../components';
 import { TeamBanner } from '../../components/teams/TeamBanner';
 import type { InvitationPreview } from '../../data/teams/calls';
-import { playerName } from '../../domain/teams/roster';
+import { formatPlayerName } from '../../domain/teams/roster';
 import { listed } from '../../domain/words';
 
 interface InvitationScreenProps {
@@ -25,7 +25,7 @@ export function InvitationScreen(props: InvitationScreenProps) {
       />
       <Facts
         rows={{
-          For: listed(preview.players.map(playerName)),
+          For: listed(preview.players.map(formatPlayerName)),
           'Sent to': preview.email,
           'You’re signed in as': signedInEmail !== preview.email && signedInEmail,
         }}

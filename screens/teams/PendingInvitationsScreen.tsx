@@ -3,7 +3,7 @@ import { Button, List, Screen } from '../../components';
 import { InvitationCard, type InvitationActions } from '../../components/teams/InvitationCard';
 import type { Loadable } from '../../data/loadable';
 import type { Invitation, RosterEntry } from '../../data/teams/records';
-import { playerName } from '../../domain/teams/roster';
+import { formatPlayerName } from '../../domain/teams/roster';
 
 interface PendingInvitationsScreenProps {
   invitations: Loadable<Invitation[]>;
@@ -16,7 +16,7 @@ interface PendingInvitationsScreenProps {
 export function PendingInvitationsScreen(props: PendingInvitationsScreenProps) {
   const { invitations, roster, now, actions, onInvite } = props;
   const getPlayerNames = ({ playerIds }: Invitation) =>
-    roster.filter(({ id }) => playerIds.includes(id)).map(playerName);
+    roster.filter(({ id }) => playerIds.includes(id)).map(formatPlayerName);
   return (
     <Screen
       fixed

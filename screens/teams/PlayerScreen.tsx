@@ -4,7 +4,7 @@ import { Menu, type MenuItem } from '../../components/Menu';
 import { JerseyTile } from '../../components/teams/JerseyTile';
 import { PersonRow, type GetMessageHandler } from '../../components/teams/PersonRow';
 import type { RosterEntry, Team } from '../../data/teams/records';
-import { playerName } from '../../domain/teams/roster';
+import { formatPlayerName } from '../../domain/teams/roster';
 
 interface PlayerScreenProps {
   team: Team;
@@ -24,7 +24,7 @@ export function PlayerScreen(props: PlayerScreenProps) {
         <ListRow
           frame="bare"
           leading={<JerseyTile player={player} size={64} />}
-          title={playerName(player)}
+          title={formatPlayerName(player)}
           detail={[player.birthYear !== null && `Born in ${player.birthYear}`]}
         >
           <Badge {...badge} />

@@ -12,7 +12,7 @@ import { getPlayerBadge } from '../../components/teams/playerBadge';
 import { mapLoadable, type Loadable } from '../../data/loadable';
 import type { Invitation, MedicalNote, RosterEntry, Team } from '../../data/teams/records';
 import { formatGuardianNames } from '../../domain/teams/labels';
-import { playerName, searchPlayers } from '../../domain/teams/roster';
+import { formatPlayerName, searchPlayers } from '../../domain/teams/roster';
 
 const minPlayersForSearch = 12;
 
@@ -90,11 +90,11 @@ export function RosterList(props: RosterListProps) {
       renderItem={(player) => (
         <ListRow
           leading={<JerseyTile player={player} />}
-          title={playerName(player)}
-          detail={formatGuardianNames(player) || 'No parent has joined yet'}
+          title={formatPlayerName(player)}
+          detail={formatGuardianNames(player) || 'No parent yet'}
           onPress={() => onOpenPlayer(player)}
+          trailing={<Badge {...getPlayerBadge(player, invitations, now)} />}
         >
-          <Badge {...getPlayerBadge(player, invitations, now)} />
           {player.childId !== null && allergyChildIds.includes(player.childId) && (
             <Badge label="Allergy note" tone="problem" icon={HeartPulse} />
           )}

@@ -1,18 +1,8 @@
 import { readMail } from '../../../dev/functions/mailbox';
 import { collection, readAll } from '../../../functions/core/store';
-import { callAt } from '../../support/backend';
-import { freshId, newParent, newPro } from '../../support/people';
+import { freshId, newPro } from '../../support/people';
 
-/** Returns `person` with a `call` that runs handlers in this process, which is faster than HTTP. */
-const bindInProcessCalls = (person) => ({
-  ...person,
-  call: (name, input) => callAt(Date.now(), person)(name, input),
-});
-
-export const createCoach = async (profile = {}) =>
-  bindInProcessCalls(await newPro('coach', { name: 'Casey Reed', ...profile }));
-
-export const createParent = async (profile = {}) => bindInProcessCalls(await newParent(profile));
+export const createCoach = (profile = {}) => newPro('coach', { name: 'Casey Reed', ...profile });
 
 /** Returns the new player's id. */
 export async function addNamedPlayer(team, fields = {}) {

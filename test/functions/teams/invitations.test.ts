@@ -1,13 +1,12 @@
 import { readMail } from '../../../dev/functions/mailbox';
 import { dayMs } from '../../../domain/time';
 import { callAt, expectRefusal, readStored, runJob } from '../../support/backend';
-import { addChild, callWith, freshEmail } from '../../support/people';
+import { addChild, callWith, freshEmail, newParent } from '../../support/people';
 import { freshToken, invite, newTeam, removeFromTeam } from '../../support/teams';
 import {
   addNamedPlayer,
   countMail,
   createCoach,
-  createParent,
   readInvitations,
   readNoticeTitles,
   readRoster,
@@ -16,7 +15,7 @@ import {
 let coach, parent, otherParent, childId, otherChildId, team, email;
 
 beforeAll(async () => {
-  [coach, parent, otherParent] = await Promise.all([createCoach(), createParent(), createParent()]);
+  [coach, parent, otherParent] = await Promise.all([createCoach(), newParent(), newParent()]);
   childId = await addChild(parent);
   otherChildId = await addChild(otherParent, { firstName: 'Kit' });
 });

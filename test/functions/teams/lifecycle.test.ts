@@ -3,9 +3,9 @@ import { ref } from '../../../functions/core/store';
 import { teamsLifecycle } from '../../../functions/teams/lifecycle';
 import { readStored, waitUntil } from '../../support/backend';
 import { addGuardian } from '../../support/family';
-import { addChild, decideCheck, freshEmail } from '../../support/people';
+import { addChild, decideCheck, freshEmail, newParent } from '../../support/people';
 import { invite, joinTeam, newAssistantOn, newTeam } from '../../support/teams';
-import { addNamedPlayer, createCoach, createParent, readInvitations, readRoster } from './fixtures';
+import { addNamedPlayer, createCoach, readInvitations, readRoster } from './fixtures';
 
 const medicalNote = { contactName: 'Sam Lee', contactPhone: '+15125550134', allergies: 'Peanuts' };
 
@@ -19,7 +19,7 @@ describe('a family on a team', () => {
   let parent, childId, team;
 
   beforeEach(async () => {
-    [parent, team] = await Promise.all([createParent(), newTeam({ coach })]);
+    [parent, team] = await Promise.all([newParent(), newTeam({ coach })]);
     childId = await addChild(parent);
     await joinTeam(team, parent, [childId]);
     await ref(medicalNotesPath(team.id), childId).set(medicalNote);

@@ -4,14 +4,13 @@ import { range } from '../../../domain/lists';
 import { ref } from '../../../functions/core/store';
 import { savePlayers } from '../../../functions/teams/players';
 import { expectRefusal, readStored } from '../../support/backend';
-import { newProgram, register } from '../../support/discover';
-import { addChild, freshEmail, freshId } from '../../support/people';
+import { newProgram, registerChild } from '../../support/discover';
+import { addChild, freshEmail, freshId, newParent } from '../../support/people';
 import { addEvent } from '../../support/schedule';
 import { freshToken, invite, joinTeam, newTeam, removeFromTeam } from '../../support/teams';
 import {
   addNamedPlayer,
   createCoach,
-  createParent,
   readInvitations,
   readNoticeTitles,
   readRoster,
@@ -25,7 +24,7 @@ beforeAll(async () => {
   [coach, otherCoach, parent] = await Promise.all([
     createCoach(),
     createCoach({ name: 'Alex Moss' }),
-    createParent(),
+    newParent(),
   ]);
   childId = await addChild(parent);
   siblingId = await addChild(parent, { firstName: 'Kit' });
@@ -58,7 +57,7 @@ describe('adding players', () => {
   });
 
   test('adds a child who registered with the coach', async () => {
-    await register(parent, await newProgram(coach), childId);
+    await registerChild(parent, await newProgram(coach), childId);
     await coach.call('addChildToTeam', { teamId: team.id, childId });
     expect(await readRoster(team)).toMatchObject([{ childId, status: 'active' }]);
   });
