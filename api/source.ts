@@ -1,5 +1,12 @@
 /** Sources describe a data need; `useLive` subscribes to them. */
-import { onSnapshot, type DocumentReference, type Query } from 'firebase/firestore';
+import {
+  documentId,
+  onSnapshot,
+  query as buildQuery,
+  where,
+  type DocumentReference,
+  type Query,
+} from 'firebase/firestore';
 import { isRefusal } from '../data/refusal';
 import { asRefusal } from './refusals';
 
@@ -58,6 +65,22 @@ export const liveList = <Stored>(
       (error) => onError(asRefusal(error)),
     ),
 });
+
+/**
+ * Like `liveRecord`, for a document that may be created later. It listens with a query, and so needs
+ * a `list` rule, because on the emulator a document listener can miss the creation.
+ */
+export function watchOptionalRecord<Stored>(
+  document: DocumentReference<Stored>,
+  options?: Options,
+): Source<Stored | null> {
+  const byId = buildQuery(document.parent, where(documentId(), '==', document.id));
+  const matches = liveList(document.path, byId, options);
+  return {
+    ...matches,
+    subscribe: (onData, onError) => matches.subscribe(([match]) => onData(match ?? null), onError),
+  };
+}
 
 /** Data that is asked for once, and again on retry. */
 export const fetched = <Data>(

@@ -10,12 +10,12 @@ import { getReadMarksPath } from '../../data/messages/ids';
 import type { Inbox, ReadMark } from '../../data/messages/records';
 import type { Viewer } from '../../domain/messages/access';
 import { connection } from '../connection';
-import { liveList, liveRecord, type Source } from '../source';
+import { liveList, watchOptionalRecord, type Source } from '../source';
 import { record, records, write } from '../store';
 import { getMessagingKey } from './cacheKeys';
 
 export const watchInbox = (viewer: Viewer): Source<Inbox | null> => ({
-  ...liveRecord(record('inboxes', viewer.id), { stored: true }),
+  ...watchOptionalRecord(record('inboxes', viewer.id), { stored: true }),
   key: getMessagingKey(viewer, 'inbox'),
 });
 

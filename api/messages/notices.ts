@@ -6,11 +6,16 @@ import {
   serverTimestamp,
   updateDoc,
   where,
+  writeBatch,
 } from 'firebase/firestore';
 import type { Notice } from '../../data/messages/notice';
+import { chunked } from '../../domain/lists';
+import { connection } from '../connection';
 import { explained } from '../refusals';
 import { fetched, liveList, type Source } from '../source';
 import { fetchAll, record, records, write } from '../store';
+
+const batchSize = 100;
 
 const buildNoticesQuery = (uid: string) => query(records('notices'), where('userId', '==', uid));
 
@@ -23,12 +28,14 @@ export const watchNotices = (uid: string, count: number): Source<Notice[]> =>
     query(buildNoticesQuery(uid), orderBy('createdAt', 'desc'), limit(count)),
   );
 
-/** Aggregates have no listener, so `newestNoticeId` is in the key: a new notice refetches the count. */
-export const getUnreadNoticeCountSource = (uid: string, newestNoticeId: string): Source<number> =>
-  fetched(`notices/unreadCount?newest=${newestNoticeId}`, async () => {
+/** Aggregates have no listener, so `newest` is in the key: a change to it refetches the count. */
+export function getUnreadNoticeCountSource(uid: string, newest: Notice): Source<number> {
+  const key = `notices/unreadCount?newest=${newest.id}&readAt=${newest.readAt?.getTime()}`;
+  return fetched(key, async () => {
     const snapshot = await explained(getCountFromServer(buildUnreadQuery(uid)));
     return snapshot.data().count;
   });
+}
 
 /** The unread notices that open `path`. */
 export const watchUnreadNotices = (uid: string, path: string): Source<Notice[]> =>
@@ -39,5 +46,9 @@ export const markNoticeRead = (noticeId: string): Promise<void> =>
 
 export async function markAllNoticesRead(uid: string): Promise<void> {
   const notices = await fetchAll(buildUnreadQuery(uid));
-  await Promise.all(notices.map(({ id }) => markNoticeRead(id)));
+  for (const chunk of chunked(notices, batchSize)) {
+    const batch = writeBatch(connection().db);
+    for (const { id } of chunk) batch.update(record('notices', id), { readAt: serverTimestamp() });
+    await write(() => batch.commit());
+  }
 }

@@ -12,9 +12,7 @@ export function NoticeBell() {
   const uid = useAccount().user.id;
   const isFocused = useIsFocused();
   const newest = useLive(watchNotices(uid, 1)).data?.[0];
-  const unreadCount = useLive(
-    isFocused && newest ? getUnreadNoticeCountSource(uid, newest.id) : null,
-  );
+  const unreadCount = useLive(isFocused && newest ? getUnreadNoticeCountSource(uid, newest) : null);
   return (
     <IconButton
       icon={Bell}

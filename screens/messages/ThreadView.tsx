@@ -1,4 +1,5 @@
 import Flag from 'lucide-react-native/icons/flag';
+import ImageIcon from 'lucide-react-native/icons/image';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState, type ReactNode } from 'react';
@@ -63,6 +64,12 @@ export function ThreadView(props: ThreadViewProps) {
   const selected = items.find(({ id }) => id === overlay?.messageId);
   const closeOverlay = () => setOverlay(null);
 
+  function listSheetActions(item: TimelineItem): MenuItem[] {
+    if (!item.mediaUrl || item.placeholder) return getActions(item);
+    const openPhoto = () => setOverlay({ type: 'photo', messageId: item.id });
+    return [{ icon: ImageIcon, title: 'View photo', onPress: openPhoto }, ...getActions(item)];
+  }
+
   function reportPhoto(item: TimelineItem) {
     closeOverlay();
     onReport(item);
@@ -110,7 +117,7 @@ export function ThreadView(props: ThreadViewProps) {
         <ActionSheet
           title={selected.isOwn ? 'Your message' : selected.senderName}
           description={selected.placeholder ?? formatExcerpt(selected)}
-          actions={getActions(selected)}
+          actions={listSheetActions(selected)}
           onClose={closeOverlay}
         />
       )}
