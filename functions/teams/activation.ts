@@ -88,7 +88,7 @@ export async function activateChildren(
       const [id, duplicateId] = isOnTeam ? [own.id, named.id] : [named.id, own.id];
       const lastInitial = named.lastInitial || own.lastInitial;
       tx.set(ref('rosters', id), { ...own, lastInitial, jersey: named.jersey || own.jersey });
-      tx.delete(ref('rosters', duplicateId));
+      if (duplicateId !== id) tx.delete(ref('rosters', duplicateId));
     } else {
       tx.set(ref('rosters', own.id), own);
     }

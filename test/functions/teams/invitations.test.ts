@@ -82,6 +82,14 @@ describe('accepting', () => {
     ]);
   });
 
+  test('keeps a named player whose id is the child’s default entry id', async () => {
+    const playerId = `${team.id}_${childId}`;
+    await addNamedPlayer(team, { playerId });
+    const token = await invite(team, email, { playerIds: [playerId] });
+    await acceptAs(parent, token, { childId, playerId });
+    expect(await readRoster(team)).toMatchObject([{ id: playerId, status: 'active' }]);
+  });
+
   test('notifies the coach once when the call is repeated', async () => {
     const token = await invite(team, email);
     await acceptAs(parent, token, { childId });
