@@ -8,10 +8,3 @@ export const watchClientsOfPro = (proId: string, count: number) =>
     `clients/of/${proId}/${count}`,
     query(records('clients'), where('proId', '==', proId), orderBy('parentName'), limit(count)),
   );
-
-/** The pros that a parent deals with. */
-export const watchProsOfParent = (parentId: string) =>
-  liveList(
-    `clients/for/${parentId}`,
-    query(records('clients'), where('parentId', '==', parentId), limit(100)),
-  );

@@ -1,7 +1,7 @@
 import { limit, orderBy, query, where, type QueryConstraint } from 'firebase/firestore';
 import type { InvoiceFilter } from '../../data/money/filters';
 import { getTallyPath } from '../../data/money/records';
-import { liveList, liveRecord } from '../source';
+import { liveList, liveRecord, watchOptionalRecord } from '../source';
 import { fetchAll, record, records } from '../store';
 
 export const invoicePageSize = 20;
@@ -11,8 +11,9 @@ const soonestFirst = orderBy('dueDate');
 
 export const watchInvoice = (invoiceId: string) => liveRecord(record('invoices', invoiceId));
 
+/** Null until the first invoice is issued. */
 export const watchTally = (proId: string, teamId?: string) =>
-  liveRecord(record(...getTallyPath(proId, teamId)));
+  watchOptionalRecord(record(...getTallyPath(proId, teamId)));
 
 interface InvoiceSelection {
   issuerId: string;

@@ -1,7 +1,7 @@
 import { call } from '../../api/call';
 import { watchClientsOfPro } from '../../api/money/clients';
 import { known } from '../../api/source';
-import { teamById } from '../../api/teams/teams';
+import { watchTeam } from '../../api/teams/teams';
 import { AwaitRecord, useFeedback } from '../../components';
 import { allLoaded } from '../../data/loadable';
 import { getBillablePlayers, filterClientsByChildren } from '../../domain/money/family';
@@ -25,7 +25,7 @@ export function NewInvoiceRoute({ navigation, route }: RouteProps<'NewInvoice'>)
   const defaults = useInvoiceDefaults();
   const state = allLoaded({
     clients: useLive(watchClientsOfPro(user.id, maxClientCount)),
-    team: useLive(teamId ? teamById(teamId) : known('teams/none', null)),
+    team: useLive(teamId ? watchTeam(teamId) : known('teams/none', null)),
   });
   return (
     <AwaitRecord title="New invoice" state={state}>

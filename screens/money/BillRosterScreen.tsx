@@ -11,7 +11,7 @@ import {
 import { invoiceForm, type InvoiceDraft } from '../../data/money/calls';
 import { formatCents } from '../../domain/cents';
 import type { BillablePlayer } from '../../domain/money/family';
-import { playerName } from '../../domain/teams/roster';
+import { formatPlayerName } from '../../domain/teams/roster';
 import { counted } from '../../domain/words';
 
 interface BillRosterScreenProps {
@@ -64,7 +64,10 @@ export function BillRosterScreen({ players, defaults, onSend }: BillRosterScreen
         name="childIds"
         label="Players"
         hint="Each gets an invoice of their own. Tap a name to leave that player out."
-        options={players.map((player) => ({ value: player.childId, label: playerName(player) }))}
+        options={players.map((player) => ({
+          value: player.childId,
+          label: formatPlayerName(player),
+        }))}
       />
     </Screen>
   );
