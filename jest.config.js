@@ -33,8 +33,15 @@ module.exports = {
     ]),
     onPhone('android', ['<rootDir>/device/**/__tests__/*.test.{ts,tsx}']),
     {
-      ...onNode('backend', ['<rootDir>/test/{rules,functions,access}/**/*.test.ts']),
+      ...onNode('backend', ['<rootDir>/test/{rules,functions}/**/*.test.ts']),
       setupFilesAfterEnv: ['<rootDir>/test/support/backendSetup.ts'],
+    },
+    {
+      ...onNode('access', ['<rootDir>/test/access/*.test.ts']),
+      setupFilesAfterEnv: [
+        '<rootDir>/test/access/setup.ts',
+        '<rootDir>/test/support/backendSetup.ts',
+      ],
     },
   ],
 };

@@ -1,4 +1,4 @@
-import type { Invoice, InvoiceItem, Reminder } from '../../data/money/records';
+import type { Invoice, InvoiceItem } from '../../data/money/records';
 import { sum } from '../lists';
 import { dayIn, instantAt, shiftDay } from '../time';
 

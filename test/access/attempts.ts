@@ -1,0 +1,95 @@
+/** Attempts one cell of the access table and reports whether it was allowed. */
+import { initializeApp } from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  deleteDoc,
+  doc,
+  documentId,
+  getDoc,
+  getDocs,
+  getFirestore,
+  query,
+  setDoc,
+  setLogLevel,
+  updateDoc,
+  where,
+} from 'firebase/firestore/lite';
+import { recordConverter } from '../../data/recordConverter';
+import { Refusal } from '../../data/refusal';
+import { host, ports } from '../../dev/project';
+import { emailOf } from '../../dev/town/cast';
+import { handlers } from '../../functions/areas';
+import { db } from '../../functions/core/store';
+import { accessProjectId } from './database';
+import { services } from './fixture/context';
+
+setLogLevel('silent');
+
+const clientsByUid = new Map();
+
+// The Lite SDK sends each operation as its own request, so denied writes can run in parallel.
+function getClient(uid) {
+  if (!clientsByUid.has(uid)) {
+    const client = getFirestore(initializeApp({ projectId: accessProjectId }, `access-${uid}`));
+    connectFirestoreEmulator(
+      client,
+      host,
+      ports.firestore,
+      uid ? { mockUserToken: { sub: uid } } : {},
+    );
+    clientsByUid.set(uid, client);
+  }
+  return clientsByUid.get(uid);
+}
+
+/** A row's field is a value, or a function of `{ uid, ids }`. */
+const resolveField = (field, scope) => (typeof field === 'function' ? field(scope) : field);
+
+/** Adds the resolved `path` and the stored `data` of the row's document. */
+export async function loadCollectionRow(row, ids) {
+  const path = row.path.replace(/\{(\w+)\}/g, (_, name) => ids[name]);
+  const snapshot = await db.doc(path).get();
+  if (!snapshot.exists) throw new Error(`The fixture has no document at ${path}.`);
+  const { id, ...data } = recordConverter().fromFirestore(snapshot);
+  return { ...row, title: [row.path, row.variant].filter(Boolean).join(' '), path, data };
+}
+
+/** In execution order: `delete` is last because it removes the row's document. */
+export const operations = {
+  get: (document) => getDoc(document),
+  // The narrowest query that returns the document: if it is denied, so is every broader one.
+  list: (document) => getDocs(query(document.parent, where(documentId(), '==', document.id))),
+  create(document, row, scope) {
+    const newDocument = doc(document.parent, resolveField(row.newId, scope) ?? 'newcomer');
+    return setDoc(newDocument, { ...row.data, ...resolveField(row.newFields, scope) });
+  },
+  update: (document, row) => updateDoc(document, row.changes ?? row.data),
+  delete: (document) => deleteDoc(document),
+};
+
+export async function attemptOperation(operation, row, scope) {
+  try {
+    await operations[operation](doc(getClient(scope.uid), row.path), row, scope);
+    return true;
+  } catch (error) {
+    if (error.code === 'permission-denied') return false;
+    throw error;
+  }
+}
+
+/**
+ * Returns true if the call replied with data, or was refused for `row.refusalAfterAccessCheck`.
+ * The caller detects writes by restoring a checkpoint.
+ */
+export async function attemptCall(row, scope) {
+  const { uid } = scope;
+  const now = new Date();
+  const signIn = uid && { uid, email: emailOf(uid), at: now };
+  const context = { now, services, signIn, address: host };
+  try {
+    return (await handlers[row.name](context, resolveField(row.input, scope))) !== undefined;
+  } catch (error) {
+    if (error instanceof Refusal) return error.reason === row.refusalAfterAccessCheck;
+    throw new Error(`${row.name} threw an unexpected error for uid ${uid}.`, { cause: error });
+  }
+}
