@@ -270,7 +270,7 @@ service cloud.firestore {
           && unreadDiff.affectedKeys() == unreadDiff.removedKeys()
           && mutedIds is list && mutedIds.size() <= 1000;
       }
-      allow get: if isSelf(uid) && (isAdult() || isChild());
+      allow read: if isSelf(uid) && (isAdult() || isChild());
       allow create, update: if isSelf(uid) && (isAdult() || isChild())
         && isValid(request.resource.data, resource == null ? {} : resource.data.get('unread', {}));
     }
@@ -304,12 +304,12 @@ service cloud.firestore {
       allow read: if isSelf(resource.data.issuerId) && isUnbarredPro();
     }
 
-    // A pro reads their own running totals, which the server moves with each invoice.
+    // A pro reads their own running totals, which the server updates with each invoice.
     match /proProfiles/{uid}/tallies/{tallyId} {
-      allow get: if isSelf(uid) && isUnbarredPro();
+      allow read: if isSelf(uid) && isUnbarredPro();
     }
 
-    // That a pro and a family deal with each other is known to those two, and recorded by the server.
+    // A client document is read by its pro and its parent. Only the server writes it.
     match /clients/{clientId} {
       allow read: if isSelf(resource.data.parentId) && isAdult();
       allow read: if isSelf(resource.data.proId) && isUnbarredPro();
@@ -400,7 +400,6 @@ service cloud.firestore {
         || (childMay('media') && me().child.childId in delivery.childIds);
     }
     match /deliveries/{bookingId} {
-      allow get: if resource == null && (isAdult() || childMay('media'));
       allow read: if canReadDelivery(resource.data);
     }
 

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
+import { devWebApp, getServeArgs, getWebAppUrl, productionWebApp } from './dev/run/webApps';
 import { findChromium } from './scripts/findChromium';
-import { devWebApp, productionWebApp } from './test/support/webApps';
 
 // APP_URL points the tests at an app that is already being served, such as `npm run dev`.
 const runningApp = process.env.APP_URL;
@@ -14,7 +14,7 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   use: {
-    baseURL: runningApp ?? devWebApp.url,
+    baseURL: runningApp ?? getWebAppUrl(devWebApp),
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'America/Chicago',
@@ -25,8 +25,8 @@ export default defineConfig({
   },
   webServer: runningApp
     ? undefined
-    : [devWebApp, productionWebApp].map(({ directory, url }) => ({
-        command: `sirv ${directory} --single --quiet --host 127.0.0.1 --port ${new URL(url).port}`,
-        url,
+    : [devWebApp, productionWebApp].map((webApp) => ({
+        command: `sirv ${getServeArgs(webApp).join(' ')}`,
+        url: getWebAppUrl(webApp),
       })),
 });

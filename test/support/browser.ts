@@ -1,5 +1,6 @@
 /** For browser tests: `open(person)` gives that person a phone of their own. */
 import { test as base, expect } from '@playwright/test';
+import { host, ports } from '../../dev/project';
 import { signInWithoutPassword } from './people';
 import { Phone } from './Phone';
 
@@ -24,12 +25,26 @@ async function savedSignIn({ uid, email }) {
   return [{ name: 'firebase:authUser:emulator:[DEFAULT]', value: JSON.stringify(user) }];
 }
 
+/** Returns the URL that ends the Firestore WebChannel session of `requestUrl`, or null if it has none. */
+function getSessionTerminationUrl(requestUrl) {
+  const { pathname, searchParams } = new URL(requestUrl);
+  if (!searchParams.has('SID')) return null;
+  const query = new URLSearchParams({
+    VER: '8',
+    SID: searchParams.get('SID'),
+    RID: '0',
+    TYPE: 'terminate',
+  });
+  return `http://${host}:${ports.firestore}${pathname}?${query}`;
+}
+
 export const test = base.extend({
   open: async ({ browser, baseURL }, provide) => {
     const contexts = [];
     const crashes = [];
+    const terminationUrls = new Set();
 
-    await provide(async (person = null, { path = '/', ...options } = {}) => {
+    await provide(async (person = null, { path = '/', initScript, ...options } = {}) => {
       const localStorage = person ? await savedSignIn(person) : [];
       const storageState = { cookies: [], origins: [{ origin: baseURL, localStorage }] };
       const context = await browser.newContext({ storageState, ...options });
@@ -37,7 +52,12 @@ export const test = base.extend({
       await context.route(/^https?:\/\/(?!127\.0\.0\.1[:/]|localhost[:/])/, (route) =>
         route.abort(),
       );
+      if (initScript) await context.addInitScript(initScript);
       const page = await context.newPage();
+      page.on('request', (request) => {
+        const terminationUrl = getSessionTerminationUrl(request.url());
+        if (terminationUrl) terminationUrls.add(terminationUrl);
+      });
       page.on('pageerror', (error) => crashes.push(error.stack));
       page.on(
         'console',
@@ -48,6 +68,8 @@ export const test = base.extend({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
+    // The emulator keeps a closed page's listeners, and reruns their queries after every write.
+    await Promise.all([...terminationUrls].map((url) => fetch(url, { method: 'POST' })));
     expect(crashes).toEqual([]);
   },
 });
