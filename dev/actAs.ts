@@ -1,4 +1,5 @@
 import './emulatorEnv';
+import './functions/retryClosedTransactions';
 import type { CallInput, CallName, CallReply } from '../data/calls';
 import { handlers } from '../functions/areas';
 import type { Context } from '../functions/core/context';

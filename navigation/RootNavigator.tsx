@@ -1,7 +1,12 @@
 import { useEffect } from 'react';
 import { signOut, type Identity } from '../api/account/signIn';
 import { Column } from '../components';
-import { AccountContext, useAccountOf, type Account } from '../hooks/account/useAccount';
+import {
+  AccountContext,
+  ReloadAccountContext,
+  useAccountOf,
+  type Account,
+} from '../hooks/account/useAccount';
 import { useDiscardSyncOnSignOut } from '../hooks/calendar/useRunningSync';
 import { useDevice } from '../hooks/handedIn';
 import { LaunchScreen } from '../screens/account/LaunchScreen';
@@ -59,7 +64,9 @@ function SignedIn({ identity }: { identity: Identity }) {
         />
       ) : (
         <AccountContext value={account}>
-          <AudienceStack audience={audienceOf(account)} />
+          <ReloadAccountContext value={state.retry}>
+            <AudienceStack audience={audienceOf(account)} />
+          </ReloadAccountContext>
           {account && <CalendarSync />}
         </AccountContext>
       )}

@@ -1,5 +1,6 @@
 /** The dev entry of the backend: the real functions with stand-ins handed in, and two of its own. */
 import './disableKeepAlive';
+import './retryClosedTransactions';
 import { onRequest } from 'firebase-functions/https';
 import { createBackend } from '../../functions/createBackend';
 import { devActions, type DevActions } from './actions';

@@ -15,6 +15,9 @@ export interface Account {
 
 export const AccountContext = createContext<Account | null>(null);
 
+/** Subscribes to the signed-in user's profile again. */
+export const ReloadAccountContext = createContext<(() => void) | null>(null);
+
 /** The signed-in person, live. Only for routes that come after profile setup. */
 export const useAccount = (): Account => useProvided(AccountContext);
 
