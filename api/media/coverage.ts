@@ -43,12 +43,12 @@ async function fetchAvailablePros(zip: string, game: TeamEvent): Promise<NearbyL
 }
 
 /** Media pros near `zip` who are free for the whole of `game`, nearest first. */
-export const getAvailableProsSource = (zip: string, game: TeamEvent) =>
+export const watchAvailablePros = (zip: string, game: TeamEvent) =>
   fetched(`available-media-pros/${zip}/${getScheduleKey(game)}`, () =>
     fetchAvailablePros(zip, game),
   );
 
-export const getGameGigsSource = (guardianId: string, eventId: string) =>
+export const watchGameGigs = (guardianId: string, eventId: string) =>
   liveList(
     `bookings/for-game/${eventId}`,
     query(

@@ -1,7 +1,7 @@
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import type { GigSummary } from '../../data/media/records';
-import { liveList, liveRecord } from '../source';
-import { fetchAll, record, records } from '../store';
+import { liveList } from '../source';
+import { fetchAll, records } from '../store';
 
 const participantFilters = {
   pro: (id: string) => where('proId', '==', id),
@@ -9,12 +9,10 @@ const participantFilters = {
   child: (id: string) => where('childIds', 'array-contains', id),
 };
 
+type Participant = keyof typeof participantFilters;
+
 /** Deliveries in which `id` is the given `participant`, newest gig first. */
-export const getDeliveriesSource = (
-  participant: keyof typeof participantFilters,
-  id: string,
-  count: number,
-) =>
+export const watchDeliveries = (participant: Participant, id: string, count: number) =>
   liveList(
     `deliveries/${participant}/${id}/${count}`,
     query(
@@ -25,7 +23,16 @@ export const getDeliveriesSource = (
     ),
   );
 
-export const getDeliverySource = (bookingId: string) => liveRecord(record('deliveries', bookingId));
+/** Like `watchDeliveries`, for one gig. The list is empty until the first file is delivered. */
+export const watchGigDeliveries = (participant: Participant, id: string, bookingId: string) =>
+  liveList(
+    `deliveries/for-gig/${bookingId}`,
+    query(
+      records('deliveries'),
+      participantFilters[participant](id),
+      where('bookingId', '==', bookingId),
+    ),
+  );
 
 const queryDeliveredFiles = (gig: GigSummary) =>
   query(
@@ -35,13 +42,13 @@ const queryDeliveredFiles = (gig: GigSummary) =>
     orderBy('createdAt'),
   );
 
-export const getDeliveredFilesSource = (gig: GigSummary, count: number) =>
+export const watchDeliveredFiles = (gig: GigSummary, count: number) =>
   liveList(`deliveries/${gig.id}/files/${count}`, query(queryDeliveredFiles(gig), limit(count)));
 
 export const fetchDeliveredFiles = (gig: GigSummary) => fetchAll(queryDeliveredFiles(gig));
 
 /** Includes confirmed gigs that ended before `now` but that the job has not yet marked completed. */
-export const getCompletedGigsSource = (proId: string, now: Date, count: number) =>
+export const watchCompletedGigs = (proId: string, now: Date, count: number) =>
   liveList(
     `gigs/${proId}/ended/${now.toISOString()}/${count}`,
     query(

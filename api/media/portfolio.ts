@@ -12,7 +12,7 @@ import type { StoredFile } from '../../data/media/calls';
 import { liveList } from '../source';
 import { record, records, write } from '../store';
 
-export const getPortfolioSource = (proId: string, count: number) =>
+export const watchPortfolio = (proId: string, count: number) =>
   liveList(
     `portfolio/${proId}/${count}`,
     query(

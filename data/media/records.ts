@@ -40,8 +40,9 @@ export type GigSummary = Pick<
   | 'place'
 >;
 
-/** Exists while a gig has at least one delivered file. `id` is the booking id. */
+/** Exists while a gig has at least one delivered file. `id` equals `bookingId`. */
 export interface Delivery extends GigSummary {
+  bookingId: string;
   counts: Record<MediaType, number>;
   coverUrl: string | null;
 }

@@ -17,6 +17,13 @@ const defaultFormats = {
   video: { name: 'video.mp4', mimeType: 'video/mp4' },
 };
 
+// iOS only. `Current` copies the file unchanged. `Compatible` converts HEIC and HEVC, which many
+// devices cannot decode, but it also re-encodes JPEGs.
+const representationModes = {
+  original: RepresentationMode.Current,
+  compatible: RepresentationMode.Compatible,
+};
+
 // `asset.duration` is in milliseconds on iOS and Android, and in seconds on the web.
 const durationUnitsPerSecond = Platform.OS === 'web' ? 1 : 1000;
 
@@ -38,13 +45,12 @@ async function convertAsset(asset: ImagePickerAsset): Promise<PickedMedia> {
 
 export const mediaLibrary = {
   /** Resolves to the selected photos and videos, or to an empty array if the user cancels. */
-  async pickMedia(): Promise<PickedMedia[]> {
+  async pickMedia(encoding: keyof typeof representationModes): Promise<PickedMedia[]> {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: ['images', 'videos'],
       allowsMultipleSelection: true,
       shouldDownloadFromNetwork: true,
-      // By default iOS returns HEIC and HEVC, which many other devices cannot decode.
-      preferredAssetRepresentationMode: RepresentationMode.Compatible,
+      preferredAssetRepresentationMode: representationModes[encoding],
     }).catch(() => {
       const message = 'Those files could not be opened. Choose photos or videos.';
       throw new Refusal('unreadable-media', message);

@@ -6,13 +6,13 @@ import { counted } from '../words';
 
 const standardDurationsMinutes = [30, 60, 90, 120, 150, 180, 240, 360, 480];
 
-/** Formats 90 as `1 hour 30 minutes`. */
+/** Formats 90 as `1 hour 30 min`. */
 export function formatMinutes(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   const parts = [];
   if (hours > 0) parts.push(counted(hours, 'hour'));
-  if (minutes > 0) parts.push(counted(minutes, 'minute'));
+  if (minutes > 0) parts.push(`${minutes} min`);
   return parts.join(' ');
 }
 

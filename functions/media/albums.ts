@@ -3,7 +3,7 @@ import type { Booking } from '../../data/booking/records';
 import type { Album, Delivery, GigSummary, MediaItem } from '../../data/media/records';
 import { getAlbumDirectory, getItemDirectory } from '../../domain/media/paths';
 import type { Context } from '../core/context';
-import { collection, db, pagesOf, read, readAll, ref } from '../core/store';
+import { collection, db, deleteByQuery, read, readAll, ref } from '../core/store';
 
 export const getGigAlbum = ({ id, proId }: GigSummary): Album => ({
   ownerId: proId,
@@ -50,8 +50,6 @@ export async function removeItem({ services }: Context, item: MediaItem): Promis
 
 export async function removeAlbum({ services }: Context, album: Album): Promise<void> {
   await services.mediaStore?.remove(getAlbumDirectory(album));
-  for await (const page of pagesOf(queryAlbumItems(album))) {
-    await Promise.all(page.map(({ id }) => ref('mediaItems', id).delete()));
-  }
+  await deleteByQuery(queryAlbumItems(album));
   if (album.bookingId) await ref('deliveries', album.bookingId).delete();
 }

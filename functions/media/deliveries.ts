@@ -37,8 +37,12 @@ export const deliverFile = handler(
       if (existingItem?.bookingId === bookingId) return booking;
       if (existingItem) throw notFound('file');
 
-      const emptyTotals = { counts: { photo: 0, video: 0 }, coverUrl: null };
-      const delivery: Delivery = { ...emptyTotals, ...existingDelivery, ...getGigSummary(booking) };
+      const emptyDelivery = { bookingId, counts: { photo: 0, video: 0 }, coverUrl: null };
+      const delivery: Delivery = {
+        ...emptyDelivery,
+        ...existingDelivery,
+        ...getGigSummary(booking),
+      };
       if (sum(Object.values(delivery.counts)) >= maxFilesInDelivery) {
         throw new Refusal('delivery-full', `A delivery holds up to ${maxFilesInDelivery} files.`);
       }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { getCompletedGigsSource, getDeliveriesSource } from '../../api/media/deliveries';
+import { watchCompletedGigs, watchDeliveries } from '../../api/media/deliveries';
 import { allLoaded, mapLoadable } from '../../data/loadable';
 import { usePro } from '../account/useAccount';
 import { useLivePages } from '../useLivePages';
@@ -8,9 +8,9 @@ import { useLivePages } from '../useLivePages';
 export function useCompletedGigs() {
   const proId = usePro().pro.id;
   const [mountedAt] = useState(() => new Date());
-  const gigs = useLivePages((count) => getCompletedGigsSource(proId, mountedAt, count));
+  const gigs = useLivePages((count) => watchCompletedGigs(proId, mountedAt, count));
   // Both lists are newest first, so N deliveries include every delivery of the first N gigs.
-  const deliveries = useLivePages((count) => getDeliveriesSource('pro', proId, count));
+  const deliveries = useLivePages((count) => watchDeliveries('pro', proId, count));
 
   const joined = mapLoadable(allLoaded({ gigs, deliveries }), (loaded) =>
     loaded.gigs.map((gig) => ({

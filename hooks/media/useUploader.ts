@@ -53,7 +53,8 @@ export function useUploader(bookingId: string | null): Uploader | undefined {
   };
 
   const addFiles = async () => {
-    for (const file of await mediaLibrary.pickMedia()) {
+    const pickedFiles = await mediaLibrary.pickMedia(bookingId ? 'original' : 'compatible');
+    for (const file of pickedFiles) {
       const id = newId();
       queueUpload({ id, bookingId, file, send: (onProgress) => uploadItem(id, file, onProgress) });
     }

@@ -1,4 +1,4 @@
-import { getDeliveriesSource } from '../../api/media/deliveries';
+import { watchDeliveries } from '../../api/media/deliveries';
 import { LoadStatus, Section, Text } from '../../components';
 import { DeliveryCard } from '../../components/media/DeliveryCard';
 import { useAccount } from '../../hooks/account/useAccount';
@@ -13,9 +13,7 @@ const previewCount = 2;
 /** The latest deliveries of `childId`, for the child's page. */
 export function ChildDeliveries({ childId }: { childId: string }) {
   const { navigate } = useAppNavigation();
-  const familyDeliveries = useLive(
-    getDeliveriesSource('guardian', useAccount().user.id, queryLimit),
-  );
+  const familyDeliveries = useLive(watchDeliveries('guardian', useAccount().user.id, queryLimit));
   const childDeliveries = familyDeliveries.data?.filter(({ childIds }) =>
     childIds.includes(childId),
   );

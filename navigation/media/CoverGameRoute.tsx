@@ -1,4 +1,4 @@
-import { getAvailableProsSource, getGameGigsSource } from '../../api/media/coverage';
+import { watchAvailablePros, watchGameGigs } from '../../api/media/coverage';
 import { watchEvent } from '../../api/teams/schedule/events';
 import { AwaitRecord } from '../../components';
 import { mapLoadable } from '../../data/loadable';
@@ -25,8 +25,8 @@ function GameCoverage({ game }: { game: TeamEvent }) {
   const { user } = useAccount();
   const now = useNow();
   const coverageError = getCoverageError(game, now);
-  const availablePros = useLive(coverageError ? null : getAvailableProsSource(user.zip, game));
-  const gigs = useLive(getGameGigsSource(user.id, game.id));
+  const availablePros = useLive(coverageError ? null : watchAvailablePros(user.zip, game));
+  const gigs = useLive(watchGameGigs(user.id, game.id));
   const openGigs = gigs.data?.filter((gig) => isOpenAt(gig, now)) ?? [];
   // `availablePros` is fetched once, so it can still contain a pro requested since then.
   const excludedProIds = [user.id, ...openGigs.map((gig) => gig.proId)];

@@ -1,13 +1,14 @@
 import { watchBooking } from '../../api/booking/bookings';
 import {
-  getDeliveredFilesSource,
-  getDeliverySource,
+  watchDeliveredFiles,
+  watchGigDeliveries,
   fetchDeliveredFiles,
 } from '../../api/media/deliveries';
 import { known } from '../../api/source';
 import { AwaitRecord, useFeedback } from '../../components';
 import { AskYourParent } from '../../components/family/AskYourParent';
 import type { ItemActions } from '../../components/media/ItemButtons';
+import { mapLoadable } from '../../data/loadable';
 import type { Delivery, GigSummary, MediaItem } from '../../data/media/records';
 import { counted } from '../../domain/words';
 import { useAccount } from '../../hooks/account/useAccount';
@@ -19,18 +20,41 @@ import { DeliveryScreen } from '../../screens/media/DeliveryScreen';
 import type { RouteProps } from '../types';
 import { useItemActions } from './useItemActions';
 
+const title = 'Photos and videos';
+
 export function DeliveryRoute({ route }: RouteProps<'Delivery'>) {
   const { bookingId } = route.params;
   const { child } = useAccount().user;
-  const canViewMedia = !child || child.permissions.media;
-  const delivery = useLive(canViewMedia ? getDeliverySource(bookingId) : null);
-  const booking = useLive(child ? null : watchBooking(bookingId));
-  if (!canViewMedia) return <AskYourParent area="Media" />;
-  // The delivery document does not exist before the first file, so adults fall back to the booking.
-  const gig = delivery.data === null && !child ? booking : delivery;
+  if (!child) return <AdultDelivery bookingId={bookingId} />;
+  if (!child.permissions.media) return <AskYourParent area="Media" />;
+  return <ChildDelivery bookingId={bookingId} childId={child.childId} />;
+}
+
+/** Describes the gig from the booking, because no delivery exists before the first file. */
+function AdultDelivery({ bookingId }: { bookingId: string }) {
+  const { user } = useAccount();
+  const booking = useLive(watchBooking(bookingId));
+  const participant = booking.data?.proId === user.id ? 'pro' : 'guardian';
+  const deliveries = useLive(
+    booking.data ? watchGigDeliveries(participant, user.id, bookingId) : null,
+  );
   return (
-    <AwaitRecord<GigSummary> title="Photos and videos" state={gig}>
-      {(summary) => <DeliveryAlbum gig={summary} counts={delivery.data?.counts} />}
+    <AwaitRecord title={title} state={booking}>
+      {(gig) => (
+        <AwaitRecord title={title} state={deliveries}>
+          {([delivery]) => <DeliveryAlbum gig={gig} counts={delivery?.counts} />}
+        </AwaitRecord>
+      )}
+    </AwaitRecord>
+  );
+}
+
+/** Describes the gig from the delivery, because the media permission does not cover bookings. */
+function ChildDelivery({ bookingId, childId }: { bookingId: string; childId: string }) {
+  const deliveries = useLive(watchGigDeliveries('child', childId, bookingId));
+  return (
+    <AwaitRecord title={title} state={mapLoadable(deliveries, ([delivery]) => delivery ?? null)}>
+      {(delivery) => <DeliveryAlbum gig={delivery} counts={delivery.counts} />}
     </AwaitRecord>
   );
 }
@@ -56,7 +80,7 @@ function DeliveryAlbum({ gig, counts }: { gig: GigSummary; counts?: Delivery['co
       counts={counts}
       isOwner={gig.proId === user.id}
       items={useLivePages((count) =>
-        counts ? getDeliveredFilesSource(gig, count) : known<MediaItem[]>('no-files', []),
+        counts ? watchDeliveredFiles(gig, count) : known<MediaItem[]>('no-files', []),
       )}
       uploader={useUploader(gig.id)}
       actions={user.child ? actions : { ...actions, ...exportActions }}

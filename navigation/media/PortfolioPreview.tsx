@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { getPortfolioSource } from '../../api/media/portfolio';
+import { watchPortfolio } from '../../api/media/portfolio';
 import { LoadStatus, Section, Text } from '../../components';
 import { Gallery } from '../../components/media/Gallery';
 import { buildGridRows, MediaRow } from '../../components/media/MediaRow';
@@ -14,7 +14,7 @@ export function PortfolioPreview({ proId }: { proId: string }) {
   const { navigate } = useAppNavigation();
   const [openId, setOpenId] = useState<string | null>(null);
   const actions = useItemActions(proId);
-  const portfolio = useLive(getPortfolioSource(proId, previewCount));
+  const portfolio = useLive(watchPortfolio(proId, previewCount));
   const items = portfolio.data ?? [];
   const link = { label: 'Full portfolio', onPress: () => navigate('Portfolio', { proId }) };
   return (

@@ -1,5 +1,5 @@
-import { listingById } from '../../api/discover/listings';
-import { getPortfolioSource } from '../../api/media/portfolio';
+import { watchListing } from '../../api/discover/listings';
+import { watchPortfolio } from '../../api/media/portfolio';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useUploader } from '../../hooks/media/useUploader';
 import { useLive } from '../../hooks/useLive';
@@ -15,8 +15,8 @@ export function PortfolioRoute({ route }: RouteProps<'Portfolio'>) {
   return (
     <PortfolioScreen
       isOwner={isOwner}
-      proName={useLive(isOwner ? null : listingById(proId)).data?.owner.name}
-      items={useLivePages((count) => getPortfolioSource(proId, count))}
+      proName={useLive(isOwner ? null : watchListing(proId)).data?.owner.name}
+      items={useLivePages((count) => watchPortfolio(proId, count))}
       actions={useItemActions(proId)}
       uploader={useUploader(null)}
     />

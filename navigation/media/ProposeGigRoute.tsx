@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { call } from '../../api/call';
-import { listingById } from '../../api/discover/listings';
+import { watchListing } from '../../api/discover/listings';
 import { AwaitRecord } from '../../components';
 import type { Listing } from '../../data/discover/records';
 import type { Child } from '../../data/family/records';
@@ -34,7 +34,7 @@ interface Participants {
 export function ProposeGigRoute({ route }: RouteProps<'ProposeGig'>) {
   const { proId, eventId } = route.params;
   const state = mapLoadable(
-    allLoaded({ listing: useLive(listingById(proId)), familyChildren: useChildren() }),
+    allLoaded({ listing: useLive(watchListing(proId)), familyChildren: useChildren() }),
     ({ listing, familyChildren }) =>
       listing?.type === 'media' ? { listing, familyChildren } : null,
   );

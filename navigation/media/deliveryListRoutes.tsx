@@ -1,4 +1,4 @@
-import { getDeliveriesSource } from '../../api/media/deliveries';
+import { watchDeliveries } from '../../api/media/deliveries';
 import { AskYourParent } from '../../components/family/AskYourParent';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useCompletedGigs } from '../../hooks/media/useCompletedGigs';
@@ -21,7 +21,7 @@ export function DeliveriesRoute() {
   const { user } = useAccount();
   return (
     <DeliveriesScreen
-      deliveries={useLivePages((count) => getDeliveriesSource('guardian', user.id, count))}
+      deliveries={useLivePages((count) => watchDeliveries('guardian', user.id, count))}
       onOpen={useOpenDelivery()}
       onDiscover={() =>
         user.role === 'parent'
@@ -37,7 +37,7 @@ export function ChildMediaRoute() {
   const canViewMedia = child?.permissions.media;
   const onOpen = useOpenDelivery();
   const deliveries = useLivePages(
-    canViewMedia ? (count) => getDeliveriesSource('child', child.childId, count) : null,
+    canViewMedia ? (count) => watchDeliveries('child', child.childId, count) : null,
   );
   if (!canViewMedia) return <AskYourParent area="Media" />;
   return <DeliveriesScreen deliveries={deliveries} onOpen={onOpen} />;

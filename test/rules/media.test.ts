@@ -1,7 +1,7 @@
 import { serverTimestamp } from 'firebase/firestore';
 import { maxCaptionLength, maxFileBytes } from '../../data/media/limits';
 import { ref } from '../../functions/core/store';
-import { callAs, createFamily, insertCompletedBooking } from '../functions/media/fixtures';
+import { createFamily, insertCompletedBooking } from '../functions/media/fixtures';
 import { createPortfolioItem, prepareDeliveryInput } from '../support/media';
 import { freshId, newChildLogin, newParent, newPro } from '../support/people';
 import { assertFails, assertSucceeds, getFirestoreAs } from '../support/rules';
@@ -26,8 +26,8 @@ beforeAll(async () => {
   gig = await insertCompletedBooking(pro, family, { childIds: [robinId, skyId] });
   const input = await prepareDeliveryInput(pro, gig.id);
   deliveredItemId = input.itemId;
-  await callAs(pro, 'deliverFile', input);
-  await callAs(family, 'submitReview', { bookingId: gig.id, stars: 4 });
+  await pro.call('deliverFile', input);
+  await family.call('submitReview', { bookingId: gig.id, stars: 4 });
 });
 
 const getItemRef = (person, itemId) => getFirestoreAs(person).doc(`mediaItems/${itemId}`);
@@ -122,7 +122,7 @@ describe('a delivery', () => {
   test('cannot be read by its pro after a rejected background check', async () => {
     const rejectedPro = await newPro('media');
     const { id: bookingId } = await insertCompletedBooking(rejectedPro, family);
-    await callAs(rejectedPro, 'deliverFile', await prepareDeliveryInput(rejectedPro, bookingId));
+    await rejectedPro.call('deliverFile', await prepareDeliveryInput(rejectedPro, bookingId));
     await ref('proProfiles', rejectedPro.uid).update({ verifyStatus: 'rejected' });
     await assertFails(getFirestoreAs(rejectedPro).doc(`deliveries/${bookingId}`).get());
   });

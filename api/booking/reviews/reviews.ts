@@ -1,9 +1,9 @@
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import type { Review } from '../../../data/booking/reviews/records';
-import { known, liveList, liveRecord } from '../../source';
+import { known, liveList, watchOptionalRecord } from '../../source';
 import { record, records } from '../../store';
 
-export const getProReviewsSource = (proId: string, count: number) =>
+export const watchProReviews = (proId: string, count: number) =>
   liveList(
     `reviews/of/${proId}/${count}`,
     query(
@@ -15,16 +15,16 @@ export const getProReviewsSource = (proId: string, count: number) =>
     ),
   );
 
-export const getReviewSource = (bookingId: string) => liveRecord(record('reviews', bookingId));
+export const watchReview = (bookingId: string) => watchOptionalRecord(record('reviews', bookingId));
 
-export function getBookingReviewsSource(bookingIds: string[]) {
+export function watchBookingReviews(bookingIds: string[]) {
   const key = `reviews/for/${bookingIds.join()}`;
   return bookingIds.length > 0
     ? liveList(key, query(records('reviews'), where('bookingId', 'in', bookingIds)))
     : known<Review[]>(key, []);
 }
 
-export const getCompletedBookingsSource = (guardianId: string, count: number) =>
+export const watchCompletedBookings = (guardianId: string, count: number) =>
   liveList(
     `bookings/completed/${guardianId}/${count}`,
     query(

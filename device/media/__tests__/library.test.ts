@@ -43,25 +43,38 @@ beforeEach(() => {
 });
 
 describe('pickMedia', () => {
+  test.each([
+    ['original', 'current'],
+    ['compatible', 'compatible'],
+  ])('maps the encoding %s to the representation mode %s', async (encoding, expected) => {
+    await mediaLibrary.pickMedia(encoding);
+    const [options] = launchImageLibraryAsync.mock.lastCall;
+    expect(options.preferredAssetRepresentationMode).toBe(expected);
+  });
+
   test('returns an empty array when the user cancels', async () => {
-    expect(await mediaLibrary.pickMedia()).toEqual([]);
+    expect(await mediaLibrary.pickMedia('original')).toEqual([]);
   });
 
   test('converts a video duration from milliseconds to seconds', async () => {
     selectAssets({ type: 'video', uri: video.uri, duration: 64_200, fileSize: 9000 });
-    expect(await mediaLibrary.pickMedia()).toMatchObject([{ type: 'video', seconds: 65 }]);
+    expect(await mediaLibrary.pickMedia('original')).toMatchObject([
+      { type: 'video', seconds: 65 },
+    ]);
   });
 
   test('supplies the name, MIME type and size that the picker omits', async () => {
     selectAssets({ type: 'image', uri: photo.uri, fileName: null, duration: null });
-    expect(await mediaLibrary.pickMedia()).toMatchObject([
+    expect(await mediaLibrary.pickMedia('original')).toMatchObject([
       { type: 'photo', name: 'photo.jpg', mimeType: 'image/jpeg', bytes: 2048, seconds: null },
     ]);
   });
 
   test('rejects with a refusal when the picker fails', async () => {
     launchImageLibraryAsync.mockRejectedValue(new Error('Failed to read picked image'));
-    await expect(mediaLibrary.pickMedia()).rejects.toMatchObject({ reason: 'unreadable-media' });
+    await expect(mediaLibrary.pickMedia('original')).rejects.toMatchObject({
+      reason: 'unreadable-media',
+    });
   });
 });
 

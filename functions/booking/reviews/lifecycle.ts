@@ -2,7 +2,7 @@ import type { Review } from '../../../data/booking/reviews/records';
 import { formatByline } from '../../../domain/booking/reviews/byline';
 import { withoutName } from '../../../domain/withoutName';
 import type { Lifecycle } from '../../core/lifecycle';
-import { collection, pagesOf, readAll, ref } from '../../core/store';
+import { collection, deleteByQuery, pagesOf, readAll, ref } from '../../core/store';
 
 const queryAuthorReviews = (uid: string) => collection('reviews').where('authorId', '==', uid);
 const queryProReviews = (proId: string) => collection('reviews').where('proId', '==', proId);
@@ -37,9 +37,7 @@ export const reviewsLifecycle: Lifecycle = {
       ...redactName(review, user.name),
       authorName: 'Former member',
     }));
-    for await (const page of pagesOf(queryProReviews(user.id))) {
-      await Promise.all(page.map(({ id }) => ref('reviews', id).delete()));
-    }
+    await deleteByQuery(queryProReviews(user.id));
   },
 
   exportUser: async (user) => ({

@@ -1,7 +1,8 @@
-import { AggregateField, GrpcStatus } from 'firebase-admin/firestore';
+import { AggregateField } from 'firebase-admin/firestore';
 import type { Rating } from '../../../domain/booking/reviews/rating';
 import type { Context } from '../../core/context';
-import { collection, failedWith, ref } from '../../core/store';
+import { retryOnConflict } from '../../core/retryOnConflict';
+import { collection, ref } from '../../core/store';
 import { propagatePro } from '../../propagate';
 
 async function aggregateRating(proId: string): Promise<Rating> {
@@ -15,8 +16,8 @@ async function aggregateRating(proId: string): Promise<Rating> {
 }
 
 /**
- * Writes the aggregate of the reviews to the profile with a `lastUpdateTime` precondition, and
- * repeats until both are equal. Concurrent calls therefore converge without holding locks.
+ * Writes the aggregate of the reviews to the profile, and repeats until both are equal. Throws if
+ * the profile changed since it was read, so a stale aggregate never overwrites a newer one.
  */
 async function syncProfileRating(proId: string): Promise<void> {
   for (;;) {
@@ -25,16 +26,12 @@ async function syncProfileRating(proId: string): Promise<void> {
     if (!pro) return;
     const rating = await aggregateRating(proId);
     if (rating.ratingAvg === pro.ratingAvg && rating.ratingCount === pro.ratingCount) return;
-    try {
-      await snapshot.ref.update(rating, { lastUpdateTime: snapshot.updateTime });
-    } catch (error) {
-      if (!failedWith(error, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ABORTED)) throw error;
-    }
+    await snapshot.ref.update(rating, { lastUpdateTime: snapshot.updateTime });
   }
 }
 
 /** Updates the rating on the profile of `proId` and on their listing. Idempotent. */
 export async function recalculateRating(context: Context, proId: string): Promise<void> {
-  await syncProfileRating(proId);
+  await retryOnConflict(() => syncProfileRating(proId));
   await propagatePro(context, proId);
 }

@@ -1,5 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
-import { getReviewSource } from '../../../api/booking/reviews/reviews';
+import { watchReview } from '../../../api/booking/reviews/reviews';
 import { IconTile, ListRow, Loaded, Section, Text } from '../../../components';
 import { ReviewCard } from '../../../components/booking/reviews/ReviewCard';
 import type { Booking } from '../../../data/booking/records';
@@ -25,7 +25,7 @@ export function BookingReview({ booking }: { booking: Booking }) {
   const getActions = useReviewActions();
   const refusalReason = getReviewRefusalReason(booking, useNow());
   const isCompleted = refusalReason !== 'not-completed';
-  const state = useLive(isCompleted ? getReviewSource(booking.id) : null);
+  const state = useLive(isCompleted ? watchReview(booking.id) : null);
   if (!isCompleted) return null;
 
   function renderReview(review: Review | null) {

@@ -1,5 +1,5 @@
-import { getProReviewsSource } from '../../../api/booking/reviews/reviews';
-import { listingById } from '../../../api/discover/listings';
+import { watchProReviews } from '../../../api/booking/reviews/reviews';
+import { watchListing } from '../../../api/discover/listings';
 import { LoadStatus, Section, Text } from '../../../components';
 import { ReviewCard } from '../../../components/booking/reviews/ReviewCard';
 import { useLive } from '../../../hooks/useLive';
@@ -12,8 +12,8 @@ const previewCount = 3;
 export function ReviewsPreview({ proId }: { proId: string }) {
   const { navigate } = useAppNavigation();
   const getActions = useReviewActions();
-  const listing = useLive(listingById(proId)).data;
-  const reviews = useLive(getProReviewsSource(proId, previewCount));
+  const listing = useLive(watchListing(proId)).data;
+  const reviews = useLive(watchProReviews(proId, previewCount));
   const link = { label: 'All reviews', onPress: () => navigate('Reviews', { proId }) };
   return (
     <Section title="Reviews" link={(listing?.ratingCount ?? 0) > previewCount ? link : undefined}>

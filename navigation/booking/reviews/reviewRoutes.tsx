@@ -1,7 +1,7 @@
 import { watchBooking } from '../../../api/booking/bookings';
-import { getReviewSource, getProReviewsSource } from '../../../api/booking/reviews/reviews';
+import { watchReview, watchProReviews } from '../../../api/booking/reviews/reviews';
 import { call } from '../../../api/call';
-import { listingById } from '../../../api/discover/listings';
+import { watchListing } from '../../../api/discover/listings';
 import { AwaitRecord } from '../../../components';
 import { allLoaded, mapLoadable } from '../../../data/loadable';
 import { isReviewer } from '../../../domain/booking/reviews/eligibility';
@@ -18,8 +18,8 @@ export function ReviewsRoute({ route }: RouteProps<'Reviews'>) {
   const { proId } = route.params;
   return (
     <ReviewsScreen
-      listing={useLive(listingById(proId)).data}
-      reviews={useLivePages((count) => getProReviewsSource(proId, count))}
+      listing={useLive(watchListing(proId)).data}
+      reviews={useLivePages((count) => watchProReviews(proId, count))}
       getActions={useReviewActions()}
     />
   );
@@ -32,7 +32,7 @@ export function WriteReviewRoute({ navigation, route }: RouteProps<'WriteReview'
   const state = mapLoadable(
     allLoaded({
       booking: useLive(watchBooking(bookingId)),
-      review: useLive(getReviewSource(bookingId)),
+      review: useLive(watchReview(bookingId)),
     }),
     ({ booking, review }) => (booking && isReviewer(booking, user.id) ? { booking, review } : null),
   );

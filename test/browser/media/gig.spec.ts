@@ -28,7 +28,7 @@ test('a gig goes from proposal to downloaded files with the same bytes', async (
   await parentPhone.tap('Book');
   await parentPhone.pickDate('Date', getDayFromToday(5));
   await parentPhone.pickTime('Starts', '10:00');
-  await parentPhone.select('Length', '1 hour 30 minutes');
+  await parentPhone.select('Length', '1 hour 30 min');
   await parentPhone.fill({ Place: 'Oak Park, Field 3' });
   await parentPhone.expectText('$135');
   await parentPhone.audit('propose-gig');
@@ -71,12 +71,33 @@ test('the proposal form warns when the pro is already booked', async ({ open }) 
   await phone.expectText('This pro is already booked then.');
 });
 
+test('a parent downloads a whole delivery from the Family tab', async ({ open }) => {
+  const { pro, parent, childId } = await createParticipants();
+  const bookingId = await createCompletedBooking(pro, parent, childId);
+  const fileNames = ['first.svg', 'second.svg'];
+  for (const name of fileNames) {
+    await pro.call('deliverFile', await prepareDeliveryInput(pro, bookingId, { name }));
+  }
+
+  const phone = await open(parent);
+  await phone.tab('Family');
+  await phone.tap('Photos and videos');
+  await phone.expectText('2 photos from Jo Park');
+  await phone.audit('deliveries');
+
+  const downloadedNames = [];
+  phone.page.on('download', (download) => downloadedNames.push(download.suggestedFilename()));
+  await phone.tap(/2 photos from Jo Park/);
+  await phone.tap('Download all');
+  await expect.poll(() => downloadedNames).toEqual(fileNames);
+});
+
 test('a child sees a delivery only while the media permission is on', async ({ open }) => {
   const { pro, parent, childId } = await createParticipants();
   const bookingId = await createCompletedBooking(pro, parent, childId);
   await pro.call('deliverFile', await prepareDeliveryInput(pro, bookingId));
-  const setMediaPermission = (on) =>
-    parent.call('setChildPermission', { childId, permission: 'media', on });
+  const setMediaPermission = (allowed) =>
+    parent.call('setChildPermission', { childId, permission: 'media', allowed });
 
   const phone = await open(await newChildLogin(childId));
   await phone.tab('Media');

@@ -1,9 +1,9 @@
+import { writeFile } from 'node:fs/promises';
 import { maxFileBytes } from '../../../data/media/limits';
 import { expect, test } from '../../support/browser';
 import { createPortfolioItem, isFileStored } from '../../support/media';
 import { newParent, newPro } from '../../support/people';
 import { photoFile, videoFile } from './sampleFiles';
-import { writeFile } from 'node:fs/promises';
 
 async function openOwnPortfolio(open, pro) {
   const phone = await open(pro);
@@ -23,6 +23,7 @@ test('a media pro uploads a photo and a video, and plays the video', async ({ op
 
   await phone.tap(/^Video \d/);
   const video = phone.page.locator('video');
+  await video.press('Space');
   await expect.poll(() => video.evaluate((element) => element.currentTime)).toBeGreaterThan(0);
 });
 
@@ -76,5 +77,5 @@ test('a parent browses a portfolio from the listing and reports a photo', async 
   await phone.tap(/^Report$/);
   await phone.choose('It’s not okay for kids');
   await phone.tap('Send report');
-  await expect(phone.control('button', 'Send report')).toBeHidden();
+  await expect(phone.control('button', 'Done')).toBeVisible();
 });

@@ -1,10 +1,10 @@
 import { createCompletedBooking } from '../../support/booking';
 import { expect, test } from '../../support/browser';
-import { freshWord } from '../../support/discover';
+import { createUniqueWord } from '../../support/discover';
 import { addChild, newParent, newPro } from '../../support/people';
 
 async function createCompletedSession() {
-  const lastName = freshWord();
+  const lastName = createUniqueWord();
   const [trainer, parent] = await Promise.all([
     newPro('trainer', { name: `Jo ${lastName}` }),
     newParent(),
@@ -26,12 +26,11 @@ test('a 4-star review shows as 4.0 (1) and a second is rejected @check-9', async
   await phone.tap('Done');
   await phone.expectNoText(prompt);
 
-  await phone.page.goto(`/listing/${trainer.uid}`);
-  await phone.expectText('4.0 (1)', 'Patient and well prepared.');
-  await phone.tap('Back');
   await phone.tab('Discover');
-  await phone.page.getByLabel(/^Search/).fill(lastName);
+  await phone.fill({ Search: lastName });
   await expect(phone.control('button', new RegExp(trainer.name))).toContainText('4.0 (1)');
+  await phone.tap(new RegExp(trainer.name));
+  await phone.expectText('Patient and well prepared.', '4.0 (1)');
 
   await phone.page.goto(`/review/${bookingId}`);
   await phone.expectText('Each booking gets one review');

@@ -6,7 +6,6 @@ import { addGuardian } from '../../support/family';
 import { createPortfolioItem, isFileStored, prepareDeliveryInput } from '../../support/media';
 import { endTrial, newParent, newPro } from '../../support/people';
 import {
-  callAs,
   createFamily,
   insertCompletedBooking,
   removeReportedContent,
@@ -23,7 +22,7 @@ beforeAll(async () => {
 /** Returns the stored `mediaItems` record. */
 async function deliverFile(gig, overrides = {}, caller = pro) {
   const input = await prepareDeliveryInput(caller, gig.id, overrides);
-  await callAs(caller, 'deliverFile', input);
+  await caller.call('deliverFile', input);
   return readStored('mediaItems', input.itemId);
 }
 
@@ -43,7 +42,7 @@ describe('deliverFile', () => {
   test('counts a file once when the same call is sent twice concurrently', async () => {
     const gig = await insertCompletedBooking(pro, family);
     const input = await prepareDeliveryInput(pro, gig.id);
-    await Promise.all([callAs(pro, 'deliverFile', input), callAs(pro, 'deliverFile', input)]);
+    await Promise.all([pro.call('deliverFile', input), pro.call('deliverFile', input)]);
     expect((await readStored('deliveries', gig.id)).counts).toEqual({ photo: 1, video: 0 });
   });
 
@@ -111,13 +110,13 @@ describe('deliverFile', () => {
 describe('captionDeliveredFile', () => {
   test('stores the caption', async () => {
     const { id: itemId } = await deliverFile(await insertCompletedBooking(pro, family));
-    await callAs(pro, 'captionDeliveredFile', { itemId, caption: 'The winner' });
+    await pro.call('captionDeliveredFile', { itemId, caption: 'The winner' });
     expect((await readStored('mediaItems', itemId)).caption).toBe('The winner');
   });
 
   test('rejects another pro', async () => {
     const { id: itemId } = await deliverFile(await insertCompletedBooking(pro, family));
-    const call = callAs(lapsedPro, 'captionDeliveredFile', { itemId, caption: 'Mine' });
+    const call = lapsedPro.call('captionDeliveredFile', { itemId, caption: 'Mine' });
     await expectRefusal('not-found', call);
   });
 });
@@ -127,8 +126,8 @@ describe('removeDeliveredFile', () => {
     const gig = await insertCompletedBooking(pro, family);
     const firstItem = await deliverFile(gig);
     const secondItem = await deliverFile(gig);
-    await callAs(pro, 'removeDeliveredFile', { itemId: firstItem.id });
-    await callAs(pro, 'removeDeliveredFile', { itemId: firstItem.id });
+    await pro.call('removeDeliveredFile', { itemId: firstItem.id });
+    await pro.call('removeDeliveredFile', { itemId: firstItem.id });
     expect(await readStored('deliveries', gig.id)).toMatchObject({
       counts: { photo: 1, video: 0 },
       coverUrl: secondItem.thumbnailUrl,
@@ -138,19 +137,19 @@ describe('removeDeliveredFile', () => {
   test('deletes the stored file', async () => {
     const item = await deliverFile(await insertCompletedBooking(pro, family));
     expect(isFileStored(item)).toBe(true);
-    await callAs(pro, 'removeDeliveredFile', { itemId: item.id });
+    await pro.call('removeDeliveredFile', { itemId: item.id });
     expect(isFileStored(item)).toBe(false);
   });
 
   test('deletes the delivery with its last file', async () => {
     const item = await deliverFile(await insertCompletedBooking(pro, family));
-    await callAs(pro, 'removeDeliveredFile', { itemId: item.id });
+    await pro.call('removeDeliveredFile', { itemId: item.id });
     expect(await readStored('deliveries', item.bookingId)).toBeUndefined();
   });
 
   test('rejects another pro', async () => {
     const item = await deliverFile(await insertCompletedBooking(pro, family));
-    await expectRefusal('not-found', callAs(lapsedPro, 'removeDeliveredFile', { itemId: item.id }));
+    await expectRefusal('not-found', lapsedPro.call('removeDeliveredFile', { itemId: item.id }));
   });
 });
 
@@ -181,14 +180,14 @@ describe('account changes', () => {
     const guardian = await addGuardian(client, [childId]);
     const guardianIds = [client.uid, guardian.uid];
     const item = await deliverFile(await insertCompletedBooking(pro, client, { guardianIds }));
-    await callAs(client, 'removeGuardian', { childId, guardianId: guardian.uid });
+    await client.call('removeGuardian', { childId, guardianId: guardian.uid });
     expect((await readStored('deliveries', item.bookingId)).guardianIds).toEqual([client.uid]);
   });
 
   test('erasing the only child of a gig deletes the delivery and its files', async () => {
     const client = await createFamily();
     const item = await deliverFile(await insertCompletedBooking(pro, client));
-    await callAs(client, 'eraseChild', { childId: client.childIds[0] });
+    await client.call('eraseChild', { childId: client.childIds[0] });
     expect(await readStored('deliveries', item.bookingId)).toBeUndefined();
     expect(await readStored('mediaItems', item.id)).toBeUndefined();
     expect(isFileStored(item)).toBe(false);
@@ -199,7 +198,7 @@ describe('account changes', () => {
     const [robinId, skyId] = client.childIds;
     const gig = await insertCompletedBooking(pro, client);
     const item = await deliverFile(gig, { name: 'Robin and Sky.jpg' });
-    await callAs(client, 'eraseChild', { childId: robinId });
+    await client.call('eraseChild', { childId: robinId });
     expect((await readStored('deliveries', gig.id)).childNames).toEqual({ [skyId]: 'Sky' });
     expect((await readStored('mediaItems', item.id)).name).toBe('… and Sky.jpg');
   });
@@ -207,7 +206,7 @@ describe('account changes', () => {
   test('deleting the account of a media pro deletes the portfolio', async () => {
     const deletedPro = await newPro('media', { verifyStatus: 'not_started' });
     const item = await createPortfolioItem(deletedPro);
-    await callAs(deletedPro, 'deleteAccount', {});
+    await deletedPro.call('deleteAccount', {});
     expect(await readStored('mediaItems', item.id)).toBeUndefined();
     expect(isFileStored(item)).toBe(false);
   });

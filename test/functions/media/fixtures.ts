@@ -1,12 +1,8 @@
 import { buildBooking } from '../../../domain/booking/transitions';
 import { dayMs, hourMs, later } from '../../../domain/time';
 import { ref } from '../../../functions/core/store';
-import { callAt } from '../../support/backend';
 import { testTimeZone } from '../../support/dates';
 import { addChild, freshId, newAdmin, newParent } from '../../support/people';
-
-/** Runs a handler in this process as `person`, at the current time. */
-export const callAs = (person, name, input) => callAt(new Date(), person)(name, input);
 
 /** Returns a parent with `childNames`, a map from child id to first name. */
 export async function createFamily(firstNames = ['Robin']) {
@@ -46,11 +42,12 @@ export async function insertCompletedBooking(pro, family, overrides = {}) {
 /** Returns the report id. */
 export async function submitReport(reporter, kind, targetId) {
   const reportId = freshId();
-  await callAs(reporter, 'submitReport', { reportId, kind, targetId, reason: 'unkind' });
+  await reporter.call('submitReport', { reportId, kind, targetId, reason: 'unkind' });
   return reportId;
 }
 
 export async function removeReportedContent(reportId) {
+  const admin = await newAdmin();
   const decision = { reportId, outcome: 'removed', note: 'Breaks the rules.' };
-  await callAs(await newAdmin(), 'decideReport', decision);
+  await admin.call('decideReport', decision);
 }

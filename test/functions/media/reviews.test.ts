@@ -4,7 +4,6 @@ import { collection, readAll } from '../../../functions/core/store';
 import { callAt, expectRefusal, readStored } from '../../support/backend';
 import { endTrial, newChildLogin, newParent, newPro } from '../../support/people';
 import {
-  callAs,
   createFamily,
   insertCompletedBooking,
   removeReportedContent,
@@ -20,7 +19,7 @@ beforeAll(async () => {
 /** Returns the id shared by the new booking and its review. */
 async function createReview({ reviewedPro = pro, author = family, stars = 4, text = '' } = {}) {
   const { id: bookingId } = await insertCompletedBooking(reviewedPro, author);
-  await callAs(author, 'submitReview', { bookingId, stars, text });
+  await author.call('submitReview', { bookingId, stars, text });
   return bookingId;
 }
 
@@ -38,10 +37,7 @@ describe('submitReview', () => {
 
   test('rejects a second review and keeps the first', async () => {
     const bookingId = await createReview({ stars: 4 });
-    await expectRefusal(
-      'already-reviewed',
-      callAs(family, 'submitReview', { bookingId, stars: 1 }),
-    );
+    await expectRefusal('already-reviewed', family.call('submitReview', { bookingId, stars: 1 }));
     expect((await readStored('reviews', bookingId)).stars).toBe(4);
   });
 
@@ -49,8 +45,8 @@ describe('submitReview', () => {
     const guardianIds = [family.uid, stranger.uid];
     const { id: bookingId } = await insertCompletedBooking(pro, family, { guardianIds });
     const results = await Promise.allSettled([
-      callAs(family, 'submitReview', { bookingId, stars: 5 }),
-      callAs(stranger, 'submitReview', { bookingId, stars: 1 }),
+      family.call('submitReview', { bookingId, stars: 5 }),
+      stranger.call('submitReview', { bookingId, stars: 1 }),
     ]);
     expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
   });
@@ -69,7 +65,7 @@ describe('submitReview', () => {
 
   test('rejects a review of a cancelled booking', async () => {
     const { id: bookingId } = await insertCompletedBooking(pro, family, { status: 'cancelled' });
-    await expectRefusal('not-completed', callAs(family, 'submitReview', { bookingId, stars: 5 }));
+    await expectRefusal('not-completed', family.call('submitReview', { bookingId, stars: 5 }));
   });
 
   test.each([
@@ -79,24 +75,24 @@ describe('submitReview', () => {
     ['501 characters', { stars: 5, text: 'x'.repeat(501) }],
   ])('rejects %s', async (_, fields) => {
     const { id: bookingId } = await insertCompletedBooking(pro, family);
-    await expectRefusal('invalid-input', callAs(family, 'submitReview', { bookingId, ...fields }));
+    await expectRefusal('invalid-input', family.call('submitReview', { bookingId, ...fields }));
   });
 
   test('rejects an adult from another family', async () => {
     const { id: bookingId } = await insertCompletedBooking(pro, family);
-    await expectRefusal('not-found', callAs(stranger, 'submitReview', { bookingId, stars: 1 }));
+    await expectRefusal('not-found', stranger.call('submitReview', { bookingId, stars: 1 }));
   });
 
   test('rejects the pro, even as a guardian of the child', async () => {
     const guardianIds = [family.uid, pro.uid];
     const { id: bookingId } = await insertCompletedBooking(pro, family, { guardianIds });
-    await expectRefusal('not-found', callAs(pro, 'submitReview', { bookingId, stars: 5 }));
+    await expectRefusal('not-found', pro.call('submitReview', { bookingId, stars: 5 }));
   });
 
   test('rejects a child', async () => {
     const { id: bookingId } = await insertCompletedBooking(pro, family);
     const child = await newChildLogin((await createFamily()).childIds[0]);
-    await expectRefusal('not-allowed', callAs(child, 'submitReview', { bookingId, stars: 5 }));
+    await expectRefusal('not-allowed', child.call('submitReview', { bookingId, stars: 5 }));
   });
 });
 
@@ -130,28 +126,28 @@ describe('concurrent reviews', () => {
 describe('replyToReview', () => {
   test('treats a repeated identical reply as a success', async () => {
     const bookingId = await createReview();
-    await callAs(pro, 'replyToReview', { bookingId, reply: 'Thank you!' });
-    await callAs(pro, 'replyToReview', { bookingId, reply: 'Thank you!' });
+    await pro.call('replyToReview', { bookingId, reply: 'Thank you!' });
+    await pro.call('replyToReview', { bookingId, reply: 'Thank you!' });
     expect((await readStored('reviews', bookingId)).reply).toBe('Thank you!');
   });
 
   test('rejects a second, different reply', async () => {
     const bookingId = await createReview();
-    await callAs(pro, 'replyToReview', { bookingId, reply: 'Thank you!' });
-    const secondReply = callAs(pro, 'replyToReview', { bookingId, reply: 'One more thing' });
+    await pro.call('replyToReview', { bookingId, reply: 'Thank you!' });
+    const secondReply = pro.call('replyToReview', { bookingId, reply: 'One more thing' });
     await expectRefusal('already-replied', secondReply);
   });
 
   test('rejects another pro', async () => {
     const [bookingId, otherPro] = await Promise.all([createReview(), newPro('trainer')]);
-    await expectRefusal('not-found', callAs(otherPro, 'replyToReview', { bookingId, reply: 'Hi' }));
+    await expectRefusal('not-found', otherPro.call('replyToReview', { bookingId, reply: 'Hi' }));
   });
 
   test('rejects a lapsed pro', async () => {
     const reviewedPro = await newPro('media');
     const bookingId = await createReview({ reviewedPro });
     await endTrial(reviewedPro);
-    const reply = callAs(reviewedPro, 'replyToReview', { bookingId, reply: 'Hi' });
+    const reply = reviewedPro.call('replyToReview', { bookingId, reply: 'Hi' });
     await expectRefusal('pro-lapsed', reply);
   });
 });
@@ -176,10 +172,7 @@ describe('a review removed after a report', () => {
   });
 
   test('cannot be submitted again', async () => {
-    await expectRefusal(
-      'already-reviewed',
-      callAs(family, 'submitReview', { bookingId, stars: 1 }),
-    );
+    await expectRefusal('already-reviewed', family.call('submitReview', { bookingId, stars: 1 }));
   });
 });
 
@@ -188,7 +181,7 @@ describe('a reply removed after a report by the author of the review', () => {
 
   beforeAll(async () => {
     bookingId = await createReview({ stars: 2, text: 'Arrived late.' });
-    await callAs(pro, 'replyToReview', { bookingId, reply: 'Rude words' });
+    await pro.call('replyToReview', { bookingId, reply: 'Rude words' });
     await removeReportedContent(await submitReport(family, 'review', bookingId));
   });
 
@@ -198,7 +191,7 @@ describe('a reply removed after a report by the author of the review', () => {
   });
 
   test('cannot be posted again', async () => {
-    const reply = callAs(pro, 'replyToReview', { bookingId, reply: 'Rude words' });
+    const reply = pro.call('replyToReview', { bookingId, reply: 'Rude words' });
     await expectRefusal('already-replied', reply);
   });
 });
@@ -206,7 +199,7 @@ describe('a reply removed after a report by the author of the review', () => {
 test('deleting the account of an author anonymizes the review and keeps its stars', async () => {
   const author = await createFamily();
   const bookingId = await createReview({ author, stars: 3, text: 'Robin loved it. Pat' });
-  await callAs(author, 'deleteAccount', {});
+  await author.call('deleteAccount', {});
   expect(await readStored('reviews', bookingId)).toMatchObject({
     authorName: 'Former member',
     text: '… loved it. …',
