@@ -1,13 +1,11 @@
-import { dayIn, shiftDay } from '../../domain/time';
+import { collection, readAll } from '../../functions/core/store';
+import { getDayFromToday } from './dates';
 import { freshId } from './people';
 
-/** A day counted from today, in the zone of the test teams. */
-export const inDays = (days) => shiftDay(dayIn(new Date(), 'America/Chicago'), days);
-
-/** A morning game in a week, unless told otherwise. */
+/** Returns the fields of a morning game 7 days from today, with `fields` as overrides. */
 export const gameFields = (fields = {}) => ({
   kind: 'game',
-  day: inDays(7),
+  day: getDayFromToday(7),
   startTime: '09:00',
   endTime: '10:00',
   location: 'Oak Park, Field 3',
@@ -15,10 +13,17 @@ export const gameFields = (fields = {}) => ({
   ...fields,
 });
 
-/** Gives the event's id. The later events of a repeat add `-1`, `-2` and so on to it. */
+/** Returns the event's id. Later events of a series have the suffixes `-1`, `-2` and so on. */
 export async function addEvent(coach, teamId, { repeat = null, ...fields } = {}) {
   const eventId = freshId();
   const event = gameFields(fields);
   await coach.call('createEvent', { eventId, teamId, event, repeat, tellFamilies: false });
   return eventId;
 }
+
+export const readTeamEvents = (teamId) =>
+  readAll(collection('events').where('teamId', '==', teamId).orderBy('start'));
+
+/** Returns the notices to `person` that open `path`. */
+export const readNoticesByPath = (person, path) =>
+  readAll(collection('notices').where('userId', '==', person.uid).where('path', '==', path));

@@ -1,9 +1,16 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileSearch from 'lucide-react-native/icons/file-search';
+import X from 'lucide-react-native/icons/x';
 import { useMemo, type ReactNode } from 'react';
-import { Banner, List, ListRow, Section, Text } from '../..';
+import { Banner, Button, IconButton, List, ListRow, Row, Section, Text } from '../..';
 import { toLoaded } from '../../../data/loadable';
-import type { ImportPreview, LineMessage, PreviewRow } from '../../../data/teams/import/preview';
+import {
+  getLineId,
+  skippedByUserMessage,
+  type ImportPreview,
+  type LineMessage,
+  type PreviewRow,
+} from '../../../data/teams/import/preview';
 import type { RowLabels } from '../../../domain/teams/import/previewLabels';
 
 export interface PreviewListProps<Values> {
@@ -11,21 +18,20 @@ export interface PreviewListProps<Values> {
   getRowLabels: (values: Values) => RowLabels;
   renderLeading: (values: Values) => ReactNode;
   header: ReactNode;
+  onAnswer: (id: string, value: string) => void;
 }
 
 type ListItem<Values> = { id: string } & (
   | { type: 'heading' }
-  | { type: 'problem' | 'skipped'; text: string }
+  | ({ type: 'problem' | 'skipped' } & LineMessage)
   | { type: 'row'; row: PreviewRow<Values> }
 );
 
+const formatLineMessage = ({ line, message }: LineMessage) => `Line ${line}: ${message}`;
+
 function buildListItems<Values>({ rows, problems, skipped }: ImportPreview<Values>) {
   const toMessageItems = (type: 'problem' | 'skipped', messages: LineMessage[]) =>
-    messages.map(({ line, message }) => ({
-      id: String(line),
-      type,
-      text: `Line ${line}: ${message}`,
-    }));
+    messages.map((message) => ({ ...message, id: String(message.line), type }));
   const toRowItems = (action: PreviewRow<Values>['action']) =>
     rows
       .filter((row) => row.action === action)
@@ -44,7 +50,7 @@ function buildListItems<Values>({ rows, problems, skipped }: ImportPreview<Value
 }
 
 export function PreviewList<Values>(props: PreviewListProps<Values>) {
-  const { preview, getRowLabels, renderLeading, header } = props;
+  const { preview, getRowLabels, renderLeading, header, onAnswer } = props;
   const items = useMemo(() => buildListItems(preview), [preview]);
 
   function renderItem(item: ListItem<Values>) {
@@ -52,17 +58,40 @@ export function PreviewList<Values>(props: PreviewListProps<Values>) {
       case 'heading':
         return <Section title={item.id} />;
       case 'problem':
-        return <Banner tone="attention" icon={CircleAlert} message={item.text} />;
+        return <Banner tone="attention" icon={CircleAlert} message={formatLineMessage(item)} />;
       case 'skipped':
         return (
-          <Text variant="detail" color="secondary">
-            {item.text}
-          </Text>
+          <Row>
+            <Text variant="detail" color="secondary" style={{ flex: 1 }}>
+              {formatLineMessage(item)}
+            </Text>
+            {item.message === skippedByUserMessage && (
+              <Button
+                look="link"
+                small
+                label="Put back"
+                name={`Put back line ${item.line}`}
+                onPress={() => onAnswer(getLineId(item.line), 'import')}
+              />
+            )}
+          </Row>
         );
       case 'row': {
-        const { values, action, changeSummary } = item.row;
+        const { line, values, action, changeSummary } = item.row;
+        const skipButton = (
+          <IconButton
+            icon={X}
+            look="plain"
+            label={`Leave out line ${line}`}
+            onPress={() => onAnswer(getLineId(line), 'skip')}
+          />
+        );
         return (
-          <ListRow {...getRowLabels(values)} leading={renderLeading(values)}>
+          <ListRow
+            {...getRowLabels(values)}
+            leading={renderLeading(values)}
+            trailing={action !== 'unchanged' && skipButton}
+          >
             {action === 'change' && <Text variant="label">{changeSummary}</Text>}
           </ListRow>
         );

@@ -21,8 +21,13 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-/** The user's choices, by `ImportQuestion.id` or `ImportColumn.id`. */
+/** The user's choices, by `ImportQuestion.id`, `ImportColumn.id` or `getLineId`. */
 export type ImportAnswers = Record<string, string>;
+
+/** The answer `skip` under this id excludes `line` from the import. */
+export const getLineId = (line: number): string => `line-${line}`;
+
+export const skippedByUserMessage = 'Left out by you';
 
 export interface ImportQuestion {
   id: string;

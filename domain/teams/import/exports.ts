@@ -11,7 +11,7 @@ import { toCsv } from '../../csv';
 import { grouped } from '../../lists';
 import { dayIn } from '../../time';
 import { formatDay, formatTimeOfDay } from '../../timeLabels';
-import { inNameOrder, playerName } from '../roster';
+import { sortPlayersByName, formatPlayerName } from '../roster';
 import { sumMarkCounts, formatRate } from '../schedule/attendance';
 import { formatResult, getResult } from '../schedule/results';
 import { toEventFieldsInZone } from '../schedule/wallClock';
@@ -63,7 +63,7 @@ export const buildScheduleCsv = (events: readonly TeamEvent[], timeZone: string)
 export const buildRosterCsv = (players: readonly RosterEntry[]): string =>
   toCsv(
     ['First name', 'Last initial', 'Jersey', 'Birth year', 'Guardians', 'Family has joined'],
-    inNameOrder(players.filter(({ status }) => status !== 'removed')).map((player) => [
+    sortPlayersByName(players.filter(({ status }) => status !== 'removed')).map((player) => [
       player.firstName,
       player.lastInitial,
       player.jersey,
@@ -86,7 +86,7 @@ export function buildAttendanceCsv(
     ({ start, eventTitle }) => `${formatDay(dayIn(start, zone), 'withYear')}: ${eventTitle}`,
   );
   const byPlayer = grouped(marks, ({ playerId }) => playerId);
-  const rows = inNameOrder(players)
+  const rows = sortPlayersByName(players)
     .filter(({ id, status }) => status !== 'removed' || byPlayer.has(id))
     .map((player) => {
       const own = byPlayer.get(player.id) ?? [];
@@ -94,7 +94,7 @@ export function buildAttendanceCsv(
       for (const { mark } of own) counts[mark] += 1;
       const labels = new Map(own.map(({ eventId, mark }) => [eventId, markLabels[mark]]));
       return [
-        playerName(player),
+        formatPlayerName(player),
         player.jersey,
         formatRate(counts),
         counts.present,

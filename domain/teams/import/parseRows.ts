@@ -1,9 +1,10 @@
 /** Row-by-row parsing that the schedule and roster previews share. */
 import type { z } from 'zod';
-import type {
-  ImportPreview,
-  ImportQuestion,
-  LineMessage,
+import {
+  skippedByUserMessage,
+  type ImportPreview,
+  type ImportQuestion,
+  type LineMessage,
 } from '../../../data/teams/import/preview';
 import type { Table, TableRow } from './table';
 import { RowError } from './values';
@@ -26,10 +27,10 @@ export function parseRows<Field extends string, Values>(
   const rows: ParsedRow<Values>[] = [];
   const problems: LineMessage[] = [];
   const skipped: LineMessage[] = [];
-  for (const { line, cells, isRepeatedHeader, hasExtraCells } of tableRows) {
+  for (const { line, cells, skipReason, hasExtraCells } of tableRows) {
     try {
-      if (hasExtraCells) throw new RowError(extraCellsMessage);
-      const outcome = isRepeatedHeader ? { skipReason: 'Column names' } : parseCells(cells);
+      if (hasExtraCells && !skipReason) throw new RowError(extraCellsMessage);
+      const outcome = skipReason ? { skipReason } : parseCells(cells);
       if ('values' in outcome) rows.push({ line, values: outcome.values });
       else skipped.push({ line, message: outcome.skipReason });
     } catch (error) {
@@ -52,6 +53,12 @@ export function validateRow<Schema extends z.ZodType>(
   const label = labels[String(issue?.path.at(-1))];
   throw new RowError(label ? `${label}: ${issue?.message}` : issue?.message);
 }
+
+/** Includes rows that the user left out, so that leaving one out changes no file-wide decision. */
+export const getDataCells = <Field extends string>(tableRows: TableRow<Field>[]) =>
+  tableRows
+    .filter(({ skipReason }) => !skipReason || skipReason === skippedByUserMessage)
+    .map(({ cells }) => cells);
 
 export const sortByLine = (messages: LineMessage[]): LineMessage[] =>
   [...messages].sort((a, b) => a.line - b.line);

@@ -2,7 +2,7 @@
 import type { ImportedEvent, ImportedPlayer, ImportResult } from '../../../data/teams/import/calls';
 import { formatDay, formatTimeOfDay } from '../../timeLabels';
 import { counted } from '../../words';
-import { playerName } from '../roster';
+import { formatPlayerName } from '../roster';
 import { getUntimedLabel } from '../schedule/eventLabels';
 import { formatResult } from '../schedule/results';
 import { eventTitle } from '../schedule/title';
@@ -33,7 +33,7 @@ export function getEventRowLabels({ fields, status, result }: ImportedEvent): Ro
 }
 
 export const getPlayerRowLabels = (player: ImportedPlayer): RowLabels => ({
-  title: playerName(player),
+  title: formatPlayerName(player),
   detail: [
     joinParts([
       player.jersey && `#${player.jersey}`,

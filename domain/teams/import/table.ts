@@ -1,12 +1,14 @@
 /** Selects the sheet, finds its header row and maps its columns to fields. */
 import { ignoredColumnAnswer, type FieldSpec } from '../../../data/teams/import/columns';
 import { maxImportColumns, maxImportRows } from '../../../data/teams/import/limits';
-import type {
-  ImportAnswers,
-  ImportColumn,
-  ImportQuestion,
-  Sheet,
-  SheetRow,
+import {
+  getLineId,
+  skippedByUserMessage,
+  type ImportAnswers,
+  type ImportColumn,
+  type ImportQuestion,
+  type Sheet,
+  type SheetRow,
 } from '../../../data/teams/import/preview';
 import { range } from '../../lists';
 import { counted, folded } from '../../words';
@@ -19,7 +21,8 @@ export interface TableRow<Field extends string> {
   line: number;
   /** Empty for a field that no column maps to. */
   cells: Record<Field, string>;
-  isRepeatedHeader: boolean;
+  /** Set when the row is not data to import. */
+  skipReason: string | null;
   /** The row has values beyond the header's last column, so its cells may be shifted. */
   hasExtraCells: boolean;
 }
@@ -141,6 +144,15 @@ function mapCells<Field extends string>(
   return cells;
 }
 
+function getSkipReason({ line, cells }: SheetRow, headers: string[], answers: ImportAnswers) {
+  if (answers[getLineId(line)] === 'skip') return skippedByUserMessage;
+  if (cells.every((cell, index) => cell === (headers[index] ?? ''))) return 'Column names';
+  if (/^(grand |sub)?totals?\b/i.test(cells.find(Boolean) ?? '') && !cells.some(containsDate))
+    return 'Totals';
+  if (!cells.some((cell) => /[\p{L}\p{N}]/u.test(cell))) return 'A divider';
+  return null;
+}
+
 function findSizeError(rowCount: number, columnCount: number): string | null {
   if (rowCount === 0) return 'There are column names but no rows under them.';
   if (rowCount > maxImportRows) {
@@ -173,7 +185,7 @@ export function buildTable<Field extends string>(
   const rows = dataRows.map((row) => ({
     line: row.line,
     cells: mapCells(row, columns, specs),
-    isRepeatedHeader: row.cells.every((cell, index) => cell === (headers[index] ?? '')),
+    skipReason: getSkipReason(row, headers, answers),
     hasExtraCells: row.cells.slice(columnCount).some(Boolean),
   }));
   return { headerLine, questions, columns, rows, blockingError };

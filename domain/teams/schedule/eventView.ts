@@ -1,6 +1,6 @@
 import type { RosterEntry, Team } from '../../../data/teams/records';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
-import { playerName } from '../roster';
+import { formatPlayerName } from '../roster';
 
 /** An event as one person sees it. */
 export interface EventView {
@@ -29,5 +29,5 @@ export function getAdultName({ team, roster, uid }: EventView, adultId: string):
 
 export function getRiderName({ roster }: EventView, childId: string): string {
   const player = roster.find((one) => one.childId === childId);
-  return player ? playerName(player) : 'a former player';
+  return player ? formatPlayerName(player) : 'a former player';
 }

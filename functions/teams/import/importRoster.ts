@@ -10,7 +10,7 @@ import { readAll } from '../../core/store';
 import { requireCoach } from '../access';
 import { inviteAddresses } from '../invitations';
 import { savePlayers } from '../players';
-import { playersOf } from '../queries';
+import { queryPlayers } from '../queries';
 
 export const importRoster = handler(
   'importRoster',
@@ -23,7 +23,7 @@ export const importRoster = handler(
       await requireGoodStanding(context);
     }
 
-    const roster = await readAll(playersOf(teamId, 'invited', 'active'));
+    const roster = await readAll(queryPlayers(teamId, 'invited', 'active'));
     // Concurrent identical calls derive the same ids, which sort in row order.
     const idPrefix = digest(JSON.stringify([teamId, importId, players])).slice(0, 20);
     const plan = planRosterImport(players, roster).map((planned, index) => ({

@@ -1,10 +1,10 @@
 import { pathTo } from '../../../data/links';
-import type { ImportedEvent } from '../../../data/teams/import/calls';
 import type { Team } from '../../../data/teams/records';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
-import { getImportKey, planScheduleImport } from '../../../domain/teams/import/schedule/planImport';
-import { newEvent } from '../../../domain/teams/schedule/revisions';
-import { toEventDetails } from '../../../domain/teams/schedule/wallClock';
+import {
+  buildImportedEvent,
+  planScheduleImport,
+} from '../../../domain/teams/import/schedule/planImport';
 import { counted } from '../../../domain/words';
 import type { CallContext } from '../../core/context';
 import { handler } from '../../core/handler';
@@ -21,16 +21,6 @@ interface EventChange {
 }
 
 const maxChangesInNotice = 3;
-
-const buildImportedEvent = (team: Team, values: ImportedEvent): TeamEvent =>
-  newEvent({
-    ...toEventDetails(values.fields, team.timeZone),
-    id: newId(),
-    teamId: team.id,
-    status: values.status ?? 'scheduled',
-    result: values.result,
-    importKey: getImportKey(values),
-  });
 
 /** Sends one notice for the whole import. Past events are left out of it. */
 async function notifyImport(
@@ -75,7 +65,7 @@ export const importSchedule = handler(
       const written = {
         addedEvents: plannedEvents
           .filter(({ action }) => action === 'add')
-          .map(({ values }) => buildImportedEvent(team, values)),
+          .map(({ values }) => buildImportedEvent(newId(), team, values)),
         changes: plannedEvents.flatMap(({ updatedEvent, changeSummary }) =>
           updatedEvent ? { event: updatedEvent, summary: changeSummary } : [],
         ),

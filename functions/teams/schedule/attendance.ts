@@ -1,3 +1,4 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import { Refusal } from '../../../data/refusal';
 import type { Attendance, Mark, TeamEvent } from '../../../data/teams/schedule/records';
 import { sumMarkCounts, canTakeAttendance } from '../../../domain/teams/schedule/attendance';
@@ -16,41 +17,45 @@ const getDenormalizedFields = (event: TeamEvent) => ({
 
 type NewMark = Pick<Attendance, 'playerId' | 'childId'> & { mark: Mark | null };
 
-/** Sets or clears marks, and moves each player's totals with them. */
-const writeMarks = (event: TeamEvent, marks: NewMark[]) =>
+const getMarkId = (event: TeamEvent, playerId: string): string => `${event.id}_${playerId}`;
+
+/** Whether `event` has a mark once `marks` are written. */
+async function hasMarksAfter(tx: Transaction, event: TeamEvent, marks: NewMark[]) {
+  if (marks.some(({ mark }) => mark)) return true;
+  const clearedPlayerIds = marks.map(({ playerId }) => playerId);
+  const storedMarks = await readAll(queryEventMarks(event).limit(marks.length + 1), tx);
+  return storedMarks.some(({ playerId }) => !clearedPlayerIds.includes(playerId));
+}
+
+/** Sets or clears `marks`, and updates each player's totals in the same transaction. */
+const writeMarks = (eventId: string, marks: NewMark[]) =>
   db.runTransaction(async (tx) => {
-    const current = await read(ref('events', event.id), tx);
-    if (!current) throw notFound('event');
+    const event = await read(ref('events', eventId), tx);
+    if (!event) throw notFound('event');
     const playerIds = marks.map(({ playerId }) => playerId);
-    const [totals, earlier] = await Promise.all([
+    const markIds = playerIds.map((playerId) => getMarkId(event, playerId));
+    const [totals, storedMarks, attendanceTaken] = await Promise.all([
       readByIds('attendanceTotals', playerIds, tx),
-      readAll(queryEventMarks(event), tx),
+      readByIds('attendance', markIds, tx),
+      hasMarksAfter(tx, event, marks),
     ]);
-    const sheet = new Map<string, Mark | null>(earlier.map((one) => [one.playerId, one.mark]));
 
     for (const { playerId, childId, mark } of marks) {
-      const was = sheet.get(playerId);
-      sheet.set(playerId, mark);
+      const previousMark = storedMarks.find((stored) => stored.playerId === playerId)?.mark;
       const counts = sumMarkCounts(totals.filter(({ id }) => id === playerId));
-      if (was) counts[was] -= 1;
+      if (previousMark) counts[previousMark] -= 1;
       if (mark) counts[mark] += 1;
       const player = { teamId: event.teamId, playerId, childId };
       tx.set(ref('attendanceTotals', playerId), { id: playerId, ...player, ...counts });
 
-      const line = ref('attendance', `${event.id}_${playerId}`);
-      if (!mark) tx.delete(line);
-      else
-        tx.set(line, {
-          id: line.id,
-          eventId: event.id,
-          mark,
-          ...player,
-          ...getDenormalizedFields(event),
-        });
+      const markRef = ref('attendance', getMarkId(event, playerId));
+      const fields = { id: markRef.id, eventId, ...player, ...getDenormalizedFields(event) };
+      if (mark) tx.set(markRef, { ...fields, mark });
+      else tx.delete(markRef);
     }
-    const attendanceTaken = [...sheet.values()].some(Boolean);
-    if (attendanceTaken === current.attendanceTaken) return;
-    tx.update(ref('events', event.id), { attendanceTaken });
+    if (attendanceTaken !== event.attendanceTaken) {
+      tx.update(ref('events', eventId), { attendanceTaken });
+    }
   });
 
 export const markAttendance = handler(
@@ -67,7 +72,7 @@ export const markAttendance = handler(
       throw notFound('player');
     }
     await writeMarks(
-      event,
+      event.id,
       players.map(({ id, childId }) => ({
         playerId: id,
         childId,
@@ -80,12 +85,12 @@ export const markAttendance = handler(
 export async function clearAttendance(event: TeamEvent): Promise<void> {
   const marks = await readAll(queryEventMarks(event));
   await writeMarks(
-    event,
+    event.id,
     marks.map((one) => ({ ...one, mark: null })),
   );
 }
 
-/** Carries edited events' titles and dates into the players' histories. */
+/** Copies the title and start of each of `events` to its marks. */
 export async function refreshAttendanceCopies(events: readonly TeamEvent[]): Promise<void> {
   for (const event of events.filter(({ attendanceTaken }) => attendanceTaken)) {
     await db.runTransaction(async (tx) => {

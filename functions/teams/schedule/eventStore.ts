@@ -1,39 +1,48 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { GrpcStatus } from 'firebase-admin/firestore';
-import { Refusal } from '../../../data/refusal';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { getInvolvedIds, type Involvement } from '../../../domain/teams/schedule/involvement';
-import { collection, failedWith, notFound, ref } from '../../core/store';
-
-const maxAttempts = 25;
+import { retryOnConflict } from '../../core/retryOnConflict';
+import { collection, db, notFound, readByIds, ref } from '../../core/store';
 
 export const queryTeamEvents = (teamId: string) =>
   collection('events').where('teamId', '==', teamId);
 
 /**
- * Changes answers, rides or duties by one conditional write, so that a race for the last seat has
- * one winner. Gives the event as it was before the change, or null if there was nothing to change.
+ * Rereads `events` in a transaction and applies `transition` to each. Writes and returns only
+ * those that it changed.
  */
-export async function updateInvolvement(
+export const transitionEvents = (
+  events: readonly TeamEvent[],
+  transition: (event: TeamEvent, index: number, currentEvents: TeamEvent[]) => TeamEvent,
+): Promise<TeamEvent[]> =>
+  db.runTransaction(async (tx) => {
+    const eventIds = events.map(({ id }) => id);
+    const currentEvents = await readByIds('events', eventIds, tx);
+    const changedEvents = currentEvents
+      .map(transition)
+      .filter((event, index) => event !== currentEvents[index]);
+    for (const event of changedEvents) tx.set(ref('events', event.id), event);
+    return changedEvents;
+  });
+
+/**
+ * Updates answers, rides or duties with one conditional write, so that a race for the last seat
+ * has one winner. Returns the event before the update, or null if `getChanges` changed nothing.
+ */
+export const updateInvolvement = (
   eventId: string,
-  change: (event: TeamEvent) => Partial<Involvement>,
-): Promise<TeamEvent | null> {
-  for (let attempt = 1; attempt <= maxAttempts; attempt += 1) {
+  getChanges: (event: TeamEvent) => Partial<Involvement>,
+): Promise<TeamEvent | null> =>
+  retryOnConflict(async () => {
     const snapshot = await ref('events', eventId).get();
     const event = snapshot.data();
     if (!event) throw notFound('event');
-    const changes = change(event);
-    const next = { ...event, ...changes };
-    if (isDeepStrictEqual(next, event)) return null;
-    try {
-      const unchanged = { lastUpdateTime: snapshot.updateTime };
-      await snapshot.ref.update({ ...changes, involvedIds: getInvolvedIds(next) }, unchanged);
-      return event;
-    } catch (error) {
-      if (!failedWith(error, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ABORTED)) throw error;
-      await sleep(Math.random() * 20 * attempt);
-    }
-  }
-  throw new Refusal('busy', 'Many people are answering at once. Please try again.');
-}
+    const changes = getChanges(event);
+    const updatedEvent = { ...event, ...changes };
+    if (isDeepStrictEqual(updatedEvent, event)) return null;
+    await snapshot.ref.update(
+      { ...changes, involvedIds: getInvolvedIds(updatedEvent) },
+      { lastUpdateTime: snapshot.updateTime },
+    );
+    return event;
+  });

@@ -7,7 +7,7 @@ import { counted } from '../../../domain/words';
 import type { Context } from '../../core/context';
 import { collection, db, read, readAll, readByIds, ref } from '../../core/store';
 import { notifyTeam } from './eventNotices';
-import { updateInvolvement, queryTeamEvents } from './eventStore';
+import { queryTeamEvents, transitionEvents, updateInvolvement } from './eventStore';
 import { notifyRideWithdrawn } from './rideNotices';
 
 const queryUpcomingEvents = (teamId: string, now: Date) =>
@@ -45,7 +45,7 @@ async function linkJoinedPlayers(teamId: string): Promise<void> {
 }
 
 export async function pruneSchedule(context: Context, teamId: string): Promise<void> {
-  // Events first: anyone who is in them had joined before the team is read.
+  // Events are read before the team, so that a member who joins in between is not removed.
   const events = await readAll(queryUpcomingEvents(teamId, context.now));
   const team = await read(ref('teams', teamId));
   if (!team) return;
@@ -56,15 +56,11 @@ export async function pruneSchedule(context: Context, teamId: string): Promise<v
   await linkJoinedPlayers(teamId);
 }
 
-/** Cancels all that lies ahead, with one notice to the team. */
+/** Cancels every event that has not ended, with one notice to the team. */
 export async function cancelFutureEvents(context: Context, teamId: string): Promise<void> {
   const team = await read(ref('teams', teamId));
-  const [first, ...rest] = await db.runTransaction(async (tx) => {
-    const ahead = await readAll(queryUpcomingEvents(teamId, context.now), tx);
-    const scheduled = ahead.filter(({ status }) => status === 'scheduled');
-    for (const event of scheduled) tx.set(ref('events', event.id), applyCancellation(event, ''));
-    return scheduled;
-  });
+  const events = await readAll(queryUpcomingEvents(teamId, context.now));
+  const [first, ...rest] = await transitionEvents(events, (event) => applyCancellation(event, ''));
   if (!team || !first) return;
   await notifyTeam(context, team, {
     key: `schedule-ended/${first.id}/${first.sequence}`,

@@ -1,4 +1,3 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { pathTo } from '../../../data/links';
 import { Refusal } from '../../../data/refusal';
 import type { Scope } from '../../../data/teams/schedule/calls';
@@ -21,39 +20,26 @@ import { collection, db, notFound, read, readAll, ref } from '../../core/store';
 import { clearAttendance, refreshAttendanceCopies } from './attendance';
 import { requireCanEditSchedule, requireStaffEvent, staffRoles } from './eventAccess';
 import { formatEventSummary, notifyEventRevision, notifyTeam } from './eventNotices';
-import { queryTeamEvents } from './eventStore';
+import { queryTeamEvents, transitionEvents } from './eventStore';
 
 const callOptions = { roles: staffRoles, limit: { perHour: 200 } };
 const resultNoticeWindowMs = 2 * dayMs;
 
 /** Returns the event `eventId`, then the later events of its series when `scope` is `following`. */
-async function readEventsInScope(eventId: string, scope: Scope, tx?: Transaction) {
-  const event = await read(ref('events', eventId), tx);
+async function readEventsInScope(eventId: string, scope: Scope) {
+  const event = await read(ref('events', eventId));
   if (!event) throw notFound('event');
   if (scope === 'one' || !event.seriesId) return [event] as const;
   const series = queryTeamEvents(event.teamId).where('seriesId', '==', event.seriesId);
-  return [event, ...(await readAll(series.where('start', '>', event.start), tx))] as const;
+  return [event, ...(await readAll(series.where('start', '>', event.start)))] as const;
 }
-
-/** Applies `transition` to each event in scope. Writes and returns only those that it changed. */
-const reviseEvents = (
-  eventId: string,
-  scope: Scope,
-  transition: (event: TeamEvent, selectedEvent: TeamEvent) => TeamEvent,
-): Promise<TeamEvent[]> =>
-  db.runTransaction(async (tx) => {
-    const events = await readEventsInScope(eventId, scope, tx);
-    const changedEvents = events
-      .map((event) => transition(event, events[0]))
-      .filter((event, index) => event !== events[index]);
-    for (const event of changedEvents) tx.set(ref('events', event.id), event);
-    return changedEvents;
-  });
 
 export const updateEvent = handler('updateEvent', callOptions, async (context, input) => {
   const { team } = await requireStaffEvent(context, input.eventId);
   await requireCanEditSchedule(context, team);
-  const changedEvents = await reviseEvents(input.eventId, input.scope, (event, selectedEvent) => {
+  const events = await readEventsInScope(input.eventId, input.scope);
+  const changedEvents = await transitionEvents(events, (event, _, [selectedEvent]) => {
+    if (selectedEvent?.id !== input.eventId) throw notFound('event');
     const editedFields = toEventFields(toEventDetails(input.event, selectedEvent.timeZone));
     const fields = applySeriesEdit(
       toEventFields(event),
@@ -70,16 +56,17 @@ export const updateEvent = handler('updateEvent', callOptions, async (context, i
 
 export const cancelEvent = handler('cancelEvent', callOptions, async (context, input) => {
   const { team } = await requireStaffEvent(context, input.eventId);
-  const changedEvents = await reviseEvents(input.eventId, input.scope, (event) =>
+  const events = await readEventsInScope(input.eventId, input.scope);
+  const changedEvents = await transitionEvents(events, (event) =>
     applyCancellation(event, input.reason),
   );
   await notifyEventRevision(context, team, 'cancelled', changedEvents);
 });
 
 export const restoreEvent = handler('restoreEvent', callOptions, async (context, { eventId }) => {
-  const { team } = await requireStaffEvent(context, eventId);
+  const { event, team } = await requireStaffEvent(context, eventId);
   await requireCanEditSchedule(context, team);
-  const changedEvents = await reviseEvents(eventId, 'one', applyRestoration);
+  const changedEvents = await transitionEvents([event], applyRestoration);
   await notifyEventRevision(context, team, 'back on', changedEvents);
 });
 

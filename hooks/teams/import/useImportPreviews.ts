@@ -6,7 +6,7 @@ import type { PreviewOptions } from '../../../data/teams/import/preview';
 import type { Team } from '../../../data/teams/records';
 import { buildRosterPreview } from '../../../domain/teams/import/roster/preview';
 import { buildSchedulePreview } from '../../../domain/teams/import/schedule/preview';
-import { invitationStatusAt } from '../../../domain/teams/invitations';
+import { getInvitationStatus } from '../../../domain/teams/invitations';
 import { dayIn } from '../../../domain/time';
 import { useLive } from '../../useLive';
 import { useRoster } from '../useRoster';
@@ -43,7 +43,7 @@ export function useRosterPreview(team: Team, source: ImportSource) {
     () =>
       mapLoadable(allLoaded({ roster, invitations }), (stored) => {
         const pendingInvitations = stored.invitations.filter(
-          (invitation) => invitationStatusAt(invitation, openedAt) === 'sent',
+          (invitation) => getInvitationStatus(invitation, openedAt) === 'sent',
         );
         const options = getPreviewOptions(team, source, openedAt);
         return buildRosterPreview(

@@ -8,7 +8,7 @@ import type { Team } from '../../../data/teams/records';
 import { standingExplanations } from '../../../domain/account/standing';
 import { getEventRowLabels, getPlayerRowLabels } from '../../../domain/teams/import/previewLabels';
 import { shouldUpdateSimilar } from '../../../domain/teams/import/schedule/preview';
-import { playerName } from '../../../domain/teams/roster';
+import { formatPlayerName } from '../../../domain/teams/roster';
 import { counted } from '../../../domain/words';
 import { useStanding } from '../../../hooks/account/useStanding';
 import { useDevice } from '../../../hooks/handedIn';
@@ -101,7 +101,7 @@ export function RosterImportPreview({
           sourceName={source.name}
           preview={preview}
           getRowLabels={getPlayerRowLabels}
-          renderLeading={(player) => <Avatar name={playerName(player)} size={40} />}
+          renderLeading={(player) => <Avatar name={formatPlayerName(player)} size={40} />}
           invitationCount={invitedEmails.length}
           notificationControl={invitableEmails.length > 0 && invitationControl}
           onConfirm={() =>

@@ -6,6 +6,7 @@ import { AskYourParent } from '../../../components/family/AskYourParent';
 import { EventSummary } from '../../../components/teams/schedule/EventSummary';
 import { GameDayButtons } from '../../../components/teams/schedule/GameDayButtons';
 import { ManageEvent } from '../../../components/teams/schedule/ManageEvent';
+import { getCoverageError } from '../../../domain/media/coverage';
 import { canTakeAttendance } from '../../../domain/teams/schedule/attendance';
 import { getOwnPlayers, type EventView } from '../../../domain/teams/schedule/eventView';
 import { eventTitle } from '../../../domain/teams/schedule/title';
@@ -26,9 +27,6 @@ export function EventRoute({ route }: RouteProps<'Event'>) {
     </AwaitRecord>
   );
 }
-
-const canBeCovered = ({ event, now }: EventView) =>
-  event.kind === 'game' && event.status === 'scheduled' && !event.allDay && now < event.start;
 
 function EventPage({ view, isAdult }: { view: EventView; isAdult: boolean }) {
   const { navigate, goBack } = useAppNavigation();
@@ -63,7 +61,7 @@ function EventPage({ view, isAdult }: { view: EventView; isAdult: boolean }) {
     >
       <EventSummary view={view} onDirections={() => otherApps.directionsTo(event.location)} />
       {isAdult && <EventPlans view={view} />}
-      {canBeCovered(view) && getOwnPlayers(view).length > 0 && (
+      {getCoverageError(event, now) === null && getOwnPlayers(view).length > 0 && (
         <ListRow
           icon={Camera}
           title="Cover this game"

@@ -5,12 +5,11 @@ import {
   watchUpcomingEvents,
 } from '../../../api/teams/schedule/events';
 import type { Team } from '../../../data/teams/records';
-import { getOwnPlayers } from '../../../domain/teams/schedule/eventView';
 import { dayIn } from '../../../domain/time';
 import { useAccount } from '../../../hooks/account/useAccount';
 import { useScheduleExport } from '../../../hooks/teams/import/useSeasonExports';
 import { useIsStaff } from '../../../hooks/teams/schedule/useIsStaff';
-import { useRoster } from '../../../hooks/teams/useRoster';
+import { useOwnChildrenOnTeam } from '../../../hooks/teams/useOwnChildrenOnTeam';
 import { useLive } from '../../../hooks/useLive';
 import { useLivePages } from '../../../hooks/useLivePages';
 import { useNow } from '../../../hooks/useNow';
@@ -19,19 +18,19 @@ import { useAppNavigation } from '../../useAppNavigation';
 
 export function TeamSchedule({ team }: { team: Team }) {
   const { navigate } = useAppNavigation();
-  const { id: uid, child } = useAccount().user;
+  const uid = useAccount().user.id;
   const now = useNow();
   const [period, setPeriod] = useState<Period>(team.archivedAt ? 'past' : 'upcoming');
-  const source = period === 'past' ? watchPastEvents : watchUpcomingEvents;
-  const events = useLivePages((count) => source(team, dayIn(now, team.timeZone), count), 20);
-  const shown = period === 'past' ? events.data?.filter(({ start }) => start <= now) : events.data;
-  const roster = useRoster(child ? undefined : team.id).data ?? [];
-  const childIds = getOwnPlayers({ roster, uid }).map(({ childId }) => childId);
+  const watchEvents = period === 'past' ? watchPastEvents : watchUpcomingEvents;
+  const events = useLivePages((count) => watchEvents(team, dayIn(now, team.timeZone), count), 20);
+  const visibleEvents =
+    period === 'past' ? events.data?.filter(({ start }) => start <= now) : events.data;
+  const childIds = useOwnChildrenOnTeam(team).data?.map(({ id }) => id) ?? [];
   return (
     <ScheduleList
       team={team}
       period={period}
-      events={{ ...events, data: shown }}
+      events={{ ...events, data: visibleEvents }}
       scored={useLive(watchScoredEvents(team.id)).data ?? []}
       viewer={{ uid, childIds, isStaff: useIsStaff(team) }}
       now={now}

@@ -104,6 +104,7 @@ export function ImportPreviewScreen<Values>(props: ImportPreviewScreenProps<Valu
       <PreviewList
         preview={preview}
         header={header}
+        onAnswer={onAnswer}
         getRowLabels={props.getRowLabels}
         renderLeading={props.renderLeading}
       />

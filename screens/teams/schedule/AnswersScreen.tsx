@@ -14,7 +14,7 @@ import {
 } from '../../../components';
 import { toLoaded } from '../../../data/loadable';
 import { answerLabels, type Answer, type AnswerNote } from '../../../data/teams/schedule/records';
-import { playerName } from '../../../domain/teams/roster';
+import { formatPlayerName } from '../../../domain/teams/roster';
 import {
   getJoinedPlayers,
   type EventView,
@@ -66,8 +66,8 @@ export function AnswersScreen({ view, notes, onAnswer }: AnswersScreenProps) {
           const note = notes.find(({ childId }) => childId === player.childId);
           return (
             <ListRow
-              leading={<Avatar name={playerName(player)} size={36} />}
-              title={playerName(player)}
+              leading={<Avatar name={formatPlayerName(player)} size={36} />}
+              title={formatPlayerName(player)}
               trailing={<Badge label={replyLabels[reply]} tone={tones[reply]} />}
               onPress={isStaff && isOpen(event, now) ? () => setChosen(player) : undefined}
             >

@@ -1,6 +1,5 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Download from 'lucide-react-native/icons/download';
-import { useState } from 'react';
 import {
   Badge,
   IconButton,
@@ -17,13 +16,15 @@ import { EventRow } from '../../../components/teams/schedule/EventRow';
 import { allLoaded, mapLoadable, type Loadable, type Paged } from '../../../data/loadable';
 import type { RosterEntry } from '../../../data/teams/records';
 import type { AttendanceTotal, TeamEvent } from '../../../data/teams/schedule/records';
-import { playerName } from '../../../domain/teams/roster';
+import { formatPlayerName } from '../../../domain/teams/roster';
 import { sumMarkCounts, formatCounts, formatRate } from '../../../domain/teams/schedule/attendance';
 
 interface AttendanceOverviewProps {
   events: Paged<TeamEvent>;
   roster: Loadable<RosterEntry[]>;
   totals: Loadable<AttendanceTotal[]>;
+  grouping: AttendanceGrouping;
+  onGrouping: (grouping: AttendanceGrouping) => void;
   onEvent: (event: TeamEvent) => void;
   onPlayer: (player: RosterEntry) => void;
   onExport: () => Promise<void>;
@@ -31,14 +32,16 @@ interface AttendanceOverviewProps {
 
 const groupings = { event: 'By event', player: 'By player' } as const;
 
+export type AttendanceGrouping = keyof typeof groupings;
+
 export function AttendanceOverview({
   events,
   roster,
   totals,
+  grouping,
   ...actions
 }: AttendanceOverviewProps) {
-  const [grouping, setGrouping] = useState<keyof typeof groupings>('event');
-  const frame = {
+  const listProps = {
     header: (
       <Stack gap="sm">
         {totals.data && <AttendanceTiles counts={sumMarkCounts(totals.data)} />}
@@ -48,7 +51,7 @@ export function AttendanceOverview({
               label="View"
               options={optionsOf(groupings)}
               value={grouping}
-              onChange={setGrouping}
+              onChange={actions.onGrouping}
             />
           </Stack>
           <IconButton icon={Download} label="Export attendance" onPress={actions.onExport} />
@@ -78,7 +81,7 @@ export function AttendanceOverview({
     );
     return (
       <ListRow
-        title={playerName(player)}
+        title={formatPlayerName(player)}
         detail={formatCounts(counts)}
         trailing={<Text variant="heading">{formatRate(counts)}</Text>}
         onPress={() => actions.onPlayer(player)}
@@ -88,8 +91,8 @@ export function AttendanceOverview({
 
   const players = mapLoadable(allLoaded({ roster, totals }), (all) => all.roster);
   return grouping === 'event' ? (
-    <List {...frame} state={events} renderItem={renderEventRow} />
+    <List {...listProps} state={events} renderItem={renderEventRow} />
   ) : (
-    <List {...frame} state={players} renderItem={renderPlayerRow} />
+    <List {...listProps} state={players} renderItem={renderPlayerRow} />
   );
 }

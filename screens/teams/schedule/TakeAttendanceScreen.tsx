@@ -4,7 +4,7 @@ import { Button, List, optionsOf, Screen, Segmented, Stack, Text } from '../../.
 import { mapLoadable, type Loadable } from '../../../data/loadable';
 import type { RosterEntry } from '../../../data/teams/records';
 import { answerLabels, markLabels } from '../../../data/teams/schedule/records';
-import { playerName } from '../../../domain/teams/roster';
+import { formatPlayerName } from '../../../domain/teams/roster';
 import type { MarksByPlayer } from '../../../domain/teams/schedule/attendance';
 import { formatEventDays } from '../../../domain/teams/schedule/eventLabels';
 import type { EventView } from '../../../domain/teams/schedule/eventView';
@@ -29,14 +29,14 @@ export function TakeAttendanceScreen({ view, marks, saving, onMark }: TakeAttend
     return (
       <Stack gap="xs" style={{ marginBottom: space.sm }}>
         <Text variant="strong">
-          {playerName(player)}
+          {formatPlayerName(player)}
           <Text variant="detail" color="secondary">
             {player.jersey && ` · #${player.jersey}`}
             {answer && ` · said ${answerLabels[answer].toLowerCase()}`}
           </Text>
         </Text>
         <Segmented
-          label={playerName(player)}
+          label={formatPlayerName(player)}
           options={optionsOf(markLabels)}
           value={current}
           onChange={(mark) => onMark({ [player.id]: mark === current ? null : mark })}

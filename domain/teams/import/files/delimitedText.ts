@@ -7,21 +7,20 @@ import { hasContent, normalizeCell } from './cells';
 // The comma is last because it loses ties: dates and places contain commas in any file.
 const delimiters = ['\t', ';', '|', ','];
 const sampleRowCount = 40;
-
-function countSplitRows(text: string, delimiter: string): number {
-  const { data } = Papa.parse<string[]>(text, { delimiter, preview: sampleRowCount });
-  return data.filter((cells) => cells.length > 1).length;
-}
+const quotedText = '"[^"]*(?:""[^"]*)*"';
 
 /** Papa's own detection picks the comma when a title row precedes dates like `Tue, Mar 9, 2027`. */
 function selectDelimiter(text: string): string {
-  const counts = delimiters.map((delimiter) => countSplitRows(text, delimiter));
+  const lines = text.replace(new RegExp(quotedText, 'g'), '').split('\n', sampleRowCount);
+  const counts = delimiters.map(
+    (delimiter) => lines.filter((line) => line.includes(delimiter)).length,
+  );
   return delimiters[counts.indexOf(Math.max(...counts))] ?? ',';
 }
 
 /** Papa treats a quote as literal text when a space precedes it, as in `a, "b, c"`. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
-  const quotedCell = new RegExp(`(^|[${delimiter}\\n]) *("[^"]*(?:""[^"]*)*")`, 'g');
+  const quotedCell = new RegExp(`(^|[${delimiter}\\n]) *(${quotedText})`, 'g');
   return text.replace(quotedCell, '$1$2');
 }
 

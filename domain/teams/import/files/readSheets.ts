@@ -3,7 +3,6 @@ import { Refusal } from '../../../../data/refusal';
 import { maxImportBytes } from '../../../../data/teams/import/limits';
 import type { ImportFile, Sheet } from '../../../../data/teams/import/preview';
 import { parseDelimitedText } from './delimitedText';
-import { parseWorkbook } from './workbook';
 
 const workbookExtension = /\.(xls[xm]?|ods|numbers)$/i;
 
@@ -38,6 +37,8 @@ export function readSheetsFromText(text: string): Sheet[] {
 export async function readSheetsFromFile(file: ImportFile): Promise<Sheet[]> {
   assertWithinSizeLimit(file.byteCount);
   const bytes = await file.readBytes();
-  if (workbookExtension.test(file.name)) return requireNonEmptySheets(await parseWorkbook(bytes));
-  return readSheetsFromText(decodeUtf8(bytes));
+  if (!workbookExtension.test(file.name)) return readSheetsFromText(decodeUtf8(bytes));
+  // Loaded on demand, to keep the XLSX libraries out of the initial web bundle.
+  const { parseWorkbook } = await import('./workbook');
+  return requireNonEmptySheets(await parseWorkbook(bytes));
 }

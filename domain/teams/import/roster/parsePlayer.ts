@@ -97,10 +97,10 @@ export function parsePlayer(cells: RosterCells, currentYear: number): RowOutcome
   }
   const values = {
     firstName,
-    lastInitial: lastName,
+    lastInitial: lastName.normalize('NFKC'),
     jersey: cells.jersey.normalize('NFKC').replace(/\.0+$|^tb[ad]$/i, ''),
     birthYear: parseBirthYear(cells.birthDate, currentYear),
-    emails: parseEmails(cells.email),
+    emails: parseEmails(cells.email).sort(),
   };
   const player = validateRow(importedPlayer, values, propertyLabels);
   const identityKey = [

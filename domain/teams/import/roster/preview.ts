@@ -9,8 +9,14 @@ import type {
 } from '../../../../data/teams/import/preview';
 import type { Invitation, RosterEntry } from '../../../../data/teams/records';
 import { unique } from '../../../lists';
-import { maxPlayers, playerName } from '../../roster';
-import { buildBlockedPreview, parseRows, sortByLine, type ParsedRow } from '../parseRows';
+import { maxPlayers, formatPlayerName } from '../../roster';
+import {
+  buildBlockedPreview,
+  getDataCells,
+  parseRows,
+  sortByLine,
+  type ParsedRow,
+} from '../parseRows';
 import { buildTeamQuestion, getNameKey, teamRequiredMessage } from '../questions';
 import { buildTable } from '../table';
 import { parsePlayer, type ParsedPlayer, type RosterCells } from './parsePlayer';
@@ -61,7 +67,7 @@ export function buildRosterPreview(
   { answers, teamName, today }: PreviewOptions,
 ): RosterPreview {
   const table = buildTable(sheets, rosterFieldSpecs, answers);
-  const allCells = table.rows.filter((row) => !row.isRepeatedHeader).map((row) => row.cells);
+  const allCells = getDataCells(table.rows);
   const teamQuestion = buildTeamQuestion(
     allCells.map(({ team }) => [team]),
     teamName,
@@ -95,7 +101,7 @@ export function buildRosterPreview(
   for (const [index, { action, values, changeSummary }] of plan.entries()) {
     const line = uniqueRows[index]?.line ?? 0;
     if (action === 'ambiguous') {
-      const message = `It isn’t clear which ${playerName(values)} this is. Give each the same last initial and jersey as on the roster.`;
+      const message = `It isn’t clear which ${formatPlayerName(values)} this is. Give each the same last initial and jersey as on the roster.`;
       problems.push({ line, message });
     } else {
       rows.push({ line, action, values, changeSummary });

@@ -106,7 +106,9 @@ export function splitDateRange(cell: string): [first: string, last: string] {
       return [`${month}${firstDay}${year}`, `${month}${lastDay}${year}`];
     }
   }
-  const [first = '', last = '', ...extra] = cell.split(/[-–—]| to | through /i);
+  // A hyphen separates a range only when nothing else does, since ISO dates contain hyphens.
+  const separator = / - |[–—]| to | through /i.exec(cell)?.[0] ?? '-';
+  const [first = '', last = '', ...extra] = cell.split(separator);
   const firstParts = parseDateParts(first, 'monthFirst');
   const lastParts = parseDateParts(last, 'monthFirst');
   if (!firstParts || !lastParts || extra.length > 0) return [cell, ''];

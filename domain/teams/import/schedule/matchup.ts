@@ -95,7 +95,8 @@ export function parseMatchup(cells: ScheduleCells, teamKey: string): Matchup & {
   const statedKind = findKind(cells.kind);
   if (statedKind) return { ...matchup, kind: statedKind };
 
-  const kind = matchup.opponent ? 'game' : (findKind(matchup.name) ?? 'practice');
+  const defaultKind = matchup.homeOrAway ? 'game' : 'practice';
+  const kind = matchup.opponent ? 'game' : (findKind(matchup.name) ?? defaultKind);
   // A type without an EventKind, such as `Picture day`, is kept as the name.
   const name = matchup.name || (matchup.opponent ? '' : collapseWhitespace(cells.kind));
   return { ...matchup, kind, name: folded(name) === folded(eventKindLabels[kind]) ? '' : name };

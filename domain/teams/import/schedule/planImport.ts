@@ -1,9 +1,10 @@
 /** Matches imported rows to stored events. The preview and the server run the same plan. */
 import type { ImportedEvent } from '../../../../data/teams/import/calls';
+import type { Team } from '../../../../data/teams/records';
 import type { EventFields } from '../../../../data/teams/schedule/eventFields';
 import type { TeamEvent } from '../../../../data/teams/schedule/records';
 import { formatResult } from '../../schedule/results';
-import { applyCancellation, applyEdit, applyRestoration } from '../../schedule/revisions';
+import { applyCancellation, applyEdit, applyRestoration, newEvent } from '../../schedule/revisions';
 import { toEventDetails, toEventFieldsInZone } from '../../schedule/wallClock';
 import { addMatches } from '../matching';
 import { getNameKey } from '../questions';
@@ -32,6 +33,20 @@ const serializeFields = (fields: EventFields): string =>
 /** Identifies a row's content. An event with this `importKey` keeps any later manual edits. */
 export const getImportKey = ({ fields, status, result }: ImportedEvent): string =>
   [serializeFields(fields), status, result?.us, result?.them].join('|');
+
+export const buildImportedEvent = (
+  id: string,
+  team: Pick<Team, 'id' | 'timeZone'>,
+  values: ImportedEvent,
+): TeamEvent =>
+  newEvent({
+    ...toEventDetails(values.fields, team.timeZone),
+    id,
+    teamId: team.id,
+    status: values.status ?? 'scheduled',
+    result: values.result,
+    importKey: getImportKey(values),
+  });
 
 /** A game is identified by its opponent, and any other event by its name. */
 const getSubjectKey = ({ kind, opponent, name }: EventFields): string =>

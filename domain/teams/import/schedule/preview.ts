@@ -10,7 +10,13 @@ import type {
 } from '../../../../data/teams/import/preview';
 import type { TeamEvent } from '../../../../data/teams/schedule/records';
 import { counted } from '../../../words';
-import { buildBlockedPreview, parseRows, sortByLine, type ParsedRow } from '../parseRows';
+import {
+  buildBlockedPreview,
+  getDataCells,
+  parseRows,
+  sortByLine,
+  type ParsedRow,
+} from '../parseRows';
 import { buildTable } from '../table';
 import { findKind } from './matchup';
 import { parseEvent } from './parseEvent';
@@ -43,11 +49,18 @@ function removeDuplicateRows(rows: ParsedRow<ImportedEvent>[]) {
   return { uniqueRows: [...rowsByKey.values()], duplicates };
 }
 
-function listRowAssumptions(events: ImportedEvent[]): string[] {
+function listRowAssumptions(events: ImportedEvent[], hasKindColumn: boolean): string[] {
   const assumptions: string[] = [];
   const fields = events.map((event) => event.fields);
-  if (fields.some(({ kind, name }) => kind === 'practice' && name && !findKind(name))) {
-    assumptions.push('Anything that isn’t a game, tournament or camp is added as a practice.');
+  const practices = fields.filter(({ kind }) => kind === 'practice');
+  const hasOnlyPractices = practices.length > 0 && practices.length === fields.length;
+  if (
+    (hasOnlyPractices && !hasKindColumn) ||
+    practices.some(({ name }) => name && !findKind(name))
+  ) {
+    assumptions.push(
+      'Lines with no opponent are added as practices, unless they name a game, tournament or camp.',
+    );
   }
   if (fields.some(({ allDay }) => allDay)) {
     assumptions.push('Events without a start time are added for the whole day.');
@@ -68,7 +81,7 @@ export function buildSchedulePreview(
     ...row,
     cells: separateTimingCells(row.cells, timeZone),
   }));
-  const allCells = tableRows.filter((row) => !row.isRepeatedHeader).map((row) => row.cells);
+  const allCells = getDataCells(tableRows);
   if (!allCells.some(({ date }) => date)) {
     return buildBlockedPreview(table, 'No dates were found. Choose which column holds the date.');
   }
@@ -91,11 +104,12 @@ export function buildSchedulePreview(
   const questions = [...table.questions, ...team.questions, ...timing.questions];
   if (plan.similarCount > 0) questions.push(buildSimilarQuestion(plan.similarCount, updateSimilar));
 
+  const hasKindColumn = table.columns.some(({ field }) => field === 'kind');
   return {
     headerLine: table.headerLine,
     columns: table.columns,
     questions,
-    assumptions: [...timing.assumptions, ...listRowAssumptions(events)],
+    assumptions: [...timing.assumptions, ...listRowAssumptions(events, hasKindColumn)],
     rows: plan.plannedEvents.map(({ action, values, changeSummary }, index) => ({
       line: uniqueRows[index]?.line ?? 0,
       action,

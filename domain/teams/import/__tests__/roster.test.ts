@@ -1,0 +1,105 @@
+import { range } from '../../../lists';
+import { getActions, previewRoster } from './helpers';
+
+const getPlayers = (preview) => preview.rows.map((row) => row.values);
+
+const buildEntry = (fields) => ({
+  id: 'ava',
+  childId: null,
+  firstName: 'Ava',
+  lastInitial: 'S',
+  birthYear: null,
+  jersey: '',
+  ...fields,
+});
+
+describe('parsing', () => {
+  test.each([
+    ['Ava Stone', 'Ava', 'S'],
+    ['Stone, Ava', 'Ava', 'S'],
+    ['Mary Kate Olsen', 'Mary Kate', 'O'],
+    ['Juan de la Cruz', 'Juan', 'D'],
+    ['Theo Banks Jr.', 'Theo', 'B'],
+    ['Ava', 'Ava', ''],
+    ['Ava Ｓtone', 'Ava', 'S'],
+  ])('splits the name %s', (name, firstName, lastInitial) => {
+    expect(getPlayers(previewRoster(['#;Player', `#7;${name}`]))).toMatchObject([
+      { firstName, lastInitial, jersey: '7' },
+    ]);
+  });
+
+  test('takes the guardians’ addresses and not the child’s', () => {
+    const preview = previewRoster([
+      'Parent First Name,Player First Name,Player Email,Contact 1 Email,Contact 2 Email',
+      'Pat,Ava,ava@example.com,Pat Stone <PAT@example.com>,a@example.com; b@example.com',
+    ]);
+    expect(preview.invitations).toEqual(['a@example.com', 'b@example.com', 'pat@example.com']);
+  });
+
+  test('merges the lines of one player', () => {
+    const preview = previewRoster([
+      'Name,Email',
+      'Ava Stone,a@example.com',
+      'ava stone,b@example.com',
+    ]);
+    expect(getPlayers(preview)).toMatchObject([{ emails: ['a@example.com', 'b@example.com'] }]);
+  });
+
+  test('keeps two players who share a first name and initial', () => {
+    expect(getActions(previewRoster(['Name', 'Ava Stone', 'Ava Smith']))).toEqual(['add', 'add']);
+  });
+
+  test('skips staff and other teams', () => {
+    const preview = previewRoster([
+      'Name,Team,Role',
+      'Ava Stone,Cedar Hawks,Player',
+      'Jo Park,Cedar Hawks,Head Coach',
+      'Eli Ross,Otters,Player',
+    ]);
+    expect(getPlayers(preview)).toMatchObject([{ firstName: 'Ava' }]);
+  });
+
+  test.each([
+    [',7,,', 'The first name is missing'],
+    ['Ava,seven,,', 'Jersey: Enter a number'],
+    ['Ava,,4/2/1985,', 'aged up to 18'],
+    ['Ava,,soon,', 'isn’t a birth date'],
+    ['Ava,,,pat@example', '“pat@example” isn’t an email address'],
+  ])('reports the line %s', (row, expected) => {
+    const { problems } = previewRoster(['Name,Jersey,DOB,Email', 'Eli,,4/2/17,', row]);
+    expect(problems).toEqual([{ line: 3, message: expect.stringContaining(expected) }]);
+  });
+
+  test('blocks a roster of more than 250 players', () => {
+    const lines = ['Name,Jersey', ...range(251).map((index) => `Ava,${index}`)];
+    expect(previewRoster(lines).blockingError).toContain('up to 250 players');
+  });
+});
+
+describe('matching', () => {
+  const lines = ['Name,Jersey,Email', 'Ava Stone,7,pat@example.com'];
+
+  test('a new jersey changes the stored player', () => {
+    expect(previewRoster(lines, { roster: [buildEntry({ jersey: '4' })] }).rows).toMatchObject([
+      { action: 'change', changeSummary: 'Jersey is now 7.' },
+    ]);
+  });
+
+  test('a line that fits two stored players is reported', () => {
+    const preview = previewRoster(lines, { roster: [buildEntry(), buildEntry({ id: 'other' })] });
+    expect(preview).toMatchObject({ rows: [], problems: [{ line: 2 }], invitations: [] });
+  });
+
+  test('a family that has joined is not invited', () => {
+    expect(
+      previewRoster(lines, { roster: [buildEntry({ childId: 'child' })] }).invitations,
+    ).toEqual([]);
+  });
+
+  test('an address with a pending invitation is not invited again', () => {
+    const pendingInvitations = [{ email: 'pat@example.com', playerIds: ['ava'] }];
+    expect(
+      previewRoster(lines, { roster: [buildEntry()], pendingInvitations }).invitations,
+    ).toEqual([]);
+  });
+});

@@ -1,0 +1,87 @@
+import { getDayFromToday } from '../../support/dates';
+import { expect, test } from '../../support/browser';
+import { addEvent } from '../../support/schedule';
+import { newFamilyOn, newTeam } from '../../support/teams';
+
+test('a coach repeats a practice, a parent answers, and the coach moves the series', async ({
+  open,
+}) => {
+  const team = await newTeam();
+  const family = await newFamilyOn(team, { children: ['Robin', 'Sky'] });
+  const path = `/team/${team.id}?tab=schedule`;
+
+  const coach = await open(team.coach, { path });
+  await coach.tap('Add event');
+  await coach.pickDate('Date', getDayFromToday(2));
+  await coach.pickTime('Starts', '18:00');
+  await coach.pickTime('Ends', '19:15');
+  await coach.choose('Repeat weekly');
+  await coach.pickDate('Until', getDayFromToday(16));
+  await coach.fill({ Place: 'Cedar Park Field 2' });
+  await coach.audit('event-form');
+  await coach.tap('Add to schedule');
+  await coach.expectText('3 events added');
+
+  const parent = await open(family, { path });
+  await parent.text('Needs an answer').first().click();
+  const robinAnswers = parent.control('radiogroup', 'Is Robin going?');
+  await robinAnswers.getByRole('radio', { name: 'Going', exact: true }).click();
+  await parent.tap('Add a note about Robin');
+  await parent.fill({ Note: 'Ten minutes late' });
+  await parent.tap('Save note');
+  await parent.expectText('To the coaches: Ten minutes late');
+
+  await coach.text('1 going · 1 no answer').click();
+  await coach.tap('Nudge their families');
+  await coach.expectText('Nudged at');
+  await coach.audit('event-coach');
+  await coach.tap('See everyone');
+  await coach.expectText('Ten minutes late');
+  await coach.audit('event-answers');
+  await coach.tap('Back');
+
+  await coach.tap('Edit event');
+  await coach.choose('This and all that follow');
+  await coach.fill({ Place: 'Brushy Creek Gym' });
+  await coach.tap('Save changes');
+  await parent.expectText('Place is now Brushy Creek Gym (was Cedar Park Field 2).');
+  await parent.audit('event-parent');
+  await parent.tap('Back');
+  await expect(parent.text('Brushy Creek Gym')).toHaveCount(3);
+});
+
+test('a coach records a result and attendance, and a parent sees their child’s rate', async ({
+  open,
+}) => {
+  const team = await newTeam();
+  const family = await newFamilyOn(team);
+  await newFamilyOn(team, { children: ['Sky'] });
+  await addEvent(team.coach, team.id, { day: getDayFromToday(-1) });
+
+  const coach = await open(team.coach, { path: `/team/${team.id}?tab=schedule` });
+  await coach.choose('Past');
+  await coach.tap('Game vs. Río Rovers');
+  await coach.tap('Record result');
+  await coach.fill({ [team.name]: '3', 'Río Rovers': '1' });
+  await coach.tap('Save result');
+  await coach.expectText('Won 3–1');
+
+  await coach.tap('Take attendance');
+  await coach.tap('All present');
+  await coach.control('radiogroup', 'Sky').getByRole('radio', { name: 'Absent' }).click();
+  await coach.expectText('2 of 2 marked · Saved');
+  await coach.audit('take-attendance');
+  await coach.tap('Back');
+  await coach.tap('Back');
+  await coach.expectText('Won 3–1', 'Tied');
+  await coach.audit('schedule-tab');
+  await coach.tab('Attendance');
+  await coach.choose('By player');
+  await coach.expectText('50%', '0 present · 1 absent');
+  await coach.audit('attendance-tab');
+
+  const parent = await open(family, { path: `/team/${team.id}?tab=attendance` });
+  await parent.tap('Full history');
+  await parent.expectText('Robin’s attendance', '100%', 'Game vs. Río Rovers');
+  await parent.audit('attendance-history');
+});

@@ -1,0 +1,112 @@
+import { expectRefusal, readStored } from '../../support/backend';
+import { getDayFromToday } from '../../support/dates';
+import { addChild, freshId } from '../../support/people';
+import { addEvent, readNoticesByPath } from '../../support/schedule';
+import { invite, newFamilyOn, newTeam } from '../../support/teams';
+
+let team, coach, parent, otherParent;
+
+beforeAll(async () => {
+  team = await newTeam();
+  coach = team.coach;
+  parent = await newFamilyOn(team);
+  otherParent = await newFamilyOn(team, { children: ['Sky'] });
+});
+
+async function addPlayer() {
+  const playerId = freshId();
+  await coach.call('savePlayer', {
+    teamId: team.id,
+    playerId,
+    firstName: 'June',
+    lastInitial: '',
+    jersey: '',
+  });
+  return playerId;
+}
+
+const addPastEvent = () => addEvent(coach, team.id, { day: getDayFromToday(-1) });
+const markPlayer = (eventId, playerId, mark) =>
+  coach.call('markAttendance', { eventId, marks: [{ playerId, mark }] });
+
+describe('answers', () => {
+  test('concurrent answers of two families are both stored', async () => {
+    const eventId = await addEvent(coach, team.id);
+    await Promise.all([
+      parent.call('answerEvent', { eventId, childId: parent.childId, answer: 'going' }),
+      otherParent.call('answerEvent', { eventId, childId: otherParent.childId, answer: 'maybe' }),
+    ]);
+    expect((await readStored('events', eventId)).answers).toEqual({
+      [parent.childId]: 'going',
+      [otherParent.childId]: 'maybe',
+    });
+  });
+
+  test('a parent cannot answer for another family’s child', async () => {
+    const eventId = await addEvent(coach, team.id);
+    await expectRefusal(
+      'not-found',
+      parent.call('answerEvent', { eventId, childId: otherParent.childId, answer: 'going' }),
+    );
+  });
+
+  test('a past event takes no answer', async () => {
+    const eventId = await addPastEvent();
+    await expectRefusal(
+      'event-closed',
+      parent.call('answerEvent', { eventId, childId: parent.childId, answer: 'going' }),
+    );
+  });
+
+  test('a repeated nudge reaches only the unanswered families, once', async () => {
+    const eventId = await addEvent(coach, team.id);
+    await parent.call('answerEvent', { eventId, childId: parent.childId, answer: 'going' });
+    await coach.call('nudgeUnanswered', { eventId });
+    await coach.call('nudgeUnanswered', { eventId });
+    expect(await readNoticesByPath(parent, `/event/${eventId}`)).toHaveLength(0);
+    expect(await readNoticesByPath(otherParent, `/event/${eventId}`)).toHaveLength(1);
+  });
+});
+
+describe('marks', () => {
+  let eventId, playerId;
+
+  beforeEach(async () => {
+    [eventId, playerId] = await Promise.all([addPastEvent(), addPlayer()]);
+    await markPlayer(eventId, playerId, 'present');
+  });
+
+  test.each([
+    ['present', { present: 1, absent: 0, excused: 0 }],
+    ['excused', { present: 0, absent: 0, excused: 1 }],
+    [null, { present: 0, absent: 0, excused: 0 }],
+  ])('marking again as %s replaces the first mark in the totals', async (mark, expected) => {
+    await markPlayer(eventId, playerId, mark);
+    expect(await readStored('attendanceTotals', playerId)).toMatchObject(expected);
+  });
+
+  test('deleting the event removes its marks from the totals', async () => {
+    await coach.call('deleteEvent', { eventId });
+    expect(await readStored('attendanceTotals', playerId)).toMatchObject({ present: 0 });
+  });
+
+  test('a mark from before the family joined becomes the child’s', async () => {
+    const childId = await addChild(parent, { firstName: 'June' });
+    const token = await invite(team, parent.email, { playerIds: [playerId] });
+    await parent.call('acceptInvitation', { token, children: [{ childId, playerId }] });
+    expect(await readStored('attendance', `${eventId}_${playerId}`)).toMatchObject({ childId });
+  });
+
+  test('a future event takes no marks', async () => {
+    await expectRefusal(
+      'no-attendance-yet',
+      markPlayer(await addEvent(coach, team.id), playerId, 'present'),
+    );
+  });
+
+  test('a player of another team cannot be marked', async () => {
+    const otherTeam = await newTeam({ coach });
+    const otherEventId = await addEvent(coach, otherTeam.id, { day: getDayFromToday(-1) });
+    await expectRefusal('not-found', markPlayer(otherEventId, playerId, 'absent'));
+  });
+});
