@@ -32,7 +32,7 @@ export function buildChildParticipants(
  * while the two sides share no team, or a child lacks the login or the permission.
  */
 export async function loadChildSpec(
-  tx: Transaction,
+  tx: Transaction | undefined,
   childIds: string[],
   staffId: string | null,
 ): Promise<ConversationSpec> {

@@ -4,7 +4,7 @@ import { collection, pagesOf, read, ref } from '../core/store';
 import { onWrite } from '../core/trigger';
 import { buildBookingSpec } from './bookingThread';
 import { loadChildSpec } from './childConversations';
-import { listParticipants, saveConversation, type SpecLoader } from './saveConversation';
+import { listParticipants, syncConversation, type SpecLoader } from './saveConversation';
 import { loadTeamSpec } from './teamConversations';
 
 const pageSize = 50;
@@ -22,7 +22,7 @@ const loadCurrentSpec: SpecLoader = async (tx, existing) => {
 
 /** Recomputes a conversation of any kind from the users and records that it derives from. */
 export const reconcileConversation = (context: Context, { id }: Conversation): Promise<void> =>
-  saveConversation(context, id, loadCurrentSpec);
+  syncConversation(context, id, loadCurrentSpec);
 
 /** Calls `callback` for every conversation whose array `field` contains `id`. */
 export async function forEachConversation(

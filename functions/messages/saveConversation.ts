@@ -25,7 +25,7 @@ export interface ConversationSpec
 
 /** Resolves to null to leave the conversation unchanged. */
 export type SpecLoader = (
-  tx: Transaction,
+  tx: Transaction | undefined,
   existing: Conversation | undefined,
 ) => Promise<ConversationSpec | null>;
 
@@ -43,7 +43,7 @@ export const listUserIds = (participants: Participant[]): string[] =>
   unique(participants.map(({ userId }) => userId));
 
 /** Loads the participants' details, leaving out deleted users and barred pros. */
-async function loadActiveMembers({ now }: Context, participants: Participant[], tx: Transaction) {
+async function loadActiveMembers({ now }: Context, participants: Participant[], tx?: Transaction) {
   const [users, pros] = await Promise.all([
     readByIds('users', listUserIds(participants), tx),
     readByIds('proProfiles', listUserIds(participants.filter(({ role }) => role === 'pro')), tx),
@@ -62,7 +62,7 @@ async function loadActiveMembers({ now }: Context, participants: Participant[], 
 }
 
 /** Ignores a block between two guardians, which must not close their child's conversation. */
-async function hasBlockBetween(members: Map<string, Member>, tx: Transaction) {
+async function hasBlockBetween(members: Map<string, Member>, tx?: Transaction) {
   const blocks = await readAll(
     collection('blocks').where('ownerId', 'in', [...members.keys()]),
     tx,
@@ -77,7 +77,7 @@ async function hasBlockBetween(members: Map<string, Member>, tx: Transaction) {
 async function getClosedReason(
   spec: ConversationSpec,
   members: Map<string, Member>,
-  tx: Transaction,
+  tx?: Transaction,
 ) {
   if (spec.isEnded) return 'ended';
   if (spec.kind === 'group' || spec.kind === 'announcement') return null;
@@ -88,6 +88,35 @@ async function getClosedReason(
   return (await hasBlockBetween(members, tx)) ? 'blocked' : null;
 }
 
+/** Returns the stored conversation and its replacement, or null if no write is needed. */
+async function computeChange(context: Context, id: string, loadSpec: SpecLoader, tx?: Transaction) {
+  const existing = await read(ref('conversations', id), tx);
+  const spec = await loadSpec(tx, existing);
+  if (!spec) return null;
+  const { kind, refId = null, title = '', permission = null, childIds = [] } = spec;
+  const { activeMembers, barredIds } = await loadActiveMembers(context, spec.participants, tx);
+  const namedMembers = [...activeMembers].filter(
+    ([, { role }]) => kind !== 'announcement' || role !== 'child',
+  );
+  const members = { ...existing?.members, ...Object.fromEntries(namedMembers) };
+  const updated: Conversation = {
+    id,
+    kind,
+    refId,
+    title,
+    permission,
+    childIds,
+    members,
+    barredIds,
+    memberIds: [...activeMembers.keys()],
+    referencedIds: unique([...Object.keys(members), ...childIds]).sort(),
+    closedReason: await getClosedReason(spec, activeMembers, tx),
+    lastMessage: existing?.lastMessage ?? null,
+    activeAt: existing?.activeAt ?? context.now,
+  };
+  return isDeepStrictEqual(existing, updated) ? null : { existing, updated };
+}
+
 /** Creates or updates the conversation `id` in a transaction. Idempotent. */
 export async function saveConversation(
   context: Context,
@@ -95,32 +124,20 @@ export async function saveConversation(
   loadSpec: SpecLoader,
 ): Promise<void> {
   const removedIds = await db.runTransaction(async (tx) => {
-    const existing = await read(ref('conversations', id), tx);
-    const spec = await loadSpec(tx, existing);
-    if (!spec) return [];
-    const { kind, refId = null, title = '', permission = null, childIds = [] } = spec;
-    const { activeMembers, barredIds } = await loadActiveMembers(context, spec.participants, tx);
-    const namedMembers = [...activeMembers].filter(
-      ([, { role }]) => kind !== 'announcement' || role !== 'child',
-    );
-    const members = { ...existing?.members, ...Object.fromEntries(namedMembers) };
-    const conversation: Conversation = {
-      id,
-      kind,
-      refId,
-      title,
-      permission,
-      childIds,
-      members,
-      barredIds,
-      memberIds: [...activeMembers.keys()],
-      referencedIds: unique([...Object.keys(members), ...childIds]).sort(),
-      closedReason: await getClosedReason(spec, activeMembers, tx),
-      lastMessage: existing?.lastMessage ?? null,
-      activeAt: existing?.activeAt ?? context.now,
-    };
-    if (!isDeepStrictEqual(existing, conversation)) tx.set(ref('conversations', id), conversation);
-    return existing?.memberIds.filter((userId) => !activeMembers.has(userId)) ?? [];
+    const change = await computeChange(context, id, loadSpec, tx);
+    if (!change) return [];
+    const { existing, updated } = change;
+    tx.set(ref('conversations', id), updated);
+    return existing?.memberIds.filter((userId) => !updated.memberIds.includes(userId)) ?? [];
   });
   await clearUnreadState(id, removedIds);
+}
+
+/** Like `saveConversation`, but takes no locks when the conversation is already up to date. */
+export async function syncConversation(
+  context: Context,
+  id: string,
+  loadSpec: SpecLoader,
+): Promise<void> {
+  if (await computeChange(context, id, loadSpec)) await saveConversation(context, id, loadSpec);
 }

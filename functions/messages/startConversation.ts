@@ -1,5 +1,6 @@
 import { adultRoles, isProRole, type User } from '../../data/account/records';
 import { Refusal } from '../../data/refusal';
+import { hasPermission } from '../../domain/messages/access';
 import { digest } from '../core/digest';
 import { handler } from '../core/handler';
 import { collection, notFound, read, readAll, ref } from '../core/store';
@@ -60,6 +61,8 @@ export const startConversation = handler(
       readRelationships(caller, recipient),
       read(ref('conversations', conversationId)),
     ]);
+    if (existing && !hasPermission(caller, existing.permission)) throw unrelatedError;
+
     // An existing thread opens even if it is closed: the screen explains why.
     const hasBecomeParent =
       knownRelationship?.ownRole === 'family' && existing?.members[caller.id]?.role === 'pro';

@@ -5,13 +5,13 @@ import { chunked, unique } from '../../domain/lists';
 import type { Context } from '../core/context';
 import { collection, read, readAll, readByIds, ref } from '../core/store';
 import { buildChildParticipants, loadChildSpec } from './childConversations';
-import { buildParticipants, saveConversation, type ConversationSpec } from './saveConversation';
+import { buildParticipants, syncConversation, type ConversationSpec } from './saveConversation';
 
 const maxDisjunctionCount = 30;
 
 /** Returns the spec of a team's adult chat (`kind` is `group`) or of its announcements. */
 export async function loadTeamSpec(
-  tx: Transaction,
+  tx: Transaction | undefined,
   teamId: string,
   kind: Conversation['kind'],
 ): Promise<ConversationSpec> {
@@ -40,7 +40,7 @@ async function syncChildConversations(context: Context, childIds: string[]) {
     const conversations = await readAll(directQuery.where('childIds', 'array-contains-any', chunk));
     await Promise.all(
       conversations.map((conversation) =>
-        saveConversation(context, conversation.id, (tx) =>
+        syncConversation(context, conversation.id, (tx) =>
           loadChildSpec(tx, conversation.childIds, conversation.refId),
         ),
       ),
@@ -58,8 +58,8 @@ export async function syncTeamConversations(context: Context, teamId: string): P
   const childIds = unique([team, announcements].flatMap((record) => record?.childIds ?? []));
   await syncChildConversations(context, childIds);
   await Promise.all([
-    saveConversation(context, getTeamChatId(teamId), (tx) => loadTeamSpec(tx, teamId, 'group')),
-    saveConversation(context, getAnnouncementsId(teamId), (tx) =>
+    syncConversation(context, getTeamChatId(teamId), (tx) => loadTeamSpec(tx, teamId, 'group')),
+    syncConversation(context, getAnnouncementsId(teamId), (tx) =>
       loadTeamSpec(tx, teamId, 'announcement'),
     ),
   ]);
