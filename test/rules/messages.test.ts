@@ -1,0 +1,376 @@
+import { deleteField, serverTimestamp } from 'firebase/firestore';
+import { noPermissions } from '../../data/family/records';
+import { messagingPermissions } from '../../data/messages/records';
+import { newUser } from '../../functions/account/newUser';
+import { ref } from '../../functions/core/store';
+import { endTrial, freshId, newAdmin, newPro } from '../support/people';
+import { assertFails, assertSucceeds, getFirestoreAs } from '../support/rules';
+
+async function createUser(fields) {
+  const uid = freshId();
+  await ref('users', uid).create(
+    newUser({ id: uid, name: 'Pat Lee', createdAt: new Date(), ...fields }),
+  );
+  return { uid };
+}
+
+const createParent = () => createUser({ role: 'parent' });
+
+function createChild(grantedPermissions) {
+  const granted = Object.fromEntries(grantedPermissions.map((permission) => [permission, true]));
+  const permissions = { ...noPermissions, ...granted };
+  return createUser({ role: 'child', child: { childId: freshId(), permissions } });
+}
+
+/** Writes a conversation directly, so that only the rules stand between a member and its data. */
+async function createConversation(peopleByRole, fields = {}) {
+  const id = freshId();
+  const members = Object.fromEntries(
+    Object.entries(peopleByRole).map(([role, { uid }]) => [
+      uid,
+      { name: 'Pat Lee', photoUrl: null, childId: null, role },
+    ]),
+  );
+  await ref('conversations', id).create({
+    kind: 'direct',
+    refId: null,
+    title: '',
+    members,
+    memberIds: Object.keys(members),
+    barredIds: [],
+    childIds: [],
+    referencedIds: [],
+    permission: null,
+    closedReason: null,
+    lastMessage: null,
+    activeAt: new Date(),
+    ...fields,
+  });
+  return id;
+}
+
+const getMessageRef = (person, conversationId, messageId) =>
+  getFirestoreAs(person).doc(`conversations/${conversationId}/messages/${messageId}`);
+
+const sendMessage = (person, conversationId, { id = freshId(), ...fields } = {}) =>
+  getMessageRef(person, conversationId, id).set({
+    conversationId,
+    senderId: person.uid,
+    body: 'Hello',
+    mediaUrl: null,
+    sentAt: serverTimestamp(),
+    ...fields,
+  });
+
+const getConversation = (person, id) => getFirestoreAs(person).doc(`conversations/${id}`).get();
+
+const listMessages = (person, id) =>
+  getFirestoreAs(person).collection(`conversations/${id}/messages`).get();
+
+const queryByMember = (person, member) =>
+  getFirestoreAs(person)
+    .collection('conversations')
+    .where('memberIds', 'array-contains', member.uid);
+
+let parent, stranger, coach, admin, directId, announcementsId;
+
+beforeAll(async () => {
+  [parent, stranger, coach, admin] = await Promise.all([
+    createParent(),
+    createParent(),
+    newPro('coach'),
+    newAdmin(),
+  ]);
+  directId = await createConversation({ family: parent, pro: coach });
+  announcementsId = await createConversation(
+    { family: parent, pro: coach },
+    { kind: 'announcement', permission: 'announcements' },
+  );
+});
+
+describe('conversations', () => {
+  test.each([
+    ['conversation', getConversation],
+    ['messages', listMessages],
+  ])('only a member reads the %s', async (_, readAs) => {
+    await assertSucceeds(readAs(parent, directId));
+    for (const person of [stranger, admin, null]) await assertFails(readAs(person, directId));
+  });
+
+  test('a user lists only their own conversations', async () => {
+    await assertSucceeds(queryByMember(parent, parent).get());
+    await assertFails(queryByMember(stranger, parent).get());
+  });
+
+  test('no client creates, updates or deletes a conversation', async () => {
+    const conversations = getFirestoreAs(parent).collection('conversations');
+    await assertFails(conversations.doc(freshId()).set({ memberIds: [parent.uid] }));
+    await assertFails(conversations.doc(directId).update({ title: 'Renamed' }));
+    await assertFails(conversations.doc(directId).delete());
+  });
+});
+
+describe('sending', () => {
+  test('only a member sends', async () => {
+    await assertSucceeds(sendMessage(parent, directId));
+    await assertFails(sendMessage(stranger, directId));
+  });
+
+  test('a forged senderId is denied', async () => {
+    await assertFails(sendMessage(parent, directId, { senderId: coach.uid }));
+    await assertFails(sendMessage(parent, directId, { senderId: null }));
+  });
+
+  test.each([
+    ['a 4,000-character body', { body: 'é'.repeat(4000) }],
+    ['a photo without text', { body: '', mediaUrl: 'https://example.com/photo.jpg' }],
+  ])('%s is allowed', (_, fields) => assertSucceeds(sendMessage(parent, directId, fields)));
+
+  test.each([
+    ['an empty message', { body: '' }],
+    ['a 4,001-character body', { body: 'a'.repeat(4001) }],
+    ['a numeric body', { body: 7 }],
+    ['a client-chosen sentAt', { sentAt: new Date(0) }],
+    ['an unknown field', { pinned: true }],
+    ['a mismatched conversationId', { conversationId: 'other' }],
+    ['a mediaUrl that is not a URL', { mediaUrl: 'photo' }],
+  ])('%s is denied', (_, fields) => assertFails(sendMessage(parent, directId, fields)));
+
+  test('a sent message is immutable', async () => {
+    const id = freshId();
+    await sendMessage(parent, directId, { id });
+    await assertFails(sendMessage(parent, directId, { id }));
+    await assertFails(getMessageRef(parent, directId, id).delete());
+  });
+
+  test('a removed member can get only a message that they sent', async () => {
+    const conversationId = await createConversation({ family: parent, pro: coach });
+    const id = freshId();
+    await sendMessage(parent, conversationId, { id });
+    await ref('conversations', conversationId).update({ memberIds: [] });
+    await assertSucceeds(getMessageRef(parent, conversationId, id).get());
+    await assertFails(getMessageRef(coach, conversationId, id).get());
+  });
+
+  test('only staff send announcements', async () => {
+    await assertSucceeds(sendMessage(coach, announcementsId));
+    await assertFails(sendMessage(parent, announcementsId));
+  });
+
+  test.each(['ended', 'blocked'])(
+    'a conversation closed as "%s" is read-only',
+    async (closedReason) => {
+      const conversationId = await createConversation({ family: parent }, { closedReason });
+      await assertSucceeds(listMessages(parent, conversationId));
+      await assertFails(sendMessage(parent, conversationId));
+    },
+  );
+
+  test.each(['suspendedAt', 'deletedAt'])('a user with %s set has no access', async (field) => {
+    const member = await createUser({ role: 'parent', [field]: new Date() });
+    const conversationId = await createConversation({ family: member });
+    await assertFails(listMessages(member, conversationId));
+    await assertFails(sendMessage(member, conversationId));
+  });
+});
+
+describe('a pro’s standing', () => {
+  let lapsedPro, pendingPro;
+
+  beforeAll(async () => {
+    [lapsedPro, pendingPro] = await Promise.all([
+      newPro('trainer'),
+      newPro('trainer', { verifyStatus: 'pending' }),
+    ]);
+    await endTrial(lapsedPro);
+  });
+
+  test('a lapsed pro reads but cannot send', async () => {
+    const conversationId = await createConversation({ pro: lapsedPro });
+    await assertSucceeds(listMessages(lapsedPro, conversationId));
+    await assertFails(sendMessage(lapsedPro, conversationId));
+  });
+
+  test('a lapsed pro sends in the family role', async () => {
+    await assertSucceeds(sendMessage(lapsedPro, await createConversation({ family: lapsedPro })));
+  });
+
+  test('a pending pro cannot send', async () => {
+    await assertFails(sendMessage(pendingPro, await createConversation({ pro: pendingPro })));
+  });
+
+  test('a rejected pro cannot read messages', async () => {
+    const rejectedPro = await newPro('trainer', { verifyStatus: 'rejected' });
+    await assertFails(listMessages(rejectedPro, await createConversation({ pro: rejectedPro })));
+  });
+});
+
+describe.each(messagingPermissions)('the %s permission', (permission) => {
+  const kind = permission === 'announcements' ? 'announcement' : 'direct';
+
+  async function createChildMember(grantedPermissions) {
+    const child = await createChild(grantedPermissions);
+    const conversationId = await createConversation({ child }, { kind, permission });
+    const listConversations = () =>
+      queryByMember(child, child)
+        .where('permission', 'in', [permission])
+        .orderBy('activeAt', 'desc')
+        .get();
+    return { child, conversationId, listConversations };
+  }
+
+  test('when on, the child reads', async () => {
+    const { child, conversationId, listConversations } = await createChildMember([permission]);
+    await assertSucceeds(listConversations());
+    await assertSucceeds(getConversation(child, conversationId));
+    await assertSucceeds(listMessages(child, conversationId));
+  });
+
+  test(`when on, the child ${kind === 'direct' ? 'sends' : 'cannot send'}`, async () => {
+    const { child, conversationId } = await createChildMember([permission]);
+    const assertResult = kind === 'direct' ? assertSucceeds : assertFails;
+    await assertResult(sendMessage(child, conversationId));
+  });
+
+  test('when off, the other permissions give no access', async () => {
+    const otherPermissions = messagingPermissions.filter((other) => other !== permission);
+    const { child, conversationId, listConversations } = await createChildMember(otherPermissions);
+    await assertFails(listConversations());
+    await assertFails(getConversation(child, conversationId));
+    await assertFails(listMessages(child, conversationId));
+    await assertFails(sendMessage(child, conversationId));
+  });
+
+  test('a revoked login with a valid token has no access', async () => {
+    const { child, conversationId } = await createChildMember([permission]);
+    await ref('users', child.uid).delete();
+    await assertFails(getConversation(child, conversationId));
+    await assertFails(listMessages(child, conversationId));
+    await assertFails(sendMessage(child, conversationId));
+  });
+});
+
+describe('children and guardians', () => {
+  test('a child cannot read an adult conversation, even as a member', async () => {
+    const child = await createChild(messagingPermissions);
+    await assertFails(listMessages(child, await createConversation({ child }, { kind: 'group' })));
+  });
+
+  test('a guardian only reads between teammates', async () => {
+    const conversationId = await createConversation(
+      { guardian: parent },
+      { permission: 'msgTeammates' },
+    );
+    await assertSucceeds(listMessages(parent, conversationId));
+    await assertFails(sendMessage(parent, conversationId));
+  });
+
+  test('a guardian sends in a conversation with the coach', async () => {
+    const conversationId = await createConversation(
+      { guardian: parent },
+      { permission: 'msgCoaches' },
+    );
+    await assertSucceeds(sendMessage(parent, conversationId));
+  });
+});
+
+describe('read marks', () => {
+  const getReadMarks = (person, conversationId = announcementsId) =>
+    getFirestoreAs(person).collection(`conversations/${conversationId}/readMarks`);
+
+  test('a member writes only their own mark', async () => {
+    const mark = { readAt: serverTimestamp() };
+    await assertSucceeds(getReadMarks(parent).doc(parent.uid).set(mark));
+    await assertFails(getReadMarks(coach).doc(parent.uid).set(mark));
+    await assertFails(getReadMarks(stranger).doc(stranger.uid).set(mark));
+  });
+
+  test('readAt must be the server time', () =>
+    assertFails(
+      getReadMarks(parent)
+        .doc(parent.uid)
+        .set({ readAt: new Date(0) }),
+    ));
+
+  test('only staff list marks, and only on announcements', async () => {
+    await assertSucceeds(getReadMarks(coach).get());
+    await assertFails(getReadMarks(parent).get());
+    await assertFails(getReadMarks(coach, directId).get());
+  });
+});
+
+describe('inboxes', () => {
+  const entry = { conversationId: 'any', sentAt: new Date() };
+  const getInbox = (person) => getFirestoreAs(person).doc(`inboxes/${stranger.uid}`);
+
+  beforeEach(() => ref('inboxes', stranger.uid).set({ unread: { first: entry } }));
+
+  test('only the owner reads an inbox', async () => {
+    await assertSucceeds(getInbox(stranger).get());
+    await assertFails(getInbox(parent).get());
+  });
+
+  test('a query returns only the caller’s own inbox', async () => {
+    const inboxes = getFirestoreAs(parent).collection('inboxes');
+    await assertSucceeds(inboxes.where('__name__', '==', parent.uid).get());
+    await assertFails(inboxes.where('__name__', '==', stranger.uid).get());
+    await assertFails(inboxes.get());
+  });
+
+  test('only the owner mutes', async () => {
+    await assertSucceeds(getInbox(stranger).update({ mutedIds: ['any'] }));
+    await assertFails(getInbox(parent).update({ mutedIds: ['any'] }));
+  });
+
+  test('the owner removes unread entries but cannot add them', async () => {
+    await assertFails(getInbox(stranger).update({ 'unread.second': entry }));
+    await assertSucceeds(getInbox(stranger).update({ 'unread.first': deleteField() }));
+  });
+});
+
+describe('blocks', () => {
+  const getBlock = (person, owner) =>
+    getFirestoreAs(person).doc(`blocks/${owner.uid}_${stranger.uid}`);
+  const createBlock = (person, owner) =>
+    getBlock(person, owner).set({ ownerId: owner.uid, blockedId: stranger.uid, name: 'Pat Lee' });
+
+  test('an adult creates only their own block', async () => {
+    await assertFails(createBlock(coach, parent));
+    await assertSucceeds(createBlock(parent, parent));
+  });
+
+  test.each(['get', 'delete'])('only the owner can %s a block', async (method) => {
+    await createBlock(parent, parent);
+    await assertFails(getBlock(stranger, parent)[method]());
+    await assertSucceeds(getBlock(parent, parent)[method]());
+  });
+
+  test('a child cannot block', async () => {
+    const child = await createChild(messagingPermissions);
+    await assertFails(createBlock(child, child));
+  });
+});
+
+describe('notices', () => {
+  const noticeId = freshId();
+  const getNotice = (person, id = noticeId) => getFirestoreAs(person).doc(`notices/${id}`);
+
+  beforeAll(() =>
+    ref('notices', noticeId).create({ userId: parent.uid, title: 'Hello', readAt: null }),
+  );
+
+  test('only the recipient reads a notice', async () => {
+    await assertSucceeds(getNotice(parent).get());
+    await assertFails(getNotice(stranger).get());
+  });
+
+  test('only the recipient marks a notice read', async () => {
+    await assertSucceeds(getNotice(parent).update({ readAt: serverTimestamp() }));
+    await assertFails(getNotice(stranger).update({ readAt: serverTimestamp() }));
+  });
+
+  test('no client creates or edits a notice', async () => {
+    await assertFails(getNotice(parent, freshId()).set({ userId: parent.uid, title: 'Hello' }));
+    await assertFails(getNotice(parent).update({ title: 'Edited', readAt: serverTimestamp() }));
+  });
+});
