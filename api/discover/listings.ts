@@ -1,20 +1,9 @@
 import { limit, orderBy, query, where } from 'firebase/firestore';
-import type { Listing } from '../../data/discover/records';
-import { isRefusal } from '../../data/refusal';
-import { liveList, liveRecord, type Source } from '../source';
+import { liveList, liveRecord, mapDeniedToNull } from '../source';
 import { record, records } from '../store';
 
 /** Null when there is no such listing, or it is someone else's and not published. */
-export function listingById(id: string): Source<Listing | null> {
-  const source = liveRecord(record('listings', id));
-  return {
-    ...source,
-    subscribe: (onData, onError) =>
-      source.subscribe(onData, (error) =>
-        isRefusal(error, 'not-allowed') ? onData(null) : onError(error),
-      ),
-  };
-}
+export const watchListing = (id: string) => mapDeniedToNull(liveRecord(record('listings', id)));
 
 const queryByOwner = (ownerId: string, count: number) =>
   query(

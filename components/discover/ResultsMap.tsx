@@ -32,6 +32,8 @@ export function ResultsMap({ MapView, origin, results, onOpen }: ResultsMapProps
   const index = orderedIds.indexOf(selected.id);
   const [previousId, nextId] = [orderedIds[index - 1], orderedIds[index + 1]];
   const positionAtPin = selectedPin.listingIds.indexOf(selected.id) + 1;
+  const countAtPin = selectedPin.listingIds.length;
+  const positionText = countAtPin > 1 ? `${positionAtPin} of ${countAtPin} in ` : '';
 
   // Pressing the selected pin again cycles through its listings.
   const selectPin = ({ id, listingIds }: MapPin) =>
@@ -57,7 +59,7 @@ export function ResultsMap({ MapView, origin, results, onOpen }: ResultsMapProps
         <LoadStatus state={results} />
         <Row>
           <Text variant="label" aria-live="polite" numberOfLines={2} style={{ flex: 1 }}>
-            {`${positionAtPin} of ${selectedPin.listingIds.length} in ${selected.town} ${selected.zip}`}
+            {`${positionText}${selected.town} ${selected.zip}`}
           </Text>
           <IconButton
             icon={ChevronLeft}

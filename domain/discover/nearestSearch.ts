@@ -118,19 +118,19 @@ async function* fetchOutward<Item extends Located>(
   const cellArea: AreaFilter = { field: 'cell', values: cells };
   const totalCount = await countArea(index, cellArea);
   if (totalCount === 0) return;
+  // The index may cap a count, so `totalCount` is exact only when it is not dense.
+  const isDense = totalCount > denseMatchCount;
 
   const remainingZips = [...milesByZip.keys()];
   let matchesPerZip = totalCount / cellZipCount;
   const estimateStep = () => remainingZips.slice(0, Math.ceil(getNeededCount() / matchesPerZip));
 
   const readsPerZip = matchesPerZip + 1 / index.maxValuesPerQuery;
-  if (totalCount <= estimateStep().length * readsPerZip + maxSurplus) {
+  if (!isDense && totalCount <= estimateStep().length * readsPerZip + maxSurplus) {
     yield fetchArea(index, cellArea);
     return;
   }
 
-  // A dense count may be capped, so only a sparse one shows when every match has been fetched.
-  const isDense = totalCount > denseMatchCount;
   let unfetchedCount = totalCount;
   while (remainingZips.length > 0 && (isDense || unfetchedCount > 0)) {
     const zips = isDense ? await trimStep(index, estimateStep(), getNeededCount()) : estimateStep();

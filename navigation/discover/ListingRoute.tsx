@@ -1,5 +1,5 @@
 import { call } from '../../api/call';
-import { listingById } from '../../api/discover/listings';
+import { watchListing } from '../../api/discover/listings';
 import { watchFamilyRegistrationsInProgram } from '../../api/discover/registrations';
 import { AwaitRecord, useFeedback } from '../../components';
 import type { Listing } from '../../data/discover/records';
@@ -17,7 +17,7 @@ import { ListingSections } from './ListingSections';
 
 export function ListingRoute({ route }: RouteProps<'Listing'>) {
   const { user } = useAccount();
-  const state = useLive(listingById(route.params.listingId));
+  const state = useLive(watchListing(route.params.listingId));
   return (
     <AwaitRecord title="Listing" state={state}>
       {(listing) =>

@@ -1,5 +1,5 @@
 import { call } from '../../api/call';
-import { listingById } from '../../api/discover/listings';
+import { watchListing } from '../../api/discover/listings';
 import { AwaitRecord, useFeedback } from '../../components';
 import type { ListingFormValues } from '../../data/discover/listingFields';
 import { listingTypeLabels, type ListingCore } from '../../data/discover/records';
@@ -52,7 +52,7 @@ export function NewListingRoute({ navigation, route }: RouteProps<'NewListing'>)
 }
 
 export function EditListingRoute({ navigation, route }: RouteProps<'EditListing'>) {
-  const state = useLive(listingById(route.params.listingId));
+  const state = useLive(watchListing(route.params.listingId));
   return (
     <AwaitRecord title="Edit listing" state={state}>
       {(listing) => (

@@ -60,7 +60,7 @@ export function BaseMap({ viewport, obstacles }: BaseMapProps) {
   const ringLabels = rings.map(({ miles, radius }) =>
     buildLabel(`${miles} mi`, { x: centerPixel.x - radius, y: centerPixel.y }),
   );
-  const townLabels = buildTownLabels(viewport, visiblePlaces);
+  const townLabels = buildTownLabels(viewport, zipPlaces);
   const labels = layOutLabels(viewport, [...ringLabels, ...townLabels], obstacles);
   const center = { cx: centerPixel.x, cy: centerPixel.y };
 
@@ -87,9 +87,9 @@ export function BaseMap({ viewport, obstacles }: BaseMapProps) {
         <Circle {...center} r={26} fill={colors.accent} opacity={0.3} />
         <Circle {...center} r={6} fill={colors.strong} stroke={colors.onStrong} strokeWidth={2} />
       </Svg>
-      {labels.map((label) => (
+      {labels.map((label, index) => (
         <Text
-          key={label.text}
+          key={index}
           variant="caption"
           color="secondary"
           centered

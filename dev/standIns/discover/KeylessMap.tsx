@@ -30,7 +30,7 @@ function PannableMap({ center, radiusMiles, pins, selectedPinId, onSelectPin }: 
   const [{ zoom, panX, panY }, setCamera] = useState(initialCamera);
   const lastPointer = useRef<Pixel>({ x: 0, y: 0 });
 
-  const fittedDiameter = Math.min(width, height) - touchTarget;
+  const fittedDiameter = Math.min(width, height) - touchTarget - space.lg;
   const viewport: Viewport = {
     width,
     height,

@@ -32,8 +32,16 @@ const ringDistances = [1, 2, 5, 10, 25, 50];
 const minRingRadius = 44;
 const characterWidth = 7;
 const labelHeight = 16;
-/** The vertical offsets that a label tries, in order, to avoid a collision. */
-const labelOffsets = [0, 30, -30];
+/** The offsets that a label tries, in order, to avoid a collision. */
+const labelOffsets: Pixel[] = [
+  { x: 0, y: 0 },
+  { x: 0, y: 32 },
+  { x: 0, y: -32 },
+  { x: -32, y: 44 },
+  { x: 32, y: 44 },
+  { x: -32, y: -44 },
+  { x: 32, y: -44 },
+];
 
 export function projectPoint(
   { center, centerPixel, pixelsPerMile }: Viewport,
@@ -63,9 +71,10 @@ export const buildLabel = (text: string, pixel: Pixel): Label => ({
 
 /** One label for each town, at the mean of its ZIPs. Towns with more ZIPs come first. */
 export function buildTownLabels(viewport: Viewport, zipPlaces: readonly ZipPlace[]): Label[] {
-  return [...grouped(zipPlaces, (place) => place.city)]
+  return [...grouped(zipPlaces, (place) => `${place.city}, ${place.state}`)]
     .sort(([, a], [, b]) => b.length - a.length)
-    .map(([city, places]) => {
+    .map(([, places]) => {
+      const city = places[0]?.city ?? '';
       const lat = sum(places.map((place) => place.lat)) / places.length;
       const lng = sum(places.map((place) => place.lng)) / places.length;
       return buildLabel(city, projectPoint(viewport, { lat, lng }));
@@ -87,7 +96,7 @@ export function layOutLabels(viewport: Viewport, labels: Label[], obstacles: Box
     ![...obstacles, ...positioned].some((other) => doBoxesOverlap(box, other));
   for (const label of labels) {
     const candidate = labelOffsets
-      .map((offset) => ({ ...label, y: label.y + offset }))
+      .map((offset) => ({ ...label, x: label.x + offset.x, y: label.y + offset.y }))
       .find(isFree);
     if (candidate) positioned.push(candidate);
   }

@@ -1,5 +1,5 @@
-/** A registration's status and its program's enrollment always change in one transaction. */
-import type { Transaction } from 'firebase-admin/firestore';
+/** A registration's status and its program's enrollment always change in one commit. */
+import type { DocumentReference, Timestamp, WriteBatch } from 'firebase-admin/firestore';
 import type { Registration } from '../../../data/discover/programs/records';
 import type { Listing, ListingCore } from '../../../data/discover/records';
 import { standingOf } from '../../../domain/account/standing';
@@ -8,84 +8,106 @@ import { isSelective } from '../../../domain/discover/programs/signUp';
 import { hasBegun, hasFinished } from '../../../domain/discover/visibility';
 import { readPro } from '../../account/standing';
 import type { Context } from '../../core/context';
-import { db, read, readByIds, ref } from '../../core/store';
+import { retryOnConflict } from '../../core/retryOnConflict';
+import { db, readByIds, ref } from '../../core/store';
 
 type Transition = Pick<Registration, 'status' | 'cause'> & Partial<Registration>;
 
-function writeTransition(
-  tx: Transaction,
-  { id, feeCents, sequence }: Registration,
-  transition: Transition,
-  now: Date,
-) {
-  const update = { ...transition, sequence: sequence + 1, settled: false };
+type TransitionSelector = (
+  registration: Registration,
+  listing: Listing | undefined,
+) => Transition | null;
+
+/** A transaction or a write batch. */
+interface RegistrationWriter {
+  update(document: DocumentReference<Registration, Registration>, update: Transition): unknown;
+}
+
+function buildUpdate({ id, feeCents, sequence }: Registration, transition: Transition, now: Date) {
+  const update: Transition = { ...transition, sequence: sequence + 1, settled: false };
   if (transition.status === 'accepted') {
     update.acceptedAt = now;
     // Each acceptance has its own invoice, since an earlier one may be void.
     if (feeCents > 0) update.invoiceId = `fee-${id}-${sequence}`;
   }
-  tx.update(ref('registrations', id), update);
+  return update;
 }
 
+/** The batch fails if the listing has changed since `lastUpdateTime`. */
 export function writeEnrollment(
-  tx: Transaction,
+  batch: WriteBatch,
   { id, enrolledCount, waitlist }: ListingCore,
+  lastUpdateTime: Timestamp | undefined,
 ): void {
-  tx.update(ref('listings', id), { enrolledCount, waitlist });
+  batch.update(ref('listings', id), { enrolledCount, waitlist }, { lastUpdateTime });
 }
 
-/** Gives freed spots to the head of the waitlist. It reads and then writes, so call it after any read. */
+/**
+ * Gives the spots freed between `before` and `after` to the head of the waitlist. Returns the
+ * resulting listing, which the caller must store with the same `writer`.
+ */
 export async function promoteWaitlist(
   { now }: Context,
-  tx: Transaction,
+  writer: RegistrationWriter,
   before: Listing,
   after: ListingCore,
 ): Promise<ListingCore> {
   const ids = hasFinished(before, now) ? [] : getPromotedIds(before, after);
   if (ids.length === 0) return after;
   const [promoted, organizer] = await Promise.all([
-    readByIds('registrations', ids, tx),
-    readPro(before.ownerId, tx),
+    readByIds('registrations', ids),
+    readPro(before.ownerId),
   ]);
-  // Nobody is billed in full for a program that is under way without the organizer's word.
+  // Acceptance bills the full fee, so once the program has begun it needs the organizer's decision.
   const needsDecision =
     isSelective(before) || hasBegun(before, now) || standingOf(organizer, now) !== 'good';
   const status = needsDecision ? 'submitted' : 'accepted';
-  for (const registration of promoted)
-    writeTransition(tx, registration, { status, cause: 'waitlist' }, now);
+  for (const registration of promoted) {
+    const update = buildUpdate(registration, { status, cause: 'waitlist' }, now);
+    writer.update(ref('registrations', registration.id), update);
+  }
   return promoted.reduce(
     (program, { id }) => applyStatusChange(program, { id, from: 'waitlisted', to: status }),
     after,
   );
 }
 
-/**
- * Applies the transition that `decide` gives, if any, and moves the waitlist up behind it. Gives the
- * registration as it was, or undefined if there is none. The caller then settles the program.
- */
-export function transitionRegistration(
+async function attemptTransition(
   context: Context,
   registrationId: string,
-  decide: (registration: Registration, listing: Listing | undefined) => Transition | null,
+  getTransition: TransitionSelector,
 ): Promise<Registration | undefined> {
-  return db.runTransaction(async (tx) => {
-    const registration = await read(ref('registrations', registrationId), tx);
-    if (!registration) return undefined;
-    const stored = await read(ref('listings', registration.listingId), tx);
-    // A registration outlives its deleted listing, whose id another organizer could reuse.
-    const listing = stored?.ownerId === registration.organizerId ? stored : undefined;
-    const transition = decide(registration, listing);
-    if (!transition) return registration;
-    if (listing) {
-      const { id, status: from } = registration;
-      const after = applyStatusChange(listing, { id, from, to: transition.status });
-      const shouldPromote = transition.cause !== 'cancellation';
-      writeEnrollment(
-        tx,
-        shouldPromote ? await promoteWaitlist(context, tx, listing, after) : after,
-      );
+  const snapshot = await ref('registrations', registrationId).get();
+  const registration = snapshot.data();
+  if (!registration) return undefined;
+  const listingSnapshot = await ref('listings', registration.listingId).get();
+  const storedListing = listingSnapshot.data();
+  // A registration outlives its deleted listing, whose id another organizer could reuse.
+  const listing = storedListing?.ownerId === registration.organizerId ? storedListing : undefined;
+  const transition = getTransition(registration, listing);
+  if (!transition) return registration;
+
+  const batch = db.batch();
+  const update = buildUpdate(registration, transition, context.now);
+  batch.update(snapshot.ref, update, { lastUpdateTime: snapshot.updateTime });
+  if (listing) {
+    const change = { id: registrationId, from: registration.status, to: transition.status };
+    let enrollment: ListingCore = applyStatusChange(listing, change);
+    if (transition.cause !== 'cancellation') {
+      enrollment = await promoteWaitlist(context, batch, listing, enrollment);
     }
-    writeTransition(tx, registration, transition, context.now);
-    return registration;
-  });
+    writeEnrollment(batch, enrollment, listingSnapshot.updateTime);
+  }
+  await batch.commit();
+  return registration;
 }
+
+/**
+ * Applies the result of `getTransition`, unless it is null, and promotes the waitlist. Returns the
+ * registration as it was before, or undefined if it does not exist. Call `settleProgram` afterwards.
+ */
+export const transitionRegistration = (
+  context: Context,
+  registrationId: string,
+  getTransition: TransitionSelector,
+) => retryOnConflict(() => attemptTransition(context, registrationId, getTransition));

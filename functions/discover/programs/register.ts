@@ -13,6 +13,7 @@ import { requireOpenPro } from '../../account/standing';
 import type { CallContext } from '../../core/context';
 import { digest } from '../../core/digest';
 import { handler } from '../../core/handler';
+import { retryOnConflict } from '../../core/retryOnConflict';
 import { db, notFound, read, readByIds, ref } from '../../core/store';
 import { readOwnChild } from '../../family/guardianship';
 import { buildProgramCopy } from './copies';
@@ -67,48 +68,62 @@ function getRetainedFields(earlier: Registration): Partial<Registration> {
   return { invoiceId: settled ? null : invoiceId, joinedRoster, sequence: sequence + 1 };
 }
 
+/** Stores the new registrations with the enrollment, and returns one registration for each child. */
+async function attemptSignUp(
+  context: CallContext,
+  listingId: string,
+  children: Child[],
+  note: string,
+): Promise<Registration[]> {
+  // The listing is read first, so its precondition also covers the registrations read after it.
+  const snapshot = await ref('listings', listingId).get();
+  const ids = children.map((child) => getRegistrationId(listingId, child));
+  const stored = await readByIds('registrations', ids);
+  const active = stored.filter(({ status }) => isActive(status));
+  const newChildren = children.filter(({ id }) => !active.some(({ childId }) => childId === id));
+  if (newChildren.length === 0) return active;
+
+  let listing = snapshot.data();
+  if (!listing || !acceptsSignUps(listing, context.now)) {
+    throw new Refusal('registration-closed', 'Registration for this program is closed.');
+  }
+  const batch = db.batch();
+  for (const child of newChildren) {
+    const earlier = stored.find(({ childId }) => childId === child.id);
+    const registration: Registration = {
+      ...buildRegistration(context, listing, child, note),
+      ...(earlier && getRetainedFields(earlier)),
+    };
+    const { id, status } = registration;
+    listing = applyStatusChange(listing, { id, from: earlier?.status, to: status });
+    batch.set(ref('registrations', id), registration);
+    active.push(registration);
+  }
+  if (listing.waitlist.length > maxWaitlistLength) {
+    throw new Refusal('waitlist-full', 'This program and its waitlist are both full.');
+  }
+  writeEnrollment(batch, listing, snapshot.updateTime);
+  await batch.commit();
+  return active;
+}
+
 export const registerChildren = handler(
   'registerChildren',
   { roles: adultRoles, limit: { perHour: 60 } },
   async (context, { listingId, childIds, note }) => {
-    const registrations = await db.runTransaction(async (tx) => {
-      const children = await Promise.all(childIds.map((id) => readOwnChild(context, id, tx)));
-      const ids = children.map((child) => getRegistrationId(listingId, child));
-      const stored = await readByIds('registrations', ids, tx);
-      const standing = stored.filter(({ status }) => isActive(status));
-      const joining = children.filter(({ id }) => !standing.some((one) => one.childId === id));
-      if (joining.length === 0) return standing;
+    const [listing, children] = await Promise.all([
+      read(ref('listings', listingId)),
+      Promise.all(childIds.map((childId) => readOwnChild(context, childId))),
+    ]);
+    if (!listing || listing.status === 'draft') throw notFound('program');
+    await requireOpenPro(context, listing.ownerId);
 
-      let listing = await read(ref('listings', listingId), tx);
-      if (!listing || listing.status === 'draft') throw notFound('program');
-      await requireOpenPro(context, listing.ownerId);
-      if (!acceptsSignUps(listing, context.now)) {
-        throw new Refusal('registration-closed', 'Registration for this program is closed.');
-      }
-      for (const child of joining) {
-        const earlier = stored.find(({ childId }) => childId === child.id);
-        const registration: Registration = {
-          ...buildRegistration(context, listing, child, note),
-          ...(earlier && getRetainedFields(earlier)),
-        };
-        const { id, status } = registration;
-        listing = applyStatusChange(listing, { id, from: earlier?.status, to: status });
-        tx.set(ref('registrations', id), registration);
-        standing.push(registration);
-      }
-      if (listing.waitlist.length > maxWaitlistLength) {
-        throw new Refusal('waitlist-full', 'This program and its waitlist are both full.');
-      }
-      writeEnrollment(tx, listing);
-      return standing;
-    });
-
-    for (const one of registrations.filter(({ settled }) => !settled))
-      await settleRegistration(context, one);
-    return {
-      registrationIds: childIds.flatMap(
-        (childId) => registrations.find((one) => one.childId === childId)?.id ?? [],
-      ),
-    };
+    const registrations = await retryOnConflict(() =>
+      attemptSignUp(context, listingId, children, note),
+    );
+    for (const registration of registrations) {
+      if (!registration.settled) await settleRegistration(context, registration);
+    }
+    return { registrationIds: children.map((child) => getRegistrationId(listingId, child)) };
   },
 );

@@ -3,7 +3,8 @@ import type { Registration } from '../../../data/discover/programs/records';
 import { getFeeDueDate } from '../../../domain/discover/programs/signUp';
 import type { Context } from '../../core/context';
 import { sweep } from '../../core/job';
-import { collection, db, read, readAll, ref } from '../../core/store';
+import { retryOnConflict } from '../../core/retryOnConflict';
+import { collection, read, readAll, ref } from '../../core/store';
 import { recordClient } from '../../money/clients';
 import { issueInvoice, withdrawInvoice } from '../../money/issue';
 import { joinRoster, leaveRoster } from '../../teams/membership';
@@ -42,24 +43,25 @@ async function revertAcceptance(context: Context, registration: Registration) {
   await ref('registrations', id).update({ joinedRoster: false });
 }
 
+/** Sets `settled` if the stored `sequence` is unchanged. Otherwise returns the newer registration. */
+async function markSettled({ id, sequence }: Registration): Promise<Registration | undefined> {
+  const snapshot = await ref('registrations', id).get();
+  const current = snapshot.data();
+  if (current?.sequence !== sequence) return current;
+  await snapshot.ref.update({ settled: true }, { lastUpdateTime: snapshot.updateTime });
+  return undefined;
+}
+
 export async function settleRegistration(
   context: Context,
   registration: Registration,
 ): Promise<void> {
-  await (registration.status === 'accepted' ? applyAcceptance : revertAcceptance)(
-    context,
-    registration,
-  );
+  if (registration.status === 'accepted') await applyAcceptance(context, registration);
+  else await revertAcceptance(context, registration);
   await notifyStatusChange(context, registration);
 
-  // If the status moved on meanwhile, the work above may have undone that move's own.
-  const document = ref('registrations', registration.id);
-  const newer = await db.runTransaction(async (tx) => {
-    const current = await read(document, tx);
-    if (current?.sequence !== registration.sequence) return current;
-    tx.update(document, { settled: true });
-    return undefined;
-  });
+  // After a concurrent transition, the effects above may have overwritten the newer ones.
+  const newer = await retryOnConflict(() => markSettled(registration));
   if (newer) await settleRegistration(context, newer);
 }
 

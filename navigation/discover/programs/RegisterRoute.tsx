@@ -1,5 +1,5 @@
 import { call } from '../../../api/call';
-import { listingById } from '../../../api/discover/listings';
+import { watchListing } from '../../../api/discover/listings';
 import { watchFamilyRegistrationsInProgram } from '../../../api/discover/registrations';
 import { AwaitRecord, useFeedback } from '../../../components';
 import type { SignUpFields } from '../../../data/discover/programs/calls';
@@ -17,7 +17,7 @@ export function RegisterRoute({ navigation, route }: RouteProps<'Register'>) {
   const { toast } = useFeedback();
   const now = useNow();
   const parts = allLoaded({
-    listing: useLive(listingById(listingId)),
+    listing: useLive(watchListing(listingId)),
     familyChildren: useChildren(),
     registrations: useLive(watchFamilyRegistrationsInProgram(user.id, listingId)),
   });

@@ -1,4 +1,4 @@
-import { listingById } from '../../../api/discover/listings';
+import { watchListing } from '../../../api/discover/listings';
 import { AwaitRecord, Screen } from '../../../components';
 import { mapLoadable } from '../../../data/loadable';
 import { useAccount } from '../../../hooks/account/useAccount';
@@ -8,7 +8,7 @@ import { ProgramSignUps } from './ProgramSignUps';
 
 export function SignUpsRoute({ route }: RouteProps<'SignUps'>) {
   const { user } = useAccount();
-  const state = useLive(listingById(route.params.listingId));
+  const state = useLive(watchListing(route.params.listingId));
   const ownListing = mapLoadable(state, (listing) =>
     listing?.ownerId === user.id ? listing : null,
   );

@@ -3,7 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Users from 'lucide-react-native/icons/users';
 import { call } from '../../../api/call';
-import { listingById } from '../../../api/discover/listings';
+import { watchListing } from '../../../api/discover/listings';
 import { watchFamilyRegistrations, watchRegistration } from '../../../api/discover/registrations';
 import { watchInvoice } from '../../../api/money/invoices';
 import { AwaitRecord } from '../../../components';
@@ -47,7 +47,7 @@ function LoadedRegistration({ registration }: { registration: Registration }) {
   const { navigate } = useAppNavigation();
   const now = useNow();
   const { id, listingId, invoiceId, settled } = registration;
-  const listing = useLive(listingById(listingId)).data;
+  const listing = useLive(watchListing(listingId)).data;
   // The invoice may not exist until `settled` is true, and the rules deny reading a missing one.
   const invoice = useLive(invoiceId && settled ? watchInvoice(invoiceId) : null).data;
   const links = useRegistrationLinks(registration, listing);

@@ -1,7 +1,7 @@
 import { range } from '../../../domain/lists';
 import { callAt, expectRefusal, readStored } from '../../support/backend';
 import { newProgram, registerChild } from '../../support/discover';
-import { freshId, newPro } from '../../support/people';
+import { newPro } from '../../support/people';
 import {
   createFamilies,
   decideRegistration,
@@ -26,26 +26,6 @@ async function createFullCamp(capacity = 1) {
 
 const setCapacity = (listingId, capacity) =>
   callAt(new Date(), coach)('setRegistrationTerms', { listingId, feeCents: 15000, capacity });
-
-/** A parent and child without a sign-in, who can only call in this process. */
-async function createInProcessFamily() {
-  const parent = { uid: freshId(), childId: freshId() };
-  const call = callAt(new Date(), parent);
-  await call('completeProfile', {
-    role: 'parent',
-    name: 'Pat Lee',
-    zip: '78613',
-    sports: ['soccer'],
-  });
-  const birthYear = new Date().getUTCFullYear() - 9;
-  await call('addChild', {
-    childId: parent.childId,
-    firstName: 'Robin',
-    birthYear,
-    sports: ['soccer'],
-  });
-  return parent;
-}
 
 test('sign-ups beyond the capacity are waitlisted in order', async () => {
   const { listingId, ids } = await createFullCamp();
@@ -116,7 +96,7 @@ test('a child whom the organizer waitlisted is not promoted while spots are open
 
 test('twenty simultaneous sign-ups fill exactly the capacity, and the rest are waitlisted', async () => {
   const listingId = await newProgram(coach, { capacity: 8 });
-  const parents = await Promise.all(range(20).map(createInProcessFamily));
+  const parents = await createFamilies(range(20).map(() => 'Robin'));
 
   const ids = await Promise.all(
     parents.map((parent) => registerChild(parent, listingId, parent.childId)),
