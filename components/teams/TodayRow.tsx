@@ -2,7 +2,7 @@ import type { Team } from '../../data/teams/records';
 import type { TeamEvent } from '../../data/teams/schedule/records';
 import { formatEventTime } from '../../domain/teams/schedule/eventLabels';
 import { countReplies } from '../../domain/teams/schedule/headcount';
-import { eventTitle } from '../../domain/teams/schedule/title';
+import { formatEventTitle } from '../../domain/teams/schedule/title';
 import { Badge } from '../Badge';
 import { KindTile } from '../calendar/KindTile';
 import { ListRow } from '../ListRow';
@@ -18,7 +18,7 @@ export function TodayRow({ event, team, onPress }: TodayRowProps) {
   return (
     <ListRow
       leading={<KindTile kind={event.kind} />}
-      title={eventTitle(event)}
+      title={formatEventTitle(event)}
       detail={[`${formatEventTime(event)} · ${team.name}`, event.location]}
       onPress={onPress}
     >

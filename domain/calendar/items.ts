@@ -6,8 +6,8 @@ import { pathTo } from '../../data/links';
 import type { Team } from '../../data/teams/records';
 import type { TeamEvent } from '../../data/teams/schedule/records';
 import { getBookingStatus } from '../booking/status';
-import { involvementLines, unansweredChildIds } from '../teams/schedule/involvement';
-import { eventTitle } from '../teams/schedule/title';
+import { getInvolvementLabels, getUnansweredChildIds } from '../teams/schedule/involvement';
+import { formatEventTitle } from '../teams/schedule/title';
 import { dayIn, daysBetween, instantAt, later, shiftDay } from '../time';
 import { listed } from '../words';
 
@@ -70,15 +70,15 @@ function eventItems(event: TeamEvent, viewer: Viewpoint): CalendarItem[] {
       ...plain,
       ...{ kind, start, end, timeZone, sequence, childIds },
       id: `event-${event.id}`,
-      title: eventTitle(event),
+      title: formatEventTitle(event),
       teamName: team.name,
       days: event.allDay
         ? { first: dayIn(start, timeZone), last: dayIn(later(end, -1), timeZone) }
         : null,
       place: event.location,
       status: event.status === 'cancelled' ? 'cancelled' : 'confirmed',
-      notes: involvementLines(event, viewer.uid, childIds),
-      pendingAnswers: unansweredChildIds(event, childIds).map((childId) => ({
+      notes: getInvolvementLabels(event, viewer.uid, childIds),
+      pendingAnswers: getUnansweredChildIds(event, childIds).map((childId) => ({
         eventId: event.id,
         childId,
       })),

@@ -1,7 +1,7 @@
 /** Rules for booking a media pro to cover a team's game. */
 import type { TeamEvent } from '../../data/teams/schedule/records';
 import { formatEventDays, formatEventTime } from '../teams/schedule/eventLabels';
-import { eventTitle } from '../teams/schedule/title';
+import { formatEventTitle } from '../teams/schedule/title';
 
 /** Search radius around the parent's ZIP code. */
 export const coverageRadiusMiles = 50;
@@ -24,12 +24,12 @@ export function buildGameChangeNotice(before: TeamEvent, after: TeamEvent | unde
   if (!isScheduled(after)) {
     return {
       title: 'A covered game was cancelled',
-      body: `${eventTitle(before)} on ${formatEventDays(before)} was cancelled. The booking stands until one of you cancels it.`,
+      body: `${formatEventTitle(before)} on ${formatEventDays(before)} was cancelled. The booking stands until one of you cancels it.`,
     };
   }
   const details = [formatEventDays(after), formatEventTime(after), after.location].filter(Boolean);
   return {
     title: isScheduled(before) ? 'A covered game has moved' : 'A covered game is back on',
-    body: `${eventTitle(after)} is now ${details.join(', ')}. The booking has not changed: if it no longer fits, cancel it and send a new request.`,
+    body: `${formatEventTitle(after)} is now ${details.join(', ')}. The booking has not changed: if it no longer fits, cancel it and send a new request.`,
   };
 }

@@ -1,6 +1,6 @@
 import type { GigFields } from '../../data/media/gigFields';
 import type { TeamEvent } from '../../data/teams/schedule/records';
-import { eventTitle } from '../teams/schedule/title';
+import { formatEventTitle } from '../teams/schedule/title';
 import { dayIn, instantAt, later, minuteMs, timeIn, type Span } from '../time';
 import { counted } from '../words';
 
@@ -48,5 +48,7 @@ export const buildGameProposal = (game: TeamEvent, childIds: string[]): GigField
   time: timeIn(game.start, game.timeZone),
   minutes: Math.round((+game.end - +game.start) / minuteMs),
   place: game.location,
-  note: game.uniform ? `${eventTitle(game)}. Uniform: ${game.uniform}` : eventTitle(game),
+  note: game.uniform
+    ? `${formatEventTitle(game)}. Uniform: ${game.uniform}`
+    : formatEventTitle(game),
 });

@@ -9,7 +9,7 @@ import type { Loadable } from '../../data/loadable';
 import type { TeamEvent } from '../../data/teams/schedule/records';
 import { coverageRadiusMiles } from '../../domain/media/coverage';
 import { formatEventDays, formatEventTime } from '../../domain/teams/schedule/eventLabels';
-import { eventTitle } from '../../domain/teams/schedule/title';
+import { formatEventTitle } from '../../domain/teams/schedule/title';
 
 interface CoverGameScreenProps {
   game: TeamEvent;
@@ -27,7 +27,7 @@ interface CoverGameScreenProps {
 
 export function CoverGameScreen(props: CoverGameScreenProps) {
   const { game, coverageError, openGigs, pros, viewerId, now } = props;
-  const header = { title: 'Cover this game', subtitle: eventTitle(game) };
+  const header = { title: 'Cover this game', subtitle: formatEventTitle(game) };
 
   const openGigsSection = openGigs.length > 0 && (
     <Section title="Your coverage">

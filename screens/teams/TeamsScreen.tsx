@@ -24,7 +24,7 @@ import type { TeamEvent } from '../../data/teams/schedule/records';
 import { unique } from '../../domain/lists';
 import { formatStaffRole } from '../../domain/teams/labels';
 import { formatEventStart } from '../../domain/teams/schedule/eventLabels';
-import { eventTitle } from '../../domain/teams/schedule/title';
+import { formatEventTitle } from '../../domain/teams/schedule/title';
 import { dayIn } from '../../domain/time';
 import { formatDay } from '../../domain/timeLabels';
 import { counted } from '../../domain/words';
@@ -50,7 +50,9 @@ export function TeamsScreen(props: TeamsScreenProps) {
     const role = team.staffIds.includes(userId) ? formatStaffRole(team, userId) : 'Parent';
     const summary = `${role} · ${counted(team.childIds.length, 'active player')}`;
     const next = weekEvents.data?.find(({ teamId, end }) => teamId === team.id && end > now);
-    return next ? [summary, `Next: ${eventTitle(next)}, ${formatEventStart(next)}`] : [summary];
+    return next
+      ? [summary, `Next: ${formatEventTitle(next)}, ${formatEventStart(next)}`]
+      : [summary];
   }
 
   return (

@@ -3,7 +3,7 @@ import { getDayFromToday } from './dates';
 import { freshId } from './people';
 
 /** Returns the fields of a morning game 7 days from today, with `fields` as overrides. */
-export const gameFields = (fields = {}) => ({
+export const buildGameFields = (fields = {}) => ({
   kind: 'game',
   day: getDayFromToday(7),
   startTime: '09:00',
@@ -16,7 +16,7 @@ export const gameFields = (fields = {}) => ({
 /** Returns the event's id. Later events of a series have the suffixes `-1`, `-2` and so on. */
 export async function addEvent(coach, teamId, { repeat = null, ...fields } = {}) {
   const eventId = freshId();
-  const event = gameFields(fields);
+  const event = buildGameFields(fields);
   await coach.call('createEvent', { eventId, teamId, event, repeat, tellFamilies: false });
   return eventId;
 }

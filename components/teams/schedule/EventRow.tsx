@@ -3,7 +3,7 @@ import { Badge, ListRow } from '../..';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { formatEventDays, formatEventTime } from '../../../domain/teams/schedule/eventLabels';
 import { formatResult, getOutcome, getResult } from '../../../domain/teams/schedule/results';
-import { eventTitle } from '../../../domain/teams/schedule/title';
+import { formatEventTitle } from '../../../domain/teams/schedule/title';
 import { KindTile } from '../../calendar/KindTile';
 
 interface EventRowProps {
@@ -19,7 +19,7 @@ export function EventRow({ event, lines = [], badge, onPress }: EventRowProps) {
   return (
     <ListRow
       leading={<KindTile kind={event.kind} />}
-      title={eventTitle(event)}
+      title={formatEventTitle(event)}
       detail={[`${formatEventDays(event)} · ${formatEventTime(event)}`, ...lines]}
       onPress={onPress}
     >

@@ -1,6 +1,6 @@
 /**
  * The fields that a column can map to. Patterns match the header in lower case with only its
- * letters and digits, and are listed in order of preference.
+ * letters and digits, without any unit in parentheses, and are listed in order of preference.
  */
 export interface FieldSpec {
   label: string;
@@ -15,7 +15,7 @@ export const scheduleFieldSpecs = {
   date: {
     label: 'Date',
     patterns: [
-      /^(game|event|match|start|scheduled?)?dates?((and)?time|[mdy]{6,8})?$/,
+      /^(game|event|match|start|scheduled?)?dates?((and)?time)?$/,
       /^(day(and)?date|firstday|when)$/,
       /^day$/,
     ],
@@ -23,14 +23,14 @@ export const scheduleFieldSpecs = {
   startTime: {
     label: 'Start time',
     patterns: [
-      /^(game|event|match)?(starts?|begins?|kickoff|tipoff)(time|at)?(hhmm)?(ampm)?$/,
-      /^((game|event|match|practice)?times?(hhmm)?(ampm)?|from)$/,
+      /^(game|event|match)?(starts?|begins?|kickoff|tipoff)(time|at)?$/,
+      /^((game|event|match|practice)?times?|from)$/,
     ],
   },
-  endDate: { label: 'End date', patterns: [/^(enddate((and)?time|[mdy]{6,8})?|lastday)$/] },
+  endDate: { label: 'End date', patterns: [/^(enddate((and)?time)?|lastday)$/] },
   endTime: {
     label: 'End time',
-    patterns: [/^(game|event|match)?(ends?|finish|stop)(time|at)?(hhmm)?(ampm)?$/, /^(to|until)$/],
+    patterns: [/^(game|event|match)?(ends?|finish|stop)(time|at)?$/, /^(to|until)$/],
   },
   duration: { label: 'Length', patterns: [/^(game|event)?(duration|length)/, /^(minutes|hours)$/] },
   allDay: { label: 'All day', patterns: [/^allday(event)?$/, /^timetb[ad]$/] },
@@ -41,12 +41,13 @@ export const scheduleFieldSpecs = {
   },
   name: {
     label: 'Event name',
-    patterns: [/^(event|game)?(name|title)$/, /^(event|subject|shortlabel|activity|what|matchup)$/],
+    patterns: [/^(event|game)?(name|title)$/, /^(event|subject|shortlabel|activity|what)$/],
   },
   opponent: {
     label: 'Opponent',
-    patterns: [/^(opponents?|opposingteam|opp|vs|versus|against|team2)(name)?$/],
+    patterns: [/^(opponents?|opposingteam|opp|vs|versus|against|team2)(team)?(name)?$/],
   },
+  matchup: { label: 'Both teams (A vs. B)', patterns: [/^(matchup|fixture|teams|game|match)$/] },
   opponentId: { label: 'Opponent ID', patterns: [/^team2id$/] },
   team: { label: 'Team', patterns: [/^(our|my)?team1?(name)?$/, /^team1id$/] },
   division: { label: 'Division', patterns: [/^(division|agegroup|subprogram)(name)?$/] },
@@ -79,7 +80,7 @@ export const scheduleFieldSpecs = {
     separator: '\n',
   },
   status: { label: 'Status', patterns: [/^(game|event|match)?status$/] },
-  isCancelled: { label: 'Cancelled', patterns: [/^(is)?cancell?ed(yn)?$/] },
+  isCancelled: { label: 'Cancelled', patterns: [/^(is)?cancell?ed$/] },
   result: { label: 'Result', patterns: [/^(final)?score$/, /^results?$/] },
   homeScore: { label: 'Home score', patterns: [/^home(team)?score$/] },
   awayScore: { label: 'Away score', patterns: [/^(away|visitor)(team)?score$/] },
@@ -116,7 +117,7 @@ export const rosterFieldSpecs = {
   birthDate: {
     label: 'Birth date or year',
     patterns: [
-      new RegExp(`^${playerPrefix}(birth(day|date|year)|(date|year)ofbirth|dob|yob|born)[mdy]*$`),
+      new RegExp(`^${playerPrefix}(birth(day|date|year)|(date|year)ofbirth|dob|yob|born)$`),
     ],
   },
   email: {

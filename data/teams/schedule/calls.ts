@@ -13,10 +13,10 @@ const scope = keyOf(scopeLabels, 'Pick which events to change.').default('one');
 const onEvent = z.object({ eventId: id });
 const onDuty = onEvent.extend({ dutyId: id });
 
-const announced = z.object({ event: eventFields, tellFamilies: z.boolean().default(true) });
+const eventInput = z.object({ event: eventFields, tellFamilies: z.boolean().default(true) });
 const repeat = repeatFields.nullable().default(null);
 
-export const eventForm = announced.extend({ repeat, scope });
+export const eventForm = eventInput.extend({ repeat, scope });
 export const cancelFields = z.object({ scope, reason: text(200).default('') });
 export const answerNoteFields = z.object({ text: text(200) });
 export const dutyFields = z.object({ label: requiredText(40, 'Name the duty.') });
@@ -32,9 +32,9 @@ export type RideFields = z.output<typeof rideFields>;
 export const scheduleCalls = {
   /** The first event takes `eventId`, which is also a repeat's `seriesId`. */
   createEvent: replies<{ eventIds: string[] }>().takes(
-    announced.extend({ eventId: id.max(100), teamId: id, repeat }),
+    eventInput.extend({ eventId: id.max(100), teamId: id, repeat }),
   ),
-  updateEvent: takes(announced.extend({ eventId: id, scope })),
+  updateEvent: takes(eventInput.extend({ eventId: id, scope })),
   cancelEvent: takes(onEvent.extend(cancelFields.shape)),
   restoreEvent: takes(onEvent),
   deleteEvent: takes(onEvent.extend({ scope })),

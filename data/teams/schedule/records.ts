@@ -36,7 +36,7 @@ export interface TeamEvent {
   id: string;
   teamId: string;
   kind: EventKind;
-  /** A name of its own, such as a tournament's. Often empty; show `eventTitle`. */
+  /** A name of its own, such as a tournament's. Often empty; show `formatEventTitle`. */
   name: string;
   start: Date;
   /** For an all-day event, the midnight after its last day. */
@@ -65,7 +65,7 @@ export interface TeamEvent {
   involvedIds: string[];
   nudgedAt: Date | null;
   attendanceTaken: boolean;
-  /** The row that it was imported from, which still finds it after an edit. */
+  /** The content of the row that was last imported into this event. See `getImportKey`. */
   importKey: string | null;
 }
 
@@ -91,7 +91,7 @@ export type MarkCounts = Record<Mark, number>;
 /** The id is the player's. */
 export type AttendanceTotal = PlayerRecord & MarkCounts;
 
-/** A family's word to the staff beside an answer. Other families do not see it. */
+/** A guardian's note to the staff about one event. Other families cannot read it. */
 export interface AnswerNote {
   id: string;
   teamId: string;

@@ -5,7 +5,7 @@ import { counted } from '../../words';
 import { formatPlayerName } from '../roster';
 import { getUntimedLabel } from '../schedule/eventLabels';
 import { formatResult } from '../schedule/results';
-import { eventTitle } from '../schedule/title';
+import { formatEventTitle } from '../schedule/title';
 
 export interface RowLabels {
   title: string;
@@ -29,7 +29,7 @@ export function getEventRowLabels({ fields, status, result }: ImportedEvent): Ro
     fields.uniform,
     fields.notes,
   ]);
-  return { title: eventTitle(fields), detail: [days, times, fields.location, extras] };
+  return { title: formatEventTitle(fields), detail: [days, times, fields.location, extras] };
 }
 
 export const getPlayerRowLabels = (player: ImportedPlayer): RowLabels => ({

@@ -1,6 +1,11 @@
 /** Selects the sheet, finds its header row and maps its columns to fields. */
 import { ignoredColumnAnswer, type FieldSpec } from '../../../data/teams/import/columns';
-import { maxImportColumns, maxImportRows } from '../../../data/teams/import/limits';
+import {
+  headerSearchRowCount,
+  maxImportColumns,
+  maxImportRows,
+  tooManyRowsMessage,
+} from '../../../data/teams/import/limits';
 import {
   getLineId,
   skippedByUserMessage,
@@ -11,7 +16,7 @@ import {
   type SheetRow,
 } from '../../../data/teams/import/preview';
 import { range } from '../../lists';
-import { counted, folded } from '../../words';
+import { folded } from '../../words';
 import { applyAnswer, toOptions } from './questions';
 import { collapseWhitespace, containsDate } from './values';
 
@@ -35,15 +40,18 @@ export interface Table<Field extends string> {
   blockingError: string | null;
 }
 
-const headerSearchRowCount = 30;
 const placeholderPattern = /^(n\/a|null|[-–—]+)$/i;
+
+// `(HH:MM)` or `(optional)`, but not `(parent)`, which changes what the column holds.
+const headerUnitPattern = /\((?!parent|guardian|player|child|coach)[^()]*\)/g;
 
 const getFields = <Field extends string>(specs: FieldSpecs<Field>) => Object.keys(specs) as Field[];
 
 const normalizeHeader = (header: string): string =>
   folded(header)
+    .replace(headerUnitPattern, '')
     .replace('#', 'number')
-    .replace(/optional|required|[^a-z0-9]/g, '');
+    .replace(/[^a-z0-9]/g, '');
 
 /** Returns the field of each recognized header, by column index. */
 function matchHeaders<Field extends string>(headers: string[], specs: FieldSpecs<Field>) {
@@ -155,9 +163,7 @@ function getSkipReason({ line, cells }: SheetRow, headers: string[], answers: Im
 
 function findSizeError(rowCount: number, columnCount: number): string | null {
   if (rowCount === 0) return 'There are column names but no rows under them.';
-  if (rowCount > maxImportRows) {
-    return `This has ${counted(rowCount, 'row')}. Import up to ${counted(maxImportRows, 'row')} at a time.`;
-  }
+  if (rowCount > maxImportRows) return tooManyRowsMessage;
   if (columnCount > maxImportColumns) {
     return `This has over ${maxImportColumns} columns. Delete those that aren’t needed.`;
   }

@@ -27,7 +27,7 @@ export const formatArrival = (event: EventDetails): string =>
     ? ''
     : formatTime(later(event.start, -event.arriveMinutesEarly * minuteMs), event.timeZone);
 
-const aspects: Record<string, (event: EventDetails) => string> = {
+const fieldFormatters: Record<string, (event: EventDetails) => string> = {
   Type: ({ kind }) => eventKindLabels[kind],
   Name: ({ name }) => name,
   Date: formatEventDays,
@@ -41,7 +41,7 @@ const aspects: Record<string, (event: EventDetails) => string> = {
 
 /** One sentence for each difference. Empty when nothing changed. */
 export function describeChanges(before: EventDetails, after: EventDetails): string {
-  const sentences = Object.entries(aspects).flatMap(([aspect, formatValue]) => {
+  const sentences = Object.entries(fieldFormatters).flatMap(([aspect, formatValue]) => {
     const [was, now] = [formatValue(before), formatValue(after)];
     if (was === now) return [];
     if (!now) return `${aspect} is no longer ${was}.`;

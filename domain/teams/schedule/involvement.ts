@@ -21,13 +21,13 @@ export const findRideByChild = ({ rides }: Involvement, childId: string): Ride |
 export const findRideByDriver = ({ rides }: Involvement, uid: string): Ride | undefined =>
   rides.find((ride) => ride.driverId === uid);
 
-export const unansweredChildIds = (
+export const getUnansweredChildIds = (
   event: Pick<TeamEvent, 'status' | 'answers'>,
   childIds: readonly string[],
 ): string[] => (event.status === 'cancelled' ? [] : childIds.filter((id) => !event.answers[id]));
 
-/** What a calendar item says of one family's part in the event. */
-export function involvementLines(
+/** Describes the rides and duties of `uid` and their `childIds`, for a calendar item. */
+export function getInvolvementLabels(
   event: Involvement,
   uid: string,
   childIds: readonly string[],
@@ -47,7 +47,7 @@ export const getInvolvedIds = ({ answers, rides, duties }: Involvement): string[
     ...duties.flatMap((duty) => duty.volunteerId ?? []),
   ]);
 
-/** The involvement of only the people who stay. A driver who goes takes the car along. */
+/** Keeps only the ids that pass `shouldKeep`. Removing a driver removes their ride. */
 export const filterInvolvement = (
   event: Involvement,
   shouldKeep: (id: string) => boolean,

@@ -4,7 +4,7 @@ import { describeChanges } from './eventLabels';
 import { filterInvolvement, getInvolvedIds } from './involvement';
 import type { EventDetails } from './wallClock';
 
-export const newEvent = (
+export const buildEvent = (
   properties: EventDetails & Pick<TeamEvent, 'id' | 'teamId'> & Partial<TeamEvent>,
 ): TeamEvent => ({
   seriesId: null,

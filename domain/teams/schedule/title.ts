@@ -3,7 +3,7 @@ import { eventKindLabels, type TeamEvent } from '../../../data/teams/schedule/re
 type Titled = Pick<TeamEvent, 'kind' | 'name' | 'opponent' | 'homeOrAway'>;
 
 /** `Practice`, `Game vs. Comets`, `Semifinal at Río Rovers`, `Spring Cup`. */
-export function eventTitle({ kind, name, opponent, homeOrAway }: Titled): string {
+export function formatEventTitle({ kind, name, opponent, homeOrAway }: Titled): string {
   const what = name || eventKindLabels[kind];
   return opponent ? `${what} ${homeOrAway === 'away' ? 'at' : 'vs.'} ${opponent}` : what;
 }

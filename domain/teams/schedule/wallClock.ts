@@ -67,28 +67,28 @@ export function expandOccurrences(first: EventFields, repeat: Repeat | null): Ev
 
 const countExtraDays = ({ day, lastDay }: EventFields) => daysBetween(day, lastDay || day);
 
-/** Carries one week's edit to a later week, which keeps whatever the edit did not touch. */
+/** Applies the difference between `before` and `after` to a later `occurrence` of the series. */
 export function applySeriesEdit(
-  week: EventFields,
+  occurrence: EventFields,
   before: EventFields,
   after: EventFields,
 ): EventFields {
-  const touched = (Object.keys(after) as (keyof EventFields)[]).filter(
+  const changedFields = (Object.keys(after) as (keyof EventFields)[]).filter(
     (field) => after[field] !== before[field],
   );
-  // Times go together, or a week with its own start could end before it begins.
-  const retimed =
+  // Start and end are copied together; otherwise `endTime` could precede `startTime`.
+  const hasTimeChanged =
     countExtraDays(before) !== countExtraDays(after) ||
-    touched.some((field) => ['allDay', 'startTime', 'endTime'].includes(field));
-  const clock = retimed ? after : week;
-  const day = shiftDay(week.day, daysBetween(before.day, after.day));
+    changedFields.some((field) => ['allDay', 'startTime', 'endTime'].includes(field));
+  const timing = hasTimeChanged ? after : occurrence;
+  const day = shiftDay(occurrence.day, daysBetween(before.day, after.day));
   return {
-    ...week,
-    ...Object.fromEntries(touched.map((field) => [field, after[field]])),
+    ...occurrence,
+    ...Object.fromEntries(changedFields.map((field) => [field, after[field]])),
     day,
-    lastDay: shiftDay(day, countExtraDays(clock)),
-    allDay: clock.allDay,
-    startTime: clock.startTime,
-    endTime: clock.endTime,
+    lastDay: shiftDay(day, countExtraDays(timing)),
+    allDay: timing.allDay,
+    startTime: timing.startTime,
+    endTime: timing.endTime,
   };
 }

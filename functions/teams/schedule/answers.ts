@@ -10,14 +10,14 @@ export const answerEvent = handler(
   'answerEvent',
   { roles: adultRoles, limit: { perHour: 600 } },
   async (context, { answer, ...target }) => {
-    const { team, child } = await requirePlayerEvent(context, target, { staffToo: true });
+    const { team, child } = await requirePlayerEvent(context, target, { allowStaff: true });
     const before = await updateOpenEvent(context, target.eventId, ({ answers, rides }) => ({
       answers: { ...answers, [child.id]: answer },
       rides: answer === 'notGoing' ? removeRider(rides, child.id) : rides,
     }));
     if (!before || answer !== 'notGoing') return;
     await notifySeatReleased(context, before, child);
-    // Staff hear only of an answer that upsets a headcount they were relying on.
+    // Staff are notified only when `going` changes to `notGoing`.
     if (before.answers[child.id] !== 'going') return;
     await notifyParticipants(context, before, team.staffIds, {
       title: `${child.firstName} is no longer going`,

@@ -2,7 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { Refusal } from '../../../data/refusal';
 import type { Attendance, Mark, TeamEvent } from '../../../data/teams/schedule/records';
 import { sumMarkCounts, canTakeAttendance } from '../../../domain/teams/schedule/attendance';
-import { eventTitle } from '../../../domain/teams/schedule/title';
+import { formatEventTitle } from '../../../domain/teams/schedule/title';
 import { handler } from '../../core/handler';
 import { collection, db, notFound, read, readAll, readByIds, ref } from '../../core/store';
 import { requireStaffEvent, staffRoles } from './eventAccess';
@@ -11,7 +11,7 @@ const queryEventMarks = (event: TeamEvent) =>
   collection('attendance').where('eventId', '==', event.id);
 
 const getDenormalizedFields = (event: TeamEvent) => ({
-  eventTitle: eventTitle(event),
+  eventTitle: formatEventTitle(event),
   start: event.start,
 });
 

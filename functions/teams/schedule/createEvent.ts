@@ -1,6 +1,6 @@
 import { Refusal } from '../../../data/refusal';
 import { maxRepeatDays } from '../../../data/teams/schedule/eventFields';
-import { newEvent } from '../../../domain/teams/schedule/revisions';
+import { buildEvent } from '../../../domain/teams/schedule/revisions';
 import { toEventDetails, expandOccurrences } from '../../../domain/teams/schedule/wallClock';
 import { daysBetween } from '../../../domain/time';
 import { handler } from '../../core/handler';
@@ -24,7 +24,7 @@ export const createEvent = handler(
     }
 
     const events = expandOccurrences(event, repeat).map((fields, index) =>
-      newEvent({
+      buildEvent({
         ...toEventDetails(fields, team.timeZone),
         id: index === 0 ? eventId : `${eventId}-${index}`,
         teamId,

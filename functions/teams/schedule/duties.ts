@@ -14,7 +14,7 @@ const limit = { perHour: 200 };
 const findDuty = (event: TeamEvent | null, dutyId: string) =>
   event?.duties.find(({ id }) => id === dutyId);
 
-/** Hands a duty on, unless someone other than `from` has it by now. */
+/** Changes the duty's volunteer from `from` to `to`. Refuses if a third person holds it. */
 function reassignDuty(event: TeamEvent, dutyId: string, from: string | null, to: string | null) {
   const duty = findDuty(event, dutyId);
   if (!duty) throw notFound('duty');

@@ -36,11 +36,11 @@ export async function requireMemberEvent(context: CallContext, eventId: string) 
   return { event, team: team && isGuardian ? team : await requireStaff(context, event.teamId) };
 }
 
-/** For a player's guardians and, where `staffToo`, for the staff on a family's behalf. */
+/** For a player's guardians and, where `allowStaff`, for the staff on a family's behalf. */
 export async function requirePlayerEvent(
   context: CallContext,
   { eventId, childId }: { eventId: string; childId: string },
-  { staffToo = false } = {},
+  { allowStaff = false } = {},
 ) {
   const [{ event, team }, child] = await Promise.all([
     requireMemberEvent(context, eventId),
@@ -48,7 +48,7 @@ export async function requirePlayerEvent(
   ]);
   if (!child || !team.childIds.includes(childId)) throw notFound('player');
   if (!child.guardianIds.includes(context.caller.id)) {
-    if (!staffToo) throw notFound('player');
+    if (!allowStaff) throw notFound('player');
     await requireStaff(context, team.id);
   }
   return { event, team, child };

@@ -2,14 +2,14 @@ import { pathTo } from '../../../data/links';
 import type { Team } from '../../../data/teams/records';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { formatEventStart } from '../../../domain/teams/schedule/eventLabels';
-import { eventTitle } from '../../../domain/teams/schedule/title';
+import { formatEventTitle } from '../../../domain/teams/schedule/title';
 import { counted } from '../../../domain/words';
 import type { CallContext, Context } from '../../core/context';
 import { notify, type NoticeDraft } from '../../core/notify';
 
 /** `Game vs. Comets, Sat, Mar 13 at 9:00 AM Central`. */
 export const formatEventSummary = (event: TeamEvent): string =>
-  `${eventTitle(event)}, ${formatEventStart(event)}`;
+  `${formatEventTitle(event)}, ${formatEventStart(event)}`;
 
 /** Tells the team's adults, apart from whoever made the change. */
 export const notifyTeam = (
@@ -23,7 +23,7 @@ export const notifyTeam = (
     { ...notice, topic: 'teams', title: `${team.name}: ${title}`, aboutIds: [] },
   );
 
-/** One notice for an event and any that changed with it. Nobody needs news of the past. */
+/** Sends one notice for all of `events` that have not ended. */
 export async function notifyEventRevision(
   context: CallContext,
   team: Team,
@@ -41,7 +41,7 @@ export async function notifyEventRevision(
   });
 }
 
-/** Tells a few people of a change that this very call made to a ride or a duty. */
+/** Notifies `userIds` of a ride or duty change. Call it only after a write that changed `event`. */
 export const notifyParticipants = (
   context: Context & Partial<CallContext>,
   event: TeamEvent,

@@ -1,6 +1,6 @@
 import { answerLabels, markLabels } from '../../../data/teams/schedule/records';
 import { standingOf } from '../../../domain/account/standing';
-import { involvementLines, findRideByDriver } from '../../../domain/teams/schedule/involvement';
+import { getInvolvementLabels, findRideByDriver } from '../../../domain/teams/schedule/involvement';
 import type { Context } from '../../core/context';
 import type { Lifecycle } from '../../core/lifecycle';
 import { collection, deleteByQuery, read, readAll, ref } from '../../core/store';
@@ -64,7 +64,7 @@ export const scheduleLifecycle: Lifecycle = {
     return {
       ridesAndDuties: (await readEventsInvolving(id)).map((event) => ({
         event: formatEventSummary(event),
-        roles: involvementLines(event, id, []),
+        roles: getInvolvementLabels(event, id, []),
         rideNote: findRideByDriver(event, id)?.note ?? '',
       })),
     };

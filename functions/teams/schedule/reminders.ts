@@ -1,7 +1,7 @@
 import { pathTo } from '../../../data/links';
 import { Refusal } from '../../../data/refusal';
 import { formatArrival } from '../../../domain/teams/schedule/eventLabels';
-import { isOpen, unansweredChildIds } from '../../../domain/teams/schedule/involvement';
+import { isOpen, getUnansweredChildIds } from '../../../domain/teams/schedule/involvement';
 import { getRecentNudgeTime } from '../../../domain/teams/schedule/headcount';
 import { dayMs, hourMs, later } from '../../../domain/time';
 import { handler } from '../../core/handler';
@@ -26,7 +26,7 @@ export const nudgeUnanswered = handler(
       tx.update(ref('events', eventId), { nudgedAt: at });
       return at;
     });
-    const children = await readByIds('children', unansweredChildIds(event, team.childIds));
+    const children = await readByIds('children', getUnansweredChildIds(event, team.childIds));
     const guardianIds = children.flatMap((child) => child.guardianIds);
     await notify(context, guardianIds, {
       key: `event-nudge/${eventId}/${+nudgedAt}`,

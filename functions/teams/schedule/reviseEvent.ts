@@ -1,7 +1,6 @@
 import { pathTo } from '../../../data/links';
 import { Refusal } from '../../../data/refusal';
 import type { Scope } from '../../../data/teams/schedule/calls';
-import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { canDeleteEvent } from '../../../domain/teams/schedule/involvement';
 import { canRecordResult, formatResult } from '../../../domain/teams/schedule/results';
 import {

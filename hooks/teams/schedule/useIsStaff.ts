@@ -1,8 +1,11 @@
 import type { Team } from '../../../data/teams/records';
+import { getTeamRole, isStaffRole } from '../../../domain/teams/viewer';
 import { useAccount } from '../../account/useAccount';
 import { useStanding } from '../../account/useStanding';
 
 export function useIsStaff(team: Team | null | undefined): boolean {
   const { user } = useAccount();
-  return useStanding() !== 'barred' && Boolean(team?.staffIds.includes(user.id));
+  const standing = useStanding();
+  const role = team && getTeamRole(team, user, standing);
+  return role ? isStaffRole(role) : false;
 }

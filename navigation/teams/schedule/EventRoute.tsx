@@ -9,7 +9,7 @@ import { ManageEvent } from '../../../components/teams/schedule/ManageEvent';
 import { getCoverageError } from '../../../domain/media/coverage';
 import { canTakeAttendance } from '../../../domain/teams/schedule/attendance';
 import { getOwnPlayers, type EventView } from '../../../domain/teams/schedule/eventView';
-import { eventTitle } from '../../../domain/teams/schedule/title';
+import { formatEventTitle } from '../../../domain/teams/schedule/title';
 import { useAccount } from '../../../hooks/account/useAccount';
 import { useDevice } from '../../../hooks/handedIn';
 import { useEventView } from '../../../hooks/teams/schedule/useEventView';
@@ -37,7 +37,7 @@ function EventPage({ view, isAdult }: { view: EventView; isAdult: boolean }) {
   const manages = isStaff && !team.archivedAt;
   return (
     <Screen
-      title={eventTitle(event)}
+      title={formatEventTitle(event)}
       subtitle={team.name}
       actions={
         manages && (

@@ -91,14 +91,16 @@ export function ImportPreviewScreen<Values>(props: ImportPreviewScreenProps<Valu
       subtitle={sourceName}
       onBack={props.onBack}
       footer={
-        <>
-          {props.notificationControl}
-          <Button
-            label={getConfirmLabel(addCount + changeCount, noun, invitationCount)}
-            disabled={blockingError !== null || addCount + changeCount + invitationCount === 0}
-            onPress={props.onConfirm}
-          />
-        </>
+        rows.length > 0 && (
+          <>
+            {props.notificationControl}
+            <Button
+              label={getConfirmLabel(addCount + changeCount, noun, invitationCount)}
+              disabled={blockingError !== null || addCount + changeCount + invitationCount === 0}
+              onPress={props.onConfirm}
+            />
+          </>
+        )
       }
     >
       <PreviewList

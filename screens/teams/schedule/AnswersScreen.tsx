@@ -28,7 +28,7 @@ import {
   type Reply,
 } from '../../../domain/teams/schedule/headcount';
 import { isOpen } from '../../../domain/teams/schedule/involvement';
-import { eventTitle } from '../../../domain/teams/schedule/title';
+import { formatEventTitle } from '../../../domain/teams/schedule/title';
 
 interface AnswersScreenProps {
   view: EventView;
@@ -52,7 +52,7 @@ export function AnswersScreen({ view, notes, onAnswer }: AnswersScreenProps) {
     getJoinedPlayers(roster).filter(({ childId }) => getReply(event, childId) === reply),
   );
   return (
-    <Screen fixed title="Who’s coming" subtitle={eventTitle(event)}>
+    <Screen fixed title="Who’s coming" subtitle={formatEventTitle(event)}>
       <List
         state={toLoaded(players)}
         header={<Text variant="label">{formatHeadcount(countReplies(event, team.childIds))}</Text>}

@@ -19,9 +19,9 @@ import type { Team } from '../../../data/teams/records';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { formatHeadcount, countReplies } from '../../../domain/teams/schedule/headcount';
 import {
-  involvementLines,
+  getInvolvementLabels,
   isOpen,
-  unansweredChildIds,
+  getUnansweredChildIds,
 } from '../../../domain/teams/schedule/involvement';
 import { getSeasonRecord, canRecordResult } from '../../../domain/teams/schedule/results';
 
@@ -50,11 +50,11 @@ export function ScheduleList(props: ScheduleListProps) {
 
   function renderRow(event: TeamEvent) {
     const open = isOpen(event, now);
-    const needsAnswer = open && unansweredChildIds(event, viewer.childIds).length > 0;
+    const needsAnswer = open && getUnansweredChildIds(event, viewer.childIds).length > 0;
     const needsResult = viewer.isStaff && !open && canRecordResult(event, now) && !event.result;
     const plans = [
       viewer.isStaff ? formatHeadcount(countReplies(event, team.childIds)) : '',
-      ...involvementLines(event, viewer.uid, viewer.childIds),
+      ...getInvolvementLabels(event, viewer.uid, viewer.childIds),
     ];
     return (
       <EventRow

@@ -8,7 +8,7 @@ import { formatPlayerName } from '../../../domain/teams/roster';
 import type { MarksByPlayer } from '../../../domain/teams/schedule/attendance';
 import { formatEventDays } from '../../../domain/teams/schedule/eventLabels';
 import type { EventView } from '../../../domain/teams/schedule/eventView';
-import { eventTitle } from '../../../domain/teams/schedule/title';
+import { formatEventTitle } from '../../../domain/teams/schedule/title';
 import { space } from '../../../theme';
 
 interface TakeAttendanceScreenProps {
@@ -65,7 +65,7 @@ export function TakeAttendanceScreen({ view, marks, saving, onMark }: TakeAttend
     <Screen
       fixed
       title="Attendance"
-      subtitle={`${formatEventDays(event)} · ${eventTitle(event)}`}
+      subtitle={`${formatEventDays(event)} · ${formatEventTitle(event)}`}
       footer={footer}
     >
       <List

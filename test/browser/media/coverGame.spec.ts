@@ -1,7 +1,7 @@
 import { blockDay } from '../../support/booking';
 import { expect, test } from '../../support/browser';
 import { freshId, newPro } from '../../support/people';
-import { addEvent, gameFields } from '../../support/schedule';
+import { addEvent, buildGameFields } from '../../support/schedule';
 import { newFamilyOn, newTeam } from '../../support/teams';
 
 // No other test creates media pros within 50 miles of this ZIP code.
@@ -15,7 +15,7 @@ test('a parent requests coverage from a game and is told when the game moves', a
     newPro('media', { zip, name: `Blake Stone ${suffix}` }),
   ]);
   const parent = await newFamilyOn(team, { zip });
-  const game = gameFields({ endTime: '10:30' });
+  const game = buildGameFields({ endTime: '10:30' });
   const eventId = await addEvent(team.coach, team.id, game);
   await blockDay(unavailablePro, game.day);
 

@@ -4,7 +4,7 @@ import { onCoveredGameChanged } from '../../../functions/media/coveredGames';
 import { readStored } from '../../support/backend';
 import { getDayFromToday } from '../../support/dates';
 import { freshId, newPro } from '../../support/people';
-import { addEvent, gameFields } from '../../support/schedule';
+import { addEvent, buildGameFields } from '../../support/schedule';
 import { newFamilyOn, newTeam } from '../../support/teams';
 
 let pro, team, family;
@@ -41,7 +41,7 @@ async function changeGame({ eventId }, name, input = {}) {
 }
 
 const updateGame = (game, fields) =>
-  changeGame(game, 'updateEvent', { event: gameFields({ day: game.day, ...fields }) });
+  changeGame(game, 'updateEvent', { event: buildGameFields({ day: game.day, ...fields }) });
 
 const runTrigger = (snapshots) =>
   onCoveredGameChanged.run({ now: new Date(), services: devServices }, snapshots, {});

@@ -2,7 +2,12 @@ import { hourMs, later } from '../../../domain/time';
 import { expectRefusal, readStored, runJob } from '../../support/backend';
 import { getDayFromToday } from '../../support/dates';
 import { freshId, newPro } from '../../support/people';
-import { addEvent, gameFields, readNoticesByPath, readTeamEvents } from '../../support/schedule';
+import {
+  addEvent,
+  buildGameFields,
+  readNoticesByPath,
+  readTeamEvents,
+} from '../../support/schedule';
 import { newAssistantOn, newFamilyOn, newTeam } from '../../support/teams';
 
 let team, coach, parent;
@@ -26,7 +31,7 @@ async function addSeries() {
 const moveSecondEvent = (eventIds, input) =>
   coach.call('updateEvent', {
     eventId: eventIds[1],
-    event: gameFields({ day: getDayFromToday(8), location: 'Gym' }),
+    event: buildGameFields({ day: getDayFromToday(8), location: 'Gym' }),
     ...input,
   });
 
@@ -51,7 +56,12 @@ describe('creating', () => {
   });
 
   test('a repeated call notifies families of a series once', async () => {
-    const input = { eventId: freshId(), teamId: team.id, event: gameFields(), repeat: dailyRepeat };
+    const input = {
+      eventId: freshId(),
+      teamId: team.id,
+      event: buildGameFields(),
+      repeat: dailyRepeat,
+    };
     await coach.call('createEvent', input);
     await coach.call('createEvent', input);
     expect(await readNotices(input.eventId)).toMatchObject([
@@ -87,7 +97,7 @@ describe('editing', () => {
     const eventIds = await addSeries();
     await moveSecondEvent(eventIds, { scope: 'following' });
     await moveSecondEvent(eventIds, { scope: 'following' });
-    const unchangedThirdEvent = gameFields({ day: getDayFromToday(9), location: 'Gym' });
+    const unchangedThirdEvent = buildGameFields({ day: getDayFromToday(9), location: 'Gym' });
     await coach.call('updateEvent', { eventId: eventIds[2], event: unchangedThirdEvent });
     const notices = (await Promise.all(eventIds.map(readNotices))).flat();
     expect(notices).toMatchObject([

@@ -3,7 +3,7 @@ import { collection, readAll } from '../../../functions/core/store';
 import { callAt, expectRefusal } from '../../support/backend';
 import { getDayFromToday } from '../../support/dates';
 import { freshEmail, freshId, newPro } from '../../support/people';
-import { gameFields, readNoticesByPath, readTeamEvents } from '../../support/schedule';
+import { buildGameFields, readNoticesByPath, readTeamEvents } from '../../support/schedule';
 import { freshToken, newFamilyOn, newTeam } from '../../support/teams';
 
 let coach, pendingCoach, team;
@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 describe('importSchedule', () => {
   const buildRow = (fields) => ({
-    fields: gameFields(fields),
+    fields: buildGameFields(fields),
     hasEndTime: true,
     status: null,
     result: null,

@@ -3,7 +3,7 @@ import { eventFields } from '../../../../data/teams/schedule/eventFields';
 import { timeZoneLabels } from '../../../../data/timeZones';
 import { shiftDay, timeAt } from '../../../time';
 import { getResult } from '../../schedule/results';
-import { newEvent } from '../../schedule/revisions';
+import { buildEvent } from '../../schedule/revisions';
 import { toEventDetails } from '../../schedule/wallClock';
 import { buildAttendanceCsv, buildRosterCsv, buildScheduleCsv } from '../exports';
 import { getActions, previewRoster, previewSchedule } from './helpers';
@@ -69,7 +69,7 @@ const schedule = fc
     events: samples.map((sample, index) => {
       const details = toEventDetails(eventFields.parse({ ...sample, ...sample.timing }), timeZone);
       const { status, result } = sample;
-      const event = newEvent({ ...details, id: String(index), teamId: 'team', status, result });
+      const event = buildEvent({ ...details, id: String(index), teamId: 'team', status, result });
       return { ...event, result: getResult(event) };
     }),
   }));
@@ -81,7 +81,7 @@ test('importing an exported schedule gives the same schedule', () => {
   const property = fc.property(schedule, ({ events, timeZone }) => {
     const { rows } = previewSchedule([buildScheduleCsv(events, timeZone)], { timeZone, today });
     const importedEvents = rows.map(({ values: { fields, status, result } }, index) =>
-      newEvent({
+      buildEvent({
         ...toEventDetails(fields, timeZone),
         id: String(index),
         teamId: 'team',

@@ -67,6 +67,11 @@ describe('column layouts', () => {
       'Day\tDate\tTime\tVs.\tHome?\tWhere',
       'Sat\tMarch 13th\t2-3pm\tLake Otters\tNo\tOak Park, Field 3',
     ],
+    [
+      'units in the headers',
+      'Date (m/d/y),Start Time (CT),Length (min),Opponent Team,H/A,Location/Field',
+      '3/13/27,2pm,60,Lake Otters,Away,"Oak Park, Field 3"',
+    ],
   ])('reads %s', (_, header, row) => {
     const preview = previewSchedule([header, row]);
     expect(preview.problems).toEqual([]);
@@ -83,6 +88,20 @@ describe('column layouts', () => {
       'Total,,60',
     ]);
     expect(preview.skipped.map(({ line }) => line)).toEqual([2, 4, 5, 6]);
+  });
+
+  test('skips a date that is marked as having no game', () => {
+    expect(previewSchedule(['Date,Event', '3/13/27,NO GAME - Spring Break']).rows).toEqual([]);
+  });
+
+  test('reads a cancellation typed into the name', () => {
+    const { rows } = previewSchedule(['Date,Event', '3/13/27,CANCELED - Practice']);
+    expect(rows[0].values.status).toBe('cancelled');
+  });
+
+  test('reports times whose header names another zone', () => {
+    const { problems } = previewSchedule(['Date,Time (ET)', '3/13/27,9am']);
+    expect(problems).toEqual([{ line: 2, message: expect.stringContaining('team’s zone') }]);
   });
 
   test('reports a row with an unquoted comma', () => {
@@ -138,6 +157,15 @@ describe('league files', () => {
       { answers: { division: 'U10' } },
     );
     expect(getEventFields(preview)).toMatchObject([{ opponent: 'Comets' }]);
+  });
+
+  test('filters by a column that holds both teams', () => {
+    const preview = previewSchedule([
+      'Date,Game',
+      '3/13/27,Lions @ Cedar Hawks',
+      '3/13/27,Comets vs Otters',
+    ]);
+    expect(getEventFields(preview)).toMatchObject([{ opponent: 'Lions', homeOrAway: 'home' }]);
   });
 
   test('skips a bye', () => {

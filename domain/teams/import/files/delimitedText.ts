@@ -1,5 +1,10 @@
 import Papa from 'papaparse';
 import { Refusal } from '../../../../data/refusal';
+import {
+  headerSearchRowCount,
+  maxImportRows,
+  tooManyRowsMessage,
+} from '../../../../data/teams/import/limits';
 import type { SheetRow } from '../../../../data/teams/import/preview';
 import { unescapeFormula } from '../../../csv';
 import { hasContent, normalizeCell } from './cells';
@@ -27,21 +32,26 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
 export function parseDelimitedText(rawText: string): SheetRow[] {
   const text = rawText.replace(/\r\n?/g, '\n');
   const delimiter = selectDelimiter(text);
-  const { data, errors } = Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
-    delimiter,
-    newline: '\n',
-  });
-
   const rows: SheetRow[] = [];
   let line = 1;
-  for (const [rowIndex, cells] of data.entries()) {
-    if (rowIndex === errors[0]?.row) {
-      const message = `Line ${line} has a stray or unclosed quotation mark. Fix it and try again.`;
-      throw new Refusal('file-unreadable', message);
-    }
-    const row = { line, cells: cells.map((cell) => unescapeFormula(normalizeCell(cell))) };
-    if (hasContent(row)) rows.push(row);
-    line += cells.join('').split('\n').length;
-  }
+  Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
+    delimiter,
+    newline: '\n',
+    step({ data: cells, errors }) {
+      if (errors.length > 0) {
+        const message = `Line ${line} has a stray or unclosed quotation mark. Fix it and try again.`;
+        throw new Refusal('file-unreadable', message);
+      }
+      const row = {
+        line,
+        cells: cells.map((cell) => cell && unescapeFormula(normalizeCell(cell))),
+      };
+      if (hasContent(row)) rows.push(row);
+      if (rows.length > headerSearchRowCount + maxImportRows) {
+        throw new Refusal('file-too-large', tooManyRowsMessage);
+      }
+      line += cells.join('').split('\n').length;
+    },
+  });
   return rows;
 }

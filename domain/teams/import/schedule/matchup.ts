@@ -63,6 +63,17 @@ function parseTeamColumns(cells: ScheduleCells, teamKey: string): Omit<Matchup, 
 
 const titlePattern = /^(?:(.{1,80}?) )?(?:(vs?\.?|at) |(@) ?)(.+)$/i;
 
+/** Returns `cells` with a `matchup` such as `Hawks vs. Rovers` moved to the team columns. */
+export function separateMatchupCell(cells: ScheduleCells): ScheduleCells {
+  // A `Game` column often holds only a number.
+  if (!/\p{L}{3}/u.test(cells.matchup) || cells.opponent || cells.awayTeam) return cells;
+  const [, left, word, symbol, right = ''] =
+    titlePattern.exec(collapseWhitespace(cells.matchup)) ?? [];
+  if (!left || findKind(left)) return { ...cells, name: cells.name || cells.matchup };
+  if (symbol || word?.toLowerCase() === 'at') return { ...cells, awayTeam: left, homeTeam: right };
+  return { ...cells, team: left, opponent: right };
+}
+
 /** Parses `@ Rovers`, `Game vs. Rovers` or `Rovers at Hawks`. Returns null for other text. */
 function parseTitle(title: string, teamKey: string): Matchup | null {
   const [, left = '', word, symbol, right = ''] = titlePattern.exec(title) ?? [];

@@ -25,10 +25,11 @@ const propertyLabels = {
   notes: 'Notes',
 };
 
-function parseStatus({ status, isCancelled }: ScheduleCells): ImportedEvent['status'] {
+function parseStatus({ status, isCancelled, name, notes }: ScheduleCells): ImportedEvent['status'] {
   if (parseBoolean(isCancelled, 'Cancelled')) return 'cancelled';
   if (/cancel|postpone|rain(ed)? ?out|called off|deleted/i.test(status)) return 'cancelled';
-  return status || isCancelled ? 'scheduled' : null;
+  if (status || isCancelled) return 'scheduled';
+  return /\bcancell?ed\b/i.test(name) || /^cancell?ed\W*$/i.test(notes) ? 'cancelled' : null;
 }
 
 /** A leading W or L decides whose score is whose. Otherwise a league file lists the home team first. */
@@ -48,7 +49,7 @@ function parseResult(cells: ScheduleCells, side: EventFields['homeOrAway']): Sco
 
 /** True for a row such as `Week 2`, which has at most one value and no date. */
 function isSectionHeading(cells: ScheduleCells): boolean {
-  const values = Object.values(cells).filter(Boolean);
+  const values = Object.values({ ...cells, timeZone: '' }).filter(Boolean);
   if (values.length > 1 || parseDateParts(cells.date, 'monthFirst')) return false;
   return !values.some((value) => /\d[/:]\d/.test(value));
 }
@@ -57,7 +58,7 @@ function isSectionHeading(cells: ScheduleCells): boolean {
 export function parseEvent(cells: ScheduleCells, options: EventOptions): RowOutcome<ImportedEvent> {
   if (isSectionHeading(cells)) return { skipReason: 'A heading or note, with no date' };
   const matchup = parseMatchup(cells, options.teamKey);
-  if (/^(bye( week)?|no (game|practice)s?)$/i.test(matchup.opponent || matchup.name)) {
+  if (/^(bye( week)?$|no (game|practice)s?\b)/i.test(matchup.opponent || matchup.name)) {
     return { skipReason: 'No event on this date' };
   }
 

@@ -4,7 +4,12 @@ import type { Team } from '../../../../data/teams/records';
 import type { EventFields } from '../../../../data/teams/schedule/eventFields';
 import type { TeamEvent } from '../../../../data/teams/schedule/records';
 import { formatResult } from '../../schedule/results';
-import { applyCancellation, applyEdit, applyRestoration, newEvent } from '../../schedule/revisions';
+import {
+  applyCancellation,
+  applyEdit,
+  applyRestoration,
+  buildEvent,
+} from '../../schedule/revisions';
 import { toEventDetails, toEventFieldsInZone } from '../../schedule/wallClock';
 import { addMatches } from '../matching';
 import { getNameKey } from '../questions';
@@ -39,7 +44,7 @@ export const buildImportedEvent = (
   team: Pick<Team, 'id' | 'timeZone'>,
   values: ImportedEvent,
 ): TeamEvent =>
-  newEvent({
+  buildEvent({
     ...toEventDetails(values.fields, team.timeZone),
     id,
     teamId: team.id,

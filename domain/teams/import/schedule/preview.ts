@@ -18,10 +18,11 @@ import {
   type ParsedRow,
 } from '../parseRows';
 import { buildTable } from '../table';
-import { findKind } from './matchup';
+import { findKind, separateMatchupCell } from './matchup';
 import { parseEvent } from './parseEvent';
 import { getImportKey, planScheduleImport } from './planImport';
 import { selectTeam } from './teamSelection';
+import { splitZoneSuffix } from './times';
 import { separateTimingCells } from './timingCells';
 import { resolveTimingOptions } from './timingOptions';
 
@@ -77,9 +78,11 @@ export function buildSchedulePreview(
   const table = buildTable(sheets, scheduleFieldSpecs, answers);
   if (table.blockingError) return buildBlockedPreview(table, table.blockingError);
 
+  const timeHeader = table.columns.find(({ field }) => field === 'startTime')?.header ?? '';
+  const headerZoneName = splitZoneSuffix(timeHeader).zoneName;
   const tableRows = table.rows.map((row) => ({
     ...row,
-    cells: separateTimingCells(row.cells, timeZone),
+    cells: separateTimingCells(separateMatchupCell(row.cells), timeZone, headerZoneName),
   }));
   const allCells = getDataCells(tableRows);
   if (!allCells.some(({ date }) => date)) {

@@ -29,7 +29,11 @@ function splitDateTime(cell: string, defaultPart: 'date' | 'time', timeZone: str
 }
 
 /** Returns `cells` with exactly one value in each of `date`, `startTime`, `endDate` and `endTime`. */
-export function separateTimingCells(cells: ScheduleCells, timeZone: string): ScheduleCells {
+export function separateTimingCells(
+  cells: ScheduleCells,
+  timeZone: string,
+  headerZoneName: string,
+): ScheduleCells {
   const dateCell = splitDateTime(cells.date, 'date', timeZone);
   const startCell = splitDateTime(cells.startTime, 'time', timeZone);
   const endDateCell = splitDateTime(cells.endDate, 'date', timeZone);
@@ -44,6 +48,6 @@ export function separateTimingCells(cells: ScheduleCells, timeZone: string): Sch
     startTime,
     endDate: endCell.date || endDateCell.date || rangeEndDate,
     endTime: endCell.time || endDateCell.time || rangeEnd.join('-'),
-    timeZone: startCell.zoneName || dateCell.zoneName || cells.timeZone,
+    timeZone: startCell.zoneName || dateCell.zoneName || cells.timeZone || headerZoneName,
   };
 }
