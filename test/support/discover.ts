@@ -1,5 +1,4 @@
 /** Listings and registrations for one test, created by running the handlers in this process. */
-import { callAt, readStored, waitUntil } from './backend';
 import { getDayFromToday } from './dates';
 import { addChild, freshId, newParent } from './people';
 
@@ -10,14 +9,6 @@ export function createUniqueWord() {
   const letters = [...freshId().slice(0, 8)].map((digit) => letterByHexDigit[parseInt(digit, 16)]);
   return `Z${letters.join('')}`;
 }
-
-/** Resolves to a trainer's or media pro's listing, once the profile's trigger has created it. */
-export const waitForListing = (pro) =>
-  waitUntil(async () => {
-    const listing = await readStored('listings', pro.uid);
-    if (!listing) throw new Error(`listings/${pro.uid} does not exist.`);
-    return listing;
-  });
 
 /** The `saveListing` input of a published five-day camp that starts in 30 days. */
 export const buildCampInput = (overrides = {}) => ({
@@ -37,7 +28,7 @@ export const buildCampInput = (overrides = {}) => ({
 /** Saves `buildCampInput(overrides)` as `coach`, and returns the listing id. */
 export async function newProgram(coach, overrides = {}) {
   const input = buildCampInput(overrides);
-  await callAt(new Date(), coach)('saveListing', input);
+  await coach.call('saveListing', input);
   return input.listingId;
 }
 
@@ -54,8 +45,10 @@ export const newTryout = (coach, teamId, overrides = {}) =>
 
 /** Returns the registration id. */
 export async function registerChild(parent, listingId, childId) {
-  const call = callAt(new Date(), parent);
-  const { registrationIds } = await call('registerChildren', { listingId, childIds: [childId] });
+  const { registrationIds } = await parent.call('registerChildren', {
+    listingId,
+    childIds: [childId],
+  });
   return registrationIds[0];
 }
 

@@ -1,5 +1,5 @@
 import { expect, test } from '../../support/browser';
-import { newProgram, waitForListing } from '../../support/discover';
+import { newProgram } from '../../support/discover';
 import { newParent, newPro, password } from '../../support/people';
 
 let coach;
@@ -10,7 +10,6 @@ test.beforeAll(async () => {
 
 test('a media pro previews and saves a photo and a description', async ({ open }) => {
   const pro = await newPro('media', { name: 'Maximiliana Featherstonehaugh-Villanueva' });
-  await waitForListing(pro);
   const phone = await open(pro);
   await phone.tab('Profile');
   await phone.tap('Listings');
