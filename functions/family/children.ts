@@ -19,12 +19,13 @@ export const addChild = handler(
   { roles: adultRoles },
   async ({ caller, now }, { childId = newId(), ...fields }) => {
     requireChildhood(fields.birthYear, now);
+    // `maxChildren` is a soft limit, so this query stays outside the transaction and takes no locks.
+    const managedChildren = await readAll(queryManagedChildren(caller.id));
     await db.runTransaction(async (tx) => {
       const existing = await read(ref('children', childId), tx);
       if (existing?.parentId === caller.id) return;
       if (existing) throw notFound('child');
-      const own = await readAll(queryManagedChildren(caller.id), tx);
-      if (own.length >= maxChildren) {
+      if (managedChildren.length >= maxChildren) {
         throw new Refusal('too-many-children', `An account holds up to ${maxChildren} children.`);
       }
       tx.create(ref('children', childId), {

@@ -1,4 +1,5 @@
 /** Sending and revoking guardian invitations. A link's token is stored only as its digest. */
+import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
 import { adultRoles } from '../../data/account/records';
 import type { Child } from '../../data/family/records';
@@ -45,7 +46,12 @@ export const inviteGuardian = handler(
 
     const invitationRef = ref('guardianInvitations', digest(token));
     const isNewRequest = await db.runTransaction(async (tx) => {
-      if (await read(invitationRef, tx)) return false;
+      const existing = await read(invitationRef, tx);
+      if (existing?.email === email && isDeepStrictEqual(existing.childIds, childIds)) return false;
+      if (existing) {
+        const message = 'This invitation was already sent. Go back to cancel it or send another.';
+        throw new Refusal('already-sent', message);
+      }
       children.forEach(requireGuardianCapacity);
       tx.create(invitationRef, {
         id: invitationRef.id,

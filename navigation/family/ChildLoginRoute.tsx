@@ -4,7 +4,7 @@ import { watchConsentCheck } from '../../api/family/consentChecks';
 import { newId } from '../../api/store';
 import { AwaitRecord, useFeedback } from '../../components';
 import type { Child, ChildPermission } from '../../data/family/records';
-import { requiresConsentCheck } from '../../domain/family/login';
+import { isRefusal } from '../../data/refusal';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useChild } from '../../hooks/family/useChild';
 import { useLive } from '../../hooks/useLive';
@@ -27,12 +27,12 @@ export function ChildLoginRoute({ navigation, route }: RouteProps<'ChildLogin'>)
   }
 
   async function setPermission(permission: ChildPermission, allowed: boolean) {
-    // Until the check has loaded, the server alone decides.
-    if (allowed && check !== undefined && requiresConsentCheck(permission, check)) {
+    try {
+      await call('setChildPermission', { childId, permission, allowed });
+    } catch (error) {
+      if (!isRefusal(error, 'consent-needed')) throw error;
       navigation.navigate('ConfirmConsent', { childId, permission });
-      return;
     }
-    await call('setChildPermission', { childId, permission, allowed });
   }
 
   async function signOutEverywhere({ firstName, loginUserId }: Child) {

@@ -1,5 +1,14 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { Outcome, Screen, SubmitButton, TextField, useForm } from '../../components';
+import {
+  IconTile,
+  Row,
+  Screen,
+  Stack,
+  SubmitButton,
+  Text,
+  TextField,
+  useForm,
+} from '../../components';
 import { childCodeForm } from '../../data/family/calls';
 
 export function ChildSignInScreen({ onSubmit }: { onSubmit: (code: string) => Promise<void> }) {
@@ -8,11 +17,15 @@ export function ChildSignInScreen({ onSubmit }: { onSubmit: (code: string) => Pr
   });
   return (
     <Screen title="Kids’ sign-in" footer={<SubmitButton form={form} label="Let’s go" />}>
-      <Outcome
-        icon={KeyRound}
-        title="Got your code?"
-        message="Your parent has it in their email."
-      />
+      <Row gap="md">
+        <IconTile icon={KeyRound} size={64} accent />
+        <Stack grow gap="xs">
+          <Text variant="title" role="heading" aria-level={2}>
+            Got your code?
+          </Text>
+          <Text color="secondary">Your parent has it in their email.</Text>
+        </Stack>
+      </Row>
       <TextField
         form={form}
         name="code"

@@ -20,7 +20,7 @@ const finishAccountDeletions = sweep({
 const finishChildErasures = sweep({
   schedule: 'every 15 minutes',
   due: (now) => collection('childErasures').where('startedAt', '<', later(now, -resumeDelayMs)),
-  settle: (context, { child }) => finishChildErasure(context, child),
+  settle: finishChildErasure,
 });
 
 export const privacyArea = {

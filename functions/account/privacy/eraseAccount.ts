@@ -66,9 +66,9 @@ export async function eraseAccount(context: Context, user: User): Promise<void> 
     await finishLoginRemoval(context, child.id);
   }
   const pendingErasures = collection('childErasures').where('child.parentId', '==', user.id);
-  for (const { child } of await readAll(pendingErasures)) await finishChildErasure(context, child);
+  for (const erasure of await readAll(pendingErasures)) await finishChildErasure(context, erasure);
 
   for (const area of lifecycles()) await area.eraseUser?.(context, user);
-  await deleteUserResources(context, user.id);
+  await deleteUserResources(context, { ...user, erasureStartedAt: user.deletedAt ?? context.now });
   await db.batch().delete(ref('proProfiles', user.id)).delete(ref('users', user.id)).commit();
 }

@@ -3,6 +3,7 @@
  * record can refer to the child, and a job can resume an interrupted call.
  */
 import type { Transaction } from 'firebase-admin/firestore';
+import type { ChildErasure } from '../../../data/account/privacy/records';
 import { adultRoles } from '../../../data/account/records';
 import type { Child } from '../../../data/family/records';
 import { getLoginIds } from '../../../domain/family/login';
@@ -12,7 +13,7 @@ import { db, read, ref } from '../../core/store';
 import { deleteLoginUser } from '../../family/childLogins';
 import { readChildAsParent } from '../../family/guardianship';
 import { lifecycles } from '../../lifecycles';
-import { deleteNoticesAbout, deleteUserResources } from './cleanup';
+import { deleteUserResources, eraseNoticesAbout } from './cleanup';
 
 export function startChildErasure(tx: Transaction, child: Child, now: Date): void {
   deleteLoginUser(tx, child);
@@ -20,10 +21,14 @@ export function startChildErasure(tx: Transaction, child: Child, now: Date): voi
   tx.set(ref('childErasures', child.id), { id: child.id, child, startedAt: now });
 }
 
-export async function finishChildErasure(context: Context, child: Child): Promise<void> {
+export async function finishChildErasure(
+  context: Context,
+  { child, startedAt }: ChildErasure,
+): Promise<void> {
   for (const area of lifecycles()) await area.eraseChild?.(context, child);
-  await deleteNoticesAbout(child.id);
-  for (const uid of getLoginIds(child)) await deleteUserResources(context, uid);
+  const subject = { id: child.id, name: child.firstName, erasureStartedAt: startedAt };
+  await eraseNoticesAbout(subject);
+  for (const id of getLoginIds(child)) await deleteUserResources(context, { ...subject, id });
   await ref('childErasures', child.id).delete();
 }
 
@@ -38,7 +43,7 @@ export const eraseChild = handler(
     });
     const erasure = await read(ref('childErasures', childId));
     if (erasure?.child.parentId === context.caller.id) {
-      await finishChildErasure(context, erasure.child);
+      await finishChildErasure(context, erasure);
     }
   },
 );

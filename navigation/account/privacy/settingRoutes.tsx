@@ -4,6 +4,7 @@ import { useFeedback } from '../../../components';
 import { useDataExport } from '../../../hooks/account/privacy/useDataExport';
 import { useAccount } from '../../../hooks/account/useAccount';
 import { useManagedChildren } from '../../../hooks/family/useManagedChildren';
+import { useServices } from '../../../hooks/handedIn';
 import { ChangePasswordScreen } from '../../../screens/account/privacy/ChangePasswordScreen';
 import { NotificationSettingsScreen } from '../../../screens/account/privacy/NotificationSettingsScreen';
 import { YourDataScreen } from '../../../screens/account/privacy/YourDataScreen';
@@ -12,10 +13,12 @@ import { useChildDataMenu } from './useChildDataMenu';
 
 export function NotificationSettingsRoute() {
   const { user } = useAccount();
+  const { push } = useServices();
   return (
     <NotificationSettingsScreen
       muted={user.mutedTopics}
       onChange={(topic, enabled) => setTopicEnabled(user.id, topic, enabled)}
+      onSendTest={push && (() => push.sendTest())}
     />
   );
 }

@@ -1,9 +1,11 @@
-import { Card, optionsOf, Screen, SwitchRow, Text } from '../../../components';
+import { Button, Card, optionsOf, Screen, SwitchRow, Text } from '../../../components';
 import { noticeTopicLabels, type NoticeTopic } from '../../../data/account/records';
 
 interface NotificationSettingsScreenProps {
   muted: NoticeTopic[];
   onChange: (topic: NoticeTopic, enabled: boolean) => Promise<void>;
+  /** Undefined without a PushService. */
+  onSendTest?: () => unknown;
 }
 
 const hints: Record<NoticeTopic, string> = {
@@ -14,7 +16,11 @@ const hints: Record<NoticeTopic, string> = {
   reminders: 'What’s coming up or waiting for your answer',
 };
 
-export function NotificationSettingsScreen({ muted, onChange }: NotificationSettingsScreenProps) {
+export function NotificationSettingsScreen({
+  muted,
+  onChange,
+  onSendTest,
+}: NotificationSettingsScreenProps) {
   return (
     <Screen title="Notifications">
       <Card>
@@ -31,6 +37,7 @@ export function NotificationSettingsScreen({ muted, onChange }: NotificationSett
       <Text variant="detail" color="secondary">
         Notices about your account, such as a new guardian or a safety decision, always reach you.
       </Text>
+      {onSendTest && <Button label="Send a test notice" look="tinted" onPress={onSendTest} />}
     </Screen>
   );
 }

@@ -92,7 +92,7 @@ for (const { action, confirmLabel } of [
 test('a card check confirms consent and enables the messaging permission', async ({ open }) => {
   const { parentPhone } = await openLoginScreen(open);
   await parentPhone.choose('Message coaches');
-  await parentPhone.expectText('Confirm your consent');
+  await parentPhone.expectText('With a signed form');
   await parentPhone.audit('confirm-consent');
   await parentPhone.tap('Confirm with a card');
   await fillCard(parentPhone);

@@ -30,6 +30,11 @@ describe('an invitation', () => {
     expect(mails.filter(({ text }) => text.endsWith(`/guardian/${token}`))).toHaveLength(1);
   });
 
+  test('is refused when its token is reused for another address', () => {
+    const input = { token, email: freshEmail(), childIds: [childId] };
+    return expectRefusal('already-sent', parent.call('inviteGuardian', input));
+  });
+
   test('can be previewed while signed out', async () => {
     expect(await callWith(null)('previewGuardianInvitation', { token })).toEqual({
       status: 'open',

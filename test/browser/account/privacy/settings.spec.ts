@@ -21,6 +21,13 @@ test('muting a notification topic is stored on the server', async ({ open }) => 
     .toMatchObject({ mutedTopics: ['reminders'] });
 });
 
+test('a test notice is shown in the app', async ({ open }) => {
+  const phone = await openSettings(open, await newParent());
+  await phone.tap('Notifications');
+  await phone.tap('Send a test notice');
+  await phone.expectText(/^Test notice/);
+});
+
 test('a changed password works at the next sign-in', async ({ open }) => {
   const parent = await newParent();
   const phone = await openSettings(open, parent);
