@@ -11,17 +11,20 @@ import type { Charge } from '../../services/CardPayments';
 
 const periodMs = 30 * dayMs;
 
-const payments = () => db.collection('devCardPayments');
-const checks = () => db.collection('devCardChecks');
+const payments = db.collection('devCardPayments');
+const checks = db.collection('devCardChecks');
 const getPlanRef = (proId: string) => db.collection('devPlans').doc(proId);
 
 const cards: CardRecords = {
   async listPayments(invoiceId) {
-    const { docs } = await payments().where('invoiceId', '==', invoiceId).get();
-    return docs.map((one) => ({ id: one.id, amountCents: one.get('amountCents') as number }));
+    const { docs } = await payments.where('invoiceId', '==', invoiceId).get();
+    return docs.map((payment) => ({
+      id: payment.id,
+      amountCents: payment.get('amountCents') as number,
+    }));
   },
   getCheckedUserId: async (cardCheckId) =>
-    ((await checks().doc(digest(cardCheckId)).get()).get('userId') as string | undefined) ?? null,
+    ((await checks.doc(digest(cardCheckId)).get()).get('userId') as string | undefined) ?? null,
 };
 
 const plans: PlanRecords = {
@@ -40,7 +43,7 @@ export const moneyServerStandIns = { cards, plans };
 async function approveCharge(charge: Charge): Promise<string> {
   const id = `pay_${digest(`${charge.invoiceId}/${charge.amountCents}`).slice(0, 20)}`;
   try {
-    await payments().doc(id).create(charge);
+    await payments.doc(id).create(charge);
   } catch (error) {
     if (!failedWith(error, GrpcStatus.ALREADY_EXISTS)) throw error;
   }
@@ -48,8 +51,8 @@ async function approveCharge(charge: Charge): Promise<string> {
 }
 
 async function approveCardCheck(userId: string): Promise<string> {
-  const id = `check_${checks().doc().id}`;
-  await checks().doc(digest(id)).create({ userId });
+  const id = `check_${checks.doc().id}`;
+  await checks.doc(digest(id)).create({ userId });
   return id;
 }
 

@@ -23,7 +23,11 @@ export function InvoiceRoute({ route }: RouteProps<'Invoice'>) {
   return (
     <AwaitRecord title="Invoice" state={useLive(watchInvoice(route.params.invoiceId))}>
       {(invoice) =>
-        invoice.issuerId === user.id ? <Issued invoice={invoice} /> : <Received invoice={invoice} />
+        invoice.issuerId === user.id ? (
+          <IssuerView invoice={invoice} />
+        ) : (
+          <PayerView invoice={invoice} />
+        )
       }
     </AwaitRecord>
   );
@@ -51,7 +55,7 @@ function useInvoiceView(invoice: Invoice): InvoiceViewProps {
   return { invoice, now, links };
 }
 
-function Issued({ invoice }: { invoice: Invoice }) {
+function IssuerView({ invoice }: { invoice: Invoice }) {
   const invoiceId = invoice.id;
   return (
     <IssuedInvoiceScreen
@@ -64,15 +68,15 @@ function Issued({ invoice }: { invoice: Invoice }) {
   );
 }
 
-function Received({ invoice }: { invoice: Invoice }) {
+function PayerView({ invoice }: { invoice: Invoice }) {
   const { navigate } = useAppNavigation();
   const { clipboard, otherApps } = useDevice();
   const view = useInvoiceView(invoice);
-  const report = () => navigate('Report', { kind: 'invoice', targetId: invoice.id });
+  const openReport = () => navigate('Report', { kind: 'invoice', targetId: invoice.id });
   return (
     <PayInvoiceScreen
       {...view}
-      links={[...view.links, { icon: Flag, title: 'Report this invoice', onPress: report }]}
+      links={[...view.links, { icon: Flag, title: 'Report this invoice', onPress: openReport }]}
       onPayByCard={useCardPayment(invoice)}
       onReportPaid={(method) => call('reportInvoicePaid', { invoiceId: invoice.id, method })}
       onCopy={clipboard.copy}

@@ -58,20 +58,20 @@ interface SubscriptionScreenProps {
 }
 
 function getPlanSummary({ pro, now, term }: SubscriptionScreenProps) {
-  const dayOf = (instant: Date | string) => formatDay(dayIn(new Date(instant), pro.timeZone));
+  const formatDate = (instant: Date | string) => formatDay(dayIn(new Date(instant), pro.timeZone));
   switch (subStatusAt(pro, now)) {
     case 'trial':
       return {
         icon: Gift,
         title: `${counted(getTrialDaysLeft(pro.trialEndsAt, now), 'day')} left`,
-        message: `Your free trial runs until ${dayOf(pro.trialEndsAt)}. You pay nothing unless you subscribe.`,
+        message: `Your free trial runs until ${formatDate(pro.trialEndsAt)}. You pay nothing unless you subscribe.`,
       };
     case 'active':
       return {
         icon: BadgeCheck,
         title: 'Your plan is active',
         message: term
-          ? `It ${term.renews ? 'renews' : 'ends'} on ${dayOf(term.endsAt)}.`
+          ? `It ${term.renews ? 'renews' : 'ends'} on ${formatDate(term.endsAt)}.`
           : 'Thank you for subscribing.',
       };
     case 'lapsed':
@@ -92,25 +92,25 @@ export function SubscriptionScreen(props: SubscriptionScreenProps) {
   const barred = standingOf(pro, now) === 'barred';
   const active = status === 'active';
   const { actions } = props;
-  const forSale = actions && !barred && (!active || term?.renews === false);
-  const continueFirst = Boolean(onContinue) && status !== 'lapsed';
+  const canSubscribe = actions && !barred && (!active || term?.renews === false);
+  const isContinuePrimary = Boolean(onContinue) && status !== 'lapsed';
 
   return (
     <Screen
       title="Subscription"
       footer={
-        (forSale || onContinue) && (
+        (canSubscribe || onContinue) && (
           <>
             {onContinue && (
               <Button
-                look={continueFirst ? 'primary' : 'outline'}
+                look={isContinuePrimary ? 'primary' : 'outline'}
                 label={status === 'trial' ? 'Continue with the free trial' : 'Continue'}
                 onPress={onContinue}
               />
             )}
-            {forSale && (
+            {canSubscribe && (
               <Button
-                look={continueFirst ? 'outline' : 'primary'}
+                look={isContinuePrimary ? 'outline' : 'primary'}
                 label={active ? 'Turn renewal back on' : `Subscribe for ${price}`}
                 onPress={actions.subscribe}
               />
@@ -136,7 +136,7 @@ export function SubscriptionScreen(props: SubscriptionScreenProps) {
           </Row>
         ))}
       </Card>
-      {forSale && !active && (
+      {canSubscribe && !active && (
         <Button
           look="link"
           label="Restore a purchase"

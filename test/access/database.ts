@@ -7,6 +7,8 @@ export const accessProjectId = `${projectId}-access`;
 
 const documentsRoot = `projects/${accessProjectId}/databases/(default)/documents`;
 
+const namesOnly = { fields: [{ fieldPath: '__name__' }] };
+
 async function sendRequest(method, path, body) {
   const response = await fetch(`http://${host}:${ports.firestore}/${path}`, {
     method,
@@ -35,25 +37,30 @@ async function listDocuments(select) {
   return new Map(documents.map((document) => [document.name, document]));
 }
 
-const listMetadata = () => listDocuments({ fields: [{ fieldPath: '__name__' }] });
+const getUpdateTimes = (documents) =>
+  new Map([...documents].map(([name, { updateTime }]) => [name, updateTime]));
 
 /** Saves the database. `restore` undoes all later writes and returns the paths that they changed. */
 export async function saveCheckpoint() {
   const saved = await listDocuments();
-  let baseline = saved;
-  return {
-    async restore() {
-      const current = await listMetadata();
-      const changedNames = unique([...baseline.keys(), ...current.keys()]).filter(
-        (name) => baseline.get(name)?.updateTime !== current.get(name)?.updateTime,
-      );
-      if (changedNames.length === 0) return [];
-      const writes = changedNames.map((name) =>
-        saved.has(name) ? { update: { name, fields: saved.get(name).fields } } : { delete: name },
-      );
-      await sendRequest('POST', `v1/${documentsRoot}:commit`, { writes });
-      baseline = await listMetadata();
-      return changedNames.map((name) => name.slice(documentsRoot.length + 1));
-    },
-  };
+  const expectedTimes = getUpdateTimes(saved);
+
+  const buildRestoreWrite = (name) =>
+    saved.has(name) ? { update: { name, fields: saved.get(name).fields } } : { delete: name };
+
+  async function restore() {
+    const actualTimes = getUpdateTimes(await listDocuments(namesOnly));
+    const changedNames = unique([...expectedTimes.keys(), ...actualTimes.keys()]).filter(
+      (name) => expectedTimes.get(name) !== actualTimes.get(name),
+    );
+    if (changedNames.length === 0) return [];
+    const writes = changedNames.map(buildRestoreWrite);
+    const { writeResults } = await sendRequest('POST', `v1/${documentsRoot}:commit`, { writes });
+    for (const [index, name] of changedNames.entries()) {
+      if (saved.has(name)) expectedTimes.set(name, writeResults[index].updateTime);
+    }
+    return changedNames.map((name) => name.slice(documentsRoot.length + 1));
+  }
+
+  return { restore };
 }

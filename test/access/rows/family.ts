@@ -73,7 +73,11 @@ export const callRows = [
   },
 
   // For these calls, the code or token is the credential.
-  { name: 'signInChild', input: ({ ids }) => ({ code: ids.signInCode }), allowed: everyone },
+  {
+    name: 'signInChild',
+    input: ({ ids }) => ({ code: ids.signInCode }),
+    allowed: everyone.filter((name) => name !== 'deletedChildLogin'),
+  },
   {
     name: 'signInChild',
     variant: 'with a wrong code',

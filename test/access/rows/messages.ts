@@ -87,7 +87,7 @@ export const collectionRows = [
   {
     path: 'inboxes/owner',
     newId: 'stranger',
-    get: ['owner'],
+    read: ['owner'],
     create: ['stranger'],
     update: ['owner'],
   },
