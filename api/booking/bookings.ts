@@ -19,7 +19,7 @@ const lists = {
   closed: [where('closedAt', '>', new Date(0)), orderBy('closedAt', 'desc')],
 };
 
-export type BookingListName = keyof typeof lists;
+type BookingListName = keyof typeof lists;
 
 export const watchBooking = (bookingId: string) =>
   liveRecord(record('bookings', bookingId), { stored: true });

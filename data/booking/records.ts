@@ -95,7 +95,7 @@ export interface Availability {
 }
 
 /** The id is `trainerId_date`. Media pros block dates too. */
-export interface BlockedDate {
+interface BlockedDate {
   id: string;
   trainerId: string;
   date: string;
@@ -121,7 +121,7 @@ export interface HoldBucket {
 }
 
 /** A client whose requests are confirmed automatically. The id is `proId_parentId`. */
-export interface Regular {
+interface Regular {
   id: string;
   proId: string;
   parentId: string;

@@ -27,8 +27,7 @@ const addressToBoth = (title: string, text: string): ChangeText => ({
   recipients: ['pro', 'family'],
 });
 
-export const getProNoun = ({ kind }: Booking): string =>
-  kind === 'media' ? 'media pro' : 'trainer';
+const getProNoun = ({ kind }: Booking): string => (kind === 'media' ? 'media pro' : 'trainer');
 
 function describeCancellation(booking: Booking, when: string): ChangeText {
   const title = booking.lateCancellation ? 'Late cancellation' : 'Booking cancelled';

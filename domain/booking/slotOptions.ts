@@ -8,14 +8,14 @@ import { hasSamePrice } from './moves';
 import { listWeeklyStarts } from './series';
 import { listSlots, type Schedule, type Slot } from './slots';
 
-export type SlotState = 'open' | 'full' | 'childBooked' | 'current' | 'priceDiffers';
+type SlotState = 'open' | 'full' | 'childBooked' | 'current' | 'priceDiffers';
 
 export interface SlotOption extends Slot {
   seatsLeft: number;
   state: SlotState;
 }
 
-export interface SlotSources extends Schedule {
+interface SlotSources extends Schedule {
   holds: readonly Hold[];
   familyBookings: readonly Booking[];
 }

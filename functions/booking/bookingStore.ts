@@ -2,8 +2,7 @@
  * Writes bookings and their holds in one batch with optimistic concurrency. Transactions would
  * lock the day's bucket, and concurrent callers would abort one another.
  */
-import { setTimeout as sleep } from 'node:timers/promises';
-import { GrpcStatus, type DocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Booking, Hold } from '../../data/booking/records';
 import { Refusal } from '../../data/refusal';
 import { buildExpiredRefusal } from '../../domain/booking/transitions';
@@ -11,17 +10,10 @@ import { getBookingHolds, isHoldActive, isSameHold } from '../../domain/booking/
 import { getNextDueTime } from '../../domain/booking/status';
 import { hourMs, later } from '../../domain/time';
 import type { Context } from '../core/context';
-import { collection, db, failedWith, readAll, ref } from '../core/store';
+import { retryOnConflict } from '../core/retryOnConflict';
+import { collection, db, readAll, ref } from '../core/store';
 import { runSideEffects } from './sideEffects';
 import { getOwnerHolds, readBuckets, stageBuckets, type LoadedBucket } from './holdBuckets';
-
-const maxAttempts = 25;
-const conflictStatuses = [
-  GrpcStatus.NOT_FOUND,
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.ABORTED,
-];
 
 /** Holds that belong to other bookings. */
 export interface OtherHolds {
@@ -105,16 +97,21 @@ async function attemptCommit(
   return planned;
 }
 
-async function commitWithRetry(update: BookingUpdate, now: Date): Promise<Booking[]> {
-  for (let attempt = 1; attempt <= maxAttempts; attempt++) {
-    try {
-      return await attemptCommit(update, now);
-    } catch (error) {
-      if (!failedWith(error, ...conflictStatuses)) throw error;
-      await sleep(Math.random() * Math.min(200 * attempt, 1000));
-    }
-  }
-  throw new Refusal('busy', 'A lot of people are booking right now. Please try again.');
+let lastQueuedRetry: Promise<unknown> = Promise.resolve();
+
+/** Runs retries in this process one at a time. In parallel, all but one would conflict again. */
+function enqueueRetry(update: BookingUpdate, now: Date): Promise<Booking[]> {
+  const retry = lastQueuedRetry.then(() => attemptCommit(update, now));
+  lastQueuedRetry = Promise.allSettled([retry]);
+  return retry;
+}
+
+function commitWithRetry(update: BookingUpdate, now: Date): Promise<Booking[]> {
+  let attemptCount = 0;
+  return retryOnConflict(() => {
+    attemptCount += 1;
+    return attemptCount === 1 ? attemptCommit(update, now) : enqueueRetry(update, now);
+  });
 }
 
 /** Atomically updates bookings of one pro, then runs their side effects. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { listingById } from '../../api/discover/listings';
+import { watchListing } from '../../api/discover/listings';
 import { AwaitRecord } from '../../components';
 import type { Listing } from '../../data/discover/records';
 import { isOpenToFamilies } from '../../domain/discover/visibility';
@@ -17,7 +17,7 @@ interface BookableTrainerProps {
 export function BookableTrainer({ proId, children }: BookableTrainerProps) {
   const navigation = useAppNavigation();
   const now = useNow();
-  const state = useLive(listingById(proId));
+  const state = useLive(watchListing(proId));
   const listing = state.data;
   const isBookable = listing?.type === 'trainer' && isOpenToFamilies(listing, now);
   if (listing !== undefined && !isBookable) {

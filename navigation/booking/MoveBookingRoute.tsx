@@ -1,5 +1,5 @@
 import { call } from '../../api/call';
-import { listingById } from '../../api/discover/listings';
+import { watchListing } from '../../api/discover/listings';
 import { AwaitRecord } from '../../components';
 import type { Booking } from '../../data/booking/records';
 import { useBooking } from '../../hooks/booking/useBooking';
@@ -19,7 +19,7 @@ export function MoveBookingRoute({ navigation, route }: RouteProps<'MoveBooking'
 function MoveFlow({ booking, onDone }: { booking: Booking; onDone: () => void }) {
   const { id: bookingId, proId, childIds } = booking;
   // The trainer may have changed time zone since the request. A hidden listing is not readable.
-  const timeZone = useLive(listingById(proId)).data?.timeZone ?? booking.timeZone;
+  const timeZone = useLive(watchListing(proId)).data?.timeZone ?? booking.timeZone;
   const picker = useSlotPicker({
     proId,
     timeZone,

@@ -6,7 +6,6 @@ import type { MenuItem } from '../../components/Menu';
 import type { Booking, BookingSide } from '../../data/booking/records';
 import { getBookingThreadId } from '../../data/messages/ids';
 import { getThreadBookingId } from '../../domain/booking/series';
-import { formatCents } from '../../domain/cents';
 import { useAppNavigation } from '../useAppNavigation';
 
 /** Menu items that lead from a booking to its thread, invoice, delivery and a repeat booking. */
@@ -26,7 +25,6 @@ export function useBookingLinks(booking: Booking, side: BookingSide): MenuItem[]
     items.push({
       icon: ReceiptText,
       title: 'Invoice',
-      detail: formatCents(booking.priceCents),
       onPress: () => navigate('Invoice', { invoiceId }),
     });
   }

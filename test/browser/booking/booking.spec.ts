@@ -2,6 +2,7 @@ import { hourMs, later } from '../../../domain/time';
 import { formatDay } from '../../../domain/timeLabels';
 import {
   addWindow,
+  blockDay,
   createConfirmedBooking,
   createFamily,
   createRequestedBooking,
@@ -205,4 +206,46 @@ test('a link to book a trainer whose check is pending offers no slots', async ({
   const phone = await open(parent, { path: `/book/${trainer.uid}` });
   await phone.expectText('This pro isn’t taking session requests right now.');
   await phone.audit('book-unavailable');
+});
+
+test('a declined request shows in the family’s booking thread', async ({ open }) => {
+  const [trainer, parent] = await Promise.all([newPro('trainer'), createFamily()]);
+  const path = `/booking/${await createRequestedBooking(trainer, parent, parent.childId)}`;
+  const [trainerPhone, parentPhone] = await Promise.all([
+    open(trainer, { path }),
+    open(parent, { path }),
+  ]);
+  await trainerPhone.tap('Decline for Robin');
+  await trainerPhone.tap('Yes, decline');
+  await parentPhone.expectText('Jo Park declined this.');
+  await parentPhone.tap('Messages');
+  await parentPhone.expectText(/^Declined: /);
+});
+
+test('picking a later date shows that date’s slots', async ({ open }) => {
+  const day = getDayFromToday(100);
+  const [trainer, parent] = await Promise.all([newPro('trainer'), createFamily()]);
+  await addWindow(trainer, day);
+  const phone = await open(parent, { path: `/book/${trainer.uid}` });
+  await phone.tap('Continue');
+  await phone.tap('Pick a date');
+  const monthHeading = phone.page.getByRole('dialog').getByText(/^[A-Z][a-z]+ \d{4}$/);
+  while ((await monthHeading.textContent()) !== formatDay(day, 'month'))
+    await phone.tap('Next month');
+  await phone.tap(formatDay(day));
+  await expect(phone.control('radio', formatDay(day))).toBeChecked();
+});
+
+test('a trainer clears their hours and blocked dates', async ({ open }) => {
+  const monday = getUpcomingMonday();
+  const trainer = await newPro('trainer');
+  await Promise.all([addWindow(trainer, monday), blockDay(trainer, monday)]);
+  const phone = await open(trainer);
+  await phone.tab('Bookings');
+  await phone.tap('Availability');
+  await phone.tap('Unblock');
+  await phone.tap('Monday');
+  await phone.tap('Remove these hours');
+  await phone.tap('Remove hours');
+  await phone.expectText('No hours yet', 'None. Block a day');
 });
