@@ -1,6 +1,6 @@
+import { format } from 'date-fns/format';
 import { isExists } from 'date-fns/isExists';
-import { isValid } from 'date-fns/isValid';
-import { parse } from 'date-fns/parse';
+import { range } from '../../../lists';
 import { weekdayOf } from '../../../time';
 import { formatDay, weekdayNames } from '../../../timeLabels';
 import { folded } from '../../../words';
@@ -27,11 +27,12 @@ export interface DateOptions {
 
 const maxDateLength = 60;
 const weekdayPattern = /\b(sun|mon|tue|wed|thu|fri|sat)[a-z]*/;
-const referenceDate = new Date(2000, 0, 1);
+const monthNames = range(12).map((index) => format(new Date(2000, index), 'MMMM'));
 
-function parseMonthName(name: string): number | null {
-  const date = parse(name === 'sept' ? 'sep' : name, 'MMMM', referenceDate);
-  return name.length >= 3 && isValid(date) ? date.getMonth() + 1 : null;
+/** `token` is lower case, and at least the first three letters of a month. Returns 1 to 12. */
+function parseMonthName(token: string): number | null {
+  const index = monthNames.findIndex((name) => name.toLowerCase().startsWith(token));
+  return token.length >= 3 && index >= 0 ? index + 1 : null;
 }
 
 /** Returns the `[year, month, day]` tokens of `text`. The year is undefined when absent. */
@@ -83,7 +84,7 @@ export function parseDay(cell: string, { dateOrder, seasonStart }: DateOptions):
     throw new RowError(`${quoteCell(cell)} isn’t a date: there is no month ${month}.`);
   }
   if (!isExists(year, month - 1, day)) {
-    const [monthName] = formatDay(toIsoDay(year, month, 1), 'month').split(' ');
+    const monthName = monthNames[month - 1];
     throw new RowError(
       `${quoteCell(cell)} isn’t a date: there is no ${monthName} ${day} in ${year}.`,
     );
