@@ -25,7 +25,7 @@ export function FamilyTeams({ teams, family = [], onOpen }: FamilyTeamsProps) {
       <Loaded state={teams}>
         {(all) =>
           all.length === 0 ? (
-            <Text color="secondary">
+            <Text variant="detail" color="secondary">
               No teams yet. Join one from a coach’s invitation, or find one in Discover.
             </Text>
           ) : (

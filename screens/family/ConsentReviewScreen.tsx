@@ -49,7 +49,7 @@ export function ConsentReviewScreen({ check, onDecide }: ConsentReviewScreenProp
           <Card fill="tint" onPress={() => setViewerOpen(true)}>
             <Image
               source={formUrl}
-              alt="The signed form"
+              accessibilityLabel="The signed form"
               contentFit="contain"
               style={{ height: 300 }}
             />

@@ -115,6 +115,8 @@ test('a signed form allows messaging once an admin approves it', async ({ open }
   await adminConsole.choose('Approve');
   await adminConsole.audit('consent-review');
   await adminConsole.tap('Record decision');
+  await adminConsole.tab('Approved');
+  await adminConsole.expectText(name);
 
   await parentPhone.expectNoText('We’re reviewing your signed form.');
   await parentPhone.choose('Message teammates');

@@ -36,6 +36,16 @@ describe('exportData', () => {
     expect(await exportAs(adults.parent, { childId: child.id })).toContain(expectedText);
   });
 
+  test.each(['coach', 'trainer', 'mediaPro'])(
+    'a %s export includes the payment handles',
+    async (role) => {
+      const { proProfile } = JSON.parse(await exportAs(adults[role], {}));
+      expect(Object.values(proProfile.paymentMethods)).toEqual(
+        expect.arrayContaining(adults[role].handles),
+      );
+    },
+  );
+
   test('a child export omits siblings', async () => {
     expect(await exportAs(adults.parent, { childId: sibling.id })).not.toContain(child.name);
   });
