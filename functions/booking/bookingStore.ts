@@ -4,7 +4,6 @@
  */
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Booking, Hold } from '../../data/booking/records';
-import { Refusal } from '../../data/refusal';
 import { buildExpiredRefusal } from '../../domain/booking/transitions';
 import { getBookingHolds, isHoldActive, isSameHold } from '../../domain/booking/holds';
 import { getNextDueTime } from '../../domain/booking/status';
