@@ -45,7 +45,7 @@ export function Composer({ label, draft, onChange, onPickPhoto, onSend }: Compos
         <Row>
           <Image
             source={draft.photo.uri}
-            alt="Attached photo"
+            accessibilityLabel="Attached photo"
             style={{ width: thumbnailSize, height: thumbnailSize, borderRadius: radius.small }}
           />
           <IconButton

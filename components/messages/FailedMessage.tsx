@@ -36,7 +36,7 @@ export function FailedMessage({
       {photoUri ? (
         <Image
           source={photoUri}
-          alt="Unsent photo"
+          accessibilityLabel="Unsent photo"
           style={{ width: thumbnailSize, height: thumbnailSize, borderRadius: radius.small }}
         />
       ) : null}

@@ -58,7 +58,11 @@ export function MessageBubble({ item, variant, onOpenPhoto, onOpenActions }: Mes
           }}
         >
           <Icon glyph={ImageIcon} size={28} color="secondary" />
-          <Image source={item.mediaUrl} alt={photoLabel} style={StyleSheet.absoluteFill} />
+          <Image
+            source={item.mediaUrl}
+            accessibilityLabel={photoLabel}
+            style={StyleSheet.absoluteFill}
+          />
         </Tappable>
       )}
       <Tappable
