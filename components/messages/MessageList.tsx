@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, ScrollView } from 'react-native';
-import { EmptyState, LoadStatus, Spinner, type EmptyStateProps } from '..';
+import { Banner, EmptyState, LoadStatus, Spinner, type EmptyStateProps } from '..';
 import type { Paged } from '../../data/loadable';
 import type { TimelineItem } from '../../domain/messages/timeline';
 import { space } from '../../theme';
@@ -47,7 +47,14 @@ export function MessageList({ items, history, empty, renderItem }: MessageListPr
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerStyle={{ paddingHorizontal: space.lg, paddingVertical: space.md }}
-      ListFooterComponent={history.loading ? <Spinner /> : <LoadStatus state={history} />}
+      ListFooterComponent={<HistoryStatus history={history} />}
     />
   );
+}
+
+function HistoryStatus({ history }: Pick<MessageListProps, 'history'>) {
+  if (history.loading) return <Spinner />;
+  if (!history.error) return null;
+  const retry = { label: 'Try again', onPress: history.retry };
+  return <Banner message={`Some messages may be missing. ${history.error}`} action={retry} />;
 }
