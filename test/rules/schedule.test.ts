@@ -67,6 +67,16 @@ describe.each(['attendance', 'attendanceTotals', 'answerNotes'])('%s', (name) =>
   });
 });
 
+test('only staff can list attendance by player id', async () => {
+  const readHistory = (person) =>
+    queryByTeam(person, 'attendance')
+      .where('playerId', '==', `${team.id}_${parent.childId}`)
+      .orderBy('start', 'desc')
+      .get();
+  await assertSucceeds(readHistory(team.coach));
+  await assertFails(readHistory(otherParent));
+});
+
 test('no client writes a schedule record', async () => {
   for (const firestore of [team.coach, parent].map(getFirestoreAs)) {
     for (const path of [`events/${eventId}`, ...Object.values(playerRecordPaths)]) {

@@ -4,7 +4,7 @@ import { daysBetween } from '../../../domain/time';
 import { day, keyOf, text, timeOfDay } from '../../fields';
 import { eventKindLabels, sideLabels } from './records';
 
-export const maxEventDays = 14;
+const maxEventDays = 14;
 export const maxRepeatDays = 366;
 export const maxMinutesEarly = 240;
 

@@ -20,7 +20,7 @@ import { folded } from '../../words';
 import { applyAnswer, toOptions } from './questions';
 import { collapseWhitespace, containsDate } from './values';
 
-export type FieldSpecs<Field extends string> = Record<Field, FieldSpec>;
+type FieldSpecs<Field extends string> = Record<Field, FieldSpec>;
 
 export interface TableRow<Field extends string> {
   line: number;

@@ -50,7 +50,7 @@ export function toEventFields(event: EventDetails): EventFields {
 export const toEventFieldsInZone = (event: EventDetails, timeZone: string): EventFields =>
   toEventFields(event.allDay ? event : { ...event, timeZone });
 
-export const shiftEventFields = (fields: EventFields, days: number): EventFields => ({
+const shiftEventFields = (fields: EventFields, days: number): EventFields => ({
   ...fields,
   day: shiftDay(fields.day, days),
   lastDay: fields.lastDay && shiftDay(fields.lastDay, days),

@@ -44,7 +44,6 @@ export function AttendanceOverview({
   const listProps = {
     header: (
       <Stack gap="sm">
-        {totals.data && <AttendanceTiles counts={sumMarkCounts(totals.data)} />}
         <Row>
           <Stack grow>
             <Segmented
@@ -56,6 +55,7 @@ export function AttendanceOverview({
           </Stack>
           <IconButton icon={Download} label="Export attendance" onPress={actions.onExport} />
         </Row>
+        {totals.data && <AttendanceTiles counts={sumMarkCounts(totals.data)} />}
       </Stack>
     ),
     empty: {

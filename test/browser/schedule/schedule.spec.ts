@@ -1,6 +1,7 @@
+import { instantAt } from '../../../domain/time';
 import { getDayFromToday } from '../../support/dates';
 import { expect, test } from '../../support/browser';
-import { addEvent } from '../../support/schedule';
+import { addEvent, readTeamEvents } from '../../support/schedule';
 import { newFamilyOn, newTeam } from '../../support/teams';
 
 test('a coach repeats a practice, a parent answers, and the coach moves the series', async ({
@@ -84,4 +85,19 @@ test('a coach records a result and attendance, and a parent sees their child’s
   await parent.tap('Full history');
   await parent.expectText('Robin’s attendance', '100%', 'Game vs. Río Rovers');
   await parent.audit('attendance-history');
+});
+
+test('a coach copies a game to another day and deletes the original', async ({ open }) => {
+  const team = await newTeam();
+  const eventId = await addEvent(team.coach, team.id);
+  const coach = await open(team.coach, { path: `/event/${eventId}` });
+  await coach.tap('Copy to another day');
+  await coach.pickDate('Date', getDayFromToday(14));
+  await coach.tap('Add to schedule');
+  await coach.tap('Delete event');
+  await coach.tap('Yes, delete');
+  await coach.expectText('Deleted');
+  expect(await readTeamEvents(team.id)).toMatchObject([
+    { opponent: 'Río Rovers', start: instantAt(getDayFromToday(14), '09:00', team.timeZone) },
+  ]);
 });

@@ -22,7 +22,7 @@ import { buildTable } from '../table';
 import { parsePlayer, type ParsedPlayer, type RosterCells } from './parsePlayer';
 import { groupInvitablePlayers, planRosterImport, type PlannedPlayer } from './planImport';
 
-export interface RosterPreview extends ImportPreview<ImportedPlayer> {
+interface RosterPreview extends ImportPreview<ImportedPlayer> {
   /** The addresses that would be invited. */
   invitations: string[];
 }

@@ -1,14 +1,14 @@
 import { format } from 'date-fns/format';
 import { isExists } from 'date-fns/isExists';
 import { range } from '../../../lists';
-import { weekdayOf } from '../../../time';
+import { shiftDay, weekdayOf } from '../../../time';
 import { formatDay, weekdayNames } from '../../../timeLabels';
 import { folded } from '../../../words';
 import { quoteCell, RowError } from '../values';
 
 export type DateOrder = 'monthFirst' | 'dayFirst';
 
-export interface DateParts {
+interface DateParts {
   year: number | null;
   /** 1 to 12 when valid. */
   month: number;
@@ -26,6 +26,9 @@ export interface DateOptions {
 }
 
 const maxDateLength = 60;
+// A date cell that has lost its format holds the number of days since this date.
+const spreadsheetEpoch = '1899-12-30';
+const serialDatePattern = /^[45]\d{4}$/;
 const weekdayPattern = /\b(sun|mon|tue|wed|thu|fri|sat)[a-z]*/;
 const monthNames = range(12).map((index) => format(new Date(2000, index), 'MMMM'));
 
@@ -51,6 +54,9 @@ function orderTokens(text: string, dateOrder: DateOrder) {
 /** Returns null when `cell` does not have the shape of a date. The parts may be out of range. */
 export function parseDateParts(cell: string, dateOrder: DateOrder): DateParts | null {
   if (cell.length > maxDateLength) return null;
+  if (serialDatePattern.test(cell)) {
+    return parseDateParts(shiftDay(spreadsheetEpoch, Number(cell)), dateOrder);
+  }
   const text = folded(cell).replace(/(\d)(st|nd|rd|th)\b/, '$1');
   const ordered = orderTokens(text.replace(weekdayPattern, '').trim(), dateOrder);
   if (!ordered) return null;
@@ -81,7 +87,9 @@ export function parseDay(cell: string, { dateOrder, seasonStart }: DateOptions):
   const { month, day, weekday } = parts;
   const year = parts.year ?? seasonStart.year + (month < seasonStart.month ? 1 : 0);
   if (month < 1 || month > 12) {
-    throw new RowError(`${quoteCell(cell)} isn’t a date: there is no month ${month}.`);
+    throw new RowError(
+      `${quoteCell(cell)} isn’t a date: there is no month ${month}. Put the month and day in the same order on every line.`,
+    );
   }
   if (!isExists(year, month - 1, day)) {
     const monthName = monthNames[month - 1];

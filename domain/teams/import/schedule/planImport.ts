@@ -19,7 +19,7 @@ interface StoredEvent {
   fields: EventFields;
 }
 
-export interface PlannedEvent {
+interface PlannedEvent {
   values: ImportedEvent;
   action: 'add' | 'change' | 'unchanged';
   /** The stored event after the import, when `action` is `change`. */
