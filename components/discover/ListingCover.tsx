@@ -27,7 +27,11 @@ export function ListingCover({ sport, photoUrl, style, children }: ListingCoverP
     >
       {photoUrl ? (
         <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Image source={photoUrl} alt="Listing photo" style={StyleSheet.absoluteFill} />
+          <Image
+            source={photoUrl}
+            accessibilityLabel="Listing photo"
+            style={StyleSheet.absoluteFill}
+          />
         </View>
       ) : (
         <FieldDrawing sport={sport} />

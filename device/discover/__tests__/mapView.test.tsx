@@ -7,7 +7,7 @@ import { NativeMap } from '../NativeMap';
 const mockAnimateToRegion = jest.fn();
 
 jest.mock('expo-constants', () => ({
-  ...jest.requireActual('expo-constants/build/Constants.types'),
+  ...jest.requireActual('expo-constants'),
   __esModule: true,
   default: {},
 }));

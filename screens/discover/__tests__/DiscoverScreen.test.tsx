@@ -3,6 +3,9 @@ import { noFilters } from '../../../data/discover/search';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { DiscoverScreen } from '../DiscoverScreen';
 
+// FlatList schedules renders on a timer, which would otherwise fire outside act().
+jest.useFakeTimers();
+
 const defaultProps = {
   origin: { lat: 30.5, lng: -97.8, source: 'zip', label: 'Near Cedar Park, TX' },
   text: '',
