@@ -11,7 +11,8 @@ export async function fetchUsedShapes() {
     `http://${host}:${ports.firestore}/emulator/v1/projects/${projectId}:indexUsage?database=${database}`,
   );
   const { reports = [] } = await response.json();
-  return reports.map(parseUsageReport);
+  // The stand-ins' collections, such as devMail, do not exist in production.
+  return reports.map(parseUsageReport).filter((shape) => !/^dev[A-Z]/.test(shape.collectionGroup));
 }
 
 /** Throws if a query that the running emulator has served would need an undeclared index. */
