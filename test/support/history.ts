@@ -3,10 +3,11 @@
  * handle is unique to one test run, and is also typed into the free-text fields.
  */
 import { medicalNotesPath } from '../../data/teams/records';
+import { bookingDevActions } from '../../dev/functions/booking';
 import { collection, readAll, ref } from '../../functions/core/store';
 import { deliverMessage } from '../../functions/messages/delivery';
 import { callAt } from './backend';
-import { createCompletedBooking, createRequestedBooking } from './booking';
+import { createConfirmedBooking, createRequestedBooking } from './booking';
 import { getDayFromToday } from './dates';
 import { createUniqueWord, newProgram } from './discover';
 import { confirmConsent, createChildLogin, inviteGuardian, requestSignInCode } from './family';
@@ -15,6 +16,9 @@ import { writeMessage } from './messages';
 import { addChild, freshEmail, freshId, newAdmin, newParent, newPro } from './people';
 import { addEvent } from './schedule';
 import { invite, joinTeam, newTeam } from './teams';
+
+/** For hooks that call `addHistory`, which makes about 35 sequential server calls. */
+export const historyTimeoutMs = 240_000;
 
 const generateFullName = () => `${createUniqueWord()} ${createUniqueWord()}`;
 
@@ -110,10 +114,11 @@ async function addProgramHistory({ parent, coach }, child, signature) {
 
 async function addTrainingHistory({ parent, trainer }, child, signature, day) {
   const options = { day, note: signature };
-  const bookingId = await createCompletedBooking(trainer, parent, child.id, {
+  const bookingId = await createConfirmedBooking(trainer, parent, child.id, {
     ...options,
     time: '09:00',
   });
+  await bookingDevActions.finishBooking(bookingId);
   await parent.call('submitReview', { bookingId, stars: 5, text: signature });
   await trainer.call('replyToReview', {
     bookingId,
@@ -124,7 +129,8 @@ async function addTrainingHistory({ parent, trainer }, child, signature, day) {
 
 async function addMediaHistory({ parent, mediaPro }, child, signature, day) {
   const options = { day, note: signature, time: '15:00' };
-  const bookingId = await createCompletedBooking(mediaPro, parent, child.id, options);
+  const bookingId = await createConfirmedBooking(mediaPro, parent, child.id, options);
+  await bookingDevActions.finishBooking(bookingId);
   const file = await prepareDeliveryInput(mediaPro, bookingId, { name: `${child.name}.svg` });
   await mediaPro.call('deliverFile', file);
   await mediaPro.call('captionDeliveredFile', {

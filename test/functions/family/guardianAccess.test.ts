@@ -2,9 +2,11 @@ import { createConfirmedBooking } from '../../support/booking';
 import { findDocuments, getCollectionNames } from '../../support/databaseScan';
 import { getDayFromToday } from '../../support/dates';
 import { addGuardian } from '../../support/family';
-import { addHistory, createAdults, createChild } from '../../support/history';
+import { addHistory, createAdults, createChild, historyTimeoutMs } from '../../support/history';
 import { newParent } from '../../support/people';
 import { getFirestoreAs } from '../../support/rules';
+
+jest.setTimeout(historyTimeoutMs);
 
 let parent, guardian, stranger, child, sibling, childDocuments;
 

@@ -3,7 +3,9 @@ import { hourMs } from '../../../../domain/time';
 import { callAt, expectRefusal, readStored, runJob } from '../../../support/backend';
 import { findDocuments } from '../../../support/databaseScan';
 import { createChildLogin } from '../../../support/family';
-import { addHistory, createAdults, createChild } from '../../../support/history';
+import { addHistory, createAdults, createChild, historyTimeoutMs } from '../../../support/history';
+
+jest.setTimeout(historyTimeoutMs);
 
 let adults, child, sibling, history;
 
