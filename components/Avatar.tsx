@@ -33,7 +33,9 @@ export function Avatar({ name, photoUrl, size = 44, ringed }: AvatarProps) {
       >
         {initialsOf(name)}
       </Text>
-      {photoUrl ? <Image source={photoUrl} alt={name} style={StyleSheet.absoluteFill} /> : null}
+      {photoUrl ? (
+        <Image source={photoUrl} accessibilityLabel={name} style={StyleSheet.absoluteFill} />
+      ) : null}
     </View>
   );
 }

@@ -1,5 +1,10 @@
 import type { ServerServices } from '../../functions/core/context';
 import { mailbox } from './mailbox';
+import { mediaDirectory } from './mediaDirectory';
 import { moneyServerStandIns } from './money';
 
-export const devServices: ServerServices = { mailer: mailbox, ...moneyServerStandIns };
+export const devServices: ServerServices = {
+  mailer: mailbox,
+  mediaStore: mediaDirectory,
+  ...moneyServerStandIns,
+};

@@ -1,6 +1,6 @@
 /** For browser tests: `open(person)` gives that person a phone of their own. */
 import { test as base, expect } from '@playwright/test';
-import { host, ports } from '../../dev/project';
+import { trackFirestoreListeners } from './firestoreListeners';
 import { signInWithoutPassword } from './people';
 import { Phone } from './Phone';
 
@@ -25,24 +25,11 @@ async function savedSignIn({ uid, email }) {
   return [{ name: 'firebase:authUser:emulator:[DEFAULT]', value: JSON.stringify(user) }];
 }
 
-/** Returns the URL that ends the Firestore WebChannel session of `requestUrl`, or null if it has none. */
-function getSessionTerminationUrl(requestUrl) {
-  const { pathname, searchParams } = new URL(requestUrl);
-  if (!searchParams.has('SID')) return null;
-  const query = new URLSearchParams({
-    VER: '8',
-    SID: searchParams.get('SID'),
-    RID: '0',
-    TYPE: 'terminate',
-  });
-  return `http://${host}:${ports.firestore}${pathname}?${query}`;
-}
-
 export const test = base.extend({
   open: async ({ browser, baseURL }, provide) => {
     const contexts = [];
     const crashes = [];
-    const terminationUrls = new Set();
+    const listenerRemovers = [];
 
     await provide(async (person = null, { path = '/', initScript, ...options } = {}) => {
       const localStorage = person ? await savedSignIn(person) : [];
@@ -54,10 +41,7 @@ export const test = base.extend({
       );
       if (initScript) await context.addInitScript(initScript);
       const page = await context.newPage();
-      page.on('request', (request) => {
-        const terminationUrl = getSessionTerminationUrl(request.url());
-        if (terminationUrl) terminationUrls.add(terminationUrl);
-      });
+      listenerRemovers.push(trackFirestoreListeners(page));
       page.on('pageerror', (error) => crashes.push(error.stack));
       page.on(
         'console',
@@ -68,8 +52,7 @@ export const test = base.extend({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    // The emulator keeps a closed page's listeners, and reruns their queries after every write.
-    await Promise.all([...terminationUrls].map((url) => fetch(url, { method: 'POST' })));
+    await Promise.all(listenerRemovers.map((removeListeners) => removeListeners()));
     expect(crashes).toEqual([]);
   },
 });

@@ -123,7 +123,7 @@ function EvidenceCard({
         <>
           <Image
             source={mediaUrl}
-            alt={`Shared by ${authorName}`}
+            accessibilityLabel={`Shared by ${authorName}`}
             contentFit="contain"
             style={{ height: 240 }}
           />
