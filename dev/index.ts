@@ -2,27 +2,39 @@
 import '../device/polyfills';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 import { signInPersistence } from '../api/signInPersistence';
 import { App } from '../App';
 import { device as realDevice, type Device } from '../device';
 import type { Services } from '../services';
 import { connectToEmulators } from './connectToEmulators';
 import { DevSurround } from './panel/DevSurround';
-import { calendarStandIns } from './standIns/calendar';
-import { discoverStandIns } from './standIns/discover';
+import { browserCalendar } from './standIns/calendar/browserCalendar';
+import { KeylessMap } from './standIns/discover/KeylessMap';
 import { localMediaStore } from './standIns/mediaStore';
-import { messagesStandIns } from './standIns/messages';
-import { moneyStandIns } from './standIns/money';
+import { listenerPush } from './standIns/messages/push';
+import { localCardPayments } from './standIns/money/cardPayments';
+import { localSubscriptions } from './standIns/money/subscriptions';
 
 connectToEmulators(signInPersistence);
 
-const services: Services = { mediaStore: localMediaStore, ...messagesStandIns, ...moneyStandIns };
+const services: Services = {
+  cardPayments: localCardPayments,
+  mediaStore: localMediaStore,
+  push: listenerPush,
+  subscriptions: localSubscriptions,
+};
+
+// A phone keeps its real calendar and map.
+const browserStandIns: Partial<Device> = {
+  phoneCalendar: browserCalendar.phoneCalendar,
+  MapView: KeylessMap,
+};
 
 const device: Device = {
   ...realDevice,
   crashReports: { report: (error) => console.error('Crash report:', error) },
-  ...calendarStandIns,
-  ...discoverStandIns,
+  ...(Platform.OS === 'web' ? browserStandIns : {}),
 };
 
 registerRootComponent(() =>

@@ -1,27 +1,31 @@
-import { calendarDevice } from './calendar';
+import { phoneCalendar } from './calendar/phoneCalendar';
 import { startCrashReports } from './crashReports';
-import { discoverDevice } from './discover';
+import { location } from './discover/location';
+import { createMapView } from './discover/mapView';
+import { shareLink } from './discover/shareLink';
 import { files } from './files';
-import { mediaDevice } from './media';
+import { mediaLibrary } from './media/library';
 import { network } from './network';
 import { photos } from './photos';
 import { clipboard, otherApps } from './sharing';
-import { importDevice } from './teams/import';
+import { pickSpreadsheet } from './teams/import/pickSpreadsheet';
 import { randomToken } from './tokens';
 
 /** What the phone offers, behind the app's own wrappers. The entry hands it to the app. */
 export const device = {
   crashReports: startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN),
+  MapView: createMapView(),
   clipboard,
   files,
+  location,
+  mediaLibrary,
   network,
   otherApps,
+  phoneCalendar,
   photos,
+  pickSpreadsheet,
   randomToken,
-  ...calendarDevice,
-  ...discoverDevice,
-  ...importDevice,
-  ...mediaDevice,
+  shareLink,
 };
 
 export type Device = typeof device;

@@ -8,7 +8,7 @@ import { usePreferences } from '../stores/preferences';
 import { canOpenPath } from './linking';
 import { useMessagingWhileSignedIn } from './messages/useMessagingWhileSignedIn';
 import { RouteFrame } from './RouteFrame';
-import { tabsFor } from './tabs';
+import { getTabs } from './tabs';
 import type { TabParams } from './types';
 import { useAppNavigation } from './useAppNavigation';
 
@@ -34,7 +34,7 @@ function useOpenPendingLink() {
 /** The role's tabs. It stays mounted under every other route while someone is signed in. */
 export function TabsRoute() {
   const { role } = useAccount().user;
-  const tabs = tabsFor(role);
+  const tabs = getTabs(role);
   const { unreadCount } = useMessagingWhileSignedIn();
   useOpenPendingLink();
 

@@ -9,9 +9,9 @@ import { familyTabs } from './family/routes';
 import { mediaTabs } from './media/routes';
 import { messagesTabs } from './messages/routes';
 import { teamsTabs } from './teams/routes';
-import type { AreaTabs, TabName } from './types';
+import type { TabName, TabSpec } from './types';
 
-const specs: AreaTabs = {
+const specsByName: Record<TabName, TabSpec> = {
   ...accountTabs,
   ...adminTabs,
   ...reportsTabs,
@@ -33,5 +33,5 @@ const namesByRole: Record<Role, TabName[]> = {
   admin: ['Checks', 'Consents', 'Reports', 'Account'],
 };
 
-export const tabsFor = (role: Role) =>
-  namesByRole[role].flatMap((name) => (specs[name] ? [{ name, ...specs[name] }] : []));
+export const getTabs = (role: Role) =>
+  namesByRole[role].map((name) => ({ name, ...specsByName[name] }));

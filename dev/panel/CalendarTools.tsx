@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { ListRow, Section, SwitchRow } from '../../components';
 import { formatWhen, localZone } from '../../domain/timeLabels';
 import { counted } from '../../domain/words';
-import { browserCalendar } from '../standIns/calendar';
+import { browserCalendar } from '../standIns/calendar/browserCalendar';
 
 const shownEntries = 3;
 

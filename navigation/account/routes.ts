@@ -24,7 +24,7 @@ export const accountRoutes: Routes<AccountParams> = {
   PaymentHandles: { component: PaymentHandlesRoute, audience: proRoles },
 };
 
-export const accountTabs: AreaTabs = {
+export const accountTabs = {
   Profile: { component: ProfileRoute, icon: UserRound },
   Account: { component: SettingsRoute, icon: Settings, label: 'Settings' },
-};
+} satisfies AreaTabs;

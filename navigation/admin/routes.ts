@@ -7,6 +7,6 @@ export const adminRoutes: Routes<AdminParams> = {
   VerificationReview: { component: VerificationReviewRoute, audience: ['admin'] },
 };
 
-export const adminTabs: AreaTabs = {
+export const adminTabs = {
   Checks: { component: VerificationQueueRoute, icon: ShieldCheck, label: 'Verification' },
-};
+} satisfies AreaTabs;

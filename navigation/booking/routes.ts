@@ -21,6 +21,6 @@ export const bookingRoutes: Routes<BookingParams> = {
   BlockDates: { component: BlockDatesRoute, audience: bookableRoles },
 };
 
-export const bookingTabs: AreaTabs = {
+export const bookingTabs = {
   Bookings: { component: ProBookingsRoute, icon: ClipboardList },
-};
+} satisfies AreaTabs;

@@ -4,7 +4,7 @@ import type { AreaTabs } from '../types';
 import { CalendarRoute } from './CalendarRoute';
 import { HomeRoute } from './home/HomeRoute';
 
-export const calendarTabs: AreaTabs = {
+export const calendarTabs = {
   Calendar: { component: CalendarRoute, icon: CalendarDays },
   Home: { component: HomeRoute, icon: House },
-};
+} satisfies AreaTabs;

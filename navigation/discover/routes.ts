@@ -15,6 +15,6 @@ export const discoverRoutes: Routes<DiscoverParams> = {
   EditListing: { component: EditListingRoute, audience: proRoles },
 };
 
-export const discoverTabs: AreaTabs = {
+export const discoverTabs = {
   Discover: { component: DiscoverRoute, icon: Compass },
-};
+} satisfies AreaTabs;

@@ -28,7 +28,7 @@ export const familyRoutes: Routes<FamilyParams> = {
   ConsentReview: { component: ConsentReviewRoute, audience: ['admin'] },
 };
 
-export const familyTabs: AreaTabs = {
+export const familyTabs = {
   Family: { component: FamilyRoute, icon: Users },
   Consents: { component: ConsentQueueRoute, icon: FileCheck },
-};
+} satisfies AreaTabs;

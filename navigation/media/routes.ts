@@ -17,4 +17,4 @@ export const mediaRoutes: Routes<MediaParams> = {
   CoverGame: { component: CoverGameRoute, audience: adultRoles },
 };
 
-export const mediaTabs: AreaTabs = { Media: { component: ChildMediaRoute, icon: Images } };
+export const mediaTabs = { Media: { component: ChildMediaRoute, icon: Images } } satisfies AreaTabs;

@@ -21,6 +21,6 @@ export const messagesRoutes: Routes<MessagesParams> = {
   BlockedPeople: { component: BlockedPeopleRoute, audience: adultRoles },
 };
 
-export const messagesTabs: AreaTabs = {
+export const messagesTabs = {
   Messages: { component: MessagesRoute, icon: MessageCircle },
-};
+} satisfies AreaTabs;

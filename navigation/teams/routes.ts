@@ -34,4 +34,4 @@ export const teamsRoutes: Routes<TeamsParams> = {
   TeamInvitation: { component: TeamInvitationRoute, audience: [...adultRoles, 'signedOut'] },
 };
 
-export const teamsTabs: AreaTabs = { Teams: { component: TeamsRoute, icon: Shirt } };
+export const teamsTabs = { Teams: { component: TeamsRoute, icon: Shirt } } satisfies AreaTabs;

@@ -9,4 +9,6 @@ export const reportsRoutes: Routes<ReportsParams> = {
   ReportReview: { component: ReportReviewRoute, audience: ['admin'] },
 };
 
-export const reportsTabs: AreaTabs = { Reports: { component: ReportQueueRoute, icon: Flag } };
+export const reportsTabs = {
+  Reports: { component: ReportQueueRoute, icon: Flag },
+} satisfies AreaTabs;

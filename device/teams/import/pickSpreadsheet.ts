@@ -4,7 +4,7 @@ import { files } from '../../files';
 import { readBytes } from './readBytes';
 
 /** Resolves to null when the user cancels. */
-async function pickSpreadsheet(): Promise<ImportFile | null> {
+export async function pickSpreadsheet(): Promise<ImportFile | null> {
   // No MIME filter: Android providers report CSV under several types, octet-stream included.
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: true, base64: false });
   const asset = assets?.[0];
@@ -15,5 +15,3 @@ async function pickSpreadsheet(): Promise<ImportFile | null> {
     readBytes: () => readBytes(asset.uri),
   };
 }
-
-export const importDevice = { pickSpreadsheet };

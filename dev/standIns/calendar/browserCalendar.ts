@@ -1,0 +1,3 @@
+import { createTestCalendar } from './testCalendar';
+
+export const browserCalendar = createTestCalendar('local');

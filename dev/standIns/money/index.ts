@@ -1,8 +1,0 @@
-import type { Services } from '../../../services';
-import { localCardPayments } from './cardPayments';
-import { localSubscriptions } from './subscriptions';
-
-export const moneyStandIns: Services = {
-  cardPayments: localCardPayments,
-  subscriptions: localSubscriptions,
-};

@@ -1,3 +1,0 @@
-import { phoneCalendar } from './phoneCalendar';
-
-export const calendarDevice = { phoneCalendar };

@@ -1,3 +1,0 @@
-import { mediaLibrary } from './library';
-
-export const mediaDevice = { mediaLibrary };
