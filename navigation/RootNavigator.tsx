@@ -15,6 +15,7 @@ import { followIdentity, useIdentity } from '../stores/identity';
 import { setOnline } from '../stores/network';
 import { AudienceStack } from './AudienceStack';
 import { CalendarSync } from './calendar/CalendarSync';
+import { TeamCachePruner } from './teams/TeamCachePruner';
 import type { Audience } from './types';
 
 /** The sign-in and the live profile decide which routes exist, so onboarding resumes by itself. */
@@ -68,6 +69,7 @@ function SignedIn({ identity }: { identity: Identity }) {
             <AudienceStack audience={audienceOf(account)} />
           </ReloadAccountContext>
           {account && <CalendarSync />}
+          {account && account.user.role !== 'admin' && <TeamCachePruner />}
         </AccountContext>
       )}
     </Column>

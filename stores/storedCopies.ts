@@ -41,3 +41,11 @@ export function removeCopiesUnder(
   const isRetained = (key: string) => retainedPrefix !== undefined && isUnder(key, retainedPrefix);
   return removeWhere((key) => isUnder(key, keyPrefix) && !isRetained(key));
 }
+
+/** Returns the keys of the copies of `uid` that start with `keyPrefix`. */
+export async function listCopyKeys(uid: string, keyPrefix: string): Promise<string[]> {
+  const accountPrefix = folderOf(uid);
+  return (await AsyncStorage.getAllKeys())
+    .filter((storageKey) => storageKey.startsWith(accountPrefix + keyPrefix))
+    .map((storageKey) => storageKey.slice(accountPrefix.length));
+}

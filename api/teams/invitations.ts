@@ -5,10 +5,11 @@ import { unansweredStatuses } from '../../domain/teams/invitations';
 import { call } from '../call';
 import { fetched, liveList } from '../source';
 import { records } from '../store';
+import { getTeamKey } from './cacheKeys';
 
 export const watchPendingInvitations = (teamId: string) =>
   liveList(
-    `invitations/pending/${teamId}`,
+    getTeamKey(teamId, 'staff', 'invitations'),
     query(
       records('invitations'),
       where('teamId', '==', teamId),

@@ -2,11 +2,12 @@ import { limit, orderBy, query, where } from 'firebase/firestore';
 import { registrantStatuses } from '../../domain/teams/roster';
 import { liveList } from '../source';
 import { records } from '../store';
+import { getTeamKey } from './cacheKeys';
 
 /** Read whole: the server caps a roster's size. */
 export const watchRoster = (teamId: string) =>
   liveList(
-    `rosters/of/${teamId}`,
+    getTeamKey(teamId, 'roster'),
     query(
       records('rosters'),
       where('teamId', '==', teamId),

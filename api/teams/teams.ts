@@ -1,13 +1,16 @@
 import { and, limit, or, orderBy, query, where } from 'firebase/firestore';
 import { liveList, liveRecord, mapDeniedToNull } from '../source';
 import { record, records } from '../store';
+import { getTeamKey } from './cacheKeys';
 
 /** The lists of a team that someone may be in, with the id that they would be there under. */
 export type Memberships = Partial<Record<'staffIds' | 'guardianIds' | 'childIds', string>>;
 
 /** Null if `teamId` does not exist or the user is not on the team. */
 export const watchTeam = (teamId: string) =>
-  mapDeniedToNull(liveRecord(record('teams', teamId), { stored: true }));
+  mapDeniedToNull(
+    liveRecord(record('teams', teamId), { stored: true, storedAs: getTeamKey(teamId, 'team') }),
+  );
 
 function buildMemberFilter(memberships: Memberships) {
   const entries = Object.entries(memberships);

@@ -1,3 +1,4 @@
+import { getTeamKey } from '../../api/teams/cacheKeys';
 import { watchUpcomingEvents } from '../../api/teams/schedule/events';
 import { Section } from '../../components';
 import { EventRow } from '../../components/teams/schedule/EventRow';
@@ -15,7 +16,7 @@ export function NextEvent({ team }: { team: Team }) {
   const { navigate } = useAppNavigation();
   const now = useNow();
   const source = watchUpcomingEvents(team, dayIn(now, team.timeZone), candidateCount);
-  const events = useLive({ ...source, storedAs: `events/next/${team.id}` }).data;
+  const events = useLive({ ...source, storedAs: getTeamKey(team.id, 'events', 'next') }).data;
   const event = events?.find(({ status, end }) => status === 'scheduled' && end > now);
   if (!event) return null;
   return (

@@ -84,8 +84,7 @@ export function MedicalNoteRoute({ navigation, route }: RouteProps<'MedicalNote'
   const state = allLoaded({
     child: useChild(childId),
     teams: useMyTeams(),
-    // The form keeps its first values, so an outdated offline copy must not supply them.
-    note: useLive({ ...watchMedicalNote(teamId, childId), stored: false }),
+    note: useLive(watchMedicalNote(teamId, childId)),
   });
   return (
     <AwaitRecord title="Emergency details" state={state}>

@@ -20,6 +20,14 @@ export async function newTeam({ coach, ...fields } = {}) {
   return { ...details, id: teamId, teamId, listingId: `team-${teamId}`, coach: owner };
 }
 
+/** Returns the new player's id. */
+export async function addNamedPlayer(team, fields = {}) {
+  const playerId = freshId();
+  const player = { firstName: 'June', lastInitial: 'P', jersey: '8', ...fields };
+  await team.coach.call('savePlayer', { teamId: team.id, playerId, ...player });
+  return playerId;
+}
+
 /** Gives the link's token. */
 export async function invite(team, email, { role = 'family', playerIds = [] } = {}) {
   const token = freshToken();

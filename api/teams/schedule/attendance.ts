@@ -2,6 +2,7 @@ import { limit, orderBy, query, where } from 'firebase/firestore';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { liveList } from '../../source';
 import { fetchAll, records } from '../../store';
+import { getTeamKey } from '../cacheKeys';
 
 /** One player. Staff may ask about a whole team; the rules make a guardian name their child. */
 export type PlayerFilter = [field: 'childId' | 'playerId', id: string];
@@ -15,7 +16,7 @@ export const watchAttendanceTotals = (teamId: string, playerFilter?: PlayerFilte
   liveList(
     `attendanceTotals/${teamId}/${playerFilter ?? 'all'}`,
     query(records('attendanceTotals'), ...buildConstraints(teamId, playerFilter)),
-    { stored: true },
+    playerFilter ? {} : { stored: true, storedAs: getTeamKey(teamId, 'staff', 'attendance') },
   );
 
 export const watchAttendanceHistory = (teamId: string, playerFilter: PlayerFilter, count: number) =>

@@ -3,6 +3,7 @@ import type { Team } from '../../../data/teams/records';
 import { instantAt, shiftDay } from '../../../domain/time';
 import { liveList, liveRecord } from '../../source';
 import { fetchAll, record, records } from '../../store';
+import { getTeamKey } from '../cacheKeys';
 
 const queryTeamEvents = (teamId: string) => query(records('events'), where('teamId', '==', teamId));
 
@@ -19,7 +20,7 @@ export const watchUpcomingEvents = (team: Team, today: string, count: number) =>
       orderBy('end'),
       limit(count),
     ),
-    { stored: true, storedAs: `events/upcoming/${team.id}` },
+    { stored: true, storedAs: getTeamKey(team.id, 'events', 'upcoming') },
   );
 
 /** Today's and earlier, the latest first. */
@@ -32,13 +33,17 @@ export const watchPastEvents = (team: Team, today: string, count: number) =>
       orderBy('start', 'desc'),
       limit(count),
     ),
-    { stored: true, storedAs: `events/so-far/${team.id}` },
+    { stored: true, storedAs: getTeamKey(team.id, 'events', 'past') },
   );
 
 export const watchScoredEvents = (teamId: string) =>
-  liveList(`events/scored/${teamId}`, query(queryTeamEvents(teamId), where('result', '!=', null)), {
-    stored: true,
-  });
+  liveList(
+    getTeamKey(teamId, 'events', 'scored'),
+    query(queryTeamEvents(teamId), where('result', '!=', null)),
+    {
+      stored: true,
+    },
+  );
 
 export const watchSchedule = (teamId: string) =>
   liveList(`events/all/${teamId}`, queryTeamEvents(teamId));

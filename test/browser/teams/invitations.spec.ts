@@ -1,6 +1,6 @@
 import { expect, test } from '../../support/browser';
 import { freshEmail, newPro, password } from '../../support/people';
-import { newTeam, readInvitationPath } from '../../support/teams';
+import { addNamedPlayer, newTeam, readInvitationPath } from '../../support/teams';
 
 test('an invitee signs up through the link and the roster shows active @check-12', async ({
   open,
@@ -77,8 +77,11 @@ test('a coach invites several addresses, resends one and revokes another', async
   await coach.expectNoText(revokedEmail);
 });
 
-test('an invited assistant gets the team without its money tabs', async ({ open }) => {
+test('an assistant has the team, without its money tabs, until they are removed', async ({
+  open,
+}) => {
   const [team, alex] = await Promise.all([newTeam(), newPro('coach', { name: 'Alex Moss' })]);
+  await addNamedPlayer(team, { firstName: 'Juniper' });
   const coach = await open(team.coach, { path: `/team/${team.id}` });
   await coach.tap('Coaches');
   await coach.tap('Invite an assistant');
@@ -93,9 +96,15 @@ test('an invited assistant gets the team without its money tabs', async ({ open 
   const tabs = assistant.control('tablist', 'Team sections').getByRole('tab');
   await expect(tabs).toHaveText(['Roster', 'Schedule', 'Attendance', 'Announcements']);
 
+  const readStorage = () => assistant.page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(readStorage).toContain('Juniper');
+  // On another tab, no roster listener is open to notice the removal.
+  await assistant.tab('Schedule');
+
   await coach.expectText('Alex Moss');
   await coach.audit('team-staff');
   await coach.tap('Remove Alex Moss');
   await coach.tap('Remove assistant');
   await assistant.expectText('You’re not on this team');
+  await expect.poll(readStorage).not.toContain('Juniper');
 });

@@ -1,8 +1,8 @@
 import { expectRefusal, readStored } from '../../support/backend';
 import { getDayFromToday } from '../../support/dates';
-import { addChild, freshId } from '../../support/people';
+import { addChild } from '../../support/people';
 import { addEvent, readNoticesByPath } from '../../support/schedule';
-import { invite, newFamilyOn, newTeam } from '../../support/teams';
+import { addNamedPlayer, invite, newFamilyOn, newTeam } from '../../support/teams';
 
 let team, coach, parent, otherParent;
 
@@ -12,18 +12,6 @@ beforeAll(async () => {
   parent = await newFamilyOn(team);
   otherParent = await newFamilyOn(team, { children: ['Sky'] });
 });
-
-async function addPlayer() {
-  const playerId = freshId();
-  await coach.call('savePlayer', {
-    teamId: team.id,
-    playerId,
-    firstName: 'June',
-    lastInitial: '',
-    jersey: '',
-  });
-  return playerId;
-}
 
 const addPastEvent = () => addEvent(coach, team.id, { day: getDayFromToday(-1) });
 const markPlayer = (eventId, playerId, mark) =>
@@ -72,7 +60,7 @@ describe('marks', () => {
   let eventId, playerId;
 
   beforeEach(async () => {
-    [eventId, playerId] = await Promise.all([addPastEvent(), addPlayer()]);
+    [eventId, playerId] = await Promise.all([addPastEvent(), addNamedPlayer(team)]);
     await markPlayer(eventId, playerId, 'present');
   });
 

@@ -1,16 +1,8 @@
 import { readMail } from '../../../dev/functions/mailbox';
 import { collection, readAll } from '../../../functions/core/store';
-import { freshId, newPro } from '../../support/people';
+import { newPro } from '../../support/people';
 
 export const createCoach = (profile = {}) => newPro('coach', { name: 'Casey Reed', ...profile });
-
-/** Returns the new player's id. */
-export async function addNamedPlayer(team, fields = {}) {
-  const playerId = freshId();
-  const player = { firstName: 'June', lastInitial: 'P', jersey: '8', ...fields };
-  await team.coach.call('savePlayer', { teamId: team.id, playerId, ...player });
-  return playerId;
-}
 
 export const readRoster = (team) => readAll(collection('rosters').where('teamId', '==', team.id));
 

@@ -2,15 +2,8 @@ import { readMail } from '../../../dev/functions/mailbox';
 import { dayMs } from '../../../domain/time';
 import { callAt, expectRefusal, readStored, runJob } from '../../support/backend';
 import { addChild, callWith, freshEmail, newParent } from '../../support/people';
-import { freshToken, invite, newTeam, removeFromTeam } from '../../support/teams';
-import {
-  addNamedPlayer,
-  countMail,
-  createCoach,
-  readInvitations,
-  readNoticeTitles,
-  readRoster,
-} from './fixtures';
+import { addNamedPlayer, freshToken, invite, newTeam, removeFromTeam } from '../../support/teams';
+import { countMail, createCoach, readInvitations, readNoticeTitles, readRoster } from './fixtures';
 
 let coach, parent, otherParent, childId, otherChildId, team, email;
 

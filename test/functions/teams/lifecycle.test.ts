@@ -4,8 +4,8 @@ import { teamsLifecycle } from '../../../functions/teams/lifecycle';
 import { readStored, waitUntil } from '../../support/backend';
 import { addGuardian } from '../../support/family';
 import { addChild, decideCheck, freshEmail, newParent } from '../../support/people';
-import { invite, joinTeam, newAssistantOn, newTeam } from '../../support/teams';
-import { addNamedPlayer, createCoach, readInvitations, readRoster } from './fixtures';
+import { addNamedPlayer, invite, joinTeam, newAssistantOn, newTeam } from '../../support/teams';
+import { createCoach, readInvitations, readRoster } from './fixtures';
 
 const medicalNote = { contactName: 'Sam Lee', contactPhone: '+15125550134', allergies: 'Peanuts' };
 

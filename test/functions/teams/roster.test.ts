@@ -7,14 +7,15 @@ import { expectRefusal, readStored } from '../../support/backend';
 import { newProgram, registerChild } from '../../support/discover';
 import { addChild, freshEmail, freshId, newParent } from '../../support/people';
 import { addEvent } from '../../support/schedule';
-import { freshToken, invite, joinTeam, newTeam, removeFromTeam } from '../../support/teams';
 import {
   addNamedPlayer,
-  createCoach,
-  readInvitations,
-  readNoticeTitles,
-  readRoster,
-} from './fixtures';
+  freshToken,
+  invite,
+  joinTeam,
+  newTeam,
+  removeFromTeam,
+} from '../../support/teams';
+import { createCoach, readInvitations, readNoticeTitles, readRoster } from './fixtures';
 
 const medicalNote = { contactName: 'Pat Lee', contactPhone: '+15125550134', allergies: 'Peanuts' };
 
