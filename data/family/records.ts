@@ -33,6 +33,8 @@ export interface Child {
   loginUserId: string | null;
   /** The uids of earlier logins, under which the child may have written or uploaded. */
   pastLoginIds: string[];
+  /** Set by an admin. Each new login inherits it as `suspendedAt`. */
+  loginSuspendedAt?: Date | null;
   /** The owning parent's consent to the login, and the version of the notice that they read. */
   consent: { parentId: string; at: Date; noticeVersion: string } | null;
   permissions: ChildPermissions;

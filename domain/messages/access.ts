@@ -30,6 +30,10 @@ export function hasPermission({ child }: Viewer, permission: MessagingPermission
 export const isCustomGroup = ({ kind, refId }: Conversation): boolean =>
   kind === 'group' && refId === null;
 
+/** True for a child's direct conversation with a teammate or a staff member. */
+export const isChildConversation = ({ kind, permission }: Conversation): boolean =>
+  kind === 'direct' && permission !== null;
+
 export const isAnnouncer = ({ kind, members }: Conversation, userId: string): boolean =>
   kind === 'announcement' && members[userId]?.role === 'pro';
 

@@ -19,7 +19,7 @@ import { deleteSignIn } from '../account/privacy/cleanup';
 import type { Context } from '../core/context';
 import { handler } from '../core/handler';
 import { db, newId, read, ref } from '../core/store';
-import { propagateChild } from '../propagate';
+import { syncChildMessaging, syncChildPermission } from '../messages/childChanges';
 import { readChildAsParent, requireLogin } from './guardianship';
 
 const rateLimitedOptions = { roles: adultRoles, limit: { perHour: 30 } };
@@ -31,6 +31,7 @@ function createLoginUser(tx: Transaction, child: Child, now: Date): string {
     role: 'child',
     name: child.firstName,
     child: { childId: child.id, permissions: child.permissions },
+    suspendedAt: child.loginSuspendedAt ?? null,
     createdAt: now,
   });
   tx.create(ref('users', user.id), user);
@@ -44,8 +45,9 @@ export function deleteLoginUser(tx: Transaction, { loginUserId }: Child): void {
 /** Call after a transaction that ran `deleteLoginUser`. Idempotent. */
 export async function finishLoginRemoval(context: Context, childId: string): Promise<void> {
   const child = await read(ref('children', childId));
-  await propagateChild(context, childId);
-  const removedLoginId = child?.pastLoginIds.at(-1);
+  if (!child) return;
+  await syncChildMessaging(context, child);
+  const removedLoginId = child.pastLoginIds.at(-1);
   if (removedLoginId) await deleteSignIn(removedLoginId);
 }
 
@@ -64,7 +66,6 @@ export const createChildLogin = handler(
         consent: { parentId: caller.id, at: now, noticeVersion },
       });
     });
-    await propagateChild(context, childId);
   },
 );
 
@@ -85,7 +86,7 @@ export const setChildPermission = handler(
       tx.update(ref('children', childId), { permissions });
       tx.update(ref('users', loginUserId), { child: { childId, permissions } });
     });
-    await propagateChild(context, childId);
+    await syncChildPermission(context, childId, permission);
   },
 );
 
@@ -97,11 +98,6 @@ export const signOutChild = handler(
     await db.runTransaction(async (tx) => {
       const child = await readChildAsParent(context, childId, tx);
       if (child.loginUserId !== loginUserId) return;
-      const login = await read(ref('users', loginUserId), tx);
-      // A suspended login has no access already, and a new uid would lift the suspension.
-      if (login?.suspendedAt) {
-        throw new Refusal('login-suspended', 'This login is suspended, so nobody can use it.');
-      }
       deleteLoginUser(tx, child);
       tx.update(ref('children', childId), {
         pastLoginIds: getLoginIds(child),

@@ -1,5 +1,24 @@
+import type { Child } from '../../data/family/records';
+import { getBlockId } from '../../data/messages/ids';
 import type { Block } from '../../data/messages/records';
-import { collection, readAll } from '../core/store';
+import { collection, db, readAll, ref } from '../core/store';
 
 export const readBlocks = (field: 'ownerId' | 'blockedId', userId: string): Promise<Block[]> =>
   readAll(collection('blocks').where(field, '==', userId));
+
+/** Moves the blocks on a child's past uids to the current one, so a new login does not lift them. */
+export async function moveBlocksToCurrentLogin({
+  loginUserId,
+  pastLoginIds,
+}: Child): Promise<void> {
+  if (!loginUserId) return;
+  const blocks = (await Promise.all(pastLoginIds.map((id) => readBlocks('blockedId', id)))).flat();
+  if (blocks.length === 0) return;
+  const batch = db.batch();
+  for (const block of blocks) {
+    const id = getBlockId(block.ownerId, loginUserId);
+    batch.set(ref('blocks', id), { ...block, id, blockedId: loginUserId });
+    batch.delete(ref('blocks', block.id));
+  }
+  await batch.commit();
+}

@@ -3,6 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Child } from '../../data/family/records';
 import type { MessagingPermission } from '../../data/messages/records';
 import type { Team } from '../../data/teams/records';
+import { unique } from '../../domain/lists';
 import { collection, readAll, readByIds } from '../core/store';
 import { buildParticipants, type ConversationSpec, type Participant } from './saveConversation';
 
@@ -27,9 +28,17 @@ export function buildChildParticipants(
   return buildParticipants('child', loginIds);
 }
 
+/** A suspended guardian cannot read a conversation, and so cannot supervise it. */
+async function areSupervised(children: Child[], tx?: Transaction) {
+  const guardianIds = unique(children.flatMap((child) => child.guardianIds));
+  const guardians = await readByIds('users', guardianIds, tx);
+  const activeIds = guardians.filter(({ suspendedAt }) => !suspendedAt).map(({ id }) => id);
+  return children.every((child) => child.guardianIds.some((id) => activeIds.includes(id)));
+}
+
 /**
  * `staffId` is null between teammates. Guardians are always members. The conversation is closed
- * while the two sides share no team, or a child lacks the login or the permission.
+ * while the two sides share no team, or a child lacks the login, the permission or an active guardian.
  */
 export async function loadChildSpec(
   tx: Transaction | undefined,
@@ -38,7 +47,10 @@ export async function loadChildSpec(
 ): Promise<ConversationSpec> {
   const permission = staffId ? 'msgCoaches' : 'msgTeammates';
   const children = await readByIds('children', childIds, tx);
-  const teams = children[0] ? await readActiveTeams('childIds', children[0].id, tx) : [];
+  const [teams, isSupervised] = await Promise.all([
+    children[0] ? readActiveTeams('childIds', children[0].id, tx) : [],
+    areSupervised(children, tx),
+  ]);
   const sharesTeam = teams.some(
     (team) =>
       childIds.every((id) => team.childIds.includes(id)) &&
@@ -51,7 +63,7 @@ export async function loadChildSpec(
     refId: staffId,
     permission,
     childIds,
-    isEnded: !sharesTeam || childParticipants.length < childIds.length,
+    isEnded: !sharesTeam || !isSupervised || childParticipants.length < childIds.length,
     participants: [
       ...childParticipants,
       ...buildParticipants('guardian', guardianIds),

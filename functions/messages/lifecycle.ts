@@ -1,33 +1,23 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import type { User } from '../../data/account/records';
-import type { Child } from '../../data/family/records';
 import type { Conversation } from '../../data/messages/records';
 import { standingOf } from '../../domain/account/standing';
 import { getLoginIds } from '../../domain/family/login';
+import { isChildConversation } from '../../domain/messages/access';
 import { formatTitle } from '../../domain/messages/labels';
 import type { Lifecycle } from '../core/lifecycle';
 import { pagesOf, ref } from '../core/store';
 import { readBlocks } from './blocks';
+import { syncChildMessaging } from './childChanges';
 import { eraseChild, eraseUser, queryMessagesBySender } from './erase';
 import { forEachConversation, reconcileConversation } from './reconcile';
 
-async function updateMemberDetails({ id, name, photoUrl }: User) {
-  await forEachConversation('referencedIds', id, async (conversation) => {
-    const member = conversation.members[id];
-    if (!member || (member.name === name && member.photoUrl === photoUrl)) return;
-    const namePath = new FieldPath('members', id, 'name');
-    const photoPath = new FieldPath('members', id, 'photoUrl');
-    await ref('conversations', conversation.id).update(namePath, name, photoPath, photoUrl);
-  });
-}
-
-/** True for a booking thread whose guardians already match, which then needs no transaction. */
-function isCurrentBookingThread(
-  { kind, members, memberIds }: Conversation,
-  { guardianIds }: Child,
-) {
-  const memberGuardianIds = memberIds.filter((id) => members[id]?.role === 'guardian');
-  return kind === 'booking' && memberGuardianIds.sort().join() === [...guardianIds].sort().join();
+async function updateMemberDetails(conversation: Conversation, { id, name, photoUrl }: User) {
+  const member = conversation.members[id];
+  if (!member || (member.name === name && member.photoUrl === photoUrl)) return;
+  const namePath = new FieldPath('members', id, 'name');
+  const photoPath = new FieldPath('members', id, 'photoUrl');
+  await ref('conversations', conversation.id).update(namePath, name, photoPath, photoUrl);
 }
 
 /** Returns the messages sent by `senderIds` in the conversations that reference `personId`. */
@@ -52,7 +42,12 @@ async function exportMessages(personId: string, senderIds: string[]) {
 }
 
 export const messagesLifecycle: Lifecycle = {
-  userChanged: (_, user) => updateMemberDetails(user),
+  userChanged: (context, user) =>
+    forEachConversation('referencedIds', user.id, async (conversation) => {
+      await updateMemberDetails(conversation, user);
+      // A guardian's suspension can close a child's conversation.
+      if (isChildConversation(conversation)) await reconcileConversation(context, conversation);
+    }),
 
   proChanged(context, pro) {
     const field = standingOf(pro, context.now) === 'barred' ? 'memberIds' : 'barredIds';
@@ -61,12 +56,7 @@ export const messagesLifecycle: Lifecycle = {
     );
   },
 
-  childChanged: (context, child) =>
-    forEachConversation('childIds', child.id, async (conversation) => {
-      if (!isCurrentBookingThread(conversation, child))
-        await reconcileConversation(context, conversation);
-    }),
-
+  childChanged: syncChildMessaging,
   eraseChild,
   eraseUser,
 

@@ -1,7 +1,10 @@
 import type { Conversation } from '../../data/messages/records';
+import { isChildConversation } from '../../domain/messages/access';
 import type { Context } from '../core/context';
 import { collection, pagesOf, read, ref } from '../core/store';
 import { onWrite } from '../core/trigger';
+import { readChildByPastLogin } from '../family/pastLogins';
+import { moveBlocksToCurrentLogin } from './blocks';
 import { buildBookingSpec } from './bookingThread';
 import { loadChildSpec } from './childConversations';
 import { listParticipants, syncConversation, type SpecLoader } from './saveConversation';
@@ -11,8 +14,8 @@ const pageSize = 50;
 
 const loadCurrentSpec: SpecLoader = async (tx, existing) => {
   if (!existing) return null;
-  const { kind, refId, title, permission, childIds } = existing;
-  if (kind === 'direct' && permission) return loadChildSpec(tx, childIds, refId);
+  const { kind, refId, title, childIds } = existing;
+  if (isChildConversation(existing)) return loadChildSpec(tx, childIds, refId);
   if (refId === null) return { kind, title, participants: listParticipants(existing) };
   if (kind !== 'booking') return loadTeamSpec(tx, refId, kind);
   const booking = await read(ref('bookings', refId), tx);
@@ -38,6 +41,9 @@ export const onBlockWritten = onWrite('blocks', async (context, { before, after 
   const block = before ?? after;
   const isUpdate = Boolean(before && after);
   if (!block || isUpdate) return;
+  // A block made from an old message can name a child's past uid.
+  const child = after && (await readChildByPastLogin(after.blockedId));
+  if (child) return moveBlocksToCurrentLogin(child);
   await forEachConversation('memberIds', block.ownerId, async (conversation) => {
     if (conversation.memberIds.includes(block.blockedId))
       await reconcileConversation(context, conversation);

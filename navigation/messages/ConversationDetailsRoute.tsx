@@ -9,7 +9,7 @@ import { AwaitRecord, useFeedback } from '../../components';
 import type { MenuItem } from '../../components/Menu';
 import { RenameGroupSheet } from '../../components/messages/RenameGroupSheet';
 import type { Conversation } from '../../data/messages/records';
-import { isCustomGroup } from '../../domain/messages/access';
+import { isChildConversation, isCustomGroup } from '../../domain/messages/access';
 import { formatSubtitle, formatTitle } from '../../domain/messages/labels';
 import { listCurrentMembers } from '../../domain/messages/members';
 import { isMuted } from '../../domain/messages/unread';
@@ -73,7 +73,7 @@ export function ConversationDetailsRoute({ navigation, route }: RouteProps<'Conv
             viewerId={user.id}
             members={{ ...state, data: listCurrentMembers(conversation) }}
             blockedIds={blockedIds}
-            isChildConversation={conversation.kind === 'direct' && conversation.permission !== null}
+            isChildConversation={isChildConversation(conversation)}
             isMuted={isMuted(inbox, conversationId)}
             menuItems={getMenuItems(conversation)}
             getMemberActions={getMemberActions}

@@ -48,6 +48,12 @@ export function ChildLoginScreen({
   const consentMessage = consentStatus && consentMessages[consentStatus];
   return (
     <Screen title={`${firstName}’s login`}>
+      {child.loginSuspendedAt && (
+        <Banner
+          tone="error"
+          message={`Pinnie’s safety team suspended this login after reviewing a report. ${firstName} can’t use it for now.`}
+        />
+      )}
       {codeMailedTo !== null && (
         <Banner
           tone="attention"

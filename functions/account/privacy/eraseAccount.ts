@@ -11,6 +11,7 @@ import { collection, db, read, readAll, readByIds, ref } from '../../core/store'
 import { deleteLoginUser, finishLoginRemoval } from '../../family/childLogins';
 import { queryGuardedChildren } from '../../family/guardianship';
 import { lifecycles } from '../../lifecycles';
+import { propagateChild } from '../../propagate';
 import { deleteUserResources } from './cleanup';
 import { finishChildErasure, startChildErasure } from './eraseChild';
 
@@ -63,6 +64,7 @@ export async function eraseAccount(context: Context, user: User): Promise<void> 
   for (const child of await readAll(queryGuardedChildren(user.id))) {
     const successor = await detachGuardian(context, user.id, child.id);
     if (successor) await notifySuccessor(context, successor, child);
+    await propagateChild(context, child.id);
     await finishLoginRemoval(context, child.id);
   }
   const pendingErasures = collection('childErasures').where('child.parentId', '==', user.id);

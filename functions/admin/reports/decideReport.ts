@@ -2,6 +2,7 @@ import { Refusal } from '../../../data/refusal';
 import { handler } from '../../core/handler';
 import { db, notFound, read, ref } from '../../core/store';
 import { recordDecision } from '../recordDecision';
+import { readPerson } from './people';
 import { reportables } from './reportables';
 import { propagateSuspension, setSuspension } from './suspension';
 
@@ -18,9 +19,9 @@ export const decideReport = handler(
       if (outcome === 'removed' && !reportables[report.kind].remove) {
         throw new Refusal('nothing-to-remove', 'There is no content to remove here.', 'outcome');
       }
-      const accused = await read(ref('users', report.accusedId), tx);
-      if (outcome === 'suspended' && accused && !accused.deletedAt) {
-        setSuspension(tx, accused, accused.suspendedAt ?? context.now);
+      if (outcome === 'suspended') {
+        const accused = await readPerson(report.accusedId, tx);
+        if (accused) setSuspension(tx, accused, accused.user?.suspendedAt ?? context.now);
       }
       tx.update(ref('reports', reportId), { status: outcome });
       recordDecision(context, tx, { queue: 'report', subjectId: reportId, outcome, note });

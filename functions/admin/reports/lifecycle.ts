@@ -1,5 +1,6 @@
 /** Reports and decisions outlive an account, so that deleting it cannot end an investigation. */
 import type { Report } from '../../../data/admin/reports/records';
+import type { Child } from '../../../data/family/records';
 import { getLoginIds } from '../../../domain/family/login';
 import { withoutName } from '../../../domain/withoutName';
 import type { Lifecycle } from '../../core/lifecycle';
@@ -46,7 +47,20 @@ async function redactReportsAbout(subjectId: string, person: ErasedPerson) {
   }
 }
 
+/** Points the reports against a child's past uids at the current one, which the admin can reinstate. */
+async function moveReportsToCurrentLogin({ id, loginUserId, pastLoginIds }: Child) {
+  if (!loginUserId || pastLoginIds.length === 0) return;
+  const reports = await readAll(collection('reports').where('aboutIds', 'array-contains', id));
+  await Promise.all(
+    reports
+      .filter(({ accusedId }) => pastLoginIds.includes(accusedId))
+      .map((report) => ref('reports', report.id).update({ accusedId: loginUserId })),
+  );
+}
+
 export const reportsLifecycle: Lifecycle = {
+  childChanged: (_, child) => moveReportsToCurrentLogin(child),
+
   async eraseChild(_, child) {
     // A report by or about a guardian can name the child in its text.
     for (const subjectId of [child.id, ...child.guardianIds]) {

@@ -2,7 +2,8 @@ import { adultRoles } from '../../../data/account/records';
 import { Refusal } from '../../../data/refusal';
 import { unique } from '../../../domain/lists';
 import { handler } from '../../core/handler';
-import { db, notFound, read, readByIds, ref } from '../../core/store';
+import { db, notFound, read, ref } from '../../core/store';
+import { readPerson } from './people';
 import { reportables } from './reportables';
 
 export const submitReport = handler(
@@ -12,14 +13,19 @@ export const submitReport = handler(
     const { caller, now } = context;
     const target = { targetId: report.targetId, conversationId };
     const { accusedId, evidence } = await reportables[report.kind].inspect(context, target);
-    if (accusedId === caller.id) throw new Refusal('own-content', 'You can’t report yourself.');
-
-    const people = await readByIds(
-      'users',
-      unique([caller.id, accusedId, ...evidence.map((one) => one.authorId)].filter(Boolean)),
+    const otherAuthorIds = unique(evidence.map(({ authorId }) => authorId)).filter(
+      (id) => id !== '' && id !== accusedId && id !== caller.id,
     );
-    const accused = people.find(({ id }) => id === accusedId);
+    const people = await Promise.all([accusedId, ...otherAuthorIds].map((id) => readPerson(id)));
+    const [accused] = people;
     if (!accused) throw notFound('person');
+    if (accused.userId === caller.id)
+      throw new Refusal('own-content', 'You can’t report yourself.');
+    const aboutIds = [
+      caller.id,
+      caller.child?.childId,
+      ...people.flatMap((person) => [person?.userId, person?.childId]),
+    ].filter((id) => typeof id === 'string');
 
     await db.runTransaction(async (tx) => {
       const existing = await read(ref('reports', reportId), tx);
@@ -32,10 +38,10 @@ export const submitReport = handler(
         reporterId: caller.id,
         reporterName: caller.name,
         fromChild: caller.role === 'child',
-        accusedId,
+        accusedId: accused.userId,
         accusedName: accused.name,
         evidence,
-        aboutIds: people.flatMap(({ id, child }) => (child ? [id, child.childId] : [id])),
+        aboutIds: unique(aboutIds),
         status: 'open',
         createdAt: now,
       });

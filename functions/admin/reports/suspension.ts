@@ -1,12 +1,19 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { isProRole, type User } from '../../../data/account/records';
+import { isProRole } from '../../../data/account/records';
 import type { Context } from '../../core/context';
 import { handler } from '../../core/handler';
-import { db, notFound, read, ref } from '../../core/store';
+import { db, notFound, ref } from '../../core/store';
 import { propagatePro, propagateUser } from '../../propagate';
 import { recordDecision } from '../recordDecision';
+import { readPerson, type Person } from './people';
 
-export function setSuspension(tx: Transaction, user: User, suspendedAt: Date | null): void {
+export function setSuspension(
+  tx: Transaction,
+  { user, childId }: Person,
+  suspendedAt: Date | null,
+): void {
+  if (childId) tx.update(ref('children', childId), { loginSuspendedAt: suspendedAt });
+  if (!user || user.deletedAt) return;
   tx.update(ref('users', user.id), { suspendedAt });
   if (isProRole(user.role)) tx.update(ref('proProfiles', user.id), { suspendedAt });
 }
@@ -21,10 +28,10 @@ export const liftSuspension = handler(
   { roles: ['admin'] },
   async (context, { userId }) => {
     await db.runTransaction(async (tx) => {
-      const user = await read(ref('users', userId), tx);
-      if (!user || user.deletedAt) throw notFound('account');
-      if (!user.suspendedAt) return;
-      setSuspension(tx, user, null);
+      const accused = await readPerson(userId, tx);
+      if (!accused?.user || accused.user.deletedAt) throw notFound('account');
+      if (!accused.user.suspendedAt) return;
+      setSuspension(tx, accused, null);
       recordDecision(context, tx, {
         queue: 'report',
         subjectId: userId,
