@@ -7,13 +7,17 @@ import { IconButton } from '../IconButton';
 import { Field, useField, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
 
-type TextFieldProps<Typed extends FieldValues, Parsed> = FieldProps<Typed, Parsed> & InputProps;
+type TextFieldProps<Typed extends FieldValues, Parsed> = FieldProps<Typed, Parsed> &
+  InputProps & {
+    /** Rewrites the text after each change, such as grouping a card number's digits. */
+    format?: (text: string) => string;
+  };
 
 /** For names that the keyboard must not improve: handles, codes, addresses. */
 export const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export function TextField<Typed extends FieldValues, Parsed>(props: TextFieldProps<Typed, Parsed>) {
-  const { form, name, hint, ...input } = props;
+  const { form, name, hint, format, ...input } = props;
   const { value, onChange, attach, frame } = useField({ form, name, hint, label: input.label });
   return (
     <Field {...frame}>
@@ -21,7 +25,7 @@ export function TextField<Typed extends FieldValues, Parsed>(props: TextFieldPro
         {...input}
         ref={attach}
         value={typeof value === 'string' ? value : ''}
-        onChangeText={onChange}
+        onChangeText={(text) => onChange(format ? format(text) : text)}
         invalid={Boolean(frame.error)}
       />
     </Field>

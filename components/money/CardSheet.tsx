@@ -1,19 +1,7 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Lock from 'lucide-react-native/icons/lock';
-import { useWatch, type FieldValues } from 'react-hook-form';
-import {
-  Banner,
-  Field,
-  Input,
-  Row,
-  Sheet,
-  Stack,
-  SubmitButton,
-  TextField,
-  useField,
-  useForm,
-  type FieldProps,
-} from '..';
+import { useWatch } from 'react-hook-form';
+import { Banner, Row, Sheet, Stack, SubmitButton, TextField, useForm } from '..';
 import {
   getCardBrand,
   cardForm,
@@ -21,7 +9,6 @@ import {
   formatExpiry,
   type Card,
 } from '../../data/money/card';
-import type { InputProps } from '../form/Input';
 
 interface CardFormProps {
   /** Says what will be charged. */
@@ -49,22 +36,24 @@ function CardForm({ note, submitLabel, onSubmit }: CardFormProps) {
   const brand = getCardBrand(useWatch({ control: form.control, name: 'number' }));
   return (
     <>
-      <FormattedField
+      <TextField
         form={form}
         name="number"
         label="Card number"
         hint={brand?.niceType}
         icon={CreditCard}
+        inputMode="numeric"
         autoComplete="cc-number"
         format={formatCardNumber}
       />
       <Row gap="md" style={{ alignItems: 'flex-start' }}>
         <Stack grow>
-          <FormattedField
+          <TextField
             form={form}
             name="expiry"
             label="Expires"
             placeholder="MM/YY"
+            inputMode="numeric"
             autoComplete="cc-exp"
             format={formatExpiry}
           />
@@ -90,24 +79,5 @@ function CardForm({ note, submitLabel, onSubmit }: CardFormProps) {
       <Banner icon={Lock} message={`${note} Pinnie never stores your card number.`} />
       <SubmitButton form={form} label={submitLabel} />
     </>
-  );
-}
-
-function FormattedField<Typed extends FieldValues, Parsed>(
-  props: FieldProps<Typed, Parsed> & InputProps & { format: (typed: string) => string },
-) {
-  const { form, name, hint, format, ...input } = props;
-  const { value, onChange, attach, frame } = useField({ form, name, hint, label: input.label });
-  return (
-    <Field {...frame}>
-      <Input
-        {...input}
-        ref={attach}
-        inputMode="numeric"
-        value={String(value)}
-        onChangeText={(typed) => onChange(format(typed))}
-        invalid={Boolean(frame.error)}
-      />
-    </Field>
   );
 }
