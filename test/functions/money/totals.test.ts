@@ -1,16 +1,19 @@
+/** A few sequences through the handlers and Firestore. domain/money/__tests__/tally.test.ts runs many. */
 import fc from 'fast-check';
 import { Refusal } from '../../../data/refusal';
-import { sum } from '../../../domain/lists';
+import { dayIn } from '../../../domain/time';
 import { updateInvoice } from '../../../functions/money/invoiceStore';
 import { withdrawInvoice } from '../../../functions/money/issue';
-import { dayIn } from '../../../domain/time';
 import { getDayFromToday, testTimeZone } from '../../support/dates';
 import { newClient, readIssuedInvoices, sendInvoice } from '../../support/money';
+import { sumInvoices } from '../../support/sumInvoices';
 import { approveCharge, callAs, readTotals } from './helpers';
 
-const invoicesPerRun = 3;
-
 let pro, parent;
+
+beforeAll(async () => {
+  ({ pro, parent } = await newClient());
+});
 
 const actions = {
   report: ({ invoiceId }) => callAs(parent, 'reportInvoicePaid', { invoiceId, method: 'venmo' }),
@@ -27,56 +30,38 @@ const actions = {
   },
 };
 
-const invoiceSpecs = fc.array(
-  fc.record({
-    amountCents: fc.integer({ min: 1, max: 10_000_000 }),
-    dayOffset: fc.integer({ min: -40, max: 40 }),
-  }),
-  { minLength: invoicesPerRun, maxLength: invoicesPerRun },
-);
+const invoiceSpecs = fc.record({
+  amountCents: fc.integer({ min: 1, max: 10_000_000 }),
+  dayOffset: fc.integer({ min: -40, max: 40 }),
+});
 
-const steps = fc.array(
-  fc.record({
-    action: fc.constantFrom(...Object.keys(actions)),
-    index: fc.nat(invoicesPerRun - 1),
-  }),
-  { minLength: 3, maxLength: 12 },
-);
-
-async function createInvoice(spec) {
-  const items = [{ label: 'Dues', amountCents: spec.amountCents }];
-  const dueDate = getDayFromToday(spec.dayOffset);
-  return { ...spec, invoiceId: await sendInvoice(pro, parent, { items, dueDate }) };
-}
+const actionSequences = fc.shuffledSubarray(Object.keys(actions), { minLength: 2, maxLength: 4 });
 
 /** A random action may not apply to the invoice's current status. Any other error fails the test. */
 function ignoreStatusRefusal(error) {
   if (!(error instanceof Refusal && error.reason.startsWith('invoice-'))) throw error;
 }
 
-function sumInvoices(invoices, today) {
-  const sumWhere = (predicate) =>
-    sum(invoices.filter(predicate).map(({ totalCents }) => totalCents));
-  return {
-    collectedCents: sumWhere(({ status }) => status === 'paid'),
-    outstandingCents: sumWhere(({ status }) => status === 'open' || status === 'payer_reported'),
-    overdueCents: sumWhere(({ status, dueDate }) => status === 'open' && dueDate < today),
-  };
+async function expectTotalsToEqualSum() {
+  const now = new Date();
+  const [totals, invoices] = await Promise.all([readTotals(pro, { now }), readIssuedInvoices(pro)]);
+  expect(totals).toEqual(sumInvoices(invoices, dayIn(now, testTimeZone)));
 }
 
-test('after any sequence of invoice actions, the totals equal a plain sum', async () => {
-  ({ pro, parent } = await newClient());
+test('after any sequence of invoice actions, the stored totals equal a plain sum', async () => {
   await fc.assert(
-    fc.asyncProperty(invoiceSpecs, steps, async (specs, sequence) => {
-      const invoices = [];
-      for (const spec of specs) invoices.push(await createInvoice(spec));
-      for (const { action, index } of sequence) {
-        await actions[action](invoices[index]).catch(ignoreStatusRefusal);
+    // Each run adds one invoice to the same tally.
+    fc.asyncProperty(invoiceSpecs, actionSequences, async (spec, actionNames) => {
+      const invoiceId = await sendInvoice(pro, parent, {
+        items: [{ label: 'Dues', amountCents: spec.amountCents }],
+        dueDate: getDayFromToday(spec.dayOffset),
+      });
+      await expectTotalsToEqualSum();
+      for (const name of actionNames) {
+        await actions[name]({ ...spec, invoiceId }).catch(ignoreStatusRefusal);
+        await expectTotalsToEqualSum();
       }
-      const now = new Date();
-      const expected = sumInvoices(await readIssuedInvoices(pro), dayIn(now, testTimeZone));
-      expect(await readTotals(pro, { now })).toEqual(expected);
     }),
-    { seed: 4, numRuns: 12, endOnFailure: true },
+    { seed: 4, numRuns: 8, endOnFailure: true },
   );
 });
