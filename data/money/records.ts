@@ -34,7 +34,8 @@ export interface InvoiceEvent {
     | 'voided'
     | 'refundDue'
     | 'refunded'
-    | 'extraRefunded';
+    | 'extraRefunded'
+    | 'extraNotReceived';
   at: Date;
   method: PaidMethod | null;
 }
@@ -74,7 +75,7 @@ export interface Invoice {
   cardStartedAt: Date | null;
   /** The booking or registration was cancelled after a payment was made or reported. */
   refundDue: boolean;
-  /** A card payment landed after it was paid another way, and has not been returned yet. */
+  /** A card charge completed after another payment was made or reported. Cleared by its refund. */
   paidTwice: boolean;
   /** The party that must act next; null once the invoice is settled. */
   waitingOn: 'payer' | 'issuer' | null;

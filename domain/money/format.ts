@@ -24,6 +24,7 @@ const eventLabels: Record<InvoiceEvent['kind'], string> = {
   refundDue: 'Cancelled',
   refunded: 'Refunded',
   extraRefunded: 'Second payment refunded',
+  extraNotReceived: 'Second payment not received',
 };
 
 export const formatInvoiceEvent = ({ kind, method }: InvoiceEvent): string =>

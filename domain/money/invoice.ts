@@ -15,6 +15,10 @@ export const formatInvoiceTitle = ({ items }: Pick<Invoice, 'items'>): string =>
 export const isUnpaid = ({ status }: Invoice): boolean =>
   status === 'open' || status === 'payer_reported';
 
+/** Paid by card while the `reportedMethod` payment awaited confirmation, so it may not have arrived. */
+export const hasUnconfirmedExtraPayment = ({ paidTwice, paidMethod }: Invoice): boolean =>
+  paidTwice && paidMethod === 'card';
+
 export const isPastDue = (dueDate: string, issuerZone: string, now: Date): boolean =>
   dayIn(now, issuerZone) > dueDate;
 

@@ -12,6 +12,7 @@ import {
 } from '../../data/money/records';
 import { Refusal } from '../../data/refusal';
 import { dayIn } from '../time';
+import { hasUnconfirmedExtraPayment } from './invoice';
 
 export type Transition = (invoice: Invoice, now: Date) => Invoice;
 
@@ -51,6 +52,9 @@ function markPaid(invoice: Invoice, paidMethod: PaidMethod, now: Date): Invoice 
 const markVoid = (invoice: Invoice, kind: 'voided' | 'refunded', now: Date) =>
   appendEvent({ ...invoice, status: 'void', refundDue: false }, kind, now);
 
+const markPaidTwice = (invoice: Invoice, extraMethod: PaidMethod | null, now: Date) =>
+  appendEvent({ ...invoice, paidTwice: true }, 'paidTwice', now, extraMethod);
+
 export const reportPayment =
   (method: ManualMethod): Transition =>
   (invoice, now) => {
@@ -72,6 +76,11 @@ export const confirmReceipt =
   };
 
 export const denyReceipt: Transition = (invoice, now) => {
+  if (hasUnconfirmedExtraPayment(invoice)) {
+    const paidOnce = { ...invoice, paidTwice: false, reportedMethod: null };
+    return appendEvent(paidOnce, 'extraNotReceived', now, invoice.reportedMethod);
+  }
+  if (invoice.history.at(-1)?.kind === 'extraNotReceived') return invoice;
   if (invoice.status === 'paid') throw createStatusRefusal(invoice);
   if (invoice.status !== 'payer_reported') return invoice;
   const reopened: Invoice = { ...invoice, status: 'open', reportedMethod: null };
@@ -113,7 +122,7 @@ export const markCardStarted: Transition = (invoice, now) => {
   return { ...invoice, cardStartedAt: now };
 };
 
-/** A captured charge is always recorded, even if the invoice was paid or voided after it started. */
+/** A captured charge is always recorded, even if `status` changed after the charge started. */
 export const recordCardPayment =
   (cardPaymentId: string): Transition =>
   (invoice, now) => {
@@ -121,9 +130,14 @@ export const recordCardPayment =
     if (invoice.cardPaymentId) throw createStatusRefusal(invoice);
     if (!invoice.cardStartedAt) requireAllowedMethod(invoice, 'card');
     const charged = { ...invoice, cardPaymentId, cardStartedAt: null };
-    if (invoice.status === 'paid') {
-      return appendEvent({ ...charged, paidTwice: true }, 'paidTwice', now, 'card');
+    switch (invoice.status) {
+      case 'open':
+        return markPaid(charged, 'card', now);
+      case 'payer_reported':
+        return markPaidTwice(markPaid(charged, 'card', now), invoice.reportedMethod, now);
+      case 'paid':
+        return markPaidTwice(charged, 'card', now);
+      case 'void':
+        return cancelInvoice(markPaid(charged, 'card', now), now);
     }
-    const paid = markPaid(charged, 'card', now);
-    return invoice.status === 'void' ? cancelInvoice(paid, now) : paid;
   };

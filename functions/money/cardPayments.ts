@@ -8,12 +8,7 @@ import { sweep } from '../core/job';
 import { collection } from '../core/store';
 import { readAsPayer } from './access';
 import { updateInvoice } from './invoiceStore';
-import {
-  applyTransition,
-  reconcileCardPayment,
-  transitionInvoice,
-  listMatchingPayments,
-} from './transitionInvoice';
+import { applyTransition, reconcileCardPayment, listMatchingPayments } from './transitionInvoice';
 
 const payerOptions = { roles: adultRoles, limit: { perHour: 120 } };
 
@@ -24,10 +19,10 @@ export const startCardPayment = handler(
   payerOptions,
   async (context, { invoiceId }) => {
     requireCards(context);
-    const invoice = await transitionInvoice(
-      context,
-      await readAsPayer(context, invoiceId),
-      markCardStarted,
+    await reconcileCardPayment(context, await readAsPayer(context, invoiceId));
+    // `markCardStarted` adds no event, so `applyTransition` would send the previous event's notice.
+    const invoice = await updateInvoice(invoiceId, (current) =>
+      markCardStarted(current, context.now),
     );
     return { alreadyPaid: invoice.status === 'paid' };
   },

@@ -23,6 +23,10 @@ function getNoticeTexts(
       return { issuer: [`${payer} says they’ve paid`, `Did you receive ${summary}?`] };
     case 'notReceived':
       return { family: ['Payment not received', `${pro} hasn’t received ${summary}.`] };
+    case 'extraNotReceived':
+      return {
+        family: ['No refund is due', `${pro} received only your card payment of ${summary}.`],
+      };
     case 'paid':
       return {
         family: ['Payment received', `${pro} received ${summary}. Your receipt is ready.`],

@@ -5,10 +5,15 @@ import { Button, ChipChoice, Row, Sheet, Text, useFeedback } from '../../compone
 import type { MenuItem } from '../../components/Menu';
 import { paidMethodLabels, type Invoice, type PaidMethod } from '../../data/money/records';
 import { formatCents } from '../../domain/cents';
+import { hasUnconfirmedExtraPayment } from '../../domain/money/invoice';
 import { isManual } from '../../domain/money/methods';
 import { InvoicePage, type InvoiceViewProps } from './InvoicePage';
 
-function getStatusMessage({ payerName, status, reportedMethod, refundDue, paidTwice }: Invoice) {
+function getStatusMessage(invoice: Invoice) {
+  const { payerName, status, reportedMethod, refundDue, paidTwice } = invoice;
+  if (reportedMethod && hasUnconfirmedExtraPayment(invoice)) {
+    return `This was paid by card, and ${payerName} says they also paid by ${paidMethodLabels[reportedMethod]}. Refund that payment if it arrived.`;
+  }
   if (paidTwice) return `${payerName} also paid by card, so you owe them one payment back.`;
   if (status !== 'payer_reported' || !reportedMethod) {
     return refundDue ? `This was cancelled after ${payerName} paid, so you owe a refund.` : null;
@@ -66,6 +71,9 @@ export function IssuedInvoiceScreen(props: IssuedInvoiceScreenProps) {
               <Button label="Record a payment" onPress={() => setRecording(true)} />
             )}
             {owesRefund && <Button label="Record a refund" onPress={confirmRefund} />}
+            {hasUnconfirmedExtraPayment(invoice) && (
+              <Button look="outline" label="Not received" onPress={onNotReceived} />
+            )}
             {status === 'payer_reported' && reportedMethod && (
               <Row>
                 <Button grow look="outline" label="Not received" onPress={onNotReceived} />

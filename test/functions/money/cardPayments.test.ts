@@ -102,6 +102,13 @@ test('a charge that completes after the invoice was voided becomes a refund due'
   expect(await readInvoice(invoiceId)).toMatchObject({ status: 'paid', refundDue: true });
 });
 
+test('a charge that completes after another guardian reported a payment is paid twice', async () => {
+  await startPayment();
+  await callAs(guardian, 'reportInvoicePaid', { invoiceId, method: 'venmo' });
+  await confirmPayment(await approveCharge(pro, invoiceId));
+  expect(await readInvoice(invoiceId)).toMatchObject({ paidTwice: true, waitingOn: 'issuer' });
+});
+
 describe('a charge that completes after a Venmo payment was recorded', () => {
   beforeEach(async () => {
     await startPayment();
