@@ -1,6 +1,7 @@
 import type { Child } from '../../data/family/records';
 import type { Client, Invoice } from '../../data/money/records';
 import type { RosterEntry } from '../../data/teams/records';
+import { getSharedGuardianIds } from '../booking/sides';
 
 export const getChildFields = (
   children: readonly Child[],
@@ -9,12 +10,16 @@ export const getChildFields = (
   childNames: Object.fromEntries(children.map((child) => [child.id, child.firstName])),
 });
 
-/** The guardians common to all `children`, so that no reader sees a child they do not guard. */
-export function getInvoiceGuardianIds(payerId: string, children: readonly Child[]): string[] {
-  const shared = children[0]?.guardianIds.filter((adultId) =>
-    children.every((child) => child.guardianIds.includes(adultId)),
-  );
-  return shared?.length ? shared : [payerId];
+/**
+ * The guardians common to all `children`, so that no reader sees a child they do not guard.
+ * Excludes `issuerId`: a coach who guards a player cannot pay their own invoice.
+ */
+export function getInvoiceGuardianIds(
+  { issuerId, payerId }: Pick<Invoice, 'issuerId' | 'payerId'>,
+  children: Child[],
+): string[] {
+  const guardianIds = getSharedGuardianIds(children).filter((id) => id !== issuerId);
+  return guardianIds.length > 0 ? guardianIds : [payerId];
 }
 
 /** The clients that have any of `childIds`, each reduced to those children. */

@@ -65,7 +65,9 @@ export async function syncClientWithChild(
   child: Child,
 ): Promise<void> {
   const { parentId, guardianIds } = child;
-  if (!guardianIds.includes(client.parentId) && guardianIds.includes(parentId)) {
+  const isStillGuardian = guardianIds.includes(client.parentId);
+  if (isStillGuardian && client.childNames[child.id] === child.firstName) return;
+  if (!isStillGuardian && guardianIds.includes(parentId)) {
     await recordClient(context, { proId: client.proId, parentId, childIds: [child.id] });
   }
   await refreshClient(client.id);

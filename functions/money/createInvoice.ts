@@ -17,7 +17,7 @@ import { collection, notFound, read, readAll, ref } from '../core/store';
 import { requireCoach, requireRunning } from '../teams/access';
 import { issueInvoices } from './issue';
 
-const editableFields = ['payerId', 'items', 'dueDate', 'methods'] as const;
+const editableFields = ['payerId', 'childIds', 'items', 'dueDate', 'methods'] as const;
 
 async function requireIssuer(context: CallContext, methods: PayMethod[]): Promise<void> {
   const { paymentMethods } = await requireGoodStanding(context);

@@ -4,6 +4,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { ProProfile, User } from '../../data/account/records';
 import type { Child } from '../../data/family/records';
 import type { Invoice } from '../../data/money/records';
+import { unique } from '../../domain/lists';
 import { getChildFields, getInvoiceGuardianIds } from '../../domain/money/family';
 import { isUnpaid } from '../../domain/money/invoice';
 import { resolvePayMethods } from '../../domain/money/methods';
@@ -31,19 +32,33 @@ export async function refreshTerms(invoice: Invoice, pro: ProProfile): Promise<v
   );
 }
 
-async function applyCurrentFamily(invoice: Invoice, tx?: Transaction): Promise<Invoice> {
-  const children = await readByIds('children', invoice.childIds, tx);
-  const guardianIds = getInvoiceGuardianIds(invoice.payerId, children);
-  const current = { ...invoice, ...getChildFields(children), guardianIds };
-  if (!isUnpaid(invoice) || guardianIds.includes(invoice.payerId)) return current;
+/** `knownChildren` must include every existing child in `invoice.childIds`. */
+function applyChildren(invoice: Invoice, knownChildren: readonly Child[]): Invoice {
+  const children = invoice.childIds.flatMap(
+    (childId) => knownChildren.find(({ id }) => id === childId) ?? [],
+  );
+  const guardianIds = getInvoiceGuardianIds(invoice, children);
+  return { ...invoice, ...getChildFields(children), guardianIds };
+}
+
+async function applyCurrentFamily(invoice: Invoice, tx: Transaction): Promise<Invoice> {
+  const current = applyChildren(invoice, await readByIds('children', invoice.childIds, tx));
+  if (!isUnpaid(invoice) || current.guardianIds.includes(invoice.payerId)) return current;
   // A removed guardian can no longer read the invoice, so a remaining guardian becomes the payer.
-  const [newPayer] = await readByIds('users', guardianIds.slice(0, 1), tx);
+  const [newPayer] = await readByIds('users', current.guardianIds.slice(0, 1), tx);
   return newPayer ? { ...current, payerId: newPayer.id, payerName: newPayer.name } : current;
 }
 
-export async function refreshFamily(invoice: Invoice): Promise<void> {
-  if (isDeepStrictEqual(invoice, await applyCurrentFamily(invoice))) return;
-  await updateInvoice(invoice.id, applyCurrentFamily);
+/** Updates those of `invoices` whose `childNames` or `guardianIds` are out of date. */
+export async function refreshFamilies(invoices: readonly Invoice[]): Promise<void> {
+  const children = await readByIds(
+    'children',
+    unique(invoices.flatMap(({ childIds }) => childIds)),
+  );
+  const staleInvoices = invoices.filter(
+    (invoice) => !isDeepStrictEqual(invoice, applyChildren(invoice, children)),
+  );
+  await Promise.all(staleInvoices.map(({ id }) => updateInvoice(id, applyCurrentFamily)));
 }
 
 const redactItemLabels = ({ items }: Invoice, name: string) =>

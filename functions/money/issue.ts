@@ -71,7 +71,7 @@ async function buildInvoices(
       id: invoiceId,
       payerId,
       payerName: payer.name,
-      guardianIds: getInvoiceGuardianIds(payerId, children),
+      guardianIds: getInvoiceGuardianIds({ issuerId, payerId }, children),
     });
   });
 }

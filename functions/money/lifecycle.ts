@@ -1,16 +1,19 @@
 import type { Query } from 'firebase-admin/firestore';
+import { getTallyPath } from '../../data/money/records';
 import { standingOf } from '../../domain/account/standing';
 import { forceCancelInvoice } from '../../domain/money/transitions';
 import type { Lifecycle } from '../core/lifecycle';
-import { collection, pagesOf, readAll, ref } from '../core/store';
+import { collection, deleteByQuery, pagesOf, readAll, ref } from '../core/store';
 import { refreshClient, syncClientWithChild } from './clients';
 import {
   eraseAdultFromInvoice,
   eraseChildFromInvoice,
-  refreshFamily,
+  refreshFamilies,
   refreshTerms,
 } from './denormalizedFields';
 import { transitionInvoice } from './transitionInvoice';
+
+const pageSize = 50;
 
 const filterByChild = <Stored>(records: Query<Stored>, childId: string) =>
   records.where('childIds', 'array-contains', childId);
@@ -19,7 +22,7 @@ async function forEachRecord<Stored>(
   query: Query<Stored>,
   callback: (record: Stored) => Promise<unknown>,
 ) {
-  for await (const page of pagesOf(query, 50)) await Promise.all(page.map(callback));
+  for await (const page of pagesOf(query, pageSize)) await Promise.all(page.map(callback));
 }
 
 const nameFields = [
@@ -53,7 +56,8 @@ export const moneyLifecycle: Lifecycle = {
   },
 
   async childChanged(context, child) {
-    await forEachRecord(filterByChild(collection('invoices'), child.id), refreshFamily);
+    const invoices = filterByChild(collection('invoices'), child.id);
+    for await (const page of pagesOf(invoices, pageSize)) await refreshFamilies(page);
     await forEachRecord(filterByChild(collection('clients'), child.id), (client) =>
       syncClientWithChild(context, client, child),
     );
@@ -81,6 +85,8 @@ export const moneyLifecycle: Lifecycle = {
         ref('clients', id).delete(),
       );
     }
+    const [talliesPath] = getTallyPath(user.id);
+    await deleteByQuery(collection(talliesPath));
   },
 
   async exportChild(child) {

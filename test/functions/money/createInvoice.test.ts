@@ -46,10 +46,12 @@ test('concurrent duplicates create one invoice and one notice', async () => {
   ]);
 });
 
-test('a retry with edited items is refused', async () => {
+test.each([
+  ['items', { items: [{ label: 'Spring dues', amountCents: 16000 }] }],
+  ['childIds', { childIds: [] }],
+])('a retry with edited %s is refused', async (_, edits) => {
   const invoiceId = await sendInvoice(pro, parent);
-  const items = [{ label: 'Spring dues', amountCents: 16000 }];
-  await expectCreateRefusal('already-sent', buildInvoiceInput(parent, { invoiceId, items }));
+  await expectCreateRefusal('already-sent', buildInvoiceInput(parent, { invoiceId, ...edits }));
 });
 
 test('an invoice to a stranger is refused', async () => {

@@ -1,8 +1,8 @@
-import { getClientId } from '../../../data/money/records';
+import { getClientId, getTallyPath } from '../../../data/money/records';
 import { ref } from '../../../functions/core/store';
 import { moneyLifecycle } from '../../../functions/money/lifecycle';
 import { readUnsettledInvoices } from '../../../functions/money/unsettled';
-import { propagatePro, propagateUser } from '../../../functions/propagate';
+import { propagateChild, propagatePro, propagateUser } from '../../../functions/propagate';
 import { readStored } from '../../support/backend';
 import { addGuardian } from '../../support/family';
 import { makeClient, newClient, sendInvoice } from '../../support/money';
@@ -31,6 +31,15 @@ test('a changed name is copied to invoices and clients', async () => {
   const client = await readStored('clients', getClientId(pro.uid, parent.uid));
   expect((await readInvoice(invoiceId)).payerName).toBe('Pat Leigh');
   expect(client.parentName).toBe('Pat Leigh');
+});
+
+test('a child’s changed name is copied to invoices and clients', async () => {
+  const invoiceId = await sendInvoice(pro, parent);
+  await ref('children', childId).update({ firstName: 'Robyn' });
+  await propagateChild(context, childId);
+  const client = await readStored('clients', getClientId(pro.uid, parent.uid));
+  expect((await readInvoice(invoiceId)).childNames[childId]).toBe('Robyn');
+  expect(client.childNames[childId]).toBe('Robyn');
 });
 
 test('a removed guardian’s open invoice and client link pass to the owning parent', async () => {
@@ -81,12 +90,23 @@ test('suspending a pro voids their open invoices', async () => {
   expect((await readInvoice(invoiceId)).status).toBe('void');
 });
 
-test('erasing a payer keeps the issuer’s collected total', async () => {
-  const other = await newClient();
-  const invoiceId = await sendInvoice(other.pro, other.parent);
-  await callAs(other.pro, 'markInvoicePaid', { invoiceId, method: 'venmo' });
+describe('after an invoice is paid', () => {
+  let other, invoiceId;
 
-  await moneyLifecycle.eraseUser(context, await readStored('users', other.parent.uid));
-  expect((await readInvoice(invoiceId)).payerName).toBe('Former member');
-  expect((await readTotals(other.pro)).collectedCents).toBe(15000);
+  beforeEach(async () => {
+    other = await newClient();
+    invoiceId = await sendInvoice(other.pro, other.parent);
+    await callAs(other.pro, 'markInvoicePaid', { invoiceId, method: 'venmo' });
+  });
+
+  test('erasing the payer keeps the issuer’s collected total', async () => {
+    await moneyLifecycle.eraseUser(context, await readStored('users', other.parent.uid));
+    expect((await readInvoice(invoiceId)).payerName).toBe('Former member');
+    expect((await readTotals(other.pro)).collectedCents).toBe(15000);
+  });
+
+  test('erasing the issuer deletes their tally', async () => {
+    await moneyLifecycle.eraseUser(context, await readStored('users', other.pro.uid));
+    expect(await readStored(...getTallyPath(other.pro.uid))).toBeUndefined();
+  });
 });

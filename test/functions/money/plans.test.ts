@@ -3,8 +3,9 @@ import { dayMs, hourMs, later } from '../../../domain/time';
 import { renewPlans } from '../../../functions/money/plans';
 import { callAt, expectRefusal, readStored, runJob } from '../../support/backend';
 import { createConfirmedBooking, createRequestedBooking } from '../../support/booking';
+import { makeClient, sendInvoice } from '../../support/money';
 import { addChild, endTrial, newParent, newPro } from '../../support/people';
-import { callAs, readNoticeTitles } from './helpers';
+import { callAs, readInvoice, readNoticeTitles } from './helpers';
 
 const readProfile = (pro) => readStored('proProfiles', pro.uid);
 const getDaysFromNow = (dayCount) => later(new Date(), dayCount * dayMs);
@@ -44,6 +45,14 @@ describe('after a trial ends with no plan', () => {
   test('a booking request cannot be accepted', async () => {
     const input = { bookingId: requestedId, decision: 'confirm' };
     await expectRefusal('pro-lapsed', callAs(pro, 'respondBooking', input));
+  });
+
+  test('the pro can still pay an invoice for their own child', async () => {
+    const issuer = await newPro('coach');
+    await makeClient(issuer, pro, [await addChild(pro)]);
+    const invoiceId = await sendInvoice(issuer, pro);
+    await callAs(pro, 'reportInvoicePaid', { invoiceId, method: 'venmo' });
+    expect((await readInvoice(invoiceId)).status).toBe('payer_reported');
   });
 
   test('a plan that only the app claims is refused', async () => {
