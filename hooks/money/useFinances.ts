@@ -34,7 +34,10 @@ export function useFinances(teamId?: string) {
     filter,
     onFilter,
     async onExport() {
-      const file = { name: `pinnie-invoices-${selection.today}.csv`, mimeType: 'text/csv' };
+      const file = {
+        name: `pinnie-invoices-${filter}-${selection.today}.csv`,
+        mimeType: 'text/csv',
+      };
       await files.shareText(file, buildInvoicesCsv(await fetchIssuedInvoices(selection), now));
     },
   };

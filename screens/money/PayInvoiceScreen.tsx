@@ -68,12 +68,14 @@ export function PayInvoiceScreen(props: PayInvoiceScreenProps) {
       )}
       {method && (
         <Section title="How to pay">
-          <ChipChoice
-            label="How to pay"
-            options={methods.map((value) => ({ value, label: payMethodLabels[value] }))}
-            value={method}
-            onChange={setPicked}
-          />
+          {methods.length > 1 && (
+            <ChipChoice
+              label="How to pay"
+              options={methods.map((value) => ({ value, label: payMethodLabels[value] }))}
+              value={method}
+              onChange={setPicked}
+            />
+          )}
           {isManual(method) ? (
             <PayInstructions
               invoice={invoice}
