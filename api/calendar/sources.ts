@@ -1,4 +1,4 @@
-/** The three kinds of record behind a calendar, for one viewer and one stretch of time. */
+/** The queries behind a calendar, for one viewer and one time span. */
 import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
 import { chunked } from '../../domain/lists';
 import { dayIn, dayMs, later, shiftDay, type Span } from '../../domain/time';
@@ -11,6 +11,8 @@ export interface CalendarViewer {
   childId: string | null;
   /** Whether families can have bookings with the viewer. */
   takesBookings: boolean;
+  /** Whether the viewer can own program listings. */
+  organizesPrograms?: boolean;
   teamIds: string[];
 }
 
@@ -49,14 +51,22 @@ function bookingQueries(viewer: CalendarViewer, span: Span, statuses: string[]) 
   );
 }
 
-const registrationQuery = ({ uid, childId }: CalendarViewer, span: Span, statuses: string[]) =>
+/** Program dates are local days, so the range starts a day before the UTC day of `span.start`. */
+const buildProgramFilters = (fieldPrefix: '' | 'program.', span: Span) => [
+  where(`${fieldPrefix}startDate`, '<=', dayIn(span.end, 'UTC')),
+  where(`${fieldPrefix}endDate`, '>=', shiftDay(dayIn(span.start, 'UTC'), -1)),
+  orderBy(`${fieldPrefix}startDate`),
+];
+
+const buildListingQuery = ({ uid }: CalendarViewer, span: Span) =>
+  query(records('listings'), where('ownerId', '==', uid), ...buildProgramFilters('', span));
+
+const buildRegistrationQuery = ({ uid, childId }: CalendarViewer, span: Span, statuses: string[]) =>
   query(
     records('registrations'),
     childId ? where('childId', '==', childId) : where('guardianIds', 'array-contains', uid),
     where('status', 'in', statuses),
-    where('program.startDate', '<=', dayIn(span.end, 'UTC')),
-    where('program.endDate', '>=', shiftDay(dayIn(span.start, 'UTC'), -1)),
-    orderBy('program.startDate'),
+    ...buildProgramFilters('program.', span),
   );
 
 export function calendarSources(viewer: CalendarViewer, { span, storedAs, count }: Selection) {
@@ -80,16 +90,20 @@ export function calendarSources(viewer: CalendarViewer, { span, storedAs, count 
     events: sourceOf('events', eventQueries.map(applyLimit), viewer.teamIds.join()),
     // No limit: season-long programs sort first by start date and would displace upcoming ones.
     registrations: sourceOf('registrations', [
-      registrationQuery(viewer, span, ['submitted', 'accepted']),
+      buildRegistrationQuery(viewer, span, ['submitted', 'accepted']),
     ]),
+    listings: sourceOf(
+      'listings',
+      viewer.organizesPrograms ? [buildListingQuery(viewer, span)] : [],
+    ),
   };
 }
 
 /** What no longer shows, but which an earlier export may have put in another calendar. */
 export async function fetchCalledOff(viewer: CalendarViewer, span: Span) {
   const [registrations, ...bookings] = await Promise.all([
-    fetchAll(registrationQuery(viewer, span, ['withdrawn', 'declined'])),
+    fetchAll(buildRegistrationQuery(viewer, span, ['withdrawn', 'declined'])),
     ...bookingQueries(viewer, span, ['declined', 'cancelled']).map(fetchAll),
   ]);
-  return { registrations, bookings: bookings.flat(), events: [] };
+  return { registrations, bookings: bookings.flat(), events: [], listings: [] };
 }

@@ -50,6 +50,15 @@ export interface CalendarItem extends Span {
   path: string;
 }
 
+export const itemDefaults = {
+  teamName: '',
+  days: null,
+  dailyHours: null,
+  milestone: false,
+  notes: [],
+  pendingAnswers: [],
+} satisfies Partial<CalendarItem>;
+
 /** An item on one of its days. */
 export interface DayEntry {
   id: string;

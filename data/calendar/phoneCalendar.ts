@@ -1,30 +1,32 @@
+import type { Span } from '../../domain/time';
+
 export type CalendarAccess = 'granted' | 'askable' | 'denied' | 'unavailable';
 
-export interface PhoneEntry {
+export interface PhoneEntry extends Span {
   title: string;
   location: string;
-  /** Its last line links to the item, which is how a later sync knows it again. */
+  /** The last line is the item's link, which identifies the entry in later syncs. */
   notes: string;
   allDay: boolean;
-  start: Date;
-  end: Date;
   timeZone?: string;
 }
 
 export type SavedPhoneEntry = PhoneEntry & { id: string };
 
-/** The one calendar that Pinnie keeps on the phone. Nothing here touches any other. */
+/** Access to Pinnie's own calendar on the phone. No method reads or writes any other calendar. */
 export interface PhoneCalendar {
-  /** Android counts whole days from UTC midnight to the next; iOS within the phone's own days. */
-  wholeDays: 'utc' | 'local';
-  access(): Promise<CalendarAccess>;
+  /** Android stores all-day entries between UTC midnights, and iOS within local days. */
+  allDayZone: 'utc' | 'local';
+  getAccess(): Promise<CalendarAccess>;
   requestAccess(): Promise<CalendarAccess>;
-  /** Finds the calendar or makes it, and gives its id. */
-  open(): Promise<string>;
-  entries(calendarId: string, from: Date, to: Date): Promise<SavedPhoneEntry[]>;
-  add(calendarId: string, entry: PhoneEntry): Promise<unknown>;
-  update(entryId: string, entry: PhoneEntry): Promise<unknown>;
-  remove(entryId: string): Promise<void>;
-  /** Removes the calendar with all that is in it. */
-  discard(): Promise<void>;
+  /** Opens the system screen where a denied permission can be granted. */
+  openSettings(): Promise<void>;
+  /** Usually one id or none. Two devices on one iCloud account can each create a calendar. */
+  listCalendarIds(): Promise<string[]>;
+  createCalendar(): Promise<string>;
+  deleteCalendar(calendarId: string): Promise<void>;
+  listEntries(calendarId: string, span: Span): Promise<SavedPhoneEntry[]>;
+  addEntry(calendarId: string, entry: PhoneEntry): Promise<unknown>;
+  updateEntry(entryId: string, entry: PhoneEntry): Promise<unknown>;
+  deleteEntry(entryId: string): Promise<void>;
 }

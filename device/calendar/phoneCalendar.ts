@@ -1,79 +1,118 @@
 import * as Calendar from 'expo-calendar/legacy';
-import { Platform } from 'react-native';
-import type { CalendarAccess, PhoneCalendar, PhoneEntry } from '../../data/calendar/phoneCalendar';
+import { Linking, Platform } from 'react-native';
+import type {
+  CalendarAccess,
+  PhoneCalendar,
+  PhoneEntry,
+  SavedPhoneEntry,
+} from '../../data/calendar/phoneCalendar';
+import type { Span } from '../../domain/time';
 import { brand } from '../../theme';
 
 const title = 'Pinnie';
 
-const accessFrom = ({ granted, canAskAgain }: Calendar.PermissionResponse): CalendarAccess =>
-  granted ? 'granted' : canAskAgain ? 'askable' : 'denied';
+function toAccess({ granted, canAskAgain }: Calendar.PermissionResponse): CalendarAccess {
+  if (granted) return 'granted';
+  return canAskAgain ? 'askable' : 'denied';
+}
 
-const ownCalendars = async () =>
-  (await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT)).filter(
-    (calendar) => calendar.title === title && calendar.allowsModifications,
+const listAllCalendars = () => Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);
+
+/** Android keeps the calendar in an account of Pinnie's own. On iOS only the title identifies it. */
+const isOwnCalendar = (calendar: Calendar.Calendar) =>
+  Platform.OS === 'android'
+    ? calendar.source.name === title
+    : calendar.title === title && calendar.allowsModifications;
+
+/** iOS hides local calendars while iCloud is on, and other accounts may refuse a new calendar. */
+async function findWritableSourceId() {
+  // Reminders has its own source named iCloud, so this one is found through an event calendar.
+  const iCloudCalendar = (await listAllCalendars()).find(
+    ({ source }) => source.type === Calendar.SourceType.CALDAV && source.name === 'iCloud',
   );
-
-const whereToKeep = async (): Promise<Partial<Calendar.Calendar>> =>
-  Platform.OS === 'ios'
-    ? { sourceId: await writableSourceId() }
-    : {
-        source: { isLocalAccount: true, name: title, type: Calendar.SourceType.LOCAL },
-        name: title,
-        ownerAccount: title,
-        accessLevel: Calendar.CalendarAccessLevel.OWNER,
-        isVisible: true,
-        isSynced: true,
-      };
-
-/** iOS hides local calendars while iCloud is on, and other accounts may refuse a new one. */
-async function writableSourceId() {
-  const sources = await Calendar.getSourcesAsync();
   const source =
-    sources.find(({ type, name }) => type === Calendar.SourceType.CALDAV && name === 'iCloud') ??
-    sources.find(({ type }) => type === Calendar.SourceType.LOCAL) ??
+    iCloudCalendar?.source ??
+    (await Calendar.getSourcesAsync()).find(({ type }) => type === Calendar.SourceType.LOCAL) ??
     (await Calendar.getDefaultCalendarAsync()).source;
   return source.id;
 }
 
-const asEvent = ({ start, end, ...rest }: PhoneEntry) => ({
-  ...rest,
+async function getAccountFields(): Promise<Partial<Calendar.Calendar>> {
+  if (Platform.OS === 'ios') return { sourceId: await findWritableSourceId() };
+  return {
+    source: { isLocalAccount: true, name: title, type: Calendar.SourceType.LOCAL },
+    name: title,
+    ownerAccount: title,
+    accessLevel: Calendar.CalendarAccessLevel.OWNER,
+    isVisible: true,
+    isSynced: true,
+  };
+}
+
+/** On Android, `getEventsAsync` returns nothing for a calendar that the user has hidden. */
+async function listEvents(calendarId: string, { start, end }: Span): Promise<Calendar.Event[]> {
+  const calendar = (await listAllCalendars()).find(({ id }) => id === calendarId);
+  if (calendar?.isVisible !== false) return Calendar.getEventsAsync([calendarId], start, end);
+
+  await Calendar.updateCalendarAsync(calendarId, { isVisible: true });
+  try {
+    return await Calendar.getEventsAsync([calendarId], start, end);
+  } finally {
+    await Calendar.updateCalendarAsync(calendarId, { isVisible: false });
+  }
+}
+
+const toEntry = (event: Calendar.Event): SavedPhoneEntry => ({
+  id: event.id,
+  title: event.title,
+  location: event.location ?? '',
+  notes: event.notes ?? '',
+  allDay: event.allDay,
+  start: new Date(event.startDate),
+  end: new Date(event.endDate),
+});
+
+const toEvent = ({ start, end, ...fields }: PhoneEntry) => ({
+  ...fields,
   startDate: start,
   endDate: end,
+  // Android would default it to the phone's zone.
+  endTimeZone: fields.timeZone,
 });
 
 export const phoneCalendar: PhoneCalendar = {
-  wholeDays: Platform.OS === 'android' ? 'utc' : 'local',
+  allDayZone: Platform.OS === 'android' ? 'utc' : 'local',
 
-  access: async () =>
-    (await Calendar.isAvailableAsync())
-      ? accessFrom(await Calendar.getCalendarPermissionsAsync())
-      : 'unavailable',
-
-  requestAccess: async () => accessFrom(await Calendar.requestCalendarPermissionsAsync()),
-
-  async open() {
-    const [existing] = await ownCalendars();
-    if (existing) return existing.id;
-    const look = { title, color: brand.accent, entityType: Calendar.EntityTypes.EVENT };
-    return Calendar.createCalendarAsync({ ...look, ...(await whereToKeep()) });
+  async getAccess() {
+    if (!(await Calendar.isAvailableAsync())) return 'unavailable';
+    return toAccess(await Calendar.getCalendarPermissionsAsync());
   },
 
-  entries: async (calendarId, from, to) =>
-    (await Calendar.getEventsAsync([calendarId], from, to)).map((event) => ({
-      id: event.id,
-      title: event.title,
-      location: event.location ?? '',
-      notes: event.notes ?? '',
-      allDay: event.allDay,
-      start: new Date(event.startDate),
-      end: new Date(event.endDate),
-    })),
+  requestAccess: async () => toAccess(await Calendar.requestCalendarPermissionsAsync()),
 
-  add: (calendarId, entry) => Calendar.createEventAsync(calendarId, asEvent(entry)),
-  update: (entryId, entry) => Calendar.updateEventAsync(entryId, asEvent(entry)),
-  remove: (entryId) => Calendar.deleteEventAsync(entryId),
+  openSettings: () => Linking.openSettings(),
 
-  async discard() {
-    for (const { id } of await ownCalendars()) await Calendar.deleteCalendarAsync(id);
+  listCalendarIds: async () => (await listAllCalendars()).filter(isOwnCalendar).map(({ id }) => id),
+
+  createCalendar: async () =>
+    Calendar.createCalendarAsync({
+      title,
+      color: brand.accent,
+      entityType: Calendar.EntityTypes.EVENT,
+      ...(await getAccountFields()),
+    }),
+
+  deleteCalendar: (calendarId) => Calendar.deleteCalendarAsync(calendarId),
+
+  listEntries: async (calendarId, span) => (await listEvents(calendarId, span)).map(toEntry),
+
+  addEntry: (calendarId, entry) => Calendar.createEventAsync(calendarId, toEvent(entry)),
+
+  async updateEntry(entryId, entry) {
+    // On both platforms, an update that omits `alarms` deletes the alerts that the user has set.
+    const { alarms } = await Calendar.getEventAsync(entryId);
+    await Calendar.updateEventAsync(entryId, { ...toEvent(entry), alarms: alarms ?? [] });
   },
+
+  deleteEntry: (entryId) => Calendar.deleteEventAsync(entryId),
 };

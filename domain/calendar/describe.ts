@@ -5,9 +5,9 @@ import { formatTimeOfDay } from '../timeLabels';
 import { listed } from '../words';
 import type { ChildNames } from './clashes';
 
-const linkLead = 'Open in Pinnie: ';
+const linkPrefix = 'Open in Pinnie: ';
 
-export function describe(item: CalendarItem, names: ChildNames) {
+export function describeItem(item: CalendarItem, names: ChildNames) {
   const who = listed(item.childIds.flatMap((id) => names[id] ?? [])) || item.teamName;
   const { dailyHours: hours } = item;
   return {
@@ -18,13 +18,13 @@ export function describe(item: CalendarItem, names: ChildNames) {
       item.teamName,
       hours && `${formatTimeOfDay(hours.from)} to ${formatTimeOfDay(hours.to)} each day`,
       ...item.notes,
-      linkLead + linkBase + item.path,
+      linkPrefix + linkBase + item.path,
     ]
       .filter(Boolean)
       .join('\n'),
   };
 }
 
-/** The link in notes that `describe` wrote. Undefined for an entry that someone else made. */
-export const linkIn = (notes: string): string | undefined =>
-  [...notes.matchAll(new RegExp(`${linkLead}(\\S+)`, 'g'))].at(-1)?.[1];
+/** Returns the link that `describeItem` put in `notes`, or undefined for a user's own entry. */
+export const findItemLink = (notes: string): string | undefined =>
+  [...notes.matchAll(new RegExp(`${linkPrefix}(\\S+)`, 'g'))].at(-1)?.[1];

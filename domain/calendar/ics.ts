@@ -2,7 +2,7 @@ import ical, { ICalEventStatus } from 'ical-generator';
 import type { CalendarItem } from '../../data/calendar/items';
 import { shiftDay } from '../time';
 import type { ChildNames } from './clashes';
-import { describe } from './describe';
+import { describeItem } from './describe';
 
 const statuses = {
   confirmed: ICalEventStatus.CONFIRMED,
@@ -17,7 +17,7 @@ export function toIcs(items: CalendarItem[], names: ChildNames, now: Date): stri
     prodId: { company: 'Pinnie', product: 'Calendar', language: 'EN' },
   });
   for (const item of items) {
-    const { title, notes } = describe(item, names);
+    const { title, notes } = describeItem(item, names);
     calendar.createEvent({
       id: `${item.id}@pinnie`,
       sequence: item.sequence,

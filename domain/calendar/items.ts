@@ -1,20 +1,24 @@
-/** Turns bookings, team events and registrations into calendar items. */
+/** Converts bookings, team events and programs to calendar items. */
 import type { Booking } from '../../data/booking/records';
-import type { CalendarItem, CalendarKind, DayRange } from '../../data/calendar/items';
-import type { ProgramCopy, Registration } from '../../data/discover/programs/records';
+import { itemDefaults, type CalendarItem } from '../../data/calendar/items';
+import type { Registration } from '../../data/discover/programs/records';
+import type { Listing } from '../../data/discover/records';
 import { pathTo } from '../../data/links';
 import type { Team } from '../../data/teams/records';
 import type { TeamEvent } from '../../data/teams/schedule/records';
 import { getBookingStatus } from '../booking/status';
 import { getInvolvementLabels, getUnansweredChildIds } from '../teams/schedule/involvement';
 import { formatEventTitle } from '../teams/schedule/title';
-import { dayIn, daysBetween, instantAt, later, shiftDay } from '../time';
+import { dayIn, later } from '../time';
 import { listed } from '../words';
+import { buildListingItems, buildRegistrationItems } from './programItems';
 
-export interface CalendarRecords {
+interface CalendarRecords {
   bookings: Booking[];
   events: TeamEvent[];
   registrations: Registration[];
+  /** The programs that the viewer organizes. */
+  listings: Listing[];
 }
 
 export interface Viewpoint {
@@ -24,18 +28,6 @@ export interface Viewpoint {
   teams: Pick<Team, 'id' | 'name' | 'childIds'>[];
 }
 
-/** A longer program would bury every other item, so only its first and last days show. */
-const longestSpreadDays = 21;
-
-const plain = {
-  teamName: '',
-  days: null,
-  dailyHours: null,
-  milestone: false,
-  notes: [],
-  pendingAnswers: [],
-};
-
 const bookingStatuses = {
   requested: 'requested',
   confirmed: 'confirmed',
@@ -44,30 +36,35 @@ const bookingStatuses = {
   cancelled: 'cancelled',
 } as const;
 
-function bookingItem(booking: Booking, viewer: Viewpoint, now: Date): CalendarItem {
+function buildBookingItems(booking: Booking, viewer: Viewpoint, now: Date): CalendarItem[] {
   const { kind, start, end, timeZone, place, sequence } = booking;
-  const otherSide =
-    booking.proId === viewer.uid ? listed(Object.values(booking.childNames)) : booking.proName;
-  return {
-    ...plain,
-    ...{ kind, start, end, timeZone, place, sequence },
-    id: `booking-${booking.id}`,
-    title: `${kind === 'training' ? 'Training' : 'Shoot'} with ${otherSide}`,
-    childIds: booking.childIds.filter((id) => viewer.childIds.includes(id)),
-    status: bookingStatuses[getBookingStatus(booking, now)],
-    path: pathTo('Booking', booking.id),
-  };
+  const isPro = booking.proId === viewer.uid;
+  const childIds = booking.childIds.filter((id) => viewer.childIds.includes(id));
+  if (!isPro && childIds.length === 0) return [];
+
+  const activity = kind === 'training' ? 'Training' : 'Shoot';
+  // Empty for the pro once every child on the booking has been erased.
+  const counterparty = isPro ? listed(Object.values(booking.childNames)) : booking.proName;
+  return [
+    {
+      ...itemDefaults,
+      ...{ kind, start, end, timeZone, place, sequence, childIds },
+      id: `booking-${booking.id}`,
+      title: counterparty ? `${activity} with ${counterparty}` : activity,
+      status: bookingStatuses[getBookingStatus(booking, now)],
+      path: pathTo('Booking', booking.id),
+    },
+  ];
 }
 
-function eventItems(event: TeamEvent, viewer: Viewpoint): CalendarItem[] {
-  // A stored copy can still hold the events of a team that the viewer has left.
+function buildEventItems(event: TeamEvent, viewer: Viewpoint): CalendarItem[] {
   const team = viewer.teams.find(({ id }) => id === event.teamId);
   if (!team) return [];
   const { kind, start, end, timeZone, sequence } = event;
   const childIds = team.childIds.filter((id) => viewer.childIds.includes(id));
   return [
     {
-      ...plain,
+      ...itemDefaults,
       ...{ kind, start, end, timeZone, sequence, childIds },
       id: `event-${event.id}`,
       title: formatEventTitle(event),
@@ -87,71 +84,25 @@ function eventItems(event: TeamEvent, viewer: Viewpoint): CalendarItem[] {
   ];
 }
 
-const programKinds: Record<ProgramCopy['type'], CalendarKind> = {
-  camp: 'camp',
-  tournament: 'tournament',
-  tryout: 'tryout',
-  team: 'program',
-  league: 'program',
-  facility: 'program',
-};
-
-const wholeDays = (days: DayRange, zone: string) => ({
-  days,
-  start: instantAt(days.first, '00:00', zone),
-  end: instantAt(shiftDay(days.last, 1), '00:00', zone),
-});
-
-function registrationItems({ program, ...registration }: Registration): CalendarItem[] {
-  const { startDate: first, startTime: from, endTime: to, title, timeZone } = program;
-  // A child attends a tryout before the decision; any other program only after acceptance.
-  const isAwaitingDecision = registration.status === 'submitted';
-  if (!first || (isAwaitingDecision && program.type !== 'tryout')) return [];
-  const last = program.endDate ?? first;
-  const item: CalendarItem = {
-    ...plain,
-    ...wholeDays({ first, last }, timeZone),
-    id: `registration-${registration.id}`,
-    kind: programKinds[program.type],
-    title,
-    timeZone,
-    place: program.address,
-    childIds: [registration.childId],
-    status: isAwaitingDecision || registration.status === 'accepted' ? 'confirmed' : 'cancelled',
-    sequence: registration.sequence,
-    path: pathTo('Registration', registration.id),
-  };
-
-  if (daysBetween(first, last) >= longestSpreadDays) {
-    return Object.entries({ starts: first, ends: last }).map(([verb, day]) => ({
-      ...item,
-      ...wholeDays({ first: day, last: day }, timeZone),
-      id: `${item.id}-${verb}`,
-      title: `${title} ${verb}`,
-      milestone: true,
-      path: `${item.path}?day=${verb}`,
-    }));
-  }
-  if (!from || !to) return [item];
-  if (first !== last) return [{ ...item, dailyHours: { from, to } }];
-  return [
-    {
-      ...item,
-      days: null,
-      start: instantAt(first, from, timeZone),
-      end: instantAt(first, to, timeZone),
-    },
-  ];
-}
-
-/** In the order that they start. */
-export const calendarItems = (
+/**
+ * Returns the items in start order. It omits the records of children and teams that `viewer` no
+ * longer has, which an offline copy of `records` can still contain.
+ */
+export function buildCalendarItems(
   records: CalendarRecords,
   viewer: Viewpoint,
   now: Date,
-): CalendarItem[] =>
-  [
-    ...records.bookings.map((booking) => bookingItem(booking, viewer, now)),
-    ...records.events.flatMap((event) => eventItems(event, viewer)),
-    ...records.registrations.flatMap(registrationItems),
-  ].sort((a, b) => +a.start - +b.start || a.id.localeCompare(b.id));
+): CalendarItem[] {
+  const registrations = records.registrations.filter(({ childId }) =>
+    viewer.childIds.includes(childId),
+  );
+  const items = [
+    ...records.bookings.flatMap((booking) => buildBookingItems(booking, viewer, now)),
+    ...records.events.flatMap((event) => buildEventItems(event, viewer)),
+    ...registrations.flatMap(buildRegistrationItems),
+    ...records.listings.flatMap(buildListingItems),
+  ];
+  // A pro who is also the child's guardian receives the booking from both of their queries.
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  return [...itemsById.values()].sort((a, b) => +a.start - +b.start || a.id.localeCompare(b.id));
+}

@@ -1,75 +1,109 @@
-/** Brings the phone's Pinnie calendar in line with the items. All it knows, it reads from there. */
+/** Syncs calendar items to the phone. The phone's entries are the only state, so storage loss is harmless. */
 import { parseISO } from 'date-fns/parseISO';
 import type { CalendarItem } from '../../data/calendar/items';
-import type { PhoneCalendar, PhoneEntry } from '../../data/calendar/phoneCalendar';
+import type { PhoneCalendar, PhoneEntry, SavedPhoneEntry } from '../../data/calendar/phoneCalendar';
 import { grouped } from '../lists';
-import { dayMs, later, shiftDay } from '../time';
+import { dayMs, later, shiftDay, type Span } from '../time';
 import type { ChildNames } from './clashes';
-import { describe, linkIn } from './describe';
+import { describeItem, findItemLink } from './describe';
 
-/** Further than anything is planned, in both directions; iOS searches at most four years. */
-const searchMs = 700 * dayMs;
+/** iOS searches at most four years. */
+const searchRadiusMs = 700 * dayMs;
 
-function phoneEntryOf(
+const getSearchSpan = (now: Date): Span => ({
+  start: later(now, -searchRadiusMs),
+  end: later(now, searchRadiusMs),
+});
+
+function buildPhoneEntry(
   item: CalendarItem,
   names: ChildNames,
-  wholeDays: PhoneCalendar['wholeDays'],
+  allDayZone: PhoneCalendar['allDayZone'],
 ): PhoneEntry {
   const { days, start, end, timeZone } = item;
-  const content = { ...describe(item, names), location: item.place, allDay: days !== null };
+  const content = { ...describeItem(item, names), location: item.place, allDay: days !== null };
   if (!days) return { ...content, start, end, timeZone };
-  return wholeDays === 'utc'
-    ? {
-        ...content,
-        start: new Date(days.first),
-        end: new Date(shiftDay(days.last, 1)),
-        timeZone: 'UTC',
-      }
-    : { ...content, start: parseISO(days.first), end: parseISO(`${days.last}T23:59:59`) };
+  if (allDayZone === 'local') {
+    return { ...content, start: parseISO(days.first), end: parseISO(`${days.last}T23:59:59`) };
+  }
+  const exclusiveEnd = new Date(shiftDay(days.last, 1));
+  return { ...content, start: new Date(days.first), end: exclusiveEnd, timeZone: 'UTC' };
 }
 
-const fingerprint = ({ title, location, notes, allDay, start, end }: PhoneEntry) =>
-  JSON.stringify([title, location, notes, allDay, start, end]);
+const serializeEntry = ({ title, location, notes, start, end }: PhoneEntry) =>
+  JSON.stringify([title, location, notes, start, end]);
 
-async function reconcile(
+/** Leaves exactly one of `copies`, equal to `expected`. */
+async function saveEntry(
+  phone: PhoneCalendar,
+  calendarId: string,
+  expected: PhoneEntry,
+  copies: SavedPhoneEntry[],
+) {
+  // iOS applies an update's dates before its `allDay`, so an entry that changes it is replaced.
+  const reused = copies.find(({ allDay }) => allDay === expected.allDay);
+  if (!reused) {
+    await phone.addEntry(calendarId, expected);
+  } else if (serializeEntry(reused) !== serializeEntry(expected)) {
+    await phone.updateEntry(reused.id, expected);
+  }
+  for (const { id } of copies.filter((copy) => copy !== reused)) await phone.deleteEntry(id);
+}
+
+async function reconcileEntries(
   phone: PhoneCalendar,
   items: CalendarItem[],
   names: ChildNames,
   now: Date,
 ) {
-  const calendarId = await phone.open();
-  const saved = await phone.entries(calendarId, later(now, -searchMs), later(now, searchMs));
-  const byLink = grouped(saved, ({ notes }) => linkIn(notes));
-  byLink.delete(undefined);
+  const calendarIds = await phone.listCalendarIds();
+  const calendarId = calendarIds[0] ?? (await phone.createCalendar());
+  const entries = await Promise.all(
+    calendarIds.map((id) => phone.listEntries(id, getSearchSpan(now))),
+  );
+  const unmatchedByLink = grouped(entries.flat(), ({ notes }) => findItemLink(notes));
+  // Entries without a link were created by the user.
+  unmatchedByLink.delete(undefined);
 
   for (const item of items) {
-    const wanted = phoneEntryOf(item, names, phone.wholeDays);
-    const copies = byLink.get(linkIn(wanted.notes)) ?? [];
-    byLink.delete(linkIn(wanted.notes));
-    if (item.status !== 'cancelled') {
-      const kept = copies.shift();
-      if (!kept) await phone.add(calendarId, wanted);
-      else if (fingerprint(kept) !== fingerprint(wanted)) await phone.update(kept.id, wanted);
+    const expected = buildPhoneEntry(item, names, phone.allDayZone);
+    const link = findItemLink(expected.notes);
+    const copies = unmatchedByLink.get(link) ?? [];
+    unmatchedByLink.delete(link);
+    if (item.status === 'cancelled') {
+      for (const { id } of copies) await phone.deleteEntry(id);
+    } else {
+      await saveEntry(phone, calendarId, expected, copies);
     }
-    for (const extra of copies) await phone.remove(extra.id);
   }
-  // What is over stays as history. What lies ahead and is no longer an item has been called off.
-  for (const left of [...byLink.values()].flat()) if (left.end > now) await phone.remove(left.id);
+
+  // Past entries stay as history.
+  const obsolete = [...unmatchedByLink.values()].flat().filter(({ end }) => end > now);
+  for (const { id } of obsolete) await phone.deleteEntry(id);
+}
+
+/** Deletes the calendar, or only the synced entries if the user has added others to it. */
+async function clearCalendar(phone: PhoneCalendar, calendarId: string, now: Date) {
+  const entries = await phone.listEntries(calendarId, getSearchSpan(now));
+  const synced = entries.filter(({ notes }) => findItemLink(notes));
+  if (synced.length === entries.length) return phone.deleteCalendar(calendarId);
+  for (const { id } of synced) await phone.deleteEntry(id);
 }
 
 let queue: Promise<unknown> = Promise.resolve();
 
-/** Two runs at once would each add what the other is adding, so they take turns. */
-function inTurn(work: () => Promise<void>): Promise<void> {
-  const turn = queue.then(work);
-  queue = turn.catch(() => undefined);
-  return turn;
+/** Runs tasks one at a time. Two concurrent syncs would both add the same entries. */
+function enqueueTask(task: () => Promise<void>): Promise<void> {
+  const result = queue.then(task);
+  queue = result.catch(() => undefined);
+  return result;
 }
 
-export const syncCalendar = (...given: Parameters<typeof reconcile>) =>
-  inTurn(() => reconcile(...given));
+export const syncCalendar = (...args: Parameters<typeof reconcileEntries>) =>
+  enqueueTask(() => reconcileEntries(...args));
 
-export const discardCalendar = (phone: PhoneCalendar) =>
-  inTurn(async () => {
-    if ((await phone.access()) === 'granted') await phone.discard();
+export const discardCalendar = (phone: PhoneCalendar, now: Date) =>
+  enqueueTask(async () => {
+    if ((await phone.getAccess()) !== 'granted') return;
+    for (const id of await phone.listCalendarIds()) await clearCalendar(phone, id, now);
   });

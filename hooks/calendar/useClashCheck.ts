@@ -1,4 +1,4 @@
-import { clashOfSlot } from '../../domain/calendar/clashes';
+import { findSlotClash } from '../../domain/calendar/clashes';
 import { daysOfMonths, entriesWithin, spanCovering } from '../../domain/calendar/days';
 import type { Span } from '../../domain/time';
 import { useCalendarItems } from './useCalendarItems';
@@ -17,7 +17,7 @@ export function useClashCheck(month: string, childIds: string[], movingBookingId
     days,
   );
   return (slot: Span & { place?: string }): string | null =>
-    clashOfSlot(
+    findSlotClash(
       { hours: slot, childIds, place: slot.place ?? '' },
       entries,
       household.data?.names ?? {},

@@ -19,7 +19,9 @@ export interface Household extends CalendarViewer, Viewpoint {
 export function useHousehold(): Loadable<Household> {
   const { id: uid, name, role, child } = useAccount().user;
   const childId = child?.childId ?? null;
-  const takesBookings = useStanding() !== 'barred' && (role === 'trainer' || role === 'media');
+  const isBarred = useStanding() === 'barred';
+  const takesBookings = !isBarred && (role === 'trainer' || role === 'media');
+  const organizesPrograms = !isBarred && role === 'coach';
   const family = useLive(childId ? known<Child[]>('children/none', []) : childrenOf(uid));
   const myTeams = useMyTeams();
   const [children, teams] = [family.data, myTeams.data];
@@ -30,8 +32,17 @@ export function useHousehold(): Loadable<Household> {
       ? { [childId]: name }
       : Object.fromEntries(children.map((one) => [one.id, one.firstName]));
     const teamIds = teams.map((team) => team.id).sort();
-    return { uid, childId, takesBookings, teams, teamIds, names, childIds: Object.keys(names) };
-  }, [uid, name, childId, takesBookings, children, teams]);
+    return {
+      uid,
+      childId,
+      takesBookings,
+      organizesPrograms,
+      teams,
+      teamIds,
+      names,
+      childIds: Object.keys(names),
+    };
+  }, [uid, name, childId, takesBookings, organizesPrograms, children, teams]);
 
   return { ...allLoaded({ family, myTeams }), data };
 }

@@ -6,28 +6,37 @@ import { usePreferences } from '../../stores/preferences';
 import { useAccount } from '../account/useAccount';
 import { useDevice } from '../handedIn';
 
-/** The "Sync to device" switch. While `watching`, it follows the phone's permission. */
-export function useSyncSwitch(watching: boolean) {
+/** State of the "Sync to device" switch. The permission is checked only while `isVisible`. */
+export function useSyncSwitch(isVisible: boolean) {
   const { phoneCalendar } = useDevice();
   const uid = useAccount().user.id;
-  const chosen = usePreferences((state) => state.syncedUid === uid);
+  const isChosen = usePreferences((state) => state.syncedUid === uid);
   const [access, setAccess] = useState<CalendarAccess>('askable');
 
   useEffect(() => {
-    if (!watching) return;
-    const check = () => void phoneCalendar.access().then(setAccess);
-    // Permission is changed in the phone's Settings, so look again on coming back.
-    const returning = AppState.addEventListener('change', check);
-    check();
-    return () => returning.remove();
-  }, [watching, phoneCalendar]);
+    if (!isVisible) return;
+    const refreshAccess = () => void phoneCalendar.getAccess().then(setAccess);
+    // The user can change the permission in the phone's Settings while the app is in the background.
+    const subscription = AppState.addEventListener('change', refreshAccess);
+    refreshAccess();
+    return () => subscription.remove();
+  }, [isVisible, phoneCalendar]);
 
-  async function onChange(on: boolean) {
-    const answer = on ? await phoneCalendar.requestAccess() : access;
-    setAccess(on && answer !== 'granted' ? 'denied' : answer);
-    usePreferences.setState({ syncedUid: on && answer === 'granted' ? uid : null });
-    if (!on) await discardCalendar(phoneCalendar);
+  async function enableSync() {
+    const isGranted = (await phoneCalendar.requestAccess()) === 'granted';
+    setAccess(isGranted ? 'granted' : 'denied');
+    usePreferences.setState({ syncedUid: isGranted ? uid : null });
   }
 
-  return { access, on: chosen && access === 'granted', onChange };
+  async function disableSync() {
+    usePreferences.setState({ syncedUid: null });
+    await discardCalendar(phoneCalendar, new Date());
+  }
+
+  return {
+    access,
+    isEnabled: isChosen && access === 'granted',
+    onChange: (isEnabled: boolean) => (isEnabled ? enableSync() : disableSync()),
+    onOpenSettings: () => phoneCalendar.openSettings(),
+  };
 }

@@ -4,7 +4,7 @@ import { SyncSheet } from '../../components/calendar/SyncSheet';
 import { AskYourParent } from '../../components/family/AskYourParent';
 import type { CalendarItem } from '../../data/calendar/items';
 import { mapLoadable } from '../../data/loadable';
-import { withClashes } from '../../domain/calendar/clashes';
+import { markClashes } from '../../domain/calendar/clashes';
 import { daysOfMonths, entriesWithin, spanCovering } from '../../domain/calendar/days';
 import { unique } from '../../domain/lists';
 import { formatDay } from '../../domain/timeLabels';
@@ -48,14 +48,14 @@ function Calendar() {
     span: spanCovering(days),
     storedAs: inMonth ? month : 'agenda',
   });
-  // While more of the agenda loads, what was there stays, and so does the place in the list.
-  const items = { ...loaded, data: loaded.data ?? (inMonth ? undefined : agenda.shown) };
+  // Keeps the previous items, and so the scroll position, while a longer agenda loads.
+  const items = loaded.loading && !inMonth ? { ...loaded, data: agenda.shown } : loaded;
 
   const names = household.data?.names ?? {};
   const childId = choices.childId in names ? choices.childId : '';
-  const wanted = (item: CalendarItem) => !childId || item.childIds.includes(childId);
+  const matchesFilter = (item: CalendarItem) => !childId || item.childIds.includes(childId);
   const entries = mapLoadable(items, (all) =>
-    withClashes(entriesWithin(all, days), names).filter(({ item }) => wanted(item)),
+    markClashes(entriesWithin(all, days), names).filter(({ item }) => matchesFilter(item)),
   );
   const visible = unique((entries.data ?? []).map(({ item }) => item));
 
@@ -83,7 +83,7 @@ function Calendar() {
               : null
           }
           onExport={async () =>
-            household.data && exportItems(household.data, visible, days, wanted)
+            household.data && exportItems(household.data, visible, days, matchesFilter)
           }
           onClose={() => setSharing(false)}
         />

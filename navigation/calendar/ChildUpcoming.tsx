@@ -2,7 +2,7 @@ import { useLinkTo } from '@react-navigation/native';
 import { Loaded, Section, Text } from '../../components';
 import { AgendaRow } from '../../components/calendar/AgendaRow';
 import { mapLoadable } from '../../data/loadable';
-import { withClashes } from '../../domain/calendar/clashes';
+import { markClashes } from '../../domain/calendar/clashes';
 import { entriesWithin, nextUp, spanCovering } from '../../domain/calendar/days';
 import { shiftDay } from '../../domain/time';
 import { useCalendarItems } from '../../hooks/calendar/useCalendarItems';
@@ -20,7 +20,7 @@ export function ChildUpcoming({ childId }: { childId: string }) {
   const entries = mapLoadable(
     useCalendarItems(household, { span: spanCovering(days), storedAs: 'soon' }),
     (items) =>
-      withClashes(entriesWithin(items, days), household.data?.names ?? {}).filter(({ item }) =>
+      markClashes(entriesWithin(items, days), household.data?.names ?? {}).filter(({ item }) =>
         item.childIds.includes(childId),
       ),
   );

@@ -1,26 +1,33 @@
 import { createStore } from 'zustand/vanilla';
 import type { PhoneCalendar, SavedPhoneEntry } from '../../../data/calendar/phoneCalendar';
 
-/** A phone's calendar, in memory, for where there is none. */
-export function createTestCalendar(wholeDays: PhoneCalendar['wholeDays']) {
+/** An in-memory phone calendar. */
+export function createTestCalendar(allDayZone: PhoneCalendar['allDayZone']) {
   const store = createStore(() => ({ denied: false, entries: [] as SavedPhoneEntry[] }));
-  let added = 0;
+  const calendarId = 'pinnie';
+  let lastEntryId = 0;
 
-  const access = async () => (store.getState().denied ? ('denied' as const) : ('granted' as const));
-  const change = async (edit: (entries: SavedPhoneEntry[]) => SavedPhoneEntry[]) =>
-    store.setState(({ entries }) => ({ entries: edit(entries) }));
+  const getAccess: PhoneCalendar['getAccess'] = async () =>
+    store.getState().denied ? 'denied' : 'granted';
+  const updateEntries = async (update: (entries: SavedPhoneEntry[]) => SavedPhoneEntry[]) =>
+    store.setState(({ entries }) => ({ entries: update(entries) }));
 
   const phoneCalendar: PhoneCalendar = {
-    wholeDays,
-    access,
-    requestAccess: access,
-    open: async () => 'pinnie',
-    entries: async () => store.getState().entries,
-    add: (_, entry) => change((all) => [...all, { ...entry, id: String(++added) }]),
-    update: (id, entry) =>
-      change((all) => all.map((one) => (one.id === id ? { ...entry, id } : one))),
-    remove: (id) => change((all) => all.filter((one) => one.id !== id)),
-    discard: () => change(() => []),
+    allDayZone,
+    getAccess,
+    requestAccess: getAccess,
+    openSettings: async () => store.setState({ denied: false }),
+    listCalendarIds: async () => [calendarId],
+    createCalendar: async () => calendarId,
+    deleteCalendar: () => updateEntries(() => []),
+    listEntries: async () => store.getState().entries,
+    addEntry: (_, entry) =>
+      updateEntries((entries) => [...entries, { ...entry, id: String(++lastEntryId) }]),
+    updateEntry: (id, entry) =>
+      updateEntries((entries) =>
+        entries.map((saved) => (saved.id === id ? { ...entry, id } : saved)),
+      ),
+    deleteEntry: (id) => updateEntries((entries) => entries.filter((saved) => saved.id !== id)),
   };
   return { store, phoneCalendar };
 }

@@ -1,11 +1,11 @@
-import { clashOfSlot, withClashes } from '../clashes';
+import { findSlotClash, markClashes } from '../clashes';
 import { daysOfMonths, entriesWithin, nextUp, spanCovering } from '../days';
-import { camp, game, itemsOf, names, program } from './samples';
+import { buildBooking, camp, game, itemsOf, names, program } from './samples';
 
 const daysIn = (month, items) => entriesWithin(items, daysOfMonths(month)).map(({ day }) => day);
 const july = (...records) => entriesWithin(itemsOf(...records), daysOfMonths('2027-07'));
 const clashesOf = (...records) =>
-  withClashes(july(...records), names).flatMap(({ clashes }) => clashes);
+  markClashes(july(...records), names).flatMap(({ clashes }) => clashes);
 
 test('T5: a game on the evening of January 31 is in January, on the 31st', () => {
   const items = itemsOf([game('a', '2027-02-01T00:30:00Z')]);
@@ -48,6 +48,26 @@ describe('clashes', () => {
     expect(clashesOf([mayas, leos(' oak park.')])).toEqual([]);
   });
 
+  test.each([
+    ['Oak Park', 'Oak Park, Field 3', 0],
+    ['Oak Park, Field 1', 'Oak Park, Field 12', 2],
+    ['体育館', '公園', 2],
+  ])('siblings at %s and %s have %i clashes', (mayaLocation, leoLocation, clashCount) => {
+    const games = [
+      game('a', '2027-07-03T14:00:00Z', { location: mayaLocation }),
+      game('b', '2027-07-03T14:00:00Z', { location: leoLocation, teamId: 'cubs' }),
+    ];
+    expect(clashesOf(games)).toHaveLength(clashCount);
+  });
+
+  test.each([
+    ['Oak Park', 0],
+    ['The Studio', 2],
+  ])('a shoot at %s during a game at Oak Park makes %i clashes', (place, clashCount) => {
+    const bookings = [buildBooking('2027-07-03T14:00:00Z', { kind: 'media', place })];
+    expect(clashesOf([mayas], [], { bookings })).toHaveLength(clashCount);
+  });
+
   test('back-to-back and cancelled items do not clash', () => {
     expect(clashesOf([mayas, game('b', '2027-07-03T15:00:00Z')])).toEqual([]);
     expect(clashesOf([mayas, game('b', '2027-07-03T14:00:00Z', { status: 'cancelled' })])).toEqual(
@@ -65,9 +85,9 @@ describe('clashes', () => {
       childIds: ['maya'],
       place: 'Oak Park',
     });
-    expect(clashOfSlot(slotAt('2027-07-13T17:00:00Z'), entries, names)).toBe(
+    expect(findSlotClash(slotAt('2027-07-13T17:00:00Z'), entries, names)).toBe(
       'Maya has Summer camp at the same time',
     );
-    expect(clashOfSlot(slotAt('2027-07-14T00:00:00Z'), entries, names)).toBeNull();
+    expect(findSlotClash(slotAt('2027-07-14T00:00:00Z'), entries, names)).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { calendarItems } from '../items';
+import { buildCalendarItems } from '../items';
 
 export const now = new Date('2027-01-10T12:00:00Z');
 export const names = { maya: 'Maya', leo: 'Leo' };
@@ -49,9 +49,25 @@ export const program = (type, startDate, endDate, changes = {}) => ({
 
 export const camp = program('camp', '2027-07-12', '2027-07-16');
 
-export const itemsOf = (events, registrations = []) =>
-  calendarItems(
-    { events, registrations, bookings: [] },
+export const buildBooking = (start, changes = {}) => ({
+  id: 'booking',
+  kind: 'training',
+  status: 'confirmed',
+  proId: 'jo',
+  proName: 'Jo Park',
+  childIds: ['maya'],
+  childNames: { maya: 'Maya' },
+  start: new Date(start),
+  end: new Date(Date.parse(start) + 3_600_000),
+  timeZone: 'America/New_York',
+  place: 'Oak Park',
+  sequence: 0,
+  ...changes,
+});
+
+export const itemsOf = (events, registrations = [], { bookings = [], listings = [] } = {}) =>
+  buildCalendarItems(
+    { events, registrations, bookings, listings },
     { uid: 'dana', childIds: ['maya', 'leo'], teams },
     now,
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { AgendaEntry } from '../../../data/calendar/items';
 import { mapLoadable, type Loadable } from '../../../data/loadable';
-import { withClashes } from '../../../domain/calendar/clashes';
+import { markClashes } from '../../../domain/calendar/clashes';
 import { entriesWithin, nextUp } from '../../../domain/calendar/days';
 import { dayMs, later, shiftDay } from '../../../domain/time';
 import { useNow } from '../../useNow';
@@ -33,7 +33,7 @@ export function useUpcomingEntries(
   // Starts yesterday, to include an item that runs past midnight or is in an earlier time zone.
   const days = { first: shiftDay(today, -1), last: shiftDay(today, lookaheadDays) };
   return mapLoadable(items, (loadedItems) => {
-    const entries = withClashes(entriesWithin(loadedItems, days), household.data?.names ?? {});
+    const entries = markClashes(entriesWithin(loadedItems, days), household.data?.names ?? {});
     return nextUp(entries, now, upcomingCount);
   });
 }

@@ -3,6 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { call } from '../../../api/call';
 import { IconButton } from '../../../components';
 import { isProRole } from '../../../data/account/records';
+import { allLoaded } from '../../../data/loadable';
 import { listAttendanceQuestions } from '../../../domain/calendar/home/attendanceQuestions';
 import { useAccount } from '../../../hooks/account/useAccount';
 import { useReviewToDos } from '../../../hooks/booking/reviews/useReviewToDos';
@@ -11,6 +12,7 @@ import { useUpcomingEntries } from '../../../hooks/calendar/home/useUpcomingEntr
 import { useHousehold } from '../../../hooks/calendar/useHousehold';
 import { useMaySeeCalendar } from '../../../hooks/calendar/useMaySeeCalendar';
 import { useSignUpToDos } from '../../../hooks/discover/useSignUpToDos';
+import { useUnread } from '../../../hooks/messages/useUnread';
 import { useInvoiceToDos } from '../../../hooks/money/useInvoiceToDos';
 import { useNow } from '../../../hooks/useNow';
 import { useToday } from '../../../hooks/useToday';
@@ -30,7 +32,10 @@ export function HomeRoute() {
   const canSeeCalendar = useMaySeeCalendar();
   const upcoming = useUpcomingEntries(household, canSeeCalendar);
   const requests = useOpenRequests();
-  const toDoLists = [useInvoiceToDos(), useSignUpToDos(), useReviewToDos()];
+  const invoices = useInvoiceToDos();
+  const signUps = useSignUpToDos();
+  const reviews = useReviewToDos();
+  const unread = useUnread();
 
   const isChild = user.role === 'child';
   const isParent = user.role === 'parent';
@@ -50,8 +55,13 @@ export function HomeRoute() {
           ? []
           : listAttendanceQuestions(upcoming.data ?? [], household.data?.names ?? {}, today)
       }
-      toDos={toDoLists.flatMap((list) => list.data ?? [])}
+      toDos={[invoices, signUps, reviews].flatMap((list) => list.data ?? [])}
       requests={requests.data ?? []}
+      sectionSources={{
+        'to-dos': allLoaded({ invoices, signUps, reviews }),
+        requests,
+        messages: unread,
+      }}
       headerActions={
         <>
           <NoticeBell />
@@ -59,7 +69,7 @@ export function HomeRoute() {
         </>
       }
       proOverview={isProRole(user.role) && <ProOverview role={user.role} />}
-      unreadMessages={<UnreadMessages />}
+      unreadMessages={unread.data && <UnreadMessages {...unread.data} />}
       onAnswer={({ eventId, childId }, answer) => call('answerEvent', { eventId, childId, answer })}
       onOpen={openPath}
       onOpenCalendar={() => navigate('Tabs', { screen: 'Calendar' })}

@@ -1,7 +1,9 @@
 import { watchPublishedListing } from '../../../api/calendar/home/publishedListing';
 import { watchTally } from '../../../api/money/invoices';
 import { Banner, Checklist, Section, StatTiles, type Stat } from '../../../components';
+import { LoadFailureBanner } from '../../../components/calendar/home/LoadFailureBanner';
 import type { ProRole } from '../../../data/account/records';
+import { allLoaded } from '../../../data/loadable';
 import type { Team } from '../../../data/teams/records';
 import { standingOf, subStatusAt } from '../../../domain/account/standing';
 import { listSetupSteps, type SetupStep } from '../../../domain/calendar/home/setupSteps';
@@ -24,14 +26,18 @@ export function ProOverview({ role }: { role: ProRole }) {
   const { navigate } = useAppNavigation();
   const now = useNow();
   const standing = standingOf(pro, now);
-  const staffedTeams = useMyTeams().data?.filter((team) => team.staffIds.includes(pro.id));
-  const hasAvailability = useHasAvailability().data;
-  const publishedListings = useLive(watchPublishedListing(pro.id)).data;
+  const progress = allLoaded({
+    teams: useMyTeams(),
+    hasAvailability: useHasAvailability(),
+    publishedListings: useLive(watchPublishedListing(pro.id)),
+  });
   const planAction = { label: 'See your plan', onPress: () => navigate('Subscription') };
 
   if (standing === 'barred' || standing === 'lapsed') return <StandingBanner />;
-  if (!staffedTeams || !publishedListings || hasAvailability === undefined) return null;
+  if (!progress.data) return <LoadFailureBanner sources={{ overview: progress }} />;
 
+  const { teams, hasAvailability, publishedListings } = progress.data;
+  const staffedTeams = teams.filter((team) => team.staffIds.includes(pro.id));
   const steps = listSetupSteps({
     role,
     verifyStatus: pro.verifyStatus,
@@ -82,11 +88,11 @@ function ProStats({ role, staffedTeams }: { role: ProRole; staffedTeams: Team[] 
   const { pro } = usePro();
   const { navigate } = useAppNavigation();
   const now = useNow();
-  const tally = useLive(watchTally(pro.id)).data;
-  if (tally === undefined) return null;
+  const tally = useLive(watchTally(pro.id));
+  if (tally.data === undefined) return <LoadFailureBanner sources={{ totals: tally }} />;
 
   const { collectedCents, outstandingCents, overdueCents } = getTotals(
-    tally ?? {},
+    tally.data ?? {},
     pro.timeZone,
     now,
   );

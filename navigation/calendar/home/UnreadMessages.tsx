@@ -1,19 +1,23 @@
 import { Section } from '../../../components';
 import { ConversationRow } from '../../../components/messages/ConversationRow';
+import type { ConversationSummary } from '../../../domain/messages/summary';
 import { counted } from '../../../domain/words';
-import { useUnread } from '../../../hooks/messages/useUnread';
 import { useAppNavigation } from '../../useAppNavigation';
 
-export function UnreadMessages() {
+interface UnreadMessagesProps {
+  count: number;
+  conversations: ConversationSummary[];
+}
+
+export function UnreadMessages({ count, conversations }: UnreadMessagesProps) {
   const { navigate } = useAppNavigation();
-  const unread = useUnread().data;
-  if (!unread || unread.conversations.length === 0) return null;
+  if (count === 0) return null;
   return (
     <Section
-      title={counted(unread.count, 'unread message')}
+      title={counted(count, 'unread message')}
       link={{ label: 'All messages', onPress: () => navigate('Tabs', { screen: 'Messages' }) }}
     >
-      {unread.conversations.map((summary) => (
+      {conversations.map((summary) => (
         <ConversationRow
           key={summary.id}
           summary={summary}

@@ -7,6 +7,7 @@ import { EmptyState, IconTile, ListRow, LoadStatus, Screen, Section } from '../.
 import { BookingRow } from '../../../components/booking/BookingRow';
 import { AgendaRow } from '../../../components/calendar/AgendaRow';
 import { AttendanceQuestionCard } from '../../../components/calendar/home/AttendanceQuestionCard';
+import { LoadFailureBanner } from '../../../components/calendar/home/LoadFailureBanner';
 import { NextUpCard } from '../../../components/calendar/home/NextUpCard';
 import { ToDoRow } from '../../../components/calendar/home/ToDoRow';
 import type { User } from '../../../data/account/records';
@@ -29,6 +30,8 @@ interface HomeScreenProps {
   questions: AttendanceQuestion[];
   toDos: ToDo[];
   requests: Booking[];
+  /** The load state of the sections that are hidden when empty, by display name. */
+  sectionSources: Record<string, Loadable<unknown>>;
   headerActions: ReactNode;
   proOverview: ReactNode;
   unreadMessages: ReactNode;
@@ -78,6 +81,7 @@ export function HomeScreen(props: HomeScreenProps) {
         />
       )}
       <NextUp {...props} />
+      <LoadFailureBanner sources={props.sectionSources} />
       <OpenQuestions {...props} />
       {requests.length > 0 && (
         <Section title="Pending requests">

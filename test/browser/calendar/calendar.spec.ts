@@ -12,17 +12,18 @@ import { newFamilyOn, newTeam } from '../../support/teams';
 test.describe.configure({ mode: 'default' });
 
 const gameDay = getDayFromToday(3);
-let parent;
+let parent, coach;
 
 // Robin has a game and a camp. Sasha has training at the time of the game, at another location.
 test.beforeAll(async () => {
   const [team, trainer] = await Promise.all([newTeam(), newPro('trainer')]);
+  coach = team.coach;
   parent = await newFamilyOn(team);
   const siblingId = await addChild(parent, { firstName: 'Sasha' });
-  await addEvent(team.coach, team.id, { day: gameDay });
+  await addEvent(coach, team.id, { day: gameDay });
   await createConfirmedBooking(trainer, parent, [siblingId], { day: gameDay, time: '09:00' });
-  const registrationId = await registerChild(parent, await newProgram(team.coach), parent.childId);
-  await team.coach.call('decideRegistration', { registrationId, decision: 'accept' });
+  const registrationId = await registerChild(parent, await newProgram(coach), parent.childId);
+  await coach.call('decideRegistration', { registrationId, decision: 'accept' });
 });
 
 async function openDevTools(phone) {
@@ -77,6 +78,14 @@ test('the child filter keeps a clash with a sibling marked', async ({ open }) =>
   await phone.tab('Robin');
   await phone.expectNoText('Robin has Game vs. Río Rovers somewhere else then');
   await phone.expectText('Sasha has Training with Jo Park somewhere else then');
+});
+
+test('a coach sees their team’s game and the camp that they run', async ({ open }) => {
+  const phone = await open(coach);
+  await phone.expectText('Game vs. Río Rovers');
+  await phone.audit('home-coach');
+  await phone.tab('Calendar');
+  await phone.expectText('Game vs. Río Rovers', 'Summer Skills Camp');
 });
 
 test('an item in the month view opens its detail', async ({ open }) => {
