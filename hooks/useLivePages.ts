@@ -3,27 +3,36 @@ import type { Source } from '../api/source';
 import type { Paged } from '../data/loadable';
 import { useLive } from './useLive';
 
-/** A live list that grows a page at a time. The source's key must include the count. */
+interface PageRequest<Item> {
+  /** The key of the list's first page. */
+  listKey: string | undefined;
+  count: number;
+  /** Shown until `count` items have loaded. */
+  previousItems: Item[];
+}
+
+/** A live list that loads one page at a time. The source's key must include `count`. */
 export function useLivePages<Item>(
-  sourceOf: ((count: number) => Source<Item[]>) | null,
+  getSource: ((count: number) => Source<Item[]>) | null,
   pageSize = 30,
 ): Paged<Item> {
-  const list = sourceOf?.(pageSize).key;
-  const [growth, setGrowth] = useState<{ list?: string; count: number; shown: Item[] }>();
-  const grown = growth?.list === list ? growth : undefined;
-  const count = grown?.count ?? pageSize;
+  const firstPageSource = getSource?.(pageSize) ?? null;
+  const listKey = firstPageSource?.key;
+  const [lastRequest, setLastRequest] = useState<PageRequest<Item>>();
+  const request = lastRequest?.listKey === listKey ? lastRequest : undefined;
+  const count = request?.count ?? pageSize;
 
-  const source = sourceOf?.(count);
-  // Only the first page is kept for offline reading.
-  const state = useLive(source ? { ...source, stored: source.stored && !grown } : null);
-  const { data } = state;
+  // Only the first page is stored. It stays subscribed, which keeps its offline copy current.
+  const firstPage = useLive(!request || firstPageSource?.stored ? firstPageSource : null);
+  const allPages = useLive(request && getSource ? { ...getSource(count), stored: false } : null);
+  const { data, isDenied, ...status } = request ? allPages : firstPage;
 
   return {
-    ...state,
-    data: data ?? grown?.shown,
+    ...status,
+    data: isDenied ? undefined : (data ?? request?.previousItems),
     loadMore:
       data && data.length >= count
-        ? () => setGrowth({ list, count: count + pageSize, shown: data })
+        ? () => setLastRequest({ listKey, count: count + pageSize, previousItems: data })
         : undefined,
   };
 }

@@ -1,11 +1,16 @@
 import type { Source } from '../api/source';
-import { isRefusal } from '../data/refusal';
+import { isRefusal, offlineRefusal } from '../data/refusal';
 import { readCopy, removeCopy, writeCopy } from './storedCopies';
 
 export interface Reading<Data> {
   data?: Data;
+  /** Unset while `data` is the stored copy. */
+  isFromServer?: boolean;
   error?: unknown;
 }
+
+// With a connection but no signal, a listener neither answers nor fails.
+const firstDataTimeoutMs = 15_000;
 
 const backoffMs = (failures: number) => Math.min(1000 * 2 ** failures, 60_000);
 
@@ -32,7 +37,8 @@ export function follow<Data>(
   function onData(data: Data) {
     wantsCopy = false;
     failures = 0;
-    show({ data });
+    clearTimeout(firstDataTimer);
+    show({ data, isFromServer: true });
     if (source.stored) void spare(writeCopy(uid, copyKey, data));
   }
 
@@ -43,7 +49,7 @@ export function follow<Data>(
       wantsCopy = false;
       void spare(removeCopy(uid, copyKey));
     }
-    show({ data: denied ? undefined : reading.data, error });
+    show(denied ? { error } : { ...reading, error });
     clearTimeout(timer);
     timer = setTimeout(subscribe, backoffMs(failures++));
   }
@@ -58,10 +64,16 @@ export function follow<Data>(
     if (wantsCopy && data !== undefined) show({ ...reading, data });
   }
 
+  function reportTimeout() {
+    if (reading.data === undefined && !reading.error) show({ error: offlineRefusal() });
+  }
+
+  const firstDataTimer = setTimeout(reportTimeout, firstDataTimeoutMs);
   if (wantsCopy) void spare(showCopy());
   subscribe();
   return () => {
     wantsCopy = false;
+    clearTimeout(firstDataTimer);
     clearTimeout(timer);
     unsubscribe?.();
   };

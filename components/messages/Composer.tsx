@@ -60,6 +60,7 @@ export function Composer({ label, draft, onChange, onPickPhoto, onSend }: Compos
           {onPickPhoto && <IconButton icon={ImagePlus} label="Add a photo" onPress={attachPhoto} />}
           <TextInput
             multiline
+            maxFontSizeMultiplier={2}
             aria-label={label}
             placeholder={label}
             placeholderTextColor={colors.secondary}

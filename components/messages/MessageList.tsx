@@ -56,5 +56,5 @@ function HistoryStatus({ history }: Pick<MessageListProps, 'history'>) {
   if (history.loading) return <Spinner />;
   if (!history.error) return null;
   const retry = { label: 'Try again', onPress: history.retry };
-  return <Banner message={`Some messages may be missing. ${history.error}`} action={retry} />;
+  return <Banner message="Some messages didn’t load." action={retry} />;
 }

@@ -37,6 +37,13 @@ interface TimelineInput {
   zone: string;
 }
 
+/** Prepends `lastMessage` if it is newer than `messages`, as it can be when they are a stored copy. */
+export function includeLastMessage(messages: Message[], { lastMessage }: Conversation): Message[] {
+  if (!lastMessage || messages.some(({ id }) => id === lastMessage.id)) return messages;
+  const isNewer = messages.every(({ sentAt }) => sentAt < lastMessage.sentAt);
+  return isNewer ? [lastMessage, ...messages] : messages;
+}
+
 /** Firestore also lists a write that is still in flight; its outbox entry takes precedence. */
 function mergeOutbox({ messages, outbox, viewerId }: TimelineInput): TrackedMessage[] {
   const unsent = outbox.map(

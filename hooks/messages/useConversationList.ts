@@ -4,6 +4,7 @@ import { canUseMessages } from '../../domain/messages/access';
 import { summarizeConversation, type ConversationSummary } from '../../domain/messages/summary';
 import { localZone } from '../../domain/timeLabels';
 import { useOutbox } from '../../stores/messages/outbox';
+import { withThreadPruning } from '../../stores/messages/threadCopies';
 import { useAccount } from '../account/useAccount';
 import { useLivePages } from '../useLivePages';
 import { useNow } from '../useNow';
@@ -13,7 +14,9 @@ import { useInbox } from './useInbox';
 export function useConversationList(): Paged<ConversationSummary> {
   const { user } = useAccount();
   const state = useLivePages(
-    canUseMessages(user) ? (count) => watchConversationList(user, count) : null,
+    canUseMessages(user)
+      ? (count) => withThreadPruning(user, watchConversationList(user, count))
+      : null,
   );
   const context = {
     viewerId: user.id,

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { getMessagingKey } from '../../api/messages/cacheKeys';
 import type { MessageDraft } from '../../data/messages/outbox';
-import { readCopy, writeCopy } from '../../stores/storedCopies';
+import { readCopy, removeCopy, writeCopy } from '../../stores/storedCopies';
 import { useAccount } from '../account/useAccount';
 
 const emptyDraft: MessageDraft = { body: '', photo: null };
@@ -23,5 +23,10 @@ export function useMessageDraft(conversationId: string) {
     writeCopy(user.id, storageKey, next).catch(console.warn);
   }
 
-  return { draft: draft ?? emptyDraft, saveDraft, clearDraft: () => saveDraft(emptyDraft) };
+  function clearDraft() {
+    setDraft(emptyDraft);
+    removeCopy(user.id, storageKey).catch(console.warn);
+  }
+
+  return { draft: draft ?? emptyDraft, saveDraft, clearDraft };
 }

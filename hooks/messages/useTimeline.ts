@@ -2,9 +2,12 @@ import { useMemo } from 'react';
 import { watchMessages, messagePageSize } from '../../api/messages/messages';
 import type { Paged } from '../../data/loadable';
 import type { Conversation, Message } from '../../data/messages/records';
-import { buildTimeline, type TimelineItem } from '../../domain/messages/timeline';
+import {
+  buildTimeline,
+  includeLastMessage,
+  type TimelineItem,
+} from '../../domain/messages/timeline';
 import { localZone } from '../../domain/timeLabels';
-import { useNetwork } from '../../stores/network';
 import { useAccount } from '../account/useAccount';
 import { useLivePages } from '../useLivePages';
 import { useToday } from '../useToday';
@@ -17,9 +20,6 @@ interface Timeline {
   history: Paged<Message>;
 }
 
-/** Offline, a thread that was never opened has only the message stored for its preview. */
-const listPreviewMessages = ({ lastMessage }: Conversation) => (lastMessage ? [lastMessage] : []);
-
 export function useTimeline(conversation: Conversation): Timeline {
   const { user } = useAccount();
   const history = useLivePages(
@@ -28,21 +28,21 @@ export function useTimeline(conversation: Conversation): Timeline {
   );
   const outbox = useOutboxEntries(conversation.id);
   const blockedIds = useBlockedIds();
-  const online = useNetwork((network) => network.online);
+  const isFirstLoad = history.loading && !history.data;
   const today = useToday();
 
   const items = useMemo(
     () =>
       buildTimeline({
         conversation,
-        messages: history.data ?? (online ? [] : listPreviewMessages(conversation)),
+        messages: isFirstLoad ? [] : includeLastMessage(history.data ?? [], conversation),
         outbox,
         viewerId: user.id,
         blockedIds,
         today,
         zone: localZone(),
       }),
-    [conversation, history.data, online, outbox, user.id, blockedIds, today],
+    [conversation, history.data, isFirstLoad, outbox, user.id, blockedIds, today],
   );
   return { items, history };
 }

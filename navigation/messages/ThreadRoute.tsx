@@ -8,7 +8,6 @@ import { useAccount } from '../../hooks/account/useAccount';
 import { useConversation } from '../../hooks/messages/useConversation';
 import { useOutboxEntries } from '../../hooks/messages/useOutboxEntries';
 import { ThreadUnavailableScreen } from '../../screens/messages/ThreadUnavailableScreen';
-import { useNetwork } from '../../stores/network';
 import type { RouteProps } from '../types';
 import { ThreadPane } from './ThreadPane';
 import { useFailedMessageActions } from './useFailedMessageActions';
@@ -16,19 +15,18 @@ import { useFailedMessageActions } from './useFailedMessageActions';
 export function ThreadRoute({ navigation, route }: RouteProps<'Thread'>) {
   const { conversationId } = route.params;
   const { user } = useAccount();
-  const online = useNetwork((network) => network.online);
   const state = useConversation(conversationId);
   const outboxEntries = useOutboxEntries(conversationId);
   const failedActions = useFailedMessageActions();
-  const conversation = state.data;
+  const { data: conversation, isDenied } = state;
 
-  const isDenied = !conversation && online && state.error !== null;
   if (!canUseMessages(user) || (user.child && isDenied)) return <AskYourParent area="Messages" />;
   if (!conversation) {
     const failedEntries = outboxEntries.filter(({ errorMessage }) => errorMessage !== null);
     return (
       <ThreadUnavailableScreen
         state={state}
+        isDenied={isDenied}
         failedEntries={failedEntries}
         failedActions={failedActions}
       />

@@ -31,11 +31,18 @@ test('shows the stored copy, dates and all, while the server is silent', async (
   expect(readings).toEqual([{ data: games }]);
 });
 
+test('without a stored copy, a server that does not answer is reported as offline', async () => {
+  await AsyncStorage.clear();
+  const { readings } = following();
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(readings).toMatchObject([{ error: { reason: 'offline' } }]);
+});
+
 test('a stored copy that is slow to read never replaces the server’s answer', async () => {
   const { listeners, readings } = following();
   listeners[0].onData([]);
   await jest.advanceTimersByTimeAsync(0);
-  expect(readings).toEqual([{ data: [] }]);
+  expect(readings).toEqual([{ data: [], isFromServer: true }]);
 });
 
 test('after an error it keeps the data and resubscribes with backoff, until stopped', async () => {

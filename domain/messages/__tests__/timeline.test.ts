@@ -1,4 +1,4 @@
-import { buildTimeline } from '../timeline';
+import { buildTimeline, includeLastMessage } from '../timeline';
 import { buildMessage, coachChat, group } from './fixtures';
 
 const defaults = {
@@ -73,4 +73,21 @@ test('a message from a child’s earlier login is their own', () => {
 test('an anonymized message is attributed to a former member', () => {
   const [item] = buildTimeline({ ...defaults, messages: [buildMessage('a', '')] });
   expect(item.senderName).toBe('Former member');
+});
+
+describe('includeLastMessage', () => {
+  const older = buildMessage('a', 'sam', '2027-03-10T15:00:00Z');
+  const newer = buildMessage('b', 'sam', '2027-03-10T16:00:00Z');
+
+  test('adds a message that arrived after the thread was stored', () => {
+    expect(includeLastMessage([older], { lastMessage: newer })).toEqual([newer, older]);
+  });
+
+  test('does not repeat a message', () => {
+    expect(includeLastMessage([newer, older], { lastMessage: newer })).toEqual([newer, older]);
+  });
+
+  test('ignores an outdated preview', () => {
+    expect(includeLastMessage([newer], { lastMessage: older })).toEqual([newer]);
+  });
 });
