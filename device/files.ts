@@ -1,11 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { getUnusedFileName, sanitizeFileName } from '../domain/media/fileNames';
+import { exportsDirectoryName } from './fileCache';
 import { createDownloadRefusal, type Files } from './filesContract';
 
 /** A subdirectory keeps user-supplied names apart from other libraries' cache entries. */
 function getCacheFile(name: string): File {
-  const directory = new Directory(Paths.cache, 'exports');
+  const directory = new Directory(Paths.cache, exportsDirectoryName);
   directory.create({ idempotent: true });
   return new File(directory, name);
 }

@@ -3,6 +3,7 @@ import { startCrashReports } from './crashReports';
 import { location } from './discover/location';
 import { createMapView } from './discover/mapView';
 import { shareLink } from './discover/shareLink';
+import { clearFileCache } from './fileCache';
 import { files } from './files';
 import { mediaLibrary } from './media/library';
 import { network } from './network';
@@ -15,6 +16,7 @@ import { randomToken } from './tokens';
 export const device = {
   crashReports: startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN),
   MapView: createMapView(),
+  clearFileCache,
   clipboard,
   files,
   location,

@@ -9,10 +9,11 @@ import {
 } from '../hooks/account/useAccount';
 import { useDiscardSyncOnSignOut } from '../hooks/calendar/useRunningSync';
 import { useDevice } from '../hooks/handedIn';
+import { useClearFilesOnSignOut } from '../hooks/useClearFilesOnSignOut';
 import { LaunchScreen } from '../screens/account/LaunchScreen';
-import { UnavailableScreen } from '../screens/account/UnavailableScreen';
 import { followIdentity, useIdentity } from '../stores/identity';
 import { setOnline } from '../stores/network';
+import { SuspendedRoute } from './account/privacy/SuspendedRoute';
 import { AudienceStack } from './AudienceStack';
 import { CalendarSync } from './calendar/CalendarSync';
 import { TeamCachePruner } from './teams/TeamCachePruner';
@@ -23,6 +24,7 @@ export function RootNavigator() {
   const { network } = useDevice();
   const identity = useIdentity((state) => state.identity);
   useDiscardSyncOnSignOut();
+  useClearFilesOnSignOut();
   useEffect(() => followIdentity(), []);
   useEffect(() => network.watch(setOnline), [network]);
 
@@ -58,11 +60,7 @@ function SignedIn({ identity }: { identity: Identity }) {
       {account === undefined || removed ? (
         <LaunchScreen account={state} onSignOut={signOut} />
       ) : account?.user.suspendedAt ? (
-        <UnavailableScreen
-          title="This account is suspended"
-          message="Pinnie’s safety team suspended it after reviewing a report."
-          onSignOut={signOut}
-        />
+        <SuspendedRoute />
       ) : (
         <AccountContext value={account}>
           <ReloadAccountContext value={state.retry}>
