@@ -17,9 +17,6 @@ import { addChild, freshEmail, freshId, newAdmin, newParent, newPro } from './pe
 import { addEvent } from './schedule';
 import { invite, joinTeam, newTeam } from './teams';
 
-/** For hooks that call `addHistory`, which makes about 35 sequential server calls. */
-export const historyTimeoutMs = 240_000;
-
 const generateFullName = () => `${createUniqueWord()} ${createUniqueWord()}`;
 
 async function createPro(role) {

@@ -6,7 +6,7 @@ import { collection } from '../../core/store';
 import { deleteAccount, listDeletionBlockers } from './deleteAccount';
 import { eraseAccount } from './eraseAccount';
 import { eraseChild, finishChildErasure } from './eraseChild';
-import { exportData } from './exportData';
+import { exportData, listManagedChildren } from './exportData';
 
 /** Longer than a call's timeout, so that a job resumes only work whose call has ended. */
 const resumeDelayMs = 5 * minuteMs;
@@ -24,7 +24,7 @@ const finishChildErasures = sweep({
 });
 
 export const privacyArea = {
-  handlers: { exportData, eraseChild, listDeletionBlockers, deleteAccount },
+  handlers: { listManagedChildren, exportData, eraseChild, listDeletionBlockers, deleteAccount },
   triggers: {},
   jobs: { finishAccountDeletions, finishChildErasures },
 } satisfies Area<typeof privacyCalls>;

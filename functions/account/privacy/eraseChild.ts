@@ -32,10 +32,10 @@ export async function finishChildErasure(
   await ref('childErasures', child.id).delete();
 }
 
-/** An open invoice does not block this call. It succeeds if `childId` is already erased. */
+/** Neither an open invoice nor a suspension blocks it. Succeeds if `childId` is already erased. */
 export const eraseChild = handler(
   'eraseChild',
-  { roles: adultRoles, limit: { perHour: 30 } },
+  { roles: adultRoles, limit: { perHour: 30 }, allowSuspended: true },
   async (context, { childId }) => {
     await db.runTransaction(async (tx) => {
       if (!(await read(ref('children', childId), tx))) return;

@@ -1,7 +1,7 @@
 import { adultRoles } from '../../../data/account/records';
 import type { Child } from '../../../data/family/records';
 import type { CallContext } from '../../core/context';
-import { handler } from '../../core/handler';
+import { handler, requireNotSuspended } from '../../core/handler';
 import type { ExportSections, Lifecycle } from '../../core/lifecycle';
 import { read, readAll, ref } from '../../core/store';
 import { queryManagedChildren, readChildAsParent } from '../../family/guardianship';
@@ -33,10 +33,21 @@ async function buildAccountExport({ caller, signIn }: CallContext): Promise<Expo
   };
 }
 
+export const listManagedChildren = handler(
+  'listManagedChildren',
+  { roles: adultRoles, allowSuspended: true },
+  async ({ caller }) => {
+    const children = await readAll(queryManagedChildren(caller.id));
+    return children.map(({ id, firstName }) => ({ id, firstName }));
+  },
+);
+
+/** A suspended parent can export a child, but not the account: a pro's export names families. */
 export const exportData = handler(
   'exportData',
-  { roles: adultRoles, limit: { perHour: 20 } },
+  { roles: adultRoles, limit: { perHour: 20 }, allowSuspended: true },
   async (context, { childId }) => {
+    if (!childId) requireNotSuspended(context.caller);
     const sections = childId
       ? await buildChildExport(await readChildAsParent(context, childId))
       : await buildAccountExport(context);

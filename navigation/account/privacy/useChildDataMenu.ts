@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { call } from '../../../api/call';
 import { useFeedback } from '../../../components';
 import type { MenuItem } from '../../../components/Menu';
-import type { Child } from '../../../data/family/records';
+import type { ChildSummary } from '../../../data/account/privacy/calls';
 import { useDataExport } from '../../../hooks/account/privacy/useDataExport';
 
 /** Returns a function that builds a child's Export and Erase menu items. */
@@ -11,7 +11,7 @@ export function useChildDataMenu(onErased?: () => void) {
   const { confirm, toast } = useFeedback();
   const exportData = useDataExport();
 
-  async function eraseChild({ id, firstName }: Child) {
+  async function eraseChild({ id, firstName }: ChildSummary) {
     const confirmed = await confirm({
       title: `Erase ${firstName} from Pinnie?`,
       message: `This removes ${firstName}’s profile, login, messages and team places for every guardian, and cancels upcoming bookings. It can’t be undone.`,
@@ -24,7 +24,7 @@ export function useChildDataMenu(onErased?: () => void) {
     onErased?.();
   }
 
-  return (child: Child): MenuItem[] => [
+  return (child: ChildSummary): MenuItem[] => [
     { icon: Download, title: `Export ${child.firstName}’s data`, onPress: () => exportData(child) },
     {
       icon: Trash,

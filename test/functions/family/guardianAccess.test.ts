@@ -2,11 +2,10 @@ import { createConfirmedBooking } from '../../support/booking';
 import { findDocuments, getCollectionNames } from '../../support/databaseScan';
 import { getDayFromToday } from '../../support/dates';
 import { addGuardian } from '../../support/family';
-import { addHistory, createAdults, createChild, historyTimeoutMs } from '../../support/history';
+import { addHistory, createAdults, createChild } from '../../support/history';
 import { newParent } from '../../support/people';
 import { getFirestoreAs } from '../../support/rules';
-
-jest.setTimeout(historyTimeoutMs);
+import { addEvent } from '../../support/schedule';
 
 let parent, guardian, stranger, child, sibling, childDocuments;
 
@@ -46,7 +45,9 @@ beforeAll(async () => {
     day: getDayFromToday(21),
   });
   await createConfirmedBooking(adults.trainer, guardian, [child.id], { day: getDayFromToday(22) });
-  childDocuments = await findPrivateDocuments([child.id, child.name, teamId]);
+  // Sends the guardian a notice about the team.
+  const eventId = await addEvent(adults.coach, teamId, { day: getDayFromToday(2) });
+  childDocuments = await findPrivateDocuments([child.id, child.name, teamId, eventId]);
 });
 
 test('a guardian can read the child’s records in every area, including earlier ones', async () => {

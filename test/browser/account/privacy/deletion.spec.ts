@@ -1,3 +1,4 @@
+import { ref } from '../../../../functions/core/store';
 import { test } from '../../../support/browser';
 import { newClient, sendInvoice } from '../../../support/money';
 import { addChild, newParent, password } from '../../../support/people';
@@ -9,6 +10,18 @@ test('a parent erases a child', async ({ open }) => {
   await phone.tap('Erase for good');
   await phone.tab('Family');
   await phone.expectText('Who’s playing?');
+});
+
+test('a suspended parent erases a child', async ({ open }) => {
+  const parent = await newParent();
+  await addChild(parent);
+  await ref('users', parent.uid).update({ suspendedAt: new Date() });
+  const phone = await open(parent);
+  await phone.expectText('This account is suspended', 'Export Robin’s data');
+  await phone.audit('suspended-parent');
+  await phone.tap('Erase Robin’s data');
+  await phone.tap('Erase for good');
+  await phone.expectNoText('Export Robin’s data');
 });
 
 test('a parent deletes their account after entering the password again', async ({ open }) => {

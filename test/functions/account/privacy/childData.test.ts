@@ -1,11 +1,11 @@
 import { devServices } from '../../../../dev/functions/services';
 import { hourMs } from '../../../../domain/time';
+import { ref } from '../../../../functions/core/store';
 import { callAt, expectRefusal, readStored, runJob } from '../../../support/backend';
 import { findDocuments } from '../../../support/databaseScan';
 import { createChildLogin } from '../../../support/family';
-import { addHistory, createAdults, createChild, historyTimeoutMs } from '../../../support/history';
-
-jest.setTimeout(historyTimeoutMs);
+import { addHistory, createAdults, createChild } from '../../../support/history';
+import { addChild, newParent } from '../../../support/people';
 
 let adults, child, sibling, history;
 
@@ -75,6 +75,29 @@ describe('eraseChild, with invoices open', () => {
 
   test('keeps siblings', async () => {
     expect(await readStored('children', sibling.id)).toMatchObject({ firstName: sibling.name });
+  });
+});
+
+describe('a suspended parent', () => {
+  let parent, childId;
+
+  beforeAll(async () => {
+    parent = await newParent();
+    childId = await addChild(parent);
+    await ref('users', parent.uid).update({ suspendedAt: new Date() });
+  });
+
+  test('can export a child', async () => {
+    const { json } = await parent.call('exportData', { childId });
+    expect(JSON.parse(json).profile).toMatchObject({ firstName: 'Robin' });
+  });
+
+  test('cannot export the account', () =>
+    expectRefusal('suspended', parent.call('exportData', {})));
+
+  test('can erase a child', async () => {
+    await parent.call('eraseChild', { childId });
+    expect(await readStored('children', childId)).toBeUndefined();
   });
 });
 

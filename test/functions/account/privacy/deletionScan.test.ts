@@ -10,12 +10,9 @@ import {
   addHistory,
   createAdults,
   createChild,
-  historyTimeoutMs,
   getPersonalTerms,
   settleInvoices,
 } from '../../../support/history';
-
-jest.setTimeout(historyTimeoutMs);
 
 async function readNoticesSince(person, since) {
   const notices = await readAll(collection('notices').where('userId', '==', person.uid));
