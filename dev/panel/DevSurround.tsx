@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import { touchTarget, useTheme } from '../../theme';
 import { devAction } from '../devAction';
+import { listenerPush } from '../standIns/messages/push';
 import { BookingTools } from './BookingTools';
 import { CalendarTools } from './CalendarTools';
 import { Mailbox } from './Mailbox';
@@ -51,6 +52,7 @@ export function DevSurround({ children }: { children: ReactNode }) {
               <MoneyTools />
               <BookingTools />
               <CalendarTools />
+              <Button look="tinted" label="Send a test notice" onPress={listenerPush.sendTest} />
               <Button
                 look="tinted"
                 label="Run the scheduled jobs now"
