@@ -3,7 +3,7 @@ import type { Child } from '../../data/family/records';
 import type { Delivery } from '../../data/media/records';
 import { withoutName } from '../../domain/withoutName';
 import type { Lifecycle } from '../core/lifecycle';
-import { collection, db, pagesOf, read, readAll, ref } from '../core/store';
+import { collection, db, pagesOf, read, readAll, readByIds, ref } from '../core/store';
 import { getGigAlbum, getGigSummary, queryAlbumItems, removeAlbum } from './albums';
 
 const queryProDeliveries = (proId: string) => collection('deliveries').where('proId', '==', proId);
@@ -41,6 +41,16 @@ async function redactName(delivery: Delivery, name: string) {
   await syncWithBooking(delivery);
 }
 
+async function readBookedDeliveries(parentId: string): Promise<Delivery[]> {
+  const gigs = await readAll(
+    collection('bookings').where('parentId', '==', parentId).where('kind', '==', 'media'),
+  );
+  return readByIds(
+    'deliveries',
+    gigs.map(({ id }) => id),
+  );
+}
+
 const hasOnlyChild = ({ childIds }: Delivery, child: Child) =>
   childIds.every((id) => id === child.id);
 
@@ -63,6 +73,10 @@ export const mediaLifecycle: Lifecycle = {
     await forEachDelivery(queryDeliveriesContaining('guardianIds', user.id), (delivery) =>
       redactName(delivery, user.name),
     );
+    // Where the child has another guardian, `guardianIds` no longer contains `user.id`.
+    for (const delivery of await readBookedDeliveries(user.id)) {
+      await redactName(delivery, user.name);
+    }
     if (user.role !== 'media') return;
     await forEachDelivery(queryProDeliveries(user.id), (delivery) =>
       removeAlbum(context, getGigAlbum(delivery)),
