@@ -13,16 +13,24 @@ export async function readPro(proId: string, tx?: Transaction): Promise<ProProfi
 }
 
 /** For a pro reaching out to families: messaging, accepting, inviting, invoicing. */
-export async function requireGoodStanding({ caller, now }: CallContext): Promise<ProProfile> {
-  const pro = await readPro(caller.id);
+export async function requireGoodStanding({
+  caller,
+  callerProfile,
+  now,
+}: CallContext): Promise<ProProfile> {
+  const pro = callerProfile ?? (await readPro(caller.id));
   const standing = standingOf(pro, now);
   if (standing !== 'good') throw new Refusal(`pro-${standing}`, standingExplanations[standing]);
   return pro;
 }
 
 /** For what a lapsed or unverified pro may still do: read, cancel, settle, void. */
-export async function requireNotBarred({ caller, now }: CallContext): Promise<ProProfile> {
-  const pro = await readPro(caller.id);
+export async function requireNotBarred({
+  caller,
+  callerProfile,
+  now,
+}: CallContext): Promise<ProProfile> {
+  const pro = callerProfile ?? (await readPro(caller.id));
   if (standingOf(pro, now) === 'barred')
     throw new Refusal('pro-barred', standingExplanations.barred);
   return pro;

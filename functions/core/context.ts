@@ -1,4 +1,4 @@
-import type { User } from '../../data/account/records';
+import type { ProProfile, User } from '../../data/account/records';
 import type { MediaServerServices } from '../media/services';
 import type { MoneyServerServices } from '../money/services';
 
@@ -41,4 +41,6 @@ export interface RequestContext extends Context {
 export interface CallContext extends RequestContext {
   signIn: SignIn;
   caller: User;
+  /** Prefetched only for a call that is restricted to pros. */
+  callerProfile?: ProProfile;
 }

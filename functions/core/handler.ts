@@ -1,10 +1,11 @@
 /** What every call goes through: sign-in, the live user document, role, schema and rate. */
-import type { Role } from '../../data/account/records';
+import type { DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
+import { isProRole, type Role, type User } from '../../data/account/records';
 import { calls, type CallName, type CallReply, type ParsedInput } from '../../data/calls';
 import { Refusal } from '../../data/refusal';
 import type { CallContext, RequestContext, SignIn } from './context';
-import { spendAllowance, type RateLimit } from './rateLimit';
-import { read, ref } from './store';
+import { getCounterRef, spendAllowance, type RateLimit } from './rateLimit';
+import { db, ref } from './store';
 
 export type Handler<Name extends CallName> = (
   context: RequestContext,
@@ -32,25 +33,61 @@ export function requireSignIn({ signIn }: RequestContext): SignIn {
   return signIn;
 }
 
+interface HandlerOptions {
+  roles: readonly Role[];
+  limit?: RateLimit;
+  /** For a parent's rights over a child's data, which a suspension does not end. */
+  allowSuspended?: boolean;
+}
+
+/** Reads the user `uid`, and their pro profile and rate counter if needed, in one round trip. */
+async function readCallerDocuments(uid: string, counterKey: string, options: HandlerOptions) {
+  const userRef = ref('users', uid);
+  const profileRef = ref('proProfiles', uid);
+  const counterRef = getCounterRef(counterKey);
+  const documents: DocumentReference[] = [userRef];
+  if (options.roles.every(isProRole)) documents.push(profileRef);
+  if (options.limit) documents.push(counterRef);
+
+  const snapshots = await db.getAll(...documents);
+  const findSnapshot = <Stored>({ path }: DocumentReference<Stored>) =>
+    snapshots.find((snapshot) => snapshot.ref.path === path) as
+      DocumentSnapshot<Stored> | undefined;
+  return {
+    caller: findSnapshot(userRef)?.data(),
+    callerProfile: findSnapshot(profileRef)?.data(),
+    counter: findSnapshot(counterRef),
+  };
+}
+
+export function requireNotSuspended({ suspendedAt }: User): void {
+  if (suspendedAt) throw new Refusal('suspended', 'This account is suspended.');
+}
+
 /** A call for people with a profile in one of these roles. */
 export function handler<Name extends CallName>(
   name: Name,
-  { roles, limit }: { roles: readonly Role[]; limit?: RateLimit },
+  options: HandlerOptions,
   body: Body<Name, CallContext>,
 ): Handler<Name> {
   return async (context, data) => {
     const signIn = requireSignIn(context);
+    const counterKey = `${name}/${signIn.uid}`;
     // A token outlives revocation and deletion by up to an hour; the document does not.
-    const caller = await read(ref('users', signIn.uid));
+    const { caller, callerProfile, counter } = await readCallerDocuments(
+      signIn.uid,
+      counterKey,
+      options,
+    );
     if (!caller || caller.deletedAt) throw signedOut();
-    if (caller.suspendedAt) throw new Refusal('suspended', 'This account is suspended.');
-    if (!roles.includes(caller.role)) {
+    if (!options.allowSuspended) requireNotSuspended(caller);
+    if (!options.roles.includes(caller.role)) {
       const sentence = caller.role === 'child' ? 'Ask your parent' : 'Your account can’t do that.';
       throw new Refusal('not-allowed', sentence);
     }
     const input = parseInput(name, data);
-    if (limit) await spendAllowance(context, `${name}/${caller.id}`, limit);
-    return body({ ...context, signIn, caller }, input);
+    if (options.limit) await spendAllowance(context, counterKey, options.limit, 1, counter);
+    return body({ ...context, signIn, caller, callerProfile }, input);
   };
 }
 

@@ -17,10 +17,12 @@ const conflictStatuses = [
  * `attempt` reads without locks and commits under a `lastUpdateTime` precondition. It is repeated
  * with random backoff while the precondition fails.
  */
-export async function retryOnConflict<Result>(attempt: () => Promise<Result>): Promise<Result> {
+export async function retryOnConflict<Result>(
+  attempt: (attemptCount: number) => Promise<Result>,
+): Promise<Result> {
   for (let attemptCount = 1; attemptCount <= maxAttempts; attemptCount += 1) {
     try {
-      return await attempt();
+      return await attempt(attemptCount);
     } catch (error) {
       if (!failedWith(error, ...conflictStatuses)) throw error;
       await sleep(Math.random() * backoffStepMs * attemptCount);

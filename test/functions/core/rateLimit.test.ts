@@ -1,5 +1,6 @@
+import { range } from '../../../domain/lists';
 import { hourMs, later } from '../../../domain/time';
-import { spendAllowance } from '../../../functions/core/rateLimit';
+import { getCounterRef, spendAllowance } from '../../../functions/core/rateLimit';
 import { expectRefusal } from '../../support/backend';
 import { freshId } from '../../support/people';
 
@@ -17,4 +18,25 @@ test('the limit resets after an hour', async () => {
   const key = freshId();
   await recordUse(key);
   await expect(recordUse(key, later(windowStart, hourMs))).resolves.toBeUndefined();
+});
+
+test('concurrent uses never exceed the limit', async () => {
+  const key = freshId();
+  const context = { now: windowStart, services: {} };
+  const results = await Promise.allSettled(
+    range(12).map(() => spendAllowance(context, key, { perHour: 5 })),
+  );
+  const refusalReasons = results.flatMap((result) => result.reason?.reason ?? []);
+  expect(refusalReasons).toEqual(Array(7).fill('rate-limited'));
+});
+
+test('a stale prefetched counter does not bypass the limit', async () => {
+  const key = freshId();
+  const staleCounter = await getCounterRef(key).get();
+  await recordUse(key);
+  const context = { now: windowStart, services: {} };
+  await expectRefusal(
+    'rate-limited',
+    spendAllowance(context, key, { perHour: 1 }, 1, staleCounter),
+  );
 });
