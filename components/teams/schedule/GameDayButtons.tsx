@@ -13,7 +13,7 @@ interface GameDayButtonsProps {
 
 export function GameDayButtons({ view, onAttendance, onResult }: GameDayButtonsProps) {
   const [scoring, setScoring] = useState(false);
-  const { event, now } = view;
+  const { event, team, now } = view;
   return (
     <Row>
       <Button
@@ -23,7 +23,7 @@ export function GameDayButtons({ view, onAttendance, onResult }: GameDayButtonsP
         label={event.attendanceTaken ? 'Edit attendance' : 'Take attendance'}
         onPress={onAttendance}
       />
-      {canRecordResult(event, now) && (
+      {canRecordResult(event, now) && !team.archivedAt && (
         <Button
           grow
           small

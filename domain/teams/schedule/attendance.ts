@@ -1,4 +1,10 @@
-import type { Mark, MarkCounts, TeamEvent } from '../../../data/teams/schedule/records';
+import type { RosterEntry } from '../../../data/teams/records';
+import type {
+  AttendanceTotal,
+  Mark,
+  MarkCounts,
+  TeamEvent,
+} from '../../../data/teams/schedule/records';
 import { sum } from '../../lists';
 import { dayIn } from '../../time';
 
@@ -20,3 +26,15 @@ export const formatRate = ({ present, absent }: MarkCounts): string =>
 
 export const formatCounts = ({ present, absent, excused }: MarkCounts): string =>
   `${present} present · ${absent} absent · ${excused} excused`;
+
+/** Matches `totals` by child too, because a child who rejoins a team can get a new player id. */
+export const sumPlayerCounts = (
+  totals: readonly AttendanceTotal[],
+  player: Pick<RosterEntry, 'id' | 'childId'>,
+): MarkCounts =>
+  sumMarkCounts(
+    totals.filter(
+      ({ playerId, childId }) =>
+        playerId === player.id || (childId !== null && childId === player.childId),
+    ),
+  );

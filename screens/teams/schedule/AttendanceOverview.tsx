@@ -17,7 +17,12 @@ import { allLoaded, mapLoadable, type Loadable, type Paged } from '../../../data
 import type { RosterEntry } from '../../../data/teams/records';
 import type { AttendanceTotal, TeamEvent } from '../../../data/teams/schedule/records';
 import { formatPlayerName } from '../../../domain/teams/roster';
-import { sumMarkCounts, formatCounts, formatRate } from '../../../domain/teams/schedule/attendance';
+import {
+  sumMarkCounts,
+  sumPlayerCounts,
+  formatCounts,
+  formatRate,
+} from '../../../domain/teams/schedule/attendance';
 
 interface AttendanceOverviewProps {
   events: Paged<TeamEvent>;
@@ -76,9 +81,7 @@ export function AttendanceOverview({
   }
 
   function renderPlayerRow(player: RosterEntry) {
-    const counts = sumMarkCounts(
-      totals.data?.filter(({ playerId }) => playerId === player.id) ?? [],
-    );
+    const counts = sumPlayerCounts(totals.data ?? [], player);
     return (
       <ListRow
         title={formatPlayerName(player)}

@@ -64,7 +64,7 @@ export function EventFormScreen({ team, editing, copying, onSave }: EventFormScr
         event: hasOpponent(event) ? event : { ...event, opponent: '', homeOrAway: null },
       }),
   );
-  const kind = useWatch({ control: form.control, name: 'event.kind' });
+  const [kind, allDay] = useWatch({ control: form.control, name: ['event.kind', 'event.allDay'] });
 
   return (
     <Screen
@@ -96,12 +96,14 @@ export function EventFormScreen({ team, editing, copying, onSave }: EventFormScr
         label="Place"
         hint="Include the street address, and families get exact directions."
       />
-      <SelectField
-        form={form}
-        name="event.arriveMinutesEarly"
-        label="Arrive"
-        options={getArrivalOptions(initial.arriveMinutesEarly)}
-      />
+      {!allDay && (
+        <SelectField
+          form={form}
+          name="event.arriveMinutesEarly"
+          label="Arrive"
+          options={getArrivalOptions(initial.arriveMinutesEarly)}
+        />
+      )}
       <TextField form={form} name="event.uniform" label="Uniform (optional)" />
       <TextField form={form} name="event.notes" label="Notes (optional)" multiline />
       <SwitchField
