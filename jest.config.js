@@ -26,6 +26,8 @@ const onPhone = (platform, testMatch) => {
 
 module.exports = {
   testTimeout: 90_000,
+  // The concurrent tests in test/faults mostly wait for the emulator's lock timeout.
+  maxConcurrency: 12,
   projects: [
     onNode('logic', ['<rootDir>/{domain,data,api,functions,scripts,test}/**/__tests__/*.test.ts']),
     onPhone('ios', [
@@ -37,9 +39,10 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/test/support/backendSetup.ts'],
     },
     {
-      ...onNode('access', ['<rootDir>/test/access/*.test.ts']),
+      ...onNode('access', ['<rootDir>/test/{access,faults}/*.test.ts']),
       setupFilesAfterEnv: [
         '<rootDir>/test/access/setup.ts',
+        '<rootDir>/test/faults/databaseRouting.ts',
         '<rootDir>/test/support/backendSetup.ts',
       ],
     },

@@ -6,7 +6,7 @@ import { clearDatabase, loadRules, readRules, saveCheckpoint } from './database'
 import { createFixture } from './fixture';
 import { callAs } from './fixture/context';
 import { restoreAuthUsers } from './fixture/people';
-import { callRows, collectionRows } from './rows';
+import { callRows, collectionRows, formatRowTitle } from './rows';
 
 let ids, documentRows, fixtureCheckpoint;
 
@@ -19,6 +19,7 @@ beforeAll(async () => {
 });
 
 afterEach(() => fixtureCheckpoint.restore());
+afterAll(() => clearDatabase());
 
 const getScope = (actorName, row) => ({ uid: actors[actorName].getUid(row, ids), ids });
 
@@ -74,7 +75,7 @@ async function findCallMismatches(actorName) {
   for (const row of hasLeak ? rows : allowedRows) {
     const wasAllowed = await isAnyCallAllowed(actorName, [row], checkpoint);
     if (wasAllowed === allowedRows.includes(row)) continue;
-    mismatches.push(formatMismatch([row.name, row.variant].filter(Boolean).join(' '), wasAllowed));
+    mismatches.push(formatMismatch(formatRowTitle(row), wasAllowed));
   }
   return mismatches;
 }
@@ -96,7 +97,7 @@ describe.each(Object.keys(actors))('%s', (actorName) => {
 test('a rejection ends the pro’s access to every conversation', async () => {
   const rejection = { checkResult: 'records', decision: 'reject', reason: 'See the report.' };
   for (const proId of ['coach', 'trainer'])
-    await callAs('admin', 'decideVerification', { ...rejection, proId });
+    await callAs('moderator', 'decideVerification', { ...rejection, proId });
   const rows = documentRows.filter(({ path }) => path.startsWith('conversations/'));
   const results = await Promise.all(
     rows.map((row) => attemptOperation('get', row, getScope('rejectedPro', row))),

@@ -63,6 +63,15 @@ export const actors = {
     profile: { suspendedAt: yesterday },
     user: { suspendedAt: yesterday },
   }),
+  suspendedOwner: {
+    ...defineUser('owner'),
+    arrange: () => ref('users', 'owner').update({ suspendedAt: yesterday }),
+  },
+  /** Has every permission on. */
+  suspendedChildLogin: {
+    getUid: (_, ids) => ids.childLogin,
+    arrange: (ids) => ref('users', ids.childLogin).update({ suspendedAt: yesterday }),
+  },
 
   deletedPro: definePro({ user: { deletedAt: yesterday } }),
   deletedOwner: {
@@ -74,7 +83,7 @@ export const actors = {
     arrange: (ids) => ref('users', ids.childLogin).delete(),
   },
 
-  admin: defineUser('admin'),
+  admin: defineUser('moderator'),
 };
 
 export const everyone = Object.keys(actors);

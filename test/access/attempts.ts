@@ -17,11 +17,10 @@ import {
 import { recordConverter } from '../../data/recordConverter';
 import { Refusal } from '../../data/refusal';
 import { host, ports } from '../../dev/project';
-import { emailOf } from '../../dev/town/cast';
-import { handlers } from '../../functions/areas';
 import { db } from '../../functions/core/store';
 import { accessProjectId } from './database';
-import { services } from './fixture/context';
+import { callAs } from './fixture/context';
+import { formatRowTitle, resolveField } from './rows';
 
 setLogLevel('silent');
 
@@ -42,16 +41,13 @@ function getClient(uid) {
   return clientsByUid.get(uid);
 }
 
-/** A row's field is a value, or a function of `{ uid, ids }`. */
-const resolveField = (field, scope) => (typeof field === 'function' ? field(scope) : field);
-
 /** Adds the resolved `path` and the stored `data` of the row's document. */
 export async function loadCollectionRow(row, ids) {
   const path = row.path.replace(/\{(\w+)\}/g, (_, name) => ids[name]);
   const snapshot = await db.doc(path).get();
   if (!snapshot.exists) throw new Error(`The fixture has no document at ${path}.`);
   const { id, ...data } = recordConverter().fromFirestore(snapshot);
-  return { ...row, title: [row.path, row.variant].filter(Boolean).join(' '), path, data };
+  return { ...row, title: formatRowTitle(row), path, data };
 }
 
 /** In execution order: `delete` is last because it removes the row's document. */
@@ -83,11 +79,8 @@ export async function attemptOperation(operation, row, scope) {
  */
 export async function attemptCall(row, scope) {
   const { uid } = scope;
-  const now = new Date();
-  const signIn = uid && { uid, email: emailOf(uid), at: now };
-  const context = { now, services, signIn, address: host };
   try {
-    return (await handlers[row.name](context, resolveField(row.input, scope))) !== undefined;
+    return (await callAs(uid, row.name, resolveField(row.input, scope))) !== undefined;
   } catch (error) {
     if (error instanceof Refusal) return error.reason === row.refusalAfterAccessCheck;
     throw new Error(`${row.name} threw an unexpected error for uid ${uid}.`, { cause: error });

@@ -1,11 +1,13 @@
 /** Whole-database operations through the Firestore emulator's REST API. */
 import { readFile } from 'node:fs/promises';
+import { isDeepStrictEqual } from 'node:util';
 import { host, ports, projectId } from '../../dev/project';
 import { unique } from '../../domain/lists';
 
-export const accessProjectId = `${projectId}-access`;
+/** One project for each process, because Jest runs test files in parallel. */
+export const accessProjectId = `${projectId}-access-${process.pid}`;
 
-const documentsRoot = `projects/${accessProjectId}/databases/(default)/documents`;
+const getDocumentsRoot = (project) => `projects/${project}/databases/(default)/documents`;
 
 const namesOnly = { fields: [{ fieldPath: '__name__' }] };
 
@@ -27,40 +29,79 @@ export const loadRules = (content) =>
     rules: { files: [{ content }] },
   });
 
-export const clearDatabase = () => sendRequest('DELETE', `emulator/v1/${documentsRoot}`);
+export const clearDatabase = (project = accessProjectId) =>
+  sendRequest('DELETE', `emulator/v1/${getDocumentsRoot(project)}`);
 
-/** Returns the documents of every collection, keyed by resource name. */
-async function listDocuments(select) {
+/** Returns the documents of every collection in `project`, keyed by path. */
+async function listDocuments(project, select) {
+  const root = getDocumentsRoot(project);
   const structuredQuery = { from: [{ allDescendants: true }], select };
-  const results = await sendRequest('POST', `v1/${documentsRoot}:runQuery`, { structuredQuery });
+  const results = await sendRequest('POST', `v1/${root}:runQuery`, { structuredQuery });
   const documents = results.flatMap(({ document }) => document ?? []);
-  return new Map(documents.map((document) => [document.name, document]));
+  return new Map(documents.map((document) => [document.name.slice(root.length + 1), document]));
+}
+
+/** Returns `{ path, fields }` for each of `paths`. `fields` is null for a missing document. */
+async function readDocuments(project, paths) {
+  const root = getDocumentsRoot(project);
+  const documents = paths.map((path) => `${root}/${path}`);
+  const results = await sendRequest('POST', `v1/${root}:batchGet`, { documents });
+  return paths.map((path, index) => ({
+    path,
+    fields: results.find(({ found }) => found?.name === documents[index])?.found.fields ?? null,
+  }));
+}
+
+/** Sets each of `paths` to its entry in `documents`, or deletes it if it has none. */
+async function writeDocuments(project, paths, documents) {
+  const root = getDocumentsRoot(project);
+  const writes = paths.map((path) =>
+    documents.has(path)
+      ? { update: { name: `${root}/${path}`, fields: documents.get(path).fields } }
+      : { delete: `${root}/${path}` },
+  );
+  return (await sendRequest('POST', `v1/${root}:commit`, { writes })).writeResults;
+}
+
+export async function copyDatabase(sourceProject, targetProject) {
+  const documents = await listDocuments(sourceProject);
+  await writeDocuments(targetProject, [...documents.keys()], documents);
 }
 
 const getUpdateTimes = (documents) =>
-  new Map([...documents].map(([name, { updateTime }]) => [name, updateTime]));
+  new Map([...documents].map(([path, { updateTime }]) => [path, updateTime]));
 
-/** Saves the database. `restore` undoes all later writes and returns the paths that they changed. */
-export async function saveCheckpoint() {
-  const saved = await listDocuments();
+/** Saves the database of `project`, so that later writes can be read and undone. */
+export async function saveCheckpoint(project = accessProjectId) {
+  const saved = await listDocuments(project);
   const expectedTimes = getUpdateTimes(saved);
 
-  const buildRestoreWrite = (name) =>
-    saved.has(name) ? { update: { name, fields: saved.get(name).fields } } : { delete: name };
-
-  async function restore() {
-    const actualTimes = getUpdateTimes(await listDocuments(namesOnly));
-    const changedNames = unique([...expectedTimes.keys(), ...actualTimes.keys()]).filter(
-      (name) => expectedTimes.get(name) !== actualTimes.get(name),
-    );
-    if (changedNames.length === 0) return [];
-    const writes = changedNames.map(buildRestoreWrite);
-    const { writeResults } = await sendRequest('POST', `v1/${documentsRoot}:commit`, { writes });
-    for (const [index, name] of changedNames.entries()) {
-      if (saved.has(name)) expectedTimes.set(name, writeResults[index].updateTime);
-    }
-    return changedNames.map((name) => name.slice(documentsRoot.length + 1));
+  async function listChangedPaths() {
+    const actualTimes = getUpdateTimes(await listDocuments(project, namesOnly));
+    const paths = unique([...expectedTimes.keys(), ...actualTimes.keys()]);
+    return paths.filter((path) => expectedTimes.get(path) !== actualTimes.get(path));
   }
 
-  return { restore };
+  /** Returns `{ path, fields }` for each document whose content differs from the checkpoint. */
+  async function readChanges() {
+    const paths = await listChangedPaths();
+    if (paths.length === 0) return [];
+    const documents = await readDocuments(project, paths);
+    return documents.filter(
+      ({ path, fields }) => !isDeepStrictEqual(fields, saved.get(path)?.fields),
+    );
+  }
+
+  /** Undoes all writes since the checkpoint, and returns the paths that they changed. */
+  async function restore() {
+    const paths = await listChangedPaths();
+    if (paths.length === 0) return [];
+    const writeResults = await writeDocuments(project, paths, saved);
+    for (const [index, path] of paths.entries()) {
+      if (saved.has(path)) expectedTimes.set(path, writeResults[index].updateTime);
+    }
+    return paths;
+  }
+
+  return { readChanges, restore };
 }

@@ -6,7 +6,7 @@ export const defaultPro = 'trainer';
 // The app reads a user's own documents to learn that the account is suspended or deleted.
 const proInEveryState = [...activePros, 'suspendedPro', 'deletedPro'];
 
-const user = { path: 'users/owner', get: ['owner', 'deletedOwner', 'admin'] };
+const user = { path: 'users/owner', get: ['owner', 'suspendedOwner', 'deletedOwner', 'admin'] };
 const proProfile = { path: 'proProfiles/trainer', read: [...proInEveryState, 'admin'] };
 
 export const collectionRows = [
@@ -42,13 +42,25 @@ export const callRows = [
     allowed: ['notStartedPro'],
   },
   { name: 'exportData', input: {}, allowed: adults },
-  { name: 'exportData', variant: 'of a child', input: { childId: 'child' }, allowed: ['owner'] },
-  { name: 'eraseChild', input: { childId: 'sibling' }, allowed: ['owner'] },
+  {
+    name: 'exportData',
+    variant: 'of a child',
+    input: { childId: 'child' },
+    allowed: ['owner', 'suspendedOwner'],
+  },
+  { name: 'eraseChild', input: { childId: 'sibling' }, allowed: ['owner', 'suspendedOwner'] },
+  {
+    name: 'listManagedChildren',
+    input: {},
+    allowed: [...adults, 'suspendedOwner', 'suspendedPro'],
+  },
   { name: 'listDeletionBlockers', input: {}, allowed: adults },
   {
     name: 'deleteAccount',
     input: {},
     refusalAfterAccessCheck: 'unsettled-invoices',
+    sender: 'stranger',
+    refusalOnRepeat: 'signed-out',
     allowed: adults,
   },
   {

@@ -75,7 +75,12 @@ export const callRows = [
     input: { proId: 'trainer', start: getStart(3), on: true },
     allowed: adults.filter((name) => !activePros.includes(name)),
   },
-  { name: 'submitReview', input: { bookingId: 'completed', stars: 5 }, allowed: guardians },
+  {
+    name: 'submitReview',
+    input: { bookingId: 'completed', stars: 5 },
+    refusalOnRepeat: 'already-reviewed',
+    allowed: guardians,
+  },
   {
     name: 'replyToReview',
     input: { bookingId: 'reviewed', reply: 'Thank you.' },

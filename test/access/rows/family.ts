@@ -13,7 +13,7 @@ export const collectionRows = [
   { path: 'children/child', read: guardians },
   {
     path: 'users/{childLogin}',
-    get: [...ownChild, 'deletedChildLogin', 'admin'],
+    get: [...ownChild, 'suspendedChildLogin', 'deletedChildLogin', 'admin'],
     changes: { child: { childId, permissions: raisedPermissions } },
   },
   { path: 'childCodes/child' },
@@ -22,7 +22,7 @@ export const collectionRows = [
 ];
 
 export const callRows = [
-  { name: 'addChild', input: childFields, allowed: adults },
+  { name: 'addChild', input: { ...childFields, childId: 'new' }, allowed: adults },
   {
     name: 'addChild',
     variant: 'with a taken id',
@@ -76,6 +76,7 @@ export const callRows = [
   {
     name: 'signInChild',
     input: ({ ids }) => ({ code: ids.signInCode }),
+    refusalOnRepeat: 'wrong-code',
     allowed: everyone.filter((name) => name !== 'deletedChildLogin'),
   },
   {

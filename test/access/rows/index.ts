@@ -10,6 +10,8 @@
  * A call row:
  * - `name`, `input`, `allowed`. A call counts as allowed if it writes or replies with data.
  * - `refusalAfterAccessCheck`: a refusal reason that also counts as allowed.
+ * - `sender`: who sends it in test/faults and the calls benchmark. Defaults to `allowed[0]`.
+ * - `refusalOnRepeat`: the refusal reason for a duplicate. By default, a duplicate must succeed.
  *
  * Both:
  * - `pro`: the role of the pro who owns the data. Defaults to the file's `defaultPro`.
@@ -33,3 +35,9 @@ const listRows = (key) =>
 
 export const collectionRows = listRows('collectionRows');
 export const callRows = listRows('callRows');
+
+/** A row's field is a value, or a function of `{ uid, ids }`. */
+export const resolveField = (field, scope) => (typeof field === 'function' ? field(scope) : field);
+
+export const formatRowTitle = ({ name, path, variant }) =>
+  [name ?? path, variant].filter(Boolean).join(' ');

@@ -43,6 +43,11 @@ export const callRows = [
     allowed: [],
   },
   { name: 'updateTeam', input: { ...teamFields, teamId, name: 'Renamed' }, allowed: unbarredPros },
+  {
+    name: 'startSeason',
+    input: { ...teamFields, teamId: 'new', sourceTeamId: teamId, playerIds: ['team_child'] },
+    allowed: ['clearPro'],
+  },
   { name: 'archiveTeam', input: { teamId }, allowed: unbarredPros },
   { name: 'reopenTeam', input: { teamId: 'archived' }, allowed: unbarredPros },
   {

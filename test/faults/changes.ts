@@ -1,0 +1,32 @@
+/** Makes the `{ path, fields }` lists from `readChanges` comparable. Mail is in `devMail`. */
+
+export const isInCollection = ({ path }, collectionName) => path.startsWith(`${collectionName}/`);
+
+/** A duplicate request counts against its rate limit, so counters are not compared. */
+export const omitRateCounters = (changes) =>
+  changes.filter((change) => !isInCollection(change, 'rateLimits'));
+
+const volatilePatterns = {
+  generatedId: /[A-Za-z0-9]{20,}/g,
+  signInCode: /\b[A-Z0-9]{3}-[A-Z0-9]{3}-[A-Z0-9]{3}\b/g,
+  epochMilliseconds: /\b\d{13}\b/g,
+  secondFraction: /(?<=T\d\d:\d\d:\d\d)(\.\d+)?Z/g,
+};
+
+const maskVolatileValues = (text) =>
+  Object.entries(volatilePatterns).reduce(
+    (masked, [name, pattern]) => masked.replace(pattern, `<${name}>`),
+    text,
+  );
+
+function listLeafValues(prefix, value) {
+  if (typeof value !== 'object' || value === null) return [`${prefix} = ${value}`];
+  return Object.entries(value).flatMap(([key, child]) => listLeafValues(`${prefix}.${key}`, child));
+}
+
+/** Returns one sorted line for each stored value, without what differs between two valid runs. */
+export const normalizeChanges = (changes) =>
+  omitRateCounters(changes)
+    .flatMap(({ path, fields }) => listLeafValues(path, fields))
+    .map(maskVolatileValues)
+    .sort();

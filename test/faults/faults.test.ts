@@ -1,0 +1,173 @@
+/** Every call, job and trigger: repeated, concurrent and out of order. They share one fixture. */
+import { startOfSecond } from 'date-fns/startOfSecond';
+import { Refusal } from '../../data/refusal';
+import { later, minuteMs } from '../../domain/time';
+import { jobs, triggers } from '../../functions/areas';
+import { db } from '../../functions/core/store';
+import { callCases } from '../access/callCases';
+import { clearDatabase } from '../access/database';
+import { createFixture } from '../access/fixture';
+import { callAs, services } from '../access/fixture/context';
+import { isInCollection, normalizeChanges, omitRateCounters } from './changes';
+import { jobCases } from './jobCases';
+import { deleteSandboxes, runInSandbox } from './sandbox';
+import { writesByTriggerName } from './triggerCases';
+
+let ids, startTime;
+
+beforeAll(async () => {
+  ids = await createFixture();
+  // A whole second, so that clocks a few milliseconds later are equal after `normalizeChanges`.
+  startTime = later(startOfSecond(new Date()), 1000);
+});
+
+afterAll(async () => {
+  await deleteSandboxes();
+  await clearDatabase();
+});
+
+/** Returns a function that runs `compute` on its first call, and then returns the same result. */
+function memoize(compute) {
+  let result;
+  return () => (result ??= compute());
+}
+
+describe.each(callCases)('call $title', ({ name, arrange, refusalOnRepeat }) => {
+  const expectedOutcomes = ['accepted', refusalOnRepeat ?? 'accepted'];
+
+  /** Returns `accepted`, or the refusal's reason. */
+  async function sendRequest({ uid, input }, now) {
+    try {
+      await callAs(uid, name, input, now);
+      return 'accepted';
+    } catch (error) {
+      if (error instanceof Refusal) return error.reason;
+      throw error;
+    }
+  }
+
+  const runSequentially = memoize(() =>
+    runInSandbox(async (readChanges) => {
+      const request = await arrange(ids);
+      const firstOutcome = await sendRequest(request, startTime);
+      const afterFirst = await readChanges();
+      const secondOutcome = await sendRequest(request, later(startTime, minuteMs));
+      const afterSecond = await readChanges();
+      return { uid: request.uid, outcomes: [firstOutcome, secondOutcome], afterFirst, afterSecond };
+    }),
+  );
+
+  test.concurrent('sent twice at once, takes effect once', async () => {
+    const { afterFirst } = await runSequentially();
+    await runInSandbox(async (readChanges) => {
+      const request = await arrange(ids);
+      const outcomes = await Promise.all([
+        sendRequest(request, startTime),
+        sendRequest(request, later(startTime, 1)),
+      ]);
+      expect(expectedOutcomes).toEqual(expect.arrayContaining(outcomes));
+      expect(normalizeChanges(await readChanges())).toEqual(normalizeChanges(afterFirst));
+    });
+  });
+
+  test('repeated, takes effect once', async () => {
+    const { outcomes, afterFirst, afterSecond } = await runSequentially();
+    expect(outcomes).toEqual(expectedOutcomes);
+    expect(omitRateCounters(afterSecond)).toEqual(omitRateCounters(afterFirst));
+  });
+
+  test('mails or notifies nobody else without a rate limit', async () => {
+    const { uid, afterFirst } = await runSequentially();
+    const isRateLimited = afterFirst.some((change) => isInCollection(change, 'rateLimits'));
+    const mails = afterFirst.filter((change) => isInCollection(change, 'devMail'));
+    const noticesToOthers = afterFirst
+      .filter((change) => isInCollection(change, 'notices'))
+      .filter(({ fields }) => fields && fields.userId.stringValue !== uid);
+    expect(isRateLimited ? [] : [...mails, ...noticesToOthers]).toEqual([]);
+  });
+});
+
+describe.each(jobCases)('job $name', ({ name, now, arrange }) => {
+  const runJob = (offsetMs) => jobs[name].run({ now: later(now, offsetMs), services });
+
+  const runSequentially = memoize(() =>
+    runInSandbox(async (readChanges) => {
+      await arrange?.(ids);
+      const beforeFirst = await readChanges();
+      await runJob(0);
+      const afterFirst = await readChanges();
+      await runJob(minuteMs);
+      const afterSecond = await readChanges();
+      await runJob(-minuteMs);
+      return { beforeFirst, afterFirst, afterSecond, afterDelayed: await readChanges() };
+    }),
+  );
+
+  test.concurrent('run twice at once, takes effect once', async () => {
+    const { afterFirst } = await runSequentially();
+    await runInSandbox(async (readChanges) => {
+      await arrange?.(ids);
+      await Promise.all([runJob(0), runJob(1)]);
+      expect(normalizeChanges(await readChanges())).toEqual(normalizeChanges(afterFirst));
+    });
+  });
+
+  test('has work to do in its jobCases.ts entry', async () => {
+    const { beforeFirst, afterFirst } = await runSequentially();
+    expect(afterFirst).not.toEqual(beforeFirst);
+  });
+
+  test('run again, changes nothing', async () => {
+    const { afterFirst, afterSecond } = await runSequentially();
+    expect(afterSecond).toEqual(afterFirst);
+  });
+
+  test('run again with an earlier clock, changes nothing', async () => {
+    const { afterSecond, afterDelayed } = await runSequentially();
+    expect(afterDelayed).toEqual(afterSecond);
+  });
+});
+
+/** Returns the `{ before, after }` snapshots of the write, as a trigger receives them. */
+async function applyWrite([path, fields]) {
+  const document = db.doc(path);
+  const before = await document.get();
+  await (fields ? document.set(fields, { merge: true }) : document.delete());
+  return { before, after: await document.get() };
+}
+
+/** Returns the values in `path` of the `{name}` wildcards in `pattern`. */
+function getPathParams(pattern, path) {
+  const expression = new RegExp(`^${pattern.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`);
+  return path.match(expression).groups;
+}
+
+describe.each(Object.keys(triggers))('trigger %s', (name) => {
+  const trigger = triggers[name];
+
+  /** Applies the trigger's writes, then delivers their events in the order `orderEvents` returns. */
+  const deliverEvents = (orderEvents) =>
+    runInSandbox(async (readChanges) => {
+      const events = [];
+      for (const write of writesByTriggerName[name](ids)) events.push(await applyWrite(write));
+      for (const [index, event] of orderEvents(events).entries()) {
+        const params = getPathParams(trigger.document, event.after.ref.path);
+        await trigger.run({ now: later(startTime, index), services }, event, params);
+      }
+      return normalizeChanges(await readChanges());
+    });
+
+  const deliverInOrder = memoize(() => deliverEvents((events) => events));
+
+  test.concurrent('has work to do in its triggerCases.ts entry', async () => {
+    expect(await deliverEvents(() => [])).not.toEqual(await deliverInOrder());
+  });
+
+  test.concurrent('gives the same result when each event is delivered twice', async () => {
+    expect(await deliverEvents((events) => [...events, ...events])).toEqual(await deliverInOrder());
+  });
+
+  test.concurrent('gives the same result when events are delivered in reverse', async () => {
+    expect(await deliverEvents((events) => events.toReversed())).toEqual(await deliverInOrder());
+  });
+});
