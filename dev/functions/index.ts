@@ -1,9 +1,10 @@
-/** The dev entry of the backend: the real functions with stand-ins handed in, and two of its own. */
+/** The dev entry of the backend: the real functions with stand-ins handed in, and a few of its own. */
 import './disableKeepAlive';
 import './retryClosedTransactions';
 import { onRequest } from 'firebase-functions/https';
 import { createBackend } from '../../functions/createBackend';
 import { devActions, type DevActions } from './actions';
+import * as benchmarkFunctions from './benchmarkFunctions';
 import { devMedia } from './media';
 import { devServices } from './services';
 
@@ -17,4 +18,4 @@ const devAction = onRequest({ cors: true }, async (request, response) => {
   }
 });
 
-module.exports = { ...createBackend(devServices), devAction, devMedia };
+module.exports = { ...createBackend(devServices), ...benchmarkFunctions, devAction, devMedia };
