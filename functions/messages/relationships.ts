@@ -60,14 +60,26 @@ async function readClientPartyIds(ownField: 'proId' | 'parentId', userId: string
   return clients.map((client) => client[otherField]);
 }
 
+/** Returns `[target.id]` if they signed up for a program of `organizerId`, even if not accepted. */
+async function readRegistrantIds(organizerId: string, target?: User) {
+  if (!target) return [];
+  const query = collection('registrations')
+    .where('organizerId', '==', organizerId)
+    .where('parentId', '==', target.id);
+  return (await readAll(query.limit(1))).map(({ parentId }) => parentId);
+}
+
 async function readAdultRelationships(userId: string, target?: User) {
-  const [joinedTeams, coachedTeams, children, proIds, clientIds] = await Promise.all([
-    readActiveTeams('guardianIds', userId),
-    readActiveTeams('staffIds', userId),
-    readAll(collection('children').where('guardianIds', 'array-contains', userId)),
-    readClientPartyIds('parentId', userId, target),
-    readClientPartyIds('proId', userId, target),
-  ]);
+  const [joinedTeams, coachedTeams, children, proIds, clientIds, registrantIds] = await Promise.all(
+    [
+      readActiveTeams('guardianIds', userId),
+      readActiveTeams('staffIds', userId),
+      readAll(collection('children').where('guardianIds', 'array-contains', userId)),
+      readClientPartyIds('parentId', userId, target),
+      readClientPartyIds('proId', userId, target),
+      readRegistrantIds(userId, target),
+    ],
+  );
   const guardianIds = children.flatMap((child) => child.guardianIds);
   return [
     ...buildRelationships('family', buildParticipants('family', guardianIds), 'Your family'),
@@ -78,6 +90,7 @@ async function readAdultRelationships(userId: string, target?: User) {
     ...buildRelationships('family', buildParticipants('pro', proIds), 'Works with your family'),
     ...coachedTeams.flatMap((team) => [...listStaff('pro', team), ...listParents('pro', team)]),
     ...buildRelationships('pro', buildParticipants('family', clientIds), 'Client'),
+    ...buildRelationships('pro', buildParticipants('family', registrantIds), 'Signed up'),
     ...(await readPlayers('pro', coachedTeams, target)),
   ];
 }
