@@ -1,15 +1,8 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { getUnusedFileName, sanitizeFileName } from '../domain/media/fileNames';
-import { exportsDirectoryName } from './fileCache';
+import { getCacheFile } from './fileCache';
 import { createDownloadRefusal, type Files } from './filesContract';
-
-/** A subdirectory keeps user-supplied names apart from other libraries' cache entries. */
-function getCacheFile(name: string): File {
-  const directory = new Directory(Paths.cache, exportsDirectoryName);
-  directory.create({ idempotent: true });
-  return new File(directory, name);
-}
 
 /** expo-sharing accepts only local files, and uses the local file's name. */
 async function downloadToCache(name: string, url: string): Promise<File> {

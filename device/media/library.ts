@@ -10,6 +10,7 @@ import { Refusal } from '../../data/refusal';
 import { anonymizeFileName } from '../../domain/media/paths';
 import { encodeJpeg } from '../encodeJpeg';
 import { files } from '../files';
+import { copyVideoWithoutMetadata } from './videoCopy';
 import { extractVideoFrame } from './videoFrame';
 
 const defaultFormats = {
@@ -58,10 +59,11 @@ export const mediaLibrary = {
     return Promise.all((assets ?? []).map(convertAsset));
   },
 
-  /** Drops the original file name. A photo is also downscaled and loses its EXIF data. */
+  /** Drops the original file name and the metadata, including GPS tags. Downscales a photo. */
   async createPublicCopy(media: PickedMedia): Promise<LocalFile> {
     if (media.type === 'photo') return encodeJpeg(media, 'screen');
-    return { ...media, name: anonymizeFileName(media.name) };
+    const uri = await copyVideoWithoutMetadata(media.uri);
+    return { ...media, uri, name: anonymizeFileName(media.name) };
   },
 
   /** Resolves to null if this device cannot decode `media`. The upload then has no thumbnail. */

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { NativeModules, Platform } from 'react-native';
@@ -5,6 +6,7 @@ import { files } from '../../files';
 import { photos } from '../../photos';
 import { mediaLibrary } from '../library';
 
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),
@@ -26,6 +28,13 @@ const encodedJpeg = {
   bytes: 2048,
 };
 let context;
+
+function createVideoFile(content) {
+  const file = new File(Paths.cache, 'clip.mov');
+  file.create({ overwrite: true });
+  file.write(content);
+  return { ...video, uri: file.uri };
+}
 
 const selectAssets = (...assets) =>
   launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
@@ -92,10 +101,13 @@ describe('createPublicCopy', () => {
   });
 
   test('drops the original name of a video', async () => {
-    expect(await mediaLibrary.createPublicCopy(video)).toMatchObject({
-      uri: video.uri,
-      name: 'file.mov',
-    });
+    const copy = await mediaLibrary.createPublicCopy(createVideoFile('samples'));
+    expect(copy.name).toBe('file.mov');
+  });
+
+  test('erases the metadata of a video', async () => {
+    const copy = await mediaLibrary.createPublicCopy(createVideoFile('\0\0\0\x0budtaGPS'));
+    expect(new File(copy.uri).textSync()).toBe('\0\0\0\x0bfree\0\0\0');
   });
 
   test('releases the native context when decoding fails', async () => {
