@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { replies, takes } from '../callSpec';
 import { email, id, requiredText, sport, text, timeZone } from '../fields';
 import type { Sport } from '../sports';
-import { getInitial } from '../../domain/teams/roster';
+import { getInitial, maxPlayers } from '../../domain/teams/roster';
 import { invitedRoles, type InvitedRole, type RosterEntry } from './records';
 
 export const maxInviteesAtOnce = 100;
@@ -16,6 +16,13 @@ export const teamFields = z.object({
 });
 
 export type TeamFields = z.output<typeof teamFields>;
+
+export const seasonFields = teamFields.pick({ name: true, season: true }).extend({
+  /** The entries of the previous season's roster that are carried over. */
+  playerIds: z.array(id).max(maxPlayers),
+});
+
+export type SeasonFields = z.output<typeof seasonFields>;
 
 export const playerFields = z.object({
   firstName: requiredText(40, 'Enter a first name.'),
@@ -68,6 +75,8 @@ export const teamsCalls = {
   updateTeam: takes(teamFields.extend({ teamId: id })),
   archiveTeam: takes(onTeam),
   reopenTeam: takes(onTeam),
+  /** Creates the team `teamId` as the next season of `sourceTeamId`. */
+  startSeason: takes(seasonFields.extend({ teamId: id, sourceTeamId: id })),
 
   /** Adds a player by name, or changes one. */
   savePlayer: takes(playerFields.extend({ teamId: id, playerId: id })),

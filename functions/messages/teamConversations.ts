@@ -48,14 +48,25 @@ async function syncChildConversations(context: Context, childIds: string[]) {
   }
 }
 
-/** Updates the team's announcements, adult chat and children's conversations from its record. */
-export async function syncTeamConversations(context: Context, teamId: string): Promise<void> {
+async function readCurrentAndRemovedChildIds(teamId: string): Promise<string[]> {
   const [team, announcements] = await Promise.all([
     read(ref('teams', teamId)),
     read(ref('conversations', getAnnouncementsId(teamId))),
   ]);
   // `announcements.childIds` still lists removed players. It is saved last, so a retry finds them.
-  const childIds = unique([team, announcements].flatMap((record) => record?.childIds ?? []));
+  return unique([team, announcements].flatMap((record) => record?.childIds ?? []));
+}
+
+/**
+ * Updates the team's announcements and adult chat from its record, and the direct conversations of
+ * `changedChildIds`, which defaults to every player.
+ */
+export async function syncTeamConversations(
+  context: Context,
+  teamId: string,
+  changedChildIds?: string[],
+): Promise<void> {
+  const childIds = changedChildIds ?? (await readCurrentAndRemovedChildIds(teamId));
   await syncChildConversations(context, childIds);
   await Promise.all([
     syncConversation(context, getTeamChatId(teamId), (tx) => loadTeamSpec(tx, teamId, 'group')),

@@ -19,7 +19,7 @@ import { spendAllowance } from '../core/rateLimit';
 import { collection, db, readAll, readByIds, ref } from '../core/store';
 import { readOwnChild } from '../family/guardianship';
 import { readTeam, requireRunning } from './access';
-import { syncJoinedChildren } from './membership';
+import { syncJoinedChildren, syncMembership } from './membership';
 import { activateChildren } from './activation';
 import { joinStaff } from './staff';
 
@@ -146,7 +146,8 @@ export const acceptInvitation = handler(
       return accepted;
     });
 
-    await syncJoinedChildren(context, team, children);
+    if (invitation.role === 'family') await syncJoinedChildren(context, team, children);
+    else await syncMembership(context, team.id);
     const players = listed(children.map((child) => child.firstName));
     await notify(context, [team.coachId], {
       key: `invitation-accepted/${invitation.tokenHash}`,

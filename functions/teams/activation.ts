@@ -13,6 +13,10 @@ interface JoiningChild {
   child: Child;
   /** The player, added by name, whom the parent says this child is. */
   claimed?: RosterEntry;
+  /** Supplies the last initial and jersey. */
+  previousSeasonEntry?: RosterEntry;
+  /** True if the family did not ask to join this team. */
+  isAddedByCoach?: boolean;
 }
 
 /** What a roster keeps of a child's profile. */
@@ -33,30 +37,37 @@ async function findMatchingEntry(tx: Transaction, entry: RosterEntry) {
   return (await readAll(openInvitations.limit(1), tx)).length === 0 ? match : undefined;
 }
 
-/** The note that the parent keeps on the child's other teams, so that they write it only once. */
-async function findMedicalNote(tx: Transaction, childId: string) {
+/**
+ * Returns the child's note from another team, so that the parent writes it only once. A coach who
+ * adds the child gets only a note that they can already read.
+ */
+async function findMedicalNote(tx: Transaction, team: Team, joining: JoiningChild) {
+  const { child, isAddedByCoach } = joining;
   const running = collection('teams')
-    .where('childIds', 'array-contains', childId)
+    .where('childIds', 'array-contains', child.id)
     .where('archivedAt', '==', null);
-  for (const team of await readAll(running)) {
-    const note = await read(ref(medicalNotesPath(team.id), childId), tx);
+  for (const otherTeam of await readAll(running)) {
+    if (isAddedByCoach && !otherTeam.staffIds.includes(team.coachId)) continue;
+    const note = await read(ref(medicalNotesPath(otherTeam.id), child.id), tx);
     if (note) return note;
   }
   return undefined;
 }
 
-async function planActivation(tx: Transaction, teamId: string, { child, claimed }: JoiningChild) {
+async function planActivation(tx: Transaction, team: Team, joining: JoiningChild) {
+  const { child, claimed, previousSeasonEntry } = joining;
+  const teamId = team.id;
   const [[earlier], copy, note] = await Promise.all([
     readAll(queryChildEntries(child.id).where('teamId', '==', teamId), tx),
     buildRosterCopy(tx, child),
-    findMedicalNote(tx, child.id),
+    findMedicalNote(tx, team, joining),
   ]);
   // A child's profile has no last name. The parent's stands in until the coach corrects it.
   const [, ...parentLastNames] = (copy.guardianNames[child.parentId] ?? '').split(/\s+/);
   const own: RosterEntry = {
     id: `${teamId}_${child.id}`,
-    lastInitial: getInitial(parentLastNames.at(-1) ?? ''),
-    jersey: '',
+    lastInitial: previousSeasonEntry?.lastInitial ?? getInitial(parentLastNames.at(-1) ?? ''),
+    jersey: previousSeasonEntry?.jersey ?? '',
     ...earlier,
     ...copy,
     teamId,
@@ -76,7 +87,7 @@ export async function activateChildren(
 ): Promise<void> {
   requireRunning(team);
   const plans = await Promise.all(
-    joiningChildren.map((joining) => planActivation(tx, team.id, joining)),
+    joiningChildren.map((joining) => planActivation(tx, team, joining)),
   );
   const addedCount = plans.filter((plan) => !plan.isOnTeam && !plan.named).length;
   await requireRosterCapacity(tx, team.id, addedCount);

@@ -14,7 +14,7 @@ import {
   removePlayer,
   savePlayer,
 } from './rosterHandlers';
-import { archiveTeam, createTeam, reopenTeam, updateTeam } from './teamHandlers';
+import { archiveTeam, createTeam, reopenTeam, startSeason, updateTeam } from './teamHandlers';
 
 export const teamsArea = {
   handlers: {
@@ -22,6 +22,7 @@ export const teamsArea = {
     updateTeam,
     archiveTeam,
     reopenTeam,
+    startSeason,
     savePlayer,
     addChildToTeam,
     removePlayer,

@@ -14,10 +14,21 @@ import { activateChildren, buildRosterCopy } from './activation';
 import { emptyFamilyFields } from './players';
 import { queryChildEntries, queryPlayers } from './queries';
 import { pruneSchedule } from './schedule/prune';
+import { deleteTeamNotices } from './teamNotices';
 
-/** Updates the conversations and future events of `teamId` to its current members. Idempotent. */
-export async function syncMembership(context: Context, teamId: string): Promise<void> {
-  await Promise.all([syncTeamConversations(context, teamId), pruneSchedule(context, teamId)]);
+/**
+ * Updates the conversations and future events of `teamId` to its current members. Idempotent.
+ * Omit `changedChildIds` after a staff change, which affects every player's conversations.
+ */
+export async function syncMembership(
+  context: Context,
+  teamId: string,
+  changedChildIds?: string[],
+): Promise<void> {
+  await Promise.all([
+    syncTeamConversations(context, teamId, changedChildIds),
+    pruneSchedule(context, teamId),
+  ]);
 }
 
 /** Records the families of `children` as the coach's clients, then runs `syncMembership`. */
@@ -26,23 +37,25 @@ export async function syncJoinedChildren(
   team: Team,
   children: readonly Child[],
 ): Promise<void> {
-  for (const { id, parentId } of team.archivedAt ? [] : children) {
-    await recordClient(context, { proId: team.coachId, parentId, childIds: [id] });
-  }
-  await syncMembership(context, team.id);
+  const recordFamily = ({ id, parentId }: Child) =>
+    recordClient(context, { proId: team.coachId, parentId, childIds: [id] });
+  if (!team.archivedAt) await Promise.all(children.map(recordFamily));
+  const childIds = children.map(({ id }) => id);
+  await syncMembership(context, team.id, childIds);
 }
 
 export async function joinRoster(
   context: Context,
   teamId: string,
   { id: childId }: Pick<Child, 'id'>,
+  { isAddedByCoach = false } = {},
 ): Promise<void> {
   const joined = await db.runTransaction(async (tx) => {
     const team = await readTeam(teamId, tx);
     // Read again, so that a guardian who was just removed is not let in.
     const child = await read(ref('children', childId), tx);
     if (!child) throw notFound('child');
-    await activateChildren(tx, team, [{ child }]);
+    await activateChildren(tx, team, [{ child, isAddedByCoach }]);
     return { team, child };
   });
   await syncJoinedChildren(context, joined.team, [joined.child]);
@@ -62,6 +75,10 @@ async function getRemainingGuardianIds(tx: Transaction, team: Team, entry: Roste
   );
 }
 
+/** Returns the users who lose access to `team` when its guardians become `guardianIds`. */
+const getDepartingIds = (team: Team, guardianIds: string[]): string[] =>
+  team.guardianIds.filter((id) => !guardianIds.includes(id) && !team.staffIds.includes(id));
+
 async function readActiveEntry(tx: Transaction, teamId: string, childId: string) {
   const [entry] = await readAll(queryChildEntries(childId).where('teamId', '==', teamId), tx);
   return entry?.status === 'active' ? entry : undefined;
@@ -72,17 +89,21 @@ export async function leaveRoster(
   teamId: string,
   childId: string,
 ): Promise<void> {
-  await db.runTransaction(async (tx) => {
+  const departedIds = await db.runTransaction(async (tx) => {
     const team = await readTeam(teamId, tx);
     const entry = await readActiveEntry(tx, teamId, childId);
-    if (!entry) return;
+    if (!entry) return [];
     const guardianIds = await getRemainingGuardianIds(tx, team, entry);
     const childIds = team.childIds.filter((id) => id !== childId);
     tx.update(ref('teams', teamId), { guardianIds, childIds });
     tx.update(ref('rosters', entry.id), { ...emptyFamilyFields, status: 'removed' });
     tx.delete(ref(medicalNotesPath(teamId), childId));
+    return getDepartingIds(team, guardianIds);
   });
-  await syncMembership(context, teamId);
+  await Promise.all([
+    syncMembership(context, teamId, [childId]),
+    deleteTeamNotices(teamId, departedIds),
+  ]);
 }
 
 /** True if the owning parent changed, or `contactName` contains a removed guardian's name. */
@@ -108,15 +129,17 @@ export async function refreshRosterEntry(
     ]);
     if (!entry || !child) return undefined;
     const copy = await buildRosterCopy(tx, child);
-    if (!isDeepStrictEqual(entry, { ...entry, ...copy })) {
-      const others = await getRemainingGuardianIds(tx, team, entry);
-      tx.update(ref('teams', teamId), { guardianIds: unique([...others, ...child.guardianIds]) });
-      tx.update(ref('rosters', entry.id), copy);
-      if (note && isContactRemoved(note.contactName, entry, child)) {
-        tx.update(noteRef, { contactName: '', contactPhone: '' });
-      }
+    if (isDeepStrictEqual(entry, { ...entry, ...copy })) return { team, child, departedIds: [] };
+    const others = await getRemainingGuardianIds(tx, team, entry);
+    const guardianIds = unique([...others, ...child.guardianIds]);
+    tx.update(ref('teams', teamId), { guardianIds });
+    tx.update(ref('rosters', entry.id), copy);
+    if (note && isContactRemoved(note.contactName, entry, child)) {
+      tx.update(noteRef, { contactName: '', contactPhone: '' });
     }
-    return { team, child };
+    return { team, child, departedIds: getDepartingIds(team, guardianIds) };
   });
-  if (current) await syncJoinedChildren(context, current.team, [current.child]);
+  if (!current) return;
+  await deleteTeamNotices(teamId, current.departedIds);
+  await syncJoinedChildren(context, current.team, [current.child]);
 }

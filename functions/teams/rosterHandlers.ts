@@ -2,14 +2,11 @@ import { adultRoles } from '../../data/account/records';
 import type { Child } from '../../data/family/records';
 import { pathTo } from '../../data/links';
 import { Refusal } from '../../data/refusal';
-import type { Team } from '../../data/teams/records';
 import { unansweredStatuses } from '../../domain/teams/invitations';
 import { registrantStatuses } from '../../domain/teams/roster';
-import { dayIn } from '../../domain/time';
 import { requireGoodStanding } from '../account/standing';
 import type { CallContext } from '../core/context';
 import { handler } from '../core/handler';
-import { notify, type NoticeDraft } from '../core/notify';
 import { collection, db, notFound, read, readAll, ref } from '../core/store';
 import { endTeamRegistrations } from '../discover/programs/rosterRemoval';
 import { readChildAsParent } from '../family/guardianship';
@@ -18,21 +15,10 @@ import { joinRoster, leaveRoster } from './membership';
 import { savePlayers } from './players';
 import { queryInvitations, queryChildEntries } from './queries';
 import { leaveStaff } from './staff';
+import { notifyOthers, notifyPlayerAdded } from './teamNotices';
 
 const limit = { perHour: 600 };
 const coaches = { roles: ['coach'], limit } as const;
-
-/** Tells others of a change at most once a day, so that a retry is silent. */
-function notifyOthers(
-  context: CallContext,
-  team: Team,
-  userIds: string[],
-  notice: Omit<NoticeDraft, 'topic'>,
-) {
-  const key = `${notice.key}/${team.id}/${dayIn(context.now, team.timeZone)}`;
-  const others = userIds.filter((id) => id !== context.caller.id);
-  return notify(context, others, { ...notice, key, topic: 'teams' });
-}
 
 export const savePlayer = handler(
   'savePlayer',
@@ -59,14 +45,8 @@ export const addChildToTeam = handler('addChildToTeam', coaches, async (context,
   const team = requireRunning(await requireCoach(context, input.teamId));
   await requireGoodStanding(context);
   const child = await readRegistrant(context, input.childId);
-  await joinRoster(context, team.id, child);
-  await notifyOthers(context, team, child.guardianIds, {
-    key: `player-added/${child.id}`,
-    title: `${child.firstName} is on ${team.name}`,
-    body: 'See the schedule, and add an emergency contact.',
-    path: pathTo('Team', team.id),
-    aboutIds: [child.id],
-  });
+  await joinRoster(context, team.id, child, { isAddedByCoach: true });
+  await notifyPlayerAdded(context, team, child);
 });
 
 /**

@@ -1,5 +1,6 @@
 import { pathTo } from '../../data/links';
 import { medicalNotesPath, type Team } from '../../data/teams/records';
+import { counted } from '../../domain/words';
 import type { Context } from '../core/context';
 import { notify } from '../core/notify';
 import { db, ref } from '../core/store';
@@ -13,9 +14,16 @@ const getMemberIdsExceptCoach = (team: Team): string[] =>
   [...team.staffIds, ...team.guardianIds].filter((id) => id !== team.coachId);
 
 /** Updates the listing and conversations of `teamId` from the team record. Idempotent. */
-export async function syncTeamCopies(context: Context, teamId: string): Promise<void> {
+export async function syncTeamCopies(
+  context: Context,
+  teamId: string,
+  { changedChildIds }: { changedChildIds?: string[] } = {},
+): Promise<void> {
   const team = await readTeam(teamId);
-  await Promise.all([saveTeamListing(context, team), syncTeamConversations(context, teamId)]);
+  await Promise.all([
+    saveTeamListing(context, team),
+    syncTeamConversations(context, teamId, changedChildIds),
+  ]);
 }
 
 /** Revokes invitations, cancels future events and deletes medical notes. History stays readable. */
@@ -25,18 +33,20 @@ export async function archiveSeason(context: Context, team: Team): Promise<void>
     tx.update(ref('teams', team.id), { archivedAt: at });
     return at;
   });
-  await Promise.all([
-    revokeAllInvitations(team.id),
+  const [cancelledCount] = await Promise.all([
     cancelFutureEvents(context, team.id),
+    revokeAllInvitations(team.id),
     db.recursiveDelete(db.collection(medicalNotesPath(team.id))),
     syncTeamCopies(context, team.id),
   ]);
+  const cancellation =
+    cancelledCount > 0 ? `${counted(cancelledCount, 'upcoming event')} won’t take place. ` : '';
   await notify(context, getMemberIdsExceptCoach(team), {
     key: `team-archived/${team.id}/${archivedAt.toISOString()}`,
     topic: 'teams',
     title: `The season is over for ${team.name}`,
-    body: 'You can still read its results and announcements.',
+    body: `${cancellation}You can still read its results and announcements.`,
     path: pathTo('Team', team.id),
-    aboutIds: [],
+    aboutIds: [team.id],
   });
 }

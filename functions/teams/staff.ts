@@ -6,6 +6,7 @@ import type { Context } from '../core/context';
 import { db, ref } from '../core/store';
 import { readTeam } from './access';
 import { syncMembership } from './membership';
+import { deleteTeamNotices } from './teamNotices';
 
 const maxAssistants = 10;
 
@@ -23,12 +24,13 @@ export function joinStaff(tx: Transaction, team: Team, assistant: User): void {
 }
 
 export async function leaveStaff(context: Context, teamId: string, userId: string): Promise<void> {
-  await db.runTransaction(async (tx) => {
-    const { staffIds, staffNames } = await readTeam(teamId, tx);
+  const departedIds = await db.runTransaction(async (tx) => {
+    const { staffIds, staffNames, guardianIds } = await readTeam(teamId, tx);
     tx.update(ref('teams', teamId), {
       staffIds: staffIds.filter((id) => id !== userId),
       staffNames: Object.fromEntries(Object.entries(staffNames).filter(([id]) => id !== userId)),
     });
+    return guardianIds.includes(userId) ? [] : [userId];
   });
-  await syncMembership(context, teamId);
+  await Promise.all([syncMembership(context, teamId), deleteTeamNotices(teamId, departedIds)]);
 }

@@ -1,9 +1,12 @@
-import { Refusal } from '../../data/refusal';
 import type { Transaction } from 'firebase-admin/firestore';
-import { requireNotBarred } from '../account/standing';
+import { Refusal } from '../../data/refusal';
+import type { TeamFields } from '../../data/teams/calls';
+import { requireGoodStanding, requireNotBarred } from '../account/standing';
+import type { CallContext } from '../core/context';
 import { handler } from '../core/handler';
 import { db, notFound, read, ref } from '../core/store';
-import { requireCoach, requireRunning } from './access';
+import { readTeam, requireCoach, requireRunning } from './access';
+import { copyRoster } from './copyRoster';
 import { queryStaffedTeams } from './queries';
 import { syncTeamCopies, archiveSeason } from './seasons';
 
@@ -18,10 +21,9 @@ async function requireTeamQuota(tx: Transaction, coachId: string): Promise<void>
   }
 }
 
-/** A coach may set a team up while their check is pending; inviting waits until it is clear. */
-export const createTeam = handler('createTeam', coaches, async (context, { teamId, ...fields }) => {
+/** Creates `teamId`, with its listing and conversations, unless the caller already has. */
+async function insertTeam(context: CallContext, teamId: string, fields: TeamFields) {
   const { caller, now } = context;
-  await requireNotBarred(context);
   await db.runTransaction(async (tx) => {
     const existing = await read(ref('teams', teamId), tx);
     if (existing?.coachId === caller.id) return;
@@ -40,13 +42,30 @@ export const createTeam = handler('createTeam', coaches, async (context, { teamI
       archivedAt: null,
     });
   });
-  await syncTeamCopies(context, teamId);
+  await syncTeamCopies(context, teamId, { changedChildIds: [] });
+}
+
+/** A coach may set a team up while their check is pending; inviting waits until it is clear. */
+export const createTeam = handler('createTeam', coaches, async (context, { teamId, ...fields }) => {
+  await requireNotBarred(context);
+  await insertTeam(context, teamId, fields);
 });
+
+export const startSeason = handler(
+  'startSeason',
+  { roles: ['coach'], limit: { perHour: 60 } },
+  async (context, { teamId, sourceTeamId, playerIds, name, season }) => {
+    const { sport, timeZone } = await requireCoach(context, sourceTeamId);
+    await requireGoodStanding(context);
+    await insertTeam(context, teamId, { name, season, sport, timeZone });
+    await copyRoster(context, await readTeam(teamId), sourceTeamId, playerIds);
+  },
+);
 
 export const updateTeam = handler('updateTeam', coaches, async (context, { teamId, ...fields }) => {
   requireRunning(await requireCoach(context, teamId));
   await ref('teams', teamId).update(fields);
-  await syncTeamCopies(context, teamId);
+  await syncTeamCopies(context, teamId, { changedChildIds: [] });
 });
 
 export const archiveTeam = handler('archiveTeam', coaches, async (context, { teamId }) =>

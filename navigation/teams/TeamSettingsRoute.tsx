@@ -1,5 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
@@ -42,12 +43,12 @@ function TeamSettings({ membership }: { membership: TeamMembership }) {
     <TeamSettingsScreen
       team={team}
       teamItems={canManage ? [editItem, ...staffItems] : staffItems}
-      seasonItem={useSeasonItem(membership)}
+      seasonItems={useSeasonItems(membership)}
     />
   );
 }
 
-function useSeasonItem({ team, role }: TeamMembership): MenuItem {
+function useSeasonItems({ team, role }: TeamMembership): MenuItem[] {
   const navigation = useAppNavigation();
   const { confirm, toast } = useFeedback();
   const { user } = useAccount();
@@ -85,10 +86,22 @@ function useSeasonItem({ team, role }: TeamMembership): MenuItem {
   }
 
   if (role !== 'coach') {
-    return { icon: LogOut, title: 'Stop coaching this team', danger: true, onPress: leaveStaff };
+    return [{ icon: LogOut, title: 'Stop coaching this team', danger: true, onPress: leaveStaff }];
   }
+  const newSeasonItem = {
+    icon: CalendarPlus,
+    title: 'Start a new season',
+    detail: 'Bring the returning players along',
+    onPress: () => navigation.navigate('NewSeason', { sourceTeamId: teamId }),
+  };
   if (team.archivedAt) {
-    return { icon: ArchiveRestore, title: 'Reopen this season', onPress: reopenSeason };
+    return [
+      newSeasonItem,
+      { icon: ArchiveRestore, title: 'Reopen this season', onPress: reopenSeason },
+    ];
   }
-  return { icon: Archive, title: 'Archive this season', danger: true, onPress: archiveSeason };
+  return [
+    newSeasonItem,
+    { icon: Archive, title: 'Archive this season', danger: true, onPress: archiveSeason },
+  ];
 }

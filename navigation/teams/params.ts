@@ -4,6 +4,7 @@ import type { TeamTab } from '../../data/teams/tabs';
 export interface TeamsParams {
   Team: { teamId: string; tab?: TeamTab };
   NewTeam: undefined;
+  NewSeason: { sourceTeamId: string };
   EditTeam: { teamId: string };
   TeamSettings: { teamId: string };
   TeamStaff: { teamId: string };

@@ -10,7 +10,7 @@ import {
   MedicalNoteRoute,
 } from './playerFormRoutes';
 import { PlayerRoute } from './PlayerRoute';
-import { EditTeamRoute, NewTeamRoute } from './teamFormRoutes';
+import { EditTeamRoute, NewSeasonRoute, NewTeamRoute } from './teamFormRoutes';
 import { TeamInvitationRoute } from './TeamInvitationRoute';
 import { PastSeasonsRoute, TeamsRoute } from './teamListRoutes';
 import { TeamRoute } from './TeamRoute';
@@ -20,6 +20,7 @@ import { TeamStaffRoute } from './TeamStaffRoute';
 export const teamsRoutes: Routes<TeamsParams> = {
   Team: { component: TeamRoute, audience: [...adultRoles, 'child'] },
   NewTeam: { component: NewTeamRoute, audience: ['coach'] },
+  NewSeason: { component: NewSeasonRoute, audience: ['coach'] },
   EditTeam: { component: EditTeamRoute, audience: ['coach'] },
   TeamSettings: { component: TeamSettingsRoute, audience: ['coach'] },
   TeamStaff: { component: TeamStaffRoute, audience: ['coach'] },

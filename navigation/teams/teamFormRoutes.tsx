@@ -1,12 +1,16 @@
 import { call } from '../../api/call';
-import { AwaitRecord } from '../../components';
+import { AwaitRecord, useFeedback } from '../../components';
+import { allLoaded, mapLoadable } from '../../data/loadable';
 import { suggestSeasonName } from '../../domain/teams/season';
 import { usePro } from '../../hooks/account/useAccount';
+import { useRoster } from '../../hooks/teams/useRoster';
 import { useTeam } from '../../hooks/teams/useTeam';
 import { useDraftId } from '../../hooks/useDraftId';
 import { useNow } from '../../hooks/useNow';
+import { NewSeasonScreen } from '../../screens/teams/NewSeasonScreen';
 import { TeamFormScreen } from '../../screens/teams/TeamFormScreen';
 import type { RouteProps } from '../types';
+import { StandingBanner } from './StandingBanner';
 
 export function NewTeamRoute({ navigation }: RouteProps<'NewTeam'>) {
   const teamId = useDraftId();
@@ -21,6 +25,34 @@ export function NewTeamRoute({ navigation }: RouteProps<'NewTeam'>) {
         navigation.replace('Team', { teamId });
       }}
     />
+  );
+}
+
+export function NewSeasonRoute({ navigation, route }: RouteProps<'NewSeason'>) {
+  const { sourceTeamId } = route.params;
+  const { toast } = useFeedback();
+  const teamId = useDraftId();
+  const now = useNow();
+  const state = mapLoadable(
+    allLoaded({ team: useTeam(sourceTeamId), roster: useRoster(sourceTeamId) }),
+    ({ team, roster }) => team && { team, roster },
+  );
+  return (
+    <AwaitRecord title="New season" state={state}>
+      {({ team, roster }) => (
+        <NewSeasonScreen
+          sourceTeam={team}
+          roster={roster}
+          now={now}
+          standingBanner={<StandingBanner />}
+          onSave={async (fields) => {
+            await call('startSeason', { teamId, sourceTeamId, ...fields });
+            toast('The new season is ready');
+            navigation.popTo('Team', { teamId });
+          }}
+        />
+      )}
+    </AwaitRecord>
   );
 }
 

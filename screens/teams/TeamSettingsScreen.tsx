@@ -7,15 +7,15 @@ import { timeZoneLabels } from '../../data/timeZones';
 interface TeamSettingsScreenProps {
   team: Team;
   teamItems: MenuItem[];
-  seasonItem: MenuItem;
+  seasonItems: MenuItem[];
 }
 
-export function TeamSettingsScreen({ team, teamItems, seasonItem }: TeamSettingsScreenProps) {
+export function TeamSettingsScreen({ team, teamItems, seasonItems }: TeamSettingsScreenProps) {
   return (
     <Screen title="Team settings">
       <TeamBanner team={team} details={[`${timeZoneLabels[team.timeZone]} time`]} />
       <Menu title="Team" items={teamItems} />
-      <Menu title="Season" items={[seasonItem]} />
+      <Menu title="Season" items={seasonItems} />
     </Screen>
   );
 }

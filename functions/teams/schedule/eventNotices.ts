@@ -20,7 +20,7 @@ export const notifyTeam = (
   notify(
     context,
     [...team.guardianIds, ...team.staffIds].filter((uid) => uid !== context.caller?.id),
-    { ...notice, topic: 'teams', title: `${team.name}: ${title}`, aboutIds: [] },
+    { ...notice, topic: 'teams', title: `${team.name}: ${title}`, aboutIds: [team.id] },
   );
 
 /** Sends one notice for all of `events` that have not ended. */
@@ -57,5 +57,6 @@ export const notifyParticipants = (
       topic: 'teams',
       body: formatEventSummary(event),
       path: pathTo('Event', event.id),
+      aboutIds: [...notice.aboutIds, event.teamId],
     },
   );

@@ -1,12 +1,10 @@
 /** Updates a team's events after its membership changes or its season ends. */
-import { pathTo } from '../../../data/links';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { isOpen, filterInvolvement } from '../../../domain/teams/schedule/involvement';
+import { getResult } from '../../../domain/teams/schedule/results';
 import { applyCancellation } from '../../../domain/teams/schedule/revisions';
-import { counted } from '../../../domain/words';
 import type { Context } from '../../core/context';
 import { collection, db, read, readAll, readByIds, ref } from '../../core/store';
-import { notifyTeam } from './eventNotices';
 import { queryTeamEvents, transitionEvents, updateInvolvement } from './eventStore';
 import { notifyRideWithdrawn } from './rideNotices';
 
@@ -56,16 +54,14 @@ export async function pruneSchedule(context: Context, teamId: string): Promise<v
   await linkJoinedPlayers(teamId);
 }
 
-/** Cancels every event that has not ended, with one notice to the team. */
-export async function cancelFutureEvents(context: Context, teamId: string): Promise<void> {
-  const team = await read(ref('teams', teamId));
-  const events = await readAll(queryUpcomingEvents(teamId, context.now));
-  const [first, ...rest] = await transitionEvents(events, (event) => applyCancellation(event, ''));
-  if (!team || !first) return;
-  await notifyTeam(context, team, {
-    key: `schedule-ended/${first.id}/${first.sequence}`,
-    title: 'schedule cancelled',
-    body: `The season has ended, so ${counted(rest.length + 1, 'event')} won’t take place.`,
-    path: pathTo('Team', teamId),
-  });
+/**
+ * Cancels the events that have not ended, and returns their count. A game with a result is over,
+ * even before its scheduled `end`.
+ */
+export async function cancelFutureEvents({ now }: Context, teamId: string): Promise<number> {
+  const events = await readAll(queryUpcomingEvents(teamId, now));
+  const cancelledEvents = await transitionEvents(events, (event) =>
+    getResult(event) ? event : applyCancellation(event, ''),
+  );
+  return cancelledEvents.length;
 }

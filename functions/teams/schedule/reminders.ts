@@ -34,7 +34,7 @@ export const nudgeUnanswered = handler(
       title: `${team.name}: is your player going?`,
       body: `${formatEventSummary(event)}. Your coach is waiting for an answer.`,
       path: pathTo('Event', eventId),
-      aboutIds: [],
+      aboutIds: [team.id],
     });
   },
 );
@@ -58,7 +58,7 @@ export const sendEventReminders = sweep({
         .filter(Boolean)
         .join(' · '),
       path: pathTo('Event', event.id),
-      aboutIds: [],
+      aboutIds: [team.id],
     });
   },
 });

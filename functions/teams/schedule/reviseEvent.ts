@@ -1,6 +1,7 @@
 import { pathTo } from '../../../data/links';
 import { Refusal } from '../../../data/refusal';
 import type { Scope } from '../../../data/teams/schedule/calls';
+import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { canDeleteEvent } from '../../../domain/teams/schedule/involvement';
 import { canRecordResult, formatResult } from '../../../domain/teams/schedule/results';
 import {
@@ -24,19 +25,17 @@ import { queryTeamEvents, transitionEvents } from './eventStore';
 const callOptions = { roles: staffRoles, limit: { perHour: 200 } };
 const resultNoticeWindowMs = 2 * dayMs;
 
-/** Returns the event `eventId`, then the later events of its series when `scope` is `following`. */
-async function readEventsInScope(eventId: string, scope: Scope) {
-  const event = await read(ref('events', eventId));
-  if (!event) throw notFound('event');
+/** Returns `event`, then the later events of its series when `scope` is `following`. */
+async function readEventsInScope(event: TeamEvent, scope: Scope) {
   if (scope === 'one' || !event.seriesId) return [event] as const;
   const series = queryTeamEvents(event.teamId).where('seriesId', '==', event.seriesId);
   return [event, ...(await readAll(series.where('start', '>', event.start)))] as const;
 }
 
 export const updateEvent = handler('updateEvent', callOptions, async (context, input) => {
-  const { team } = await requireStaffEvent(context, input.eventId);
+  const { event: targetEvent, team } = await requireStaffEvent(context, input.eventId);
   await requireCanEditSchedule(context, team);
-  const events = await readEventsInScope(input.eventId, input.scope);
+  const events = await readEventsInScope(targetEvent, input.scope);
   const changedEvents = await transitionEvents(events, (event, _, [selectedEvent]) => {
     if (selectedEvent?.id !== input.eventId) throw notFound('event');
     const editedFields = toEventFields(toEventDetails(input.event, selectedEvent.timeZone));
@@ -54,8 +53,8 @@ export const updateEvent = handler('updateEvent', callOptions, async (context, i
 });
 
 export const cancelEvent = handler('cancelEvent', callOptions, async (context, input) => {
-  const { team } = await requireStaffEvent(context, input.eventId);
-  const events = await readEventsInScope(input.eventId, input.scope);
+  const { event: targetEvent, team } = await requireStaffEvent(context, input.eventId);
+  const events = await readEventsInScope(targetEvent, input.scope);
   const changedEvents = await transitionEvents(events, (event) =>
     applyCancellation(event, input.reason),
   );
@@ -71,8 +70,8 @@ export const restoreEvent = handler('restoreEvent', callOptions, async (context,
 
 export const deleteEvent = handler('deleteEvent', callOptions, async (context, input) => {
   if (!(await read(ref('events', input.eventId)))) return;
-  const { team } = await requireStaffEvent(context, input.eventId);
-  const events = await readEventsInScope(input.eventId, input.scope);
+  const { event: targetEvent, team } = await requireStaffEvent(context, input.eventId);
+  const events = await readEventsInScope(targetEvent, input.scope);
   if (!events.every((event) => canDeleteEvent(event, team, context.now))) {
     throw new Refusal('event-open', 'Cancel upcoming events first, so that families are told.');
   }

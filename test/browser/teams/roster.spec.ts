@@ -68,6 +68,18 @@ test('a coach adds a registrant and assigns a jersey', async ({ open }) => {
   await expect(coach.control('img', 'Jersey 07')).toBeVisible();
 });
 
+test('a coach starts a new season with the returning players', async ({ open }) => {
+  const coach = await open(team.coach, { path });
+  await coach.tap('Team settings');
+  await coach.tap('Start a new season');
+  await coach.fill({ 'Team name': 'Thunderbirds U11', Season: 'Indoor' });
+  await coach.choose('Maximiliano V.');
+  await coach.audit('new-season');
+  await coach.tap('Start season');
+  await coach.expectText('Soccer · Indoor', 'Robin L.');
+  await coach.expectNoText('Maximiliano');
+});
+
 test('a child’s team page follows their permissions', async ({ open }) => {
   const [robin] = await Promise.all([
     newChildLogin(family.childId, { calendar: true, msgCoaches: true, msgTeammates: true }),

@@ -2,6 +2,12 @@ import { readMail } from '../../../dev/functions/mailbox';
 import { collection, readAll } from '../../../functions/core/store';
 import { newPro } from '../../support/people';
 
+export const medicalNote = {
+  contactName: 'Pat Lee',
+  contactPhone: '+15125550134',
+  allergies: 'Peanuts',
+};
+
 export const createCoach = (profile = {}) => newPro('coach', { name: 'Casey Reed', ...profile });
 
 export const readRoster = (team) => readAll(collection('rosters').where('teamId', '==', team.id));

@@ -4,9 +4,10 @@ import { range } from '../../../domain/lists';
 import { ref } from '../../../functions/core/store';
 import { savePlayers } from '../../../functions/teams/players';
 import { expectRefusal, readStored } from '../../support/backend';
+import { getDayFromToday } from '../../support/dates';
 import { newProgram, registerChild } from '../../support/discover';
 import { addChild, freshEmail, freshId, newParent } from '../../support/people';
-import { addEvent } from '../../support/schedule';
+import { addEvent, buildGameFields } from '../../support/schedule';
 import {
   addNamedPlayer,
   freshToken,
@@ -15,9 +16,13 @@ import {
   newTeam,
   removeFromTeam,
 } from '../../support/teams';
-import { createCoach, readInvitations, readNoticeTitles, readRoster } from './fixtures';
-
-const medicalNote = { contactName: 'Pat Lee', contactPhone: '+15125550134', allergies: 'Peanuts' };
+import {
+  createCoach,
+  medicalNote,
+  readInvitations,
+  readNoticeTitles,
+  readRoster,
+} from './fixtures';
 
 let coach, otherCoach, parent, childId, siblingId, team;
 
@@ -63,6 +68,16 @@ describe('adding players', () => {
     expect(await readRoster(team)).toMatchObject([{ childId, status: 'active' }]);
   });
 
+  test('adding a registrant does not reveal the medical note on another coach’s team', async () => {
+    const registrantId = await addChild(parent, { firstName: 'Wren' });
+    const otherTeam = await newTeam({ coach: otherCoach });
+    await joinTeam(otherTeam, parent, [registrantId]);
+    await ref(medicalNotesPath(otherTeam.id), registrantId).set(medicalNote);
+    await registerChild(parent, await newProgram(coach), registrantId);
+    await coach.call('addChildToTeam', { teamId: team.id, childId: registrantId });
+    expect(await readStored(medicalNotesPath(team.id), registrantId)).toBeUndefined();
+  });
+
   test('refuses a child who never registered with the coach', async () => {
     const input = { teamId: team.id, childId: siblingId };
     await expectRefusal('not-found', coach.call('addChildToTeam', input));
@@ -84,6 +99,15 @@ describe('removing players', () => {
     for (const conversationId of [getTeamChatId(team.id), getAnnouncementsId(team.id)]) {
       expect((await readStored('conversations', conversationId)).memberIds).toEqual([coach.uid]);
     }
+  });
+
+  test('deletes the family’s notices about the team’s events', async () => {
+    await joinTeam(team, parent, [childId]);
+    const eventId = freshId();
+    await coach.call('createEvent', { eventId, teamId: team.id, event: buildGameFields() });
+    expect(await readNoticeTitles(parent, `/event/${eventId}`)).toHaveLength(1);
+    await removeFromTeam(team, childId);
+    expect(await readNoticeTitles(parent, `/event/${eventId}`)).toEqual([]);
   });
 
   test('keeps the guardian while a sibling remains', async () => {
@@ -169,7 +193,7 @@ describe('calls reserved for the head coach', () => {
 });
 
 describe('an archived season', () => {
-  let eventId;
+  let eventId, playedEventId;
 
   beforeAll(async () => {
     await createTeam();
@@ -177,7 +201,19 @@ describe('an archived season', () => {
     await ref(medicalNotesPath(team.id), childId).set(medicalNote);
     await invite(team, freshEmail());
     eventId = await addEvent(coach, team.id);
+    const untilTomorrow = { day: getDayFromToday(-1), lastDay: getDayFromToday(1) };
+    playedEventId = await addEvent(coach, team.id, untilTomorrow);
+    await coach.call('recordResult', { eventId: playedEventId, result: { us: 3, them: 1 } });
     await coach.call('archiveTeam', { teamId: team.id });
+  });
+
+  test('keeps a game whose result was recorded before its scheduled end', async () => {
+    expect(await readStored('events', playedEventId)).toMatchObject({ status: 'scheduled' });
+  });
+
+  test('sends its families one notice', async () => {
+    const titles = await readNoticeTitles(parent, `/team/${team.id}`);
+    expect(titles).toEqual(['The season is over for Maple Foxes']);
   });
 
   test('has its future events cancelled', async () => {
