@@ -1,5 +1,8 @@
 import { folded } from './words';
 
+/** Replaces the name of a deleted account on the records that other people keep. */
+export const erasedName = 'Former member';
+
 const word = /[\p{L}\p{M}\p{N}]{2,}/gu;
 
 /** What someone wrote, with each word of an erased person's name blanked out. */

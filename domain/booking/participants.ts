@@ -1,11 +1,10 @@
 /** Transitions for when a child or user on a booking is changed or erased. */
 import type { Booking } from '../../data/booking/records';
 import type { Child } from '../../data/family/records';
+import { erasedName } from '../withoutName';
 import { applyCancellation } from './transitions';
 import { getSharedGuardianIds } from './sides';
 import { isOpenAt } from './status';
-
-const erasedName = 'Deleted user';
 
 export const cancelIfOpen = (...transition: Parameters<typeof applyCancellation>): Booking => {
   const [booking, , now] = transition;

@@ -2,13 +2,13 @@
 import type { Conversation, Message } from '../../data/messages/records';
 import { dayIn } from '../time';
 import { formatDay, formatRelativeDay, formatTime } from '../timeLabels';
+import { erasedName } from '../withoutName';
 import { counted, firstNameOf, listed } from '../words';
 import { listCounterparts } from './members';
 
 export const removedMessageText = 'This message was removed';
 export const blockedMessageText = 'Message from someone you blocked';
 
-const formerMemberName = 'Former member';
 const maxExcerptLength = 140;
 
 type MessageContent = Pick<Message, 'body' | 'mediaUrl'>;
@@ -17,7 +17,7 @@ export function formatTitle(conversation: Conversation, viewerId: string): strin
   const { kind, title } = conversation;
   if (kind === 'group' || kind === 'announcement') return title;
   const names = listCounterparts(conversation, viewerId).map(({ name }) => name);
-  return listed(names) || formerMemberName;
+  return listed(names) || erasedName;
 }
 
 /** Describes the conversation's kind. Empty for a direct conversation between adults. */
@@ -37,7 +37,7 @@ export function formatSubtitle({
 }
 
 export const getSenderName = ({ members }: Conversation, senderId: string | null): string =>
-  senderId === null ? 'Pinnie' : (members[senderId]?.name ?? formerMemberName);
+  senderId === null ? 'Pinnie' : (members[senderId]?.name ?? erasedName);
 
 export const isRemoved = ({ body, mediaUrl }: MessageContent): boolean => !body && !mediaUrl;
 

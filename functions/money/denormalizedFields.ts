@@ -9,14 +9,12 @@ import { getChildFields, getInvoiceGuardianIds } from '../../domain/money/family
 import { isUnpaid } from '../../domain/money/invoice';
 import { resolvePayMethods } from '../../domain/money/methods';
 import { forceCancelInvoice } from '../../domain/money/transitions';
-import { withoutName } from '../../domain/withoutName';
+import { erasedName, withoutName } from '../../domain/withoutName';
 import { readPro } from '../account/standing';
 import type { Context } from '../core/context';
 import { readByIds } from '../core/store';
 import { updateInvoice } from './invoiceStore';
 import { transitionInvoice } from './transitionInvoice';
-
-const erasedName = 'Former member';
 
 const applyProTerms = (invoice: Invoice, pro: ProProfile): Invoice => ({
   ...invoice,

@@ -39,7 +39,7 @@ test('erasing the last child cancels the booking', () => {
 test('erasing the requester cancels and anonymizes the booking', () => {
   expect(removeUser(request, 'pat', now)).toMatchObject({
     status: 'cancelled',
-    parentName: 'Deleted user',
+    parentName: 'Former member',
     note: '',
     guardianIds: ['sam'],
   });

@@ -2,11 +2,9 @@
 import type { Report } from '../../../data/admin/reports/records';
 import type { Child } from '../../../data/family/records';
 import { getLoginIds } from '../../../domain/family/login';
-import { withoutName } from '../../../domain/withoutName';
+import { erasedName, withoutName } from '../../../domain/withoutName';
 import type { Lifecycle } from '../../core/lifecycle';
 import { collection, pagesOf, readAll, ref } from '../../core/store';
-
-const deletedUserName = 'Deleted user';
 
 interface ErasedPerson {
   name: string;
@@ -15,7 +13,7 @@ interface ErasedPerson {
 
 function redactReport(report: Report, { name, userIds }: ErasedPerson) {
   const redactAuthor = (userId: string, authorName: string) =>
-    userIds.includes(userId) ? deletedUserName : authorName;
+    userIds.includes(userId) ? erasedName : authorName;
   return {
     reporterName: redactAuthor(report.reporterId, report.reporterName),
     accusedName: redactAuthor(report.accusedId, report.accusedName),

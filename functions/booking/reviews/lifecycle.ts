@@ -1,6 +1,6 @@
 import type { Review } from '../../../data/booking/reviews/records';
 import { formatByline } from '../../../domain/booking/reviews/byline';
-import { withoutName } from '../../../domain/withoutName';
+import { erasedName, withoutName } from '../../../domain/withoutName';
 import type { Lifecycle } from '../../core/lifecycle';
 import { collection, deleteByQuery, pagesOf, readAll, ref } from '../../core/store';
 
@@ -35,7 +35,7 @@ export const reviewsLifecycle: Lifecycle = {
     // `stars` is kept, so that deleting an account changes no rating.
     await updateAuthorReviews(user.id, (review) => ({
       ...redactName(review, user.name),
-      authorName: 'Former member',
+      authorName: erasedName,
     }));
     await deleteByQuery(queryProReviews(user.id));
   },
