@@ -1,5 +1,5 @@
 import { watchConversationsById } from '../../api/messages/conversations';
-import type { Loadable } from '../../data/loadable';
+import { allLoaded, type Loadable } from '../../data/loadable';
 import type { Conversation } from '../../data/messages/records';
 import { summarizeConversation, type ConversationSummary } from '../../domain/messages/summary';
 import { countUnreadMessages, listUnreadConversationIds } from '../../domain/messages/unread';
@@ -7,7 +7,7 @@ import { localZone } from '../../domain/timeLabels';
 import { useAccount } from '../account/useAccount';
 import { useLive } from '../useLive';
 import { useNow } from '../useNow';
-import { useInbox } from './useInbox';
+import { useInboxState } from './useInbox';
 
 const maxConversationCount = 2;
 
@@ -20,7 +20,8 @@ interface UnreadOverview {
 /** Home's unread messages, in at most 5 reads. Offline, `count` comes from the stored inbox. */
 export function useUnread(): Loadable<UnreadOverview> {
   const { user } = useAccount();
-  const inbox = useInbox();
+  const inboxState = useInboxState();
+  const inbox = inboxState.data;
   const now = useNow();
   const ids = listUnreadConversationIds(inbox).slice(0, maxConversationCount);
   const state = useLive(watchConversationsById(user, ids));
@@ -43,5 +44,8 @@ export function useUnread(): Loadable<UnreadOverview> {
   const conversations = ids
     .flatMap((id) => state.data?.find((conversation) => conversation.id === id) ?? [])
     .map(summarizeUnread);
-  return { ...state, data: { count: countUnreadMessages(inbox), conversations } };
+  return {
+    ...allLoaded({ inboxState, state }),
+    data: { count: countUnreadMessages(inbox), conversations },
+  };
 }
