@@ -34,7 +34,7 @@ interface SearchRegion {
 /** Above this many matches in the covering cells, each step is counted before it is fetched. */
 const denseMatchCount = 100;
 /** The unneeded documents that a step may fetch, since another count would cost about as much. */
-const maxSurplus = 5;
+const maxSurplus = 3;
 
 /**
  * The longest `in` list that production accepts beside `equalityCount` equality filters: at most
@@ -76,6 +76,12 @@ async function countArea(index: SearchIndex<unknown>, area: AreaFilter): Promise
 async function fetchArea<Item>(index: SearchIndex<Item>, area: AreaFilter): Promise<Item[]> {
   const parts = splitArea(area, index.maxValuesPerQuery);
   return (await Promise.all(parts.map((part) => index.fetchMatches(part)))).flat();
+}
+
+/** The first `zipCount` of `zips`, rounded down to whole queries, since each query costs a read. */
+function sliceStep(zips: string[], zipCount: number, maxValuesPerQuery: number): string[] {
+  if (zipCount <= maxValuesPerQuery || zipCount >= zips.length) return zips.slice(0, zipCount);
+  return zips.slice(0, zipCount - (zipCount % maxValuesPerQuery));
 }
 
 /** Shortens `zips` until it is a single ZIP or holds about `neededCount` matches. */
@@ -123,10 +129,13 @@ async function* fetchOutward<Item extends Located>(
 
   const remainingZips = [...milesByZip.keys()];
   let matchesPerZip = totalCount / cellZipCount;
-  const estimateStep = () => remainingZips.slice(0, Math.ceil(getNeededCount() / matchesPerZip));
+  const estimateStep = () =>
+    sliceStep(remainingZips, Math.ceil(getNeededCount() / matchesPerZip), index.maxValuesPerQuery);
 
-  const readsPerZip = matchesPerZip + 1 / index.maxValuesPerQuery;
-  if (!isDense && totalCount <= estimateStep().length * readsPerZip + maxSurplus) {
+  const firstZipCount = estimateStep().length;
+  const firstStepReads =
+    firstZipCount * matchesPerZip + Math.ceil(firstZipCount / index.maxValuesPerQuery);
+  if (!isDense && totalCount <= firstStepReads) {
     yield fetchArea(index, cellArea);
     return;
   }
