@@ -14,6 +14,7 @@ import { LaunchScreen } from '../screens/account/LaunchScreen';
 import { followIdentity, useIdentity } from '../stores/identity';
 import { setOnline } from '../stores/network';
 import { SuspendedRoute } from './account/privacy/SuspendedRoute';
+import { pruneTeamCopies } from '../stores/teams/pruneTeamCopies';
 import { AudienceStack } from './AudienceStack';
 import { CalendarSync } from './calendar/CalendarSync';
 import { TeamCachePruner } from './teams/TeamCachePruner';
@@ -54,6 +55,12 @@ function SignedIn({ identity }: { identity: Identity }) {
   useEffect(() => {
     if (removed) void signOut();
   }, [removed]);
+
+  // TeamCachePruner is not mounted for a suspended user, who has access to no team.
+  const isSuspended = Boolean(account?.user.suspendedAt);
+  useEffect(() => {
+    if (isSuspended) pruneTeamCopies(identity.uid, []).catch(console.warn);
+  }, [isSuspended, identity.uid]);
 
   return (
     <Column width={account?.user.role === 'admin' ? 'console' : 'app'}>
