@@ -36,7 +36,7 @@ export const scheduleCalls = {
   ),
   updateEvent: takes(eventInput.extend({ eventId: id, scope })),
   cancelEvent: takes(onEvent.extend(cancelFields.shape)),
-  restoreEvent: takes(onEvent),
+  restoreEvent: takes(onEvent.extend({ scope })),
   deleteEvent: takes(onEvent.extend({ scope })),
   recordResult: takes(onEvent.extend({ result: score.nullable() })),
 

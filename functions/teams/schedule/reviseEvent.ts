@@ -61,10 +61,11 @@ export const cancelEvent = handler('cancelEvent', callOptions, async (context, i
   await notifyEventRevision(context, team, 'cancelled', changedEvents);
 });
 
-export const restoreEvent = handler('restoreEvent', callOptions, async (context, { eventId }) => {
-  const { event, team } = await requireStaffEvent(context, eventId);
+export const restoreEvent = handler('restoreEvent', callOptions, async (context, input) => {
+  const { event: targetEvent, team } = await requireStaffEvent(context, input.eventId);
   await requireCanEditSchedule(context, team);
-  const changedEvents = await transitionEvents([event], applyRestoration);
+  const events = await readEventsInScope(targetEvent, input.scope);
+  const changedEvents = await transitionEvents(events, applyRestoration);
   await notifyEventRevision(context, team, 'back on', changedEvents);
 });
 

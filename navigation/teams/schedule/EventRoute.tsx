@@ -73,7 +73,7 @@ function EventPage({ view, isAdult }: { view: EventView; isAdult: boolean }) {
         <ManageEvent
           view={view}
           onCopy={() => navigate('CopyEvent', { eventId })}
-          onRestore={() => call('restoreEvent', { eventId })}
+          onRestore={({ scope }) => call('restoreEvent', { eventId, scope })}
           onCancel={(fields) => call('cancelEvent', { eventId, ...fields })}
           onDelete={async ({ scope }) => {
             await call('deleteEvent', { eventId, scope });

@@ -1,4 +1,4 @@
-import { instantAt } from '../../../domain/time';
+import { instantAt, weekdayOf } from '../../../domain/time';
 import { getDayFromToday } from '../../support/dates';
 import { expect, test } from '../../support/browser';
 import { addEvent, readTeamEvents } from '../../support/schedule';
@@ -100,4 +100,25 @@ test('a coach copies a game to another day and deletes the original', async ({ o
   expect(await readTeamEvents(team.id)).toMatchObject([
     { opponent: 'Río Rovers', start: instantAt(getDayFromToday(14), '09:00', team.timeZone) },
   ]);
+});
+
+test('a coach cancels a series and puts it back', async ({ open }) => {
+  const team = await newTeam();
+  const repeat = { weekdays: [weekdayOf(getDayFromToday(7))], until: getDayFromToday(14) };
+  const eventId = await addEvent(team.coach, team.id, { repeat });
+  const readStatuses = async () => (await readTeamEvents(team.id)).map(({ status }) => status);
+
+  const coach = await open(team.coach, { path: `/event/${eventId}` });
+  await coach.tap('Cancel event');
+  await coach.choose('This and all that follow');
+  await coach.audit('cancel-series');
+  await coach.tap('Yes, cancel');
+  await coach.expectNoText('Cancel this event?');
+  expect(await readStatuses()).toEqual(['cancelled', 'cancelled']);
+
+  await coach.tap('Put back on the schedule');
+  await coach.choose('This and all that follow');
+  await coach.tap('Put it back');
+  await coach.expectNoText('Put this event back?');
+  expect(await readStatuses()).toEqual(['scheduled', 'scheduled']);
 });

@@ -139,6 +139,14 @@ describe('cancelling and deleting', () => {
     expect(await readStored('events', eventId)).toMatchObject({ status: 'scheduled', sequence: 2 });
   });
 
+  test('restoring with scope "following" leaves earlier events cancelled', async () => {
+    const eventIds = await addSeries();
+    await coach.call('cancelEvent', { eventId: eventIds[0], scope: 'following' });
+    await coach.call('restoreEvent', { eventId: eventIds[1], scope: 'following' });
+    const statuses = (await readEvents(eventIds)).map(({ status }) => status);
+    expect(statuses).toEqual(['cancelled', 'scheduled', 'scheduled']);
+  });
+
   test('an upcoming event is deleted only after it is cancelled', async () => {
     const eventId = await addEvent(coach, team.id);
     await expectRefusal('event-open', coach.call('deleteEvent', { eventId }));
