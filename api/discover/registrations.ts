@@ -1,7 +1,7 @@
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import type { RegistrationStatus } from '../../data/discover/programs/records';
 import type { Listing } from '../../data/discover/records';
-import { liveList, liveRecord } from '../source';
+import { liveList, liveRecord, mapDeniedToNull } from '../source';
 import { record, records } from '../store';
 
 const queryByGuardian = (guardianId: string) =>
@@ -16,8 +16,9 @@ const queryByOrganizer = (organizerId: string, status: RegistrationStatus, count
     limit(count),
   );
 
+/** Null if it was erased, or the user is no longer the child's guardian. */
 export const watchRegistration = (registrationId: string) =>
-  liveRecord(record('registrations', registrationId));
+  mapDeniedToNull(liveRecord(record('registrations', registrationId)));
 
 /** Newest first. */
 export const watchFamilyRegistrations = (guardianId: string, count: number) =>

@@ -32,6 +32,8 @@ export interface Registration {
   feeCents: number;
   /** The latest acceptance's invoice. */
   invoiceId: string | null;
+  /** Invoices of earlier acceptances that are not yet withdrawn. Empty once `settled`. */
+  replacedInvoiceIds: string[];
   /** Whether this registration is what put the child on the roster. */
   joinedRoster: boolean;
   /** False until the invoice, the roster and the notices have followed the status. */

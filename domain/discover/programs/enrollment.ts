@@ -18,6 +18,9 @@ export const isActive = (status: RegistrationStatus): boolean =>
 export const countOpenSpots = ({ capacity, enrolledCount }: Enrollment): number =>
   (capacity ?? Infinity) - enrolledCount;
 
+export const countSignUps = ({ enrolledCount, waitlist }: Enrollment): number =>
+  enrolledCount + waitlist.length;
+
 /** Returns `program` after one status change. A newly waitlisted registration goes last. */
 export function applyStatusChange<Program extends Enrollment>(
   program: Program,

@@ -1,7 +1,8 @@
 import type { Registration } from '../../../data/discover/programs/records';
 import type { Listing } from '../../../data/discover/records';
+import { counted } from '../../words';
 import { countOpenSpots } from './enrollment';
-import { isFeeRetained } from './signUp';
+import { isFeeRetained, isSelective } from './signUp';
 
 /** The title and message that explain a registration's status to the family. */
 export function describeStatus({ status, cause, childName, program, teamId }: Registration) {
@@ -50,6 +51,17 @@ export function describeStatus({ status, cause, childName, program, teamId }: Re
 export function formatSignUpAction(listing: Listing): string {
   if (countOpenSpots(listing) <= 0) return 'Join the waitlist';
   return listing.type === 'tryout' ? 'Tryout sign-up' : 'Register';
+}
+
+/** The warning for a sign-up that has more children than `listing` has open spots. */
+export function describeWaitlist(listing: Listing): string {
+  const openSpotCount = countOpenSpots(listing);
+  if (openSpotCount > 0) {
+    return `Only ${counted(openSpotCount, 'spot')} left. Children are placed in the order you pick them, and the rest join the waitlist.`;
+  }
+  return isSelective(listing)
+    ? 'Every spot is taken. The waitlist is first come, first served, and we’ll tell you when a spot opens.'
+    : 'Every spot is taken. When one opens, the first in line is accepted automatically, and has at least a day to withdraw for free.';
 }
 
 /** What withdrawing at `now` does to the spot and the fee. */

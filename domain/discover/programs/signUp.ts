@@ -5,17 +5,25 @@ import type {
   Registration,
   RegistrationStatus,
 } from '../../../data/discover/programs/records';
-import type { AgeGroup, Listing } from '../../../data/discover/records';
+import type { AgeGroup, Listing, ProgramDates } from '../../../data/discover/records';
 import { ageOf } from '../../family/age';
 import { dayIn, dayMs, later, shiftDay } from '../../time';
-import { hasDateRange } from '../content';
+import { getProgramDates, hasDateRange } from '../content';
 import { hasBegun, hasFinished, isOpenToFamilies } from '../visibility';
-import { isActive } from './enrollment';
+import { countSignUps, isActive } from './enrollment';
 
 const daysToPay = 14;
+/** The waitlist can accept a child minutes before the first day, without the family's action. */
+const withdrawalGraceMs = dayMs;
 
 export const acceptsSignUps = (listing: Listing, now: Date): boolean =>
   listing.registrationOpen && isOpenToFamilies(listing, now);
+
+/** Whether saving `dates` would move the sign-ups of a finished `listing` into the future. */
+export function isPostponement(listing: Listing, dates: ProgramDates, now: Date): boolean {
+  const edited = { ...getProgramDates({ ...listing, ...dates }), timeZone: listing.timeZone };
+  return countSignUps(listing) > 0 && hasFinished(listing, now) && !hasFinished(edited, now);
+}
 
 /** A coach picks who joins a team, so its waitlist never accepts a child by itself. */
 export const isSelective = ({ type }: Pick<Listing, 'type'>): boolean =>
@@ -33,9 +41,12 @@ export const canSignUpAgain = ({ status, cause }: Registration): boolean =>
 
 export const canDecide = (registration: Registration): boolean => !canSignUpAgain(registration);
 
-/** A place on a team is offered after its tryout, so that one can still be turned down. */
+/** A tryout stays open after its date, because the offer to join the team follows it. */
+export const isProgramOver = (program: ProgramCopy, now: Date): boolean =>
+  program.type !== 'tryout' && hasFinished(program, now);
+
 export const canWithdraw = ({ status, program }: Registration, now: Date): boolean =>
-  isActive(status) && (program.type === 'tryout' || !hasFinished(program, now));
+  isActive(status) && !isProgramOver(program, now);
 
 /**
  * Whether withdrawing at `now` leaves the invoice in force. That is so once a camp, league or
@@ -43,9 +54,14 @@ export const canWithdraw = ({ status, program }: Registration, now: Date): boole
  */
 export function isFeeRetained({ status, program, acceptedAt }: Registration, now: Date): boolean {
   if (status !== 'accepted' || !acceptedAt) return false;
+  if (now < later(acceptedAt, withdrawalGraceMs)) return false;
   if (hasDateRange(program.type)) return hasBegun(program, now);
   return later(acceptedAt, daysToPay * dayMs) <= now;
 }
+
+/** The fee for each child of `parentId`. An organizer is not invoiced for their own child. */
+export const getSignUpFeeCents = ({ ownerId, feeCents }: Listing, parentId: string): number =>
+  ownerId === parentId ? 0 : (feeCents ?? 0);
 
 /** In two weeks, or on the first day if that is sooner. */
 export function getFeeDueDate({ startDate, timeZone }: ProgramCopy, now: Date): string {

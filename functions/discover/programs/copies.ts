@@ -5,6 +5,7 @@ import type { Listing } from '../../../data/discover/records';
 import { getProgramDates, isProgramType } from '../../../domain/discover/content';
 import { isActive } from '../../../domain/discover/programs/enrollment';
 import { formatDays, formatHours, formatAddress } from '../../../domain/discover/format';
+import { hasFinished } from '../../../domain/discover/visibility';
 import type { Context } from '../../core/context';
 import { notFound, pagesOf, ref } from '../../core/store';
 import { notifyFamily } from './notices';
@@ -22,8 +23,9 @@ const formatSchedule = (program: ProgramCopy) =>
 async function replaceCopy(context: Context, registration: Registration, program: ProgramCopy) {
   if (isDeepStrictEqual(registration.program, program)) return;
   const body = formatSchedule(program);
-  // Told first, so that a retry still finds the difference.
-  if (isActive(registration.status) && body !== formatSchedule(registration.program)) {
+  const isUpcoming = isActive(registration.status) && !hasFinished(program, context.now);
+  // The notice is sent before the update, so that a retry still finds the difference.
+  if (isUpcoming && body !== formatSchedule(registration.program)) {
     const key = `program-changed/${registration.id}/${registration.sequence}`;
     await notifyFamily(context, registration, { key, title: `${program.title} has changed`, body });
   }

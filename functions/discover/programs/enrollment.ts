@@ -23,12 +23,14 @@ interface RegistrationWriter {
   update(document: DocumentReference<Registration, Registration>, update: Transition): unknown;
 }
 
-function buildUpdate({ id, feeCents, sequence }: Registration, transition: Transition, now: Date) {
+function buildUpdate(registration: Registration, transition: Transition, now: Date) {
+  const { id, feeCents, sequence, settled, invoiceId, replacedInvoiceIds } = registration;
   const update: Transition = { ...transition, sequence: sequence + 1, settled: false };
   if (transition.status === 'accepted') {
     update.acceptedAt = now;
     // Each acceptance has its own invoice, since an earlier one may be void.
-    if (feeCents > 0) update.invoiceId = `fee-${id}-${sequence}`;
+    update.invoiceId = feeCents > 0 ? `fee-${id}-${sequence}` : null;
+    if (invoiceId && !settled) update.replacedInvoiceIds = [...replacedInvoiceIds, invoiceId];
   }
   return update;
 }
@@ -60,7 +62,10 @@ export async function promoteWaitlist(
   ]);
   // Acceptance bills the full fee, so once the program has begun it needs the organizer's decision.
   const needsDecision =
-    isSelective(before) || hasBegun(before, now) || standingOf(organizer, now) !== 'good';
+    isSelective(before) ||
+    hasBegun(before, now) ||
+    before.takenDown !== null ||
+    standingOf(organizer, now) !== 'good';
   const status = needsDecision ? 'submitted' : 'accepted';
   for (const registration of promoted) {
     const update = buildUpdate(registration, { status, cause: 'waitlist' }, now);

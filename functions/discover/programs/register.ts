@@ -8,7 +8,11 @@ import {
   isActive,
   countOpenSpots,
 } from '../../../domain/discover/programs/enrollment';
-import { canSignUpAgain, acceptsSignUps } from '../../../domain/discover/programs/signUp';
+import {
+  acceptsSignUps,
+  canSignUpAgain,
+  getSignUpFeeCents,
+} from '../../../domain/discover/programs/signUp';
 import { requireOpenPro } from '../../account/standing';
 import type { CallContext } from '../../core/context';
 import { digest } from '../../core/digest';
@@ -47,9 +51,9 @@ function buildRegistration(
     note,
     status: countOpenSpots(listing) > 0 ? 'submitted' : 'waitlisted',
     cause: 'family',
-    // An organizer does not bill themselves for their own child.
-    feeCents: listing.ownerId === caller.id ? 0 : (listing.feeCents ?? 0),
+    feeCents: getSignUpFeeCents(listing, caller.id),
     invoiceId: null,
+    replacedInvoiceIds: [],
     joinedRoster: false,
     settled: false,
     sequence: 0,
@@ -64,8 +68,13 @@ function getRetainedFields(earlier: Registration): Partial<Registration> {
     const sentence = `The organizer declined ${earlier.childName}’s sign-up. Message them to ask again.`;
     throw new Refusal('already-declined', sentence, 'childIds');
   }
-  const { settled, invoiceId, joinedRoster, sequence } = earlier;
-  return { invoiceId: settled ? null : invoiceId, joinedRoster, sequence: sequence + 1 };
+  const { settled, invoiceId, replacedInvoiceIds, joinedRoster, sequence } = earlier;
+  return {
+    invoiceId: settled ? null : invoiceId,
+    replacedInvoiceIds,
+    joinedRoster,
+    sequence: sequence + 1,
+  };
 }
 
 /** Stores the new registrations with the enrollment, and returns one registration for each child. */

@@ -7,6 +7,7 @@ import {
   canDecide,
   canWithdraw,
   isFeeRetained,
+  isProgramOver,
   statusByDecision,
 } from '../../../domain/discover/programs/signUp';
 import { hiddenExplanations } from '../../../domain/discover/format';
@@ -16,6 +17,8 @@ import { handler } from '../../core/handler';
 import { notFound } from '../../core/store';
 import { transitionRegistration } from './enrollment';
 import { settleProgram } from './settle';
+
+const createFinishedRefusal = () => new Refusal('finished', 'This program has already finished.');
 
 async function transitionAndSettle(
   ...[context, ...transition]: Parameters<typeof transitionRegistration>
@@ -42,7 +45,11 @@ export const decideRegistration = handler(
       if (listing.takenDown === 'archived' && (decision === 'accept' || status === 'accepted')) {
         throw new Refusal('team-archived', hiddenExplanations.archived);
       }
-      if (decision === 'accept' && status !== 'submitted' && countOpenSpots(listing) <= 0) {
+      const needsSpot = decision === 'accept' && status !== 'submitted';
+      if (needsSpot && isProgramOver(registration.program, context.now)) {
+        throw createFinishedRefusal();
+      }
+      if (needsSpot && countOpenSpots(listing) <= 0) {
         throw new Refusal(
           'program-full',
           'Every spot is taken. Raise the capacity or free a spot.',
@@ -72,7 +79,7 @@ export const withdrawRegistration = handler(
       const transition = buildWithdrawal(context, registration);
       const seasonIsOver = listing?.takenDown === 'archived' && registration.status === 'accepted';
       if (transition && (seasonIsOver || !canWithdraw(registration, context.now))) {
-        throw new Refusal('finished', 'This program has already finished.');
+        throw createFinishedRefusal();
       }
       return transition;
     }),

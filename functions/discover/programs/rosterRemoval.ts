@@ -1,7 +1,7 @@
 import type { Context } from '../../core/context';
 import { readAll } from '../../core/store';
 import { transitionRegistration } from './enrollment';
-import { queryRegistrations } from './queries';
+import { queryTeamRegistrations } from './queries';
 import { settleProgram } from './settle';
 
 /**
@@ -13,8 +13,7 @@ export async function endTeamRegistrations(
   teamId: string,
   childId: string,
 ): Promise<void> {
-  const query = queryRegistrations('childId', childId).where('teamId', '==', teamId);
-  for (const { id, listingId } of await readAll(query)) {
+  for (const { id, listingId } of await readAll(queryTeamRegistrations(teamId, childId))) {
     await transitionRegistration(context, id, ({ status }) =>
       status === 'accepted'
         ? { status: 'withdrawn', cause: 'roster', invoiceId: null, joinedRoster: false }

@@ -4,24 +4,18 @@ import { getFeeDueDate } from '../../../domain/discover/programs/signUp';
 import type { Context } from '../../core/context';
 import { sweep } from '../../core/job';
 import { retryOnConflict } from '../../core/retryOnConflict';
-import { collection, read, readAll, ref } from '../../core/store';
+import { collection, readAll, ref } from '../../core/store';
 import { recordClient } from '../../money/clients';
 import { issueInvoice, withdrawInvoice } from '../../money/issue';
-import { joinRoster, leaveRoster } from '../../teams/membership';
 import { notifyStatusChange } from './notices';
 import { queryRegistrations } from './queries';
+import { addToRoster, removeFromRoster } from './roster';
 
 async function applyAcceptance(context: Context, registration: Registration) {
   const { id, organizerId, parentId, childId, teamId, invoiceId, program } = registration;
   const childIds = [childId];
+  await addToRoster(context, registration);
   await recordClient(context, { proId: organizerId, parentId, childIds });
-  const team = teamId && (await read(ref('teams', teamId)));
-  if (team) {
-    if (!team.childIds.includes(childId)) {
-      await ref('registrations', id).update({ joinedRoster: true });
-    }
-    await joinRoster(context, team.id, { id: childId });
-  }
   if (!invoiceId) return;
   await issueInvoice(context, {
     invoiceId,
@@ -36,11 +30,8 @@ async function applyAcceptance(context: Context, registration: Registration) {
 }
 
 async function revertAcceptance(context: Context, registration: Registration) {
-  const { id, childId, teamId, invoiceId, joinedRoster } = registration;
-  if (invoiceId) await withdrawInvoice(context, invoiceId);
-  if (!teamId || !joinedRoster) return;
-  if (await read(ref('teams', teamId))) await leaveRoster(context, teamId, childId);
-  await ref('registrations', id).update({ joinedRoster: false });
+  if (registration.invoiceId) await withdrawInvoice(context, registration.invoiceId);
+  await removeFromRoster(context, registration);
 }
 
 /** Sets `settled` if the stored `sequence` is unchanged. Otherwise returns the newer registration. */
@@ -48,7 +39,10 @@ async function markSettled({ id, sequence }: Registration): Promise<Registration
   const snapshot = await ref('registrations', id).get();
   const current = snapshot.data();
   if (current?.sequence !== sequence) return current;
-  await snapshot.ref.update({ settled: true }, { lastUpdateTime: snapshot.updateTime });
+  await snapshot.ref.update(
+    { settled: true, replacedInvoiceIds: [] },
+    { lastUpdateTime: snapshot.updateTime },
+  );
   return undefined;
 }
 
@@ -56,6 +50,8 @@ export async function settleRegistration(
   context: Context,
   registration: Registration,
 ): Promise<void> {
+  for (const invoiceId of registration.replacedInvoiceIds)
+    await withdrawInvoice(context, invoiceId);
   if (registration.status === 'accepted') await applyAcceptance(context, registration);
   else await revertAcceptance(context, registration);
   await notifyStatusChange(context, registration);

@@ -39,6 +39,7 @@ export function RegisterRoute({ navigation, route }: RouteProps<'Register'>) {
       {(loaded) => (
         <RegisterScreen
           {...loaded}
+          parentId={user.id}
           now={now}
           onAddChild={() => navigation.navigate('AddChild')}
           onSubmit={submitSignUp}

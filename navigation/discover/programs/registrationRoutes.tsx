@@ -66,6 +66,7 @@ function LoadedRegistration({ registration }: { registration: Registration }) {
 
 function useRegistrationLinks(registration: Registration, listing?: Listing | null): MenuItem[] {
   const { navigate } = useAppNavigation();
+  const { user } = useAccount();
   const { otherApps } = useDevice();
   const startConversation = useStartConversation();
   const { status, teamId, listingId, organizerId, program } = registration;
@@ -80,17 +81,17 @@ function useRegistrationLinks(registration: Registration, listing?: Listing | nu
       onPress: () => navigate('Listing', { listingId }),
     });
   }
-  return [
-    ...links,
-    {
+  if (organizerId !== user.id) {
+    links.push({
       icon: MessageCircle,
       title: 'Message the organizer',
       onPress: () => startConversation(organizerId),
-    },
-    {
-      icon: Navigation,
-      title: 'Directions',
-      onPress: () => otherApps.directionsTo(program.address),
-    },
-  ];
+    });
+  }
+  links.push({
+    icon: Navigation,
+    title: 'Directions',
+    onPress: () => otherApps.directionsTo(program.address),
+  });
+  return links;
 }

@@ -21,18 +21,19 @@ import type { Child } from '../../../data/family/records';
 import { formatPrice } from '../../../domain/cents';
 import { formatAges } from '../../../domain/discover/format';
 import { countOpenSpots } from '../../../domain/discover/programs/enrollment';
-import { formatSignUpAction } from '../../../domain/discover/programs/format';
+import { describeWaitlist, formatSignUpAction } from '../../../domain/discover/programs/format';
 import {
   acceptsSignUps,
   canSignUpAgain,
+  getSignUpFeeCents,
   matchesAgeGroups,
 } from '../../../domain/discover/programs/signUp';
 import { ageOf } from '../../../domain/family/age';
 import { toggled } from '../../../domain/lists';
-import { counted } from '../../../domain/words';
 
 interface RegisterScreenProps {
   listing: Listing;
+  parentId: string;
   familyChildren: Child[];
   /** The family's existing registrations in this program. */
   registrations: Registration[];
@@ -47,7 +48,7 @@ export function RegisterScreen(props: RegisterScreenProps) {
   const { field, fieldState } = useController({ control: form.control, name: 'childIds' });
   const selectedIds = field.value;
   const openSpotCount = countOpenSpots(listing);
-  const totalCents = (listing.feeCents ?? 0) * selectedIds.length;
+  const totalCents = getSignUpFeeCents(listing, props.parentId) * selectedIds.length;
   const isOpen = acceptsSignUps(listing, now);
 
   const findBlockingRegistration = (child: Child) =>
@@ -81,7 +82,7 @@ export function RegisterScreen(props: RegisterScreenProps) {
       <ListingCard listing={listing} />
       {!isOpen && <Banner tone="attention" message="Registration for this program is closed." />}
       {isOpen && openSpotCount < Math.max(1, selectedIds.length) && (
-        <Banner tone="attention" message={describeWaitlist(openSpotCount)} />
+        <Banner tone="attention" message={describeWaitlist(listing)} />
       )}
       <Field label="Who is signing up?" error={fieldState.error?.message}>
         <Stack gap="sm">
@@ -110,8 +111,3 @@ export function RegisterScreen(props: RegisterScreenProps) {
     </Screen>
   );
 }
-
-const describeWaitlist = (openSpotCount: number) =>
-  openSpotCount > 0
-    ? `Only ${counted(openSpotCount, 'spot')} left. Children take them in the order you pick, and the rest join the waitlist.`
-    : 'Every spot is taken. The waitlist is first come, first served, and we’ll tell you when a spot opens.';

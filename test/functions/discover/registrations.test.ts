@@ -1,9 +1,10 @@
 import { dayMs, later } from '../../../domain/time';
 import { collection, readAll } from '../../../functions/core/store';
+import { transitionRegistration } from '../../../functions/discover/programs/enrollment';
 import { callAt, expectRefusal, readStored } from '../../support/backend';
 import { getDayFromToday } from '../../support/dates';
-import { newProgram, registerChild } from '../../support/discover';
-import { newPro } from '../../support/people';
+import { newProgram, newSignUp, registerChild } from '../../support/discover';
+import { addChild, newPro } from '../../support/people';
 import {
   createFamilies,
   decideRegistration,
@@ -50,6 +51,23 @@ describe('registerChildren', () => {
     await signUp(listingId);
 
     expect(await readNoticeTitles(coach, `/sign-ups/${listingId}`)).toEqual(['Ada signed up']);
+  });
+
+  test('lets the organizer message the family before deciding', async () => {
+    const { uid } = await newSignUp(await newProgram(coach));
+
+    const { conversationId } = await coach.call('startConversation', { userId: uid });
+
+    expect((await readStored('conversations', conversationId)).memberIds).toContain(uid);
+  });
+
+  test('sets no fee for the organizer’s own child', async () => {
+    const registrationId = await registerChild(
+      coach,
+      await newProgram(coach),
+      await addChild(coach),
+    );
+    expect((await readStored('registrations', registrationId)).feeCents).toBe(0);
   });
 
   test('refuses when registration is closed', async () => {
@@ -111,6 +129,33 @@ describe('decideRegistration', () => {
     await decideRegistration(coach, registrationId, 'decline');
 
     expect((await readInvoice(registrationId)).status).toBe('void');
+  });
+
+  test('accepting again after an interrupted decline leaves one open invoice', async () => {
+    const { registrationId } = await createAcceptedRegistration();
+    const context = { now: new Date(), services: {} };
+    await transitionRegistration(context, registrationId, () => ({
+      status: 'declined',
+      cause: 'organizer',
+    }));
+
+    await decideRegistration(coach, registrationId, 'accept');
+
+    const invoices = await readInvoices(registrationId);
+    expect(invoices.map(({ status }) => status).sort()).toEqual(['open', 'void']);
+  });
+
+  test('refuses to accept a waitlisted child after the program has finished', async () => {
+    const tomorrow = getDayFromToday(1);
+    const listingId = await newProgram(coach, { startDate: tomorrow, endDate: tomorrow });
+    const registrationId = await signUp(listingId);
+    await decideRegistration(coach, registrationId, 'waitlist');
+    const afterProgram = later(new Date(), 3 * dayMs);
+
+    await expectRefusal(
+      'finished',
+      decideRegistration(coach, registrationId, 'accept', afterProgram),
+    );
   });
 
   test('a declined child cannot sign up again', async () => {

@@ -1,3 +1,4 @@
+import { ref } from '../../../functions/core/store';
 import { callAt, expectRefusal, readStored } from '../../support/backend';
 import { newTryout } from '../../support/discover';
 import { newPro } from '../../support/people';
@@ -63,6 +64,37 @@ test('withdrawing from a tryout keeps a child who was already on the roster', as
   await withdrawRegistration(family, registrationId);
 
   expect(await readRosterChildIds()).toEqual([family.childId]);
+});
+
+describe('a child accepted both to a team and at its tryout', () => {
+  let teamRegistrationId, tryoutRegistrationId;
+
+  beforeEach(async () => {
+    [teamRegistrationId] = await fillTeam();
+    [tryoutRegistrationId] = await registerFamilies([families[0]], await newTryout(coach, team.id));
+    await decideRegistration(coach, tryoutRegistrationId, 'accept');
+  });
+
+  test('stays on the roster after one withdrawal', async () => {
+    await withdrawRegistration(families[0], teamRegistrationId);
+    expect(await readRosterChildIds()).toEqual([families[0].childId]);
+  });
+
+  test('leaves the roster after both withdrawals', async () => {
+    await withdrawRegistration(families[0], teamRegistrationId);
+    await withdrawRegistration(families[0], tryoutRegistrationId);
+    expect(await readRosterChildIds()).toEqual([]);
+  });
+});
+
+test('an acceptance that the roster refuses is rolled back', async () => {
+  const ids = await registerFamilies([families[0]], await newTryout(coach, team.id));
+  // The state during `archiveTeam`: the team is archived, but its listings are still published.
+  await ref('teams', team.id).update({ archivedAt: new Date() });
+
+  await expectRefusal('team-archived', decideRegistration(coach, ids[0], 'accept'));
+
+  expect(await readStatuses(ids)).toEqual(['submitted']);
 });
 
 test('removing a player passes the spot to the waitlist, for the coach to decide', async () => {

@@ -1,4 +1,5 @@
 import { range } from '../../../domain/lists';
+import { listingReportable } from '../../../functions/discover/reportable';
 import { callAt, expectRefusal, readStored } from '../../support/backend';
 import { newProgram, registerChild } from '../../support/discover';
 import { newPro } from '../../support/people';
@@ -64,6 +65,15 @@ test('raising the capacity promotes the head of the waitlist', async () => {
   await setCapacity(listingId, 2);
 
   expect(await readStatuses(ids)).toEqual(['submitted', 'accepted', 'waitlisted']);
+});
+
+test('a listing that an admin removed accepts nobody automatically', async () => {
+  const { listingId, ids } = await createFullCamp();
+  await listingReportable.remove({ now: new Date(), services: {} }, { targetId: listingId });
+
+  await withdrawRegistration(families[0], ids[0]);
+
+  expect(await readStatuses(ids)).toEqual(['withdrawn', 'submitted', 'waitlisted']);
 });
 
 test('the capacity cannot go below the spots taken', async () => {
