@@ -15,7 +15,7 @@ interface ListingCoverProps {
   children?: ReactNode;
 }
 
-/** An ink panel that shows the photo, or a drawing of the sport's field if there is none. */
+/** An ink panel with a drawing of the sport's field, which the photo covers once it has loaded. */
 export function ListingCover({ sport, photoUrl, style, children }: ListingCoverProps) {
   const { colors } = useTheme();
   return (
@@ -25,6 +25,7 @@ export function ListingCover({ sport, photoUrl, style, children }: ListingCoverP
         style,
       ]}
     >
+      <FieldDrawing sport={sport} />
       {photoUrl ? (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Image
@@ -33,9 +34,7 @@ export function ListingCover({ sport, photoUrl, style, children }: ListingCoverP
             style={StyleSheet.absoluteFill}
           />
         </View>
-      ) : (
-        <FieldDrawing sport={sport} />
-      )}
+      ) : null}
       {children}
     </View>
   );

@@ -7,20 +7,32 @@ interface VisibilityBannerProps {
   listing: Listing;
   onPublish: PressHandler;
   onSubscribe: PressHandler;
+  onCopy: PressHandler;
+}
+
+function getAction({ listing, onPublish, onSubscribe, onCopy }: VisibilityBannerProps) {
+  switch (listing.hiddenReason) {
+    case null:
+    case 'owner':
+      return { label: 'Publish', onPress: onPublish };
+    case 'lapsed':
+      return { label: 'Subscribe', onPress: onSubscribe };
+    case 'finished':
+      return { label: 'Run it again', onPress: onCopy };
+    default:
+      return undefined;
+  }
 }
 
 /** Tells the owner why families cannot find or act on the listing. Renders nothing if they can. */
-export function VisibilityBanner({ listing, onPublish, onSubscribe }: VisibilityBannerProps) {
-  const { status, hiddenReason, verified } = listing;
+export function VisibilityBanner(props: VisibilityBannerProps) {
+  const { status, hiddenReason, verified } = props.listing;
   if (status === 'published') {
     if (verified) return null;
     return (
       <Banner message="Families can see this listing. They can book, register and message you once your background check is clear." />
     );
   }
-  const isPublishable = hiddenReason === null || hiddenReason === 'owner';
-  const subscribe =
-    hiddenReason === 'lapsed' ? { label: 'Subscribe', onPress: onSubscribe } : undefined;
   return (
     <Banner
       tone="attention"
@@ -30,7 +42,7 @@ export function VisibilityBanner({ listing, onPublish, onSubscribe }: Visibility
           ? hiddenExplanations[hiddenReason]
           : 'This listing is a draft. Families can’t find it or sign up until you publish it.'
       }
-      action={isPublishable ? { label: 'Publish', onPress: onPublish } : subscribe}
+      action={getAction(props)}
     />
   );
 }

@@ -92,3 +92,15 @@ export const buildEmptyListing = (given: RequiredFields & Partial<ListingCore>):
   takenDown: null,
   ...given,
 });
+
+/** A draft with the content of `source`, but without its dates and sign-ups. */
+export const buildListingCopy = (source: ListingCore, id: string, now: Date): ListingCore => ({
+  ...source,
+  ...noDates,
+  id,
+  registrationOpen: true,
+  enrolledCount: 0,
+  waitlist: [],
+  chosenStatus: 'draft',
+  createdAt: now,
+});

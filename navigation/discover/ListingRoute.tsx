@@ -4,7 +4,9 @@ import { watchFamilyRegistrationsInProgram } from '../../api/discover/registrati
 import { AwaitRecord, useFeedback } from '../../components';
 import type { Listing } from '../../data/discover/records';
 import { isProgramType } from '../../domain/discover/content';
+import { acceptsSignUps } from '../../domain/discover/programs/signUp';
 import { useAccount } from '../../hooks/account/useAccount';
+import { useChildren } from '../../hooks/family/useChildren';
 import { useLive } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
 import { ListingScreen } from '../../screens/discover/ListingScreen';
@@ -62,7 +64,10 @@ function OwnListing({ listing }: { listing: Listing }) {
   const navigation = useAppNavigation();
   const { toast } = useFeedback();
   const ownerActions = useOwnerActions(listing);
+  const now = useNow();
+  const hasChildren = Boolean(useChildren().data?.length);
   const listingId = listing.id;
+  const openSignUpForm = () => navigation.navigate('Register', { listingId });
 
   async function deleteListing() {
     await call('deleteListing', { listingId });
@@ -76,6 +81,7 @@ function OwnListing({ listing }: { listing: Listing }) {
       {...ownerActions}
       onHide={() => call('setListingStatus', { listingId, status: 'hidden' })}
       onOpenSignUps={() => navigation.navigate('SignUps', { listingId })}
+      onRegister={hasChildren && acceptsSignUps(listing, now) ? openSignUpForm : undefined}
       onDelete={deleteListing}
     >
       <ListingSections listing={listing} />

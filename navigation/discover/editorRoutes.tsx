@@ -1,22 +1,19 @@
-import { call } from '../../api/call';
 import { watchListing } from '../../api/discover/listings';
 import { AwaitRecord, useFeedback } from '../../components';
 import type { ListingFormValues } from '../../data/discover/listingFields';
-import { listingTypeLabels, type ListingCore } from '../../data/discover/records';
-import { composeListing, getListingZip } from '../../domain/discover/compose';
-import { buildEmptyListing } from '../../domain/discover/content';
-import { placeOfZip } from '../../domain/zips';
+import { listingTypeLabels, type Listing } from '../../data/discover/records';
+import { Refusal } from '../../data/refusal';
+import { buildEmptyListing, buildListingCopy } from '../../domain/discover/content';
+import { countSignUps } from '../../domain/discover/programs/enrollment';
+import { isPostponement } from '../../domain/discover/programs/signUp';
+import { counted } from '../../domain/words';
 import { usePro } from '../../hooks/account/useAccount';
 import { useTeam } from '../../hooks/teams/useTeam';
 import { useDraftId } from '../../hooks/useDraftId';
 import { useLive } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
-import { usePhotoUpload } from '../../hooks/usePhotoUpload';
-import { useToday } from '../../hooks/useToday';
-import { ListingEditorScreen } from '../../screens/discover/editor/ListingEditorScreen';
 import type { RouteProps } from '../types';
-import { useAppNavigation } from '../useAppNavigation';
-import { useListingCapabilities } from './listingActions';
+import { ListingEditor } from './ListingEditor';
 
 export function NewListingRoute({ navigation, route }: RouteProps<'NewListing'>) {
   const { type, teamId } = route.params;
@@ -51,58 +48,52 @@ export function NewListingRoute({ navigation, route }: RouteProps<'NewListing'>)
   );
 }
 
-export function EditListingRoute({ navigation, route }: RouteProps<'EditListing'>) {
+export function CopyListingRoute({ navigation, route }: RouteProps<'CopyListing'>) {
+  const title = 'Run it again';
+  const listingId = useDraftId();
+  const now = useNow();
   const state = useLive(watchListing(route.params.listingId));
   return (
-    <AwaitRecord title="Edit listing" state={state}>
-      {(listing) => (
-        <ListingEditor title="Edit listing" listing={listing} onSaved={() => navigation.goBack()} />
+    <AwaitRecord title={title} state={state}>
+      {(source) => (
+        <ListingEditor
+          title={title}
+          listing={buildListingCopy(source, listingId, now)}
+          onSaved={() => navigation.replace('Listing', { listingId })}
+        />
       )}
     </AwaitRecord>
   );
 }
 
-interface ListingEditorProps {
-  title: string;
-  listing: ListingCore;
-  onSaved: () => void;
-}
+export function EditListingRoute({ navigation, route }: RouteProps<'EditListing'>) {
+  const { confirm } = useFeedback();
+  const state = useLive(watchListing(route.params.listingId));
 
-function ListingEditor({ title, listing, onSaved }: ListingEditorProps) {
-  const { navigate } = useAppNavigation();
-  const { toast } = useFeedback();
-  const owner = usePro();
-  const today = useToday();
-  const capabilities = useListingCapabilities();
-  const pickPhoto = usePhotoUpload('listings');
-
-  async function buildPreview(values: ListingFormValues) {
-    const edited = { ...listing, ...values };
-    return composeListing(
-      edited,
-      owner,
-      await placeOfZip(getListingZip(edited, owner)),
-      new Date(),
-    );
-  }
-
-  async function saveListing(values: ListingFormValues) {
-    const teamId = listing.teamId ?? undefined;
-    await call('saveListing', { ...values, listingId: listing.id, teamId });
-    toast(values.publish ? 'Families can now find it in Discover' : 'Saved');
-    onSaved();
+  async function confirmPostponement(listing: Listing, values: ListingFormValues) {
+    if (!isPostponement(listing, values, new Date())) return;
+    const isConfirmed = await confirm({
+      title: 'Was it postponed?',
+      message: `Its dates have passed. Saving moves its ${counted(countSignUps(listing), 'sign-up')} to the new dates, with no new invoices.`,
+      confirmLabel: 'Yes, move the sign-ups',
+      cancelLabel: 'No',
+    });
+    if (!isConfirmed) {
+      const sentence = 'To start with no sign-ups, go back and choose “Run it again”.';
+      throw new Refusal('not-postponed', sentence);
+    }
   }
 
   return (
-    <ListingEditorScreen
-      title={title}
-      listing={listing}
-      today={today}
-      capabilities={capabilities}
-      onPickPhoto={pickPhoto}
-      onPreview={buildPreview}
-      onSave={saveListing}
-      onEditProfile={() => navigate('EditProfile')}
-    />
+    <AwaitRecord title="Edit listing" state={state}>
+      {(listing) => (
+        <ListingEditor
+          title="Edit listing"
+          listing={listing}
+          onBeforeSave={(values) => confirmPostponement(listing, values)}
+          onSaved={() => navigation.goBack()}
+        />
+      )}
+    </AwaitRecord>
   );
 }

@@ -29,6 +29,7 @@ export function useOwnerActions(listing: Listing) {
   return {
     onShare: useShareListing(listing),
     onEdit: () => navigate('EditListing', { listingId }),
+    onCopy: () => navigate('CopyListing', { listingId }),
     onSubscribe: () => navigate('Subscription'),
     async onPublish() {
       await call('setListingStatus', { listingId, status: 'published' });

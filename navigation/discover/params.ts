@@ -6,4 +6,5 @@ export interface DiscoverParams {
   MyListings: undefined;
   NewListing: { type: ProgramType; teamId?: string };
   EditListing: { listingId: string };
+  CopyListing: { listingId: string };
 }

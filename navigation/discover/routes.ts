@@ -2,7 +2,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import { adultRoles, proRoles } from '../../data/account/records';
 import type { AreaTabs, Routes } from '../types';
 import { DiscoverRoute } from './DiscoverRoute';
-import { EditListingRoute, NewListingRoute } from './editorRoutes';
+import { CopyListingRoute, EditListingRoute, NewListingRoute } from './editorRoutes';
 import { ListingRoute } from './ListingRoute';
 import { MyListingsRoute } from './MyListingsRoute';
 import type { DiscoverParams } from './params';
@@ -13,6 +13,7 @@ export const discoverRoutes: Routes<DiscoverParams> = {
   MyListings: { component: MyListingsRoute, audience: proRoles },
   NewListing: { component: NewListingRoute, audience: ['coach'] },
   EditListing: { component: EditListingRoute, audience: proRoles },
+  CopyListing: { component: CopyListingRoute, audience: ['coach'] },
 };
 
 export const discoverTabs = {

@@ -2,6 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ComponentProps, ReactNode } from 'react';
 import {
   Badge,
@@ -16,12 +17,15 @@ import { getListingBadge } from '../../components/discover/badges';
 import { ListingHero } from '../../components/discover/ListingHero';
 import { VisibilityBanner } from '../../components/discover/VisibilityBanner';
 import { canDelete, isProgramType } from '../../domain/discover/content';
+import { countSignUps } from '../../domain/discover/programs/enrollment';
 
 interface OwnListingScreenProps extends ComponentProps<typeof VisibilityBanner> {
   onEdit: PressHandler;
   onHide: PressHandler;
   onShare: PressHandler;
   onOpenSignUps: PressHandler;
+  /** Undefined unless the owner has a child and the program accepts sign-ups. */
+  onRegister?: PressHandler;
   onDelete: () => Promise<void>;
   /** The sections below the hero. */
   children: ReactNode;
@@ -33,7 +37,7 @@ export function OwnListingScreen({ listing, children, ...actions }: OwnListingSc
   const isPublished = listing.status === 'published';
 
   async function confirmAndDelete() {
-    const hasSignUps = listing.enrolledCount + listing.waitlist.length > 0;
+    const hasSignUps = countSignUps(listing) > 0;
     const isConfirmed = await confirm({
       title: `Delete ${listing.title}?`,
       message: hasSignUps
@@ -66,6 +70,7 @@ export function OwnListingScreen({ listing, children, ...actions }: OwnListingSc
         listing={listing}
         onPublish={actions.onPublish}
         onSubscribe={actions.onSubscribe}
+        onCopy={actions.onCopy}
       />
       <ListingHero listing={listing} />
       {isPublished && (
@@ -81,6 +86,15 @@ export function OwnListingScreen({ listing, children, ...actions }: OwnListingSc
         </Row>
       )}
       {children}
+      {actions.onRegister && (
+        <Button
+          small
+          look="tinted"
+          icon={UserPlus}
+          label="Sign up your own child"
+          onPress={actions.onRegister}
+        />
+      )}
       {canDelete(listing) && (
         <Button
           small

@@ -51,6 +51,7 @@ export function SignUpList(props: SignUpListProps) {
             listing={listing}
             onPublish={props.onPublish}
             onSubscribe={props.onSubscribe}
+            onCopy={props.onCopy}
           />
           <TermsCard listing={listing} onSave={props.onSaveTerms} />
           <Row>
