@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import MapView, { Marker, type Provider, type Region } from 'react-native-maps';
 import { PinMarker } from '../../components/discover/PinMarker';
@@ -19,6 +19,10 @@ function getRegion(center: Point, radiusMiles: number): Region {
   return { ...toCoordinate(center), latitudeDelta, longitudeDelta };
 }
 
+const isInRegion = (region: Region, { lat, lng }: Point): boolean =>
+  Math.abs(lat - region.latitude) <= region.latitudeDelta / 2 &&
+  Math.abs(lng - region.longitude) <= region.longitudeDelta / 2;
+
 export function NativeMap(props: MapProps & { provider: Provider }) {
   const { provider, center, radiusMiles, pins, selectedPinId, onSelectPin } = props;
   const { dark, colors } = useTheme();
@@ -29,10 +33,21 @@ export function NativeMap(props: MapProps & { provider: Provider }) {
 
   // `initialRegion` is read once, and a controlled `region` would undo the user's panning.
   const appliedRegion = useRef(region);
+  const visibleRegion = useRef(region);
   useEffect(() => {
     if (appliedRegion.current !== region) map.current?.animateToRegion(region);
     appliedRegion.current = region;
+    visibleRegion.current = region;
   }, [region]);
+
+  // The result arrows can select a pin that the user has panned or zoomed away from.
+  const revealSelectedPin = useEffectEvent(() => {
+    const pin = pins.find(({ id }) => id === selectedPinId);
+    if (pin && !isInRegion(visibleRegion.current, pin)) {
+      map.current?.animateToRegion({ ...visibleRegion.current, ...toCoordinate(pin) });
+    }
+  });
+  useEffect(() => revealSelectedPin(), [selectedPinId]);
 
   return (
     <MapView
@@ -40,6 +55,9 @@ export function NativeMap(props: MapProps & { provider: Provider }) {
       style={{ flex: 1 }}
       provider={provider}
       initialRegion={region}
+      onRegionChangeComplete={(newRegion) => {
+        visibleRegion.current = newRegion;
+      }}
       userInterfaceStyle={dark ? 'dark' : 'light'}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}

@@ -82,7 +82,7 @@ test('a new radius moves the camera', () => {
   expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
 });
 
-test('selecting a pin does not move the camera', () => {
+test('selecting a visible pin does not move the camera', () => {
   render(<NativeMap {...mapProps} />);
 
   screen.rerender(
@@ -90,4 +90,18 @@ test('selecting a pin does not move the camera', () => {
   );
 
   expect(mockAnimateToRegion).not.toHaveBeenCalled();
+});
+
+test('selecting a pin outside the visible region centers it at the same zoom', () => {
+  const deltas = { latitudeDelta: 0.01, longitudeDelta: 0.01 };
+  render(<NativeMap {...mapProps} />);
+  fireEvent(screen.getByTestId('map'), 'regionChangeComplete', {
+    latitude: 40,
+    longitude: -75,
+    ...deltas,
+  });
+
+  screen.rerender(<NativeMap {...mapProps} selectedPinId={pin.id} />);
+
+  expect(mockAnimateToRegion).toHaveBeenCalledWith({ latitude: 40.1, longitude: -75.1, ...deltas });
 });
