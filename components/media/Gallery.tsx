@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import type { MediaItem } from '../../data/media/records';
 import { ItemButtons, type ItemActions } from './ItemButtons';
 import { MediaViewer } from './MediaViewer';
@@ -17,18 +18,21 @@ interface GalleryProps {
 export function Gallery({ items, openId, actions, onOpen, loadMore }: GalleryProps) {
   const index = items.findIndex(({ id }) => id === openId);
   const item = items[index];
+  const isNearEnd = item !== undefined && index + prefetchDistance >= items.length;
+  useEffect(() => {
+    if (isNearEnd) loadMore?.();
+  }, [isNearEnd, loadMore]);
   if (!item) return null;
 
   const closeViewer = () => onOpen(null);
   function onStep(step: number) {
     const nextItem = items[index + step];
     if (nextItem) onOpen(nextItem.id);
-    if (index + prefetchDistance >= items.length) loadMore?.();
   }
   return (
     <MediaViewer
       media={item}
-      paging={{ index, count: items.length, onStep }}
+      paging={{ index, count: items.length, hasMore: Boolean(loadMore), onStep }}
       actions={<ItemButtons {...actions} item={item} onCloseViewer={closeViewer} />}
       onClose={closeViewer}
     />

@@ -14,7 +14,9 @@ import { MediaContent, type ViewableMedia } from './MediaContent';
 
 interface Paging {
   index: number;
+  /** The number of loaded items. */
   count: number;
+  hasMore: boolean;
   onStep: (step: 1 | -1) => void;
 }
 
@@ -64,7 +66,7 @@ export function MediaViewer({ media, paging, actions, onClose }: MediaViewerProp
   );
 }
 
-function Pager({ index, count, onStep }: Paging) {
+function Pager({ index, count, hasMore, onStep }: Paging) {
   return (
     <Row style={{ justifyContent: 'space-between' }}>
       <IconButton
@@ -75,7 +77,7 @@ function Pager({ index, count, onStep }: Paging) {
         onPress={() => onStep(-1)}
       />
       <Text variant="label" color="onHeroSecondary" aria-live="polite">
-        {index + 1} of {count}
+        {`${index + 1} of ${count}${hasMore ? '+' : ''}`}
       </Text>
       <IconButton
         icon={ChevronRight}

@@ -65,6 +65,22 @@ test('a media pro captions a photo and then removes it', async ({ open }) => {
   expect(isFileStored(item)).toBe(false);
 });
 
+test('a swipe to the left opens the next photo', async ({ open }) => {
+  const pro = await newPro('media');
+  await createPortfolioItem(pro);
+  await createPortfolioItem(pro);
+  const phone = await open(pro, { path: `/listing/${pro.uid}` });
+  await phone.tap('Photo 1');
+  await phone.expectText('1 of 2');
+
+  await phone.page.mouse.move(300, 400);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(100, 400, { steps: 10 });
+  await phone.page.mouse.up();
+
+  await phone.expectText('2 of 2');
+});
+
 test('a parent browses a portfolio from the listing and reports a photo', async ({ open }) => {
   const [pro, parent] = await Promise.all([newPro('media'), newParent()]);
   await createPortfolioItem(pro, { caption: 'Older photo' });
