@@ -16,9 +16,9 @@ export function ActionSheet({ title, description, actions, onClose }: ActionShee
         {description}
       </Text>
       <Stack gap="none">
-        {actions.map((action) => (
+        {actions.map((action, index) => (
           <ListRow
-            key={action.title}
+            key={index}
             {...action}
             frame="ruled"
             onPress={() => {

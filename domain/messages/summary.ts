@@ -32,6 +32,13 @@ interface SummaryContext {
   zone: string;
 }
 
+/** A direct conversation exists once either side opens it, but is listed only once it has a message. */
+export const isListed = (
+  { id, kind, lastMessage }: Conversation,
+  outbox: readonly OutboxEntry[],
+): boolean =>
+  kind !== 'direct' || lastMessage !== null || outbox.some((entry) => entry.conversationId === id);
+
 function formatRowPreview(conversation: Conversation, context: SummaryContext): string {
   const unsent = context.outbox.filter((entry) => entry.conversationId === conversation.id).at(-1);
   if (unsent) {

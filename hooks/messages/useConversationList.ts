@@ -1,7 +1,11 @@
 import { watchConversationList } from '../../api/messages/conversations';
 import type { Paged } from '../../data/loadable';
 import { canUseMessages } from '../../domain/messages/access';
-import { summarizeConversation, type ConversationSummary } from '../../domain/messages/summary';
+import {
+  isListed,
+  summarizeConversation,
+  type ConversationSummary,
+} from '../../domain/messages/summary';
 import { localZone } from '../../domain/timeLabels';
 import { useOutbox } from '../../stores/messages/outbox';
 import { withThreadPruning } from '../../stores/messages/threadCopies';
@@ -26,6 +30,8 @@ export function useConversationList(): Paged<ConversationSummary> {
     now: useNow(),
     zone: localZone(),
   };
-  const data = state.data?.map((conversation) => summarizeConversation(conversation, context));
+  const data = state.data
+    ?.filter((conversation) => isListed(conversation, context.outbox))
+    .map((conversation) => summarizeConversation(conversation, context));
   return { ...state, data };
 }

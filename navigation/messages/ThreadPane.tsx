@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
 import { useFeedback } from '../../components';
 import type { MenuItem } from '../../components/Menu';
@@ -13,6 +12,7 @@ import { useAppNavigation } from '../useAppNavigation';
 import { ThreadFooter } from './ThreadFooter';
 import { useFailedMessageActions } from './useFailedMessageActions';
 import { useMemberActions } from './useMemberActions';
+import { useTextActions } from './useTextActions';
 
 /** A live conversation without a header, shared by the Thread route and the team dashboard. */
 export function ThreadPane({ conversation }: { conversation: Conversation }) {
@@ -22,6 +22,7 @@ export function ThreadPane({ conversation }: { conversation: Conversation }) {
   const { items, history } = useTimeline(conversation);
   const failedActions = useFailedMessageActions();
   const getMemberActions = useMemberActions(conversationId);
+  const { getTextActions } = useTextActions();
   const isFocused = useIsFocused();
   useMarkRead({ conversationId, messages: history.data, isFocused, onError: reportIfUnexpected });
 
@@ -29,15 +30,8 @@ export function ThreadPane({ conversation }: { conversation: Conversation }) {
     navigate('Report', { kind: 'message', targetId: id, conversationId });
 
   function getActions(item: TimelineItem): MenuItem[] {
-    const actions: MenuItem[] = [];
     const hasContent = item.placeholder === null;
-    if (hasContent && item.body) {
-      actions.push({
-        icon: Copy,
-        title: 'Copy text',
-        onPress: () => failedActions.onCopy(item.body),
-      });
-    }
+    const actions = hasContent ? getTextActions(item.body) : [];
     if (item.isOwn || !item.senderId) return actions;
     if (hasContent) {
       actions.push({ icon: Flag, title: 'Report message', onPress: () => reportMessage(item) });

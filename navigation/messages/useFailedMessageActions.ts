@@ -1,17 +1,14 @@
 import { useFeedback } from '../../components';
 import type { FailedMessageActions } from '../../components/messages/FailedMessage';
-import { useDevice } from '../../hooks/handedIn';
 import { discardMessages, retryMessage } from '../../stores/messages/outbox';
+import { useTextActions } from './useTextActions';
 
 export function useFailedMessageActions(): FailedMessageActions {
-  const { clipboard } = useDevice();
-  const { confirm, toast } = useFeedback();
+  const { copyText } = useTextActions();
+  const { confirm } = useFeedback();
   return {
     onRetry: retryMessage,
-    async onCopy(text) {
-      await clipboard.copy(text);
-      toast('Copied.');
-    },
+    onCopy: copyText,
     async onDiscard(messageId) {
       const isConfirmed = await confirm({
         title: 'Delete this message?',

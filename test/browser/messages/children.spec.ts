@@ -37,10 +37,16 @@ test('a child messages their coach, and the parent sees it', async ({ open }) =>
 
 test('a child reports a message', async ({ open }) => {
   const { coach, child } = await createPlayer({ msgCoaches: true });
-  await writeMessage(await startConversation(child, coach), coach, 'You played badly');
+  await writeMessage(
+    await startConversation(child, coach),
+    coach,
+    'You played badly https://example.com',
+  );
   const phone = await open(child);
   await phone.tap('Casey Reed, Parents can read this chat, 1 unread');
   await phone.tap('You played badly');
+  await phone.expectText('Copy text');
+  await phone.expectNoText('Open example.com');
   await phone.tap('Report message');
   await phone.choose('It’s mean or bullying');
   await phone.tap('Send report');

@@ -172,7 +172,7 @@ test('a refused message shows as failed and keeps its text', async ({ open }) =>
   await phone.tap('Back');
   await phone.tab('Messages');
   await phone.tap('Review');
-  await phone.expectText('Failed', 'See you at practice');
+  await phone.expectText('You’re not in this conversation', 'Failed', 'See you at practice');
   await phone.audit('thread-unavailable');
   await phone.tap('Delete');
   await phone.tap('Delete message');

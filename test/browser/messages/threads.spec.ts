@@ -184,10 +184,10 @@ test('a notice arrives in the app, is listed under the bell and opens its subjec
 test('blocking closes the conversation, and unblocking reopens it', async ({ open }) => {
   const [parent, trainer] = await Promise.all([newParent(), newPro('trainer')]);
   const conversationId = await startConversation(parent, trainer);
-  await writeMessage(conversationId, trainer, 'Buy ten sessions today');
+  await writeMessage(conversationId, trainer, 'Buy ten sessions today at https://example.com');
   const phone = await open(parent, getThreadOptions(conversationId));
   await phone.tap('Buy ten sessions today');
-  await phone.expectText('Report message');
+  await phone.expectText('Open example.com', 'Report message');
   await phone.audit('message-actions');
   await phone.tap('Block Jo Park');
   await phone.tap('Yes, block');
