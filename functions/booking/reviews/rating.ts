@@ -3,7 +3,7 @@ import type { Rating } from '../../../domain/booking/reviews/rating';
 import type { Context } from '../../core/context';
 import { retryOnConflict } from '../../core/retryOnConflict';
 import { collection, ref } from '../../core/store';
-import { propagatePro } from '../../propagate';
+import { updateListing } from '../../discover/listingStore';
 
 async function aggregateRating(proId: string): Promise<Rating> {
   const snapshot = await collection('reviews')
@@ -33,5 +33,5 @@ async function syncProfileRating(proId: string): Promise<void> {
 /** Updates the rating on the profile of `proId` and on their listing. Idempotent. */
 export async function recalculateRating(context: Context, proId: string): Promise<void> {
   await retryOnConflict(() => syncProfileRating(proId));
-  await propagatePro(context, proId);
+  await updateListing(context, { id: proId, ownerId: proId });
 }
