@@ -3,11 +3,12 @@ import { strToU8, zipSync } from 'fflate';
 const namespace = 'http://schemas.openxmlformats.org';
 const relationships = `${namespace}/officeDocument/2006/relationships`;
 
-/** A cell is text, a number, `{ date: serial }` or `{ time: fractionOfDay }`. */
+/** A cell is text, a number, `{ iso: text }`, `{ date: serial }` or `{ time: fractionOfDay }`. */
 function buildCellXml(cell, reference) {
   if (typeof cell === 'string')
     return `<c r="${reference}" t="inlineStr"><is><t>${cell}</t></is></c>`;
   if (typeof cell === 'number') return `<c r="${reference}"><v>${cell}</v></c>`;
+  if (cell.iso) return `<c r="${reference}" t="d"><v>${cell.iso}</v></c>`;
   return `<c r="${reference}" s="${cell.date ? 1 : 2}"><v>${cell.date ?? cell.time}</v></c>`;
 }
 

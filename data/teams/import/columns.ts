@@ -7,6 +7,10 @@ export interface FieldSpec {
   patterns: RegExp[];
   /** When set, several columns can map to the field, and their cells are joined with it. */
   separator?: string;
+  /** Every row needs a key field, so its header marks the start of a table. */
+  isKey?: boolean;
+  /** When any header matches this, only the first of `patterns` applies. */
+  supersededBy?: RegExp;
 }
 
 export const ignoredColumnAnswer = 'ignore';
@@ -14,8 +18,9 @@ export const ignoredColumnAnswer = 'ignore';
 export const scheduleFieldSpecs = {
   date: {
     label: 'Date',
+    isKey: true,
     patterns: [
-      /^(game|event|match|start|scheduled?)?dates?((and)?time)?$/,
+      /^(game|event|match|practice|start|scheduled?)?dates?((and)?time)?$/,
       /^(day(and)?date|firstday|when)$/,
       /^day$/,
     ],
@@ -24,9 +29,10 @@ export const scheduleFieldSpecs = {
     label: 'Start time',
     patterns: [
       /^(game|event|match)?(starts?|begins?|kickoff|tipoff)(time|at)?$/,
-      /^((game|event|match|practice)?times?|from)$/,
+      /^((game|event|match|practice)?times?|from|hour)$/,
     ],
   },
+  meridiem: { label: 'AM or PM', patterns: [/^am(or)?pm$/] },
   endDate: { label: 'End date', patterns: [/^(enddate((and)?time)?|lastday)$/] },
   endTime: {
     label: 'End time',
@@ -41,15 +47,20 @@ export const scheduleFieldSpecs = {
   },
   name: {
     label: 'Event name',
-    patterns: [/^(event|game)?(name|title)$/, /^(event|subject|shortlabel|activity|what)$/],
+    patterns: [/^(game)?(event)?(name|title)$/, /^(event|subject|shortlabel|activity|what)$/],
   },
+  team: { label: 'Team', patterns: [/^(our|my)?team[1a]?(name)?$/, /^team1id$/] },
   opponent: {
     label: 'Opponent',
-    patterns: [/^(opponents?|opposingteam|opp|vs|versus|against|team2)(team)?(name)?$/],
+    patterns: [
+      /^(opponents?|opposingteam|opposition|opp|against|team[2b])(team)?(name)?$/,
+      // `Team, vs, Team`: the first `Team` is already matched to `team`.
+      /^(team|(event|game)opponent|opponent(event|activity))$/,
+      /^(vs|versus)(team)?$/,
+    ],
   },
   matchup: { label: 'Both teams (A vs. B)', patterns: [/^(matchup|fixture|teams|game|match)$/] },
   opponentId: { label: 'Opponent ID', patterns: [/^team2id$/] },
-  team: { label: 'Team', patterns: [/^(our|my)?team1?(name)?$/, /^team1id$/] },
   division: { label: 'Division', patterns: [/^(division|agegroup|subprogram)(name)?$/] },
   homeTeam: { label: 'Home team', patterns: [/^hometeam(name)?$/, /^(home|hometeamid)$/] },
   awayTeam: {
@@ -82,29 +93,39 @@ export const scheduleFieldSpecs = {
   status: { label: 'Status', patterns: [/^(game|event|match)?status$/] },
   isCancelled: { label: 'Cancelled', patterns: [/^(is)?cancell?ed$/] },
   result: { label: 'Result', patterns: [/^(final)?score$/, /^results?$/] },
+  outcome: { label: 'Win or loss', patterns: [/^(results?|wlt?|winloss|outcome)$/] },
   homeScore: { label: 'Home score', patterns: [/^home(team)?score$/] },
   awayScore: { label: 'Away score', patterns: [/^(away|visitor)(team)?score$/] },
 } satisfies Record<string, FieldSpec>;
 
 export type ScheduleField = keyof typeof scheduleFieldSpecs;
 
-const playerPrefix = '((player|child|athlete|participant|member|student)s?)?';
+const playerWord = '(player|child|athlete|participant|member|student)s?';
+// Beside `Player name`, a plain `First name` is the parent's.
+const playerNamePattern = new RegExp(`^${playerWord}(full)?name$`);
 
 export const rosterFieldSpecs = {
   firstName: {
     label: 'First name',
-    patterns: [new RegExp(`^${playerPrefix}(first(name)?|givenname|fname)$`)],
+    isKey: true,
+    patterns: [
+      new RegExp(`^${playerWord}(first(name)?|givenname|fname)$`),
+      /^(first(name)?|givenname|fname)$/,
+    ],
+    supersededBy: playerNamePattern,
   },
   lastName: {
     label: 'Last name',
-    patterns: [new RegExp(`^${playerPrefix}(last(name|initial)?|surname|familyname|lname)$`)],
+    patterns: [
+      new RegExp(`^${playerWord}(last(name|initial)?|surname|familyname|lname)$`),
+      /^(last(name|initial)?|surname|familyname|lname)$/,
+    ],
+    supersededBy: playerNamePattern,
   },
   fullName: {
     label: 'Full name',
-    patterns: [
-      /^(player|child|athlete|participant|member|student)s?(full)?(name)?$/,
-      /^(full)?names?$/,
-    ],
+    isKey: true,
+    patterns: [playerNamePattern, new RegExp(`^${playerWord}$`), /^(full)?names?$/],
   },
   jersey: {
     label: 'Jersey',
@@ -117,7 +138,7 @@ export const rosterFieldSpecs = {
   birthDate: {
     label: 'Birth date or year',
     patterns: [
-      new RegExp(`^${playerPrefix}(birth(day|date|year)|(date|year)ofbirth|dob|yob|born)$`),
+      new RegExp(`^(${playerWord})?(birth(day|date|year)|(date|year)ofbirth|dob|yob|born)$`),
     ],
   },
   email: {
@@ -127,7 +148,12 @@ export const rosterFieldSpecs = {
     separator: ',',
   },
   team: { label: 'Team', patterns: [/^team(name)?$/] },
-  role: { label: 'Role', patterns: [/^((team|roster)?role|(member|roster)?type)$/] },
+  role: {
+    label: 'Role or position',
+    patterns: [/^((team|roster)?role|(member|roster)?type|positions?|pos)$/],
+    separator: ',',
+  },
+  status: { label: 'Status', patterns: [/^(player|roster|registration)?status$/] },
   isNonPlayer: { label: 'Non-player', patterns: [/^(is)?nonplayer/] },
 } satisfies Record<string, FieldSpec>;
 

@@ -54,11 +54,12 @@ export function validateRow<Schema extends z.ZodType>(
   throw new RowError(label ? `${label}: ${issue?.message}` : issue?.message);
 }
 
-/** Includes rows that the user left out, so that leaving one out changes no file-wide decision. */
+/** True also for a row that the user left out, so that doing so changes no file-wide decision. */
+export const isDataRow = ({ skipReason }: Pick<TableRow<string>, 'skipReason'>): boolean =>
+  !skipReason || skipReason === skippedByUserMessage;
+
 export const getDataCells = <Field extends string>(tableRows: TableRow<Field>[]) =>
-  tableRows
-    .filter(({ skipReason }) => !skipReason || skipReason === skippedByUserMessage)
-    .map(({ cells }) => cells);
+  tableRows.filter(isDataRow).map(({ cells }) => cells);
 
 export const sortByLine = (messages: LineMessage[]): LineMessage[] =>
   [...messages].sort((a, b) => a.line - b.line);

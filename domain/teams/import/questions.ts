@@ -1,5 +1,5 @@
 import type { ImportAnswers, ImportQuestion } from '../../../data/teams/import/preview';
-import { folded } from '../../words';
+import { getDistinctNames, getNameKey, isNameVariant } from './names';
 
 export const teamRequiredMessage = 'This file lists several teams. Choose which one is yours.';
 
@@ -12,31 +12,21 @@ export function applyAnswer(question: ImportQuestion, answers: ImportAnswers): I
 export const toOptions = (values: readonly string[]): ImportQuestion['options'] =>
   values.map((value) => ({ value, label: value }));
 
-/** A comparison key that ignores case, accents, periods and repeated spaces. */
-export const getNameKey = (name: string): string =>
-  folded(name).replaceAll('.', '').replace(/\s+/g, ' ');
+export const yesNoOptions = toOptions(['Yes', 'No']);
 
-/** Returns one spelling of each non-empty name, sorted. */
-export function getDistinctNames(names: readonly string[]): string[] {
-  const spellings = [...new Set(names)].filter(Boolean).reverse();
-  return [...new Map(spellings.map((name) => [getNameKey(name), name])).values()].sort();
-}
-
-/** `namesByRow` lists the teams that each row names. Returns null when no row names one. */
+/** `cells` are the team names of every row. Returns null when all are empty. */
 export function buildTeamQuestion(
-  namesByRow: string[][],
+  cells: string[],
   teamName: string,
   answers: ImportAnswers,
 ): ImportQuestion | null {
-  const names = getDistinctNames(namesByRow.flat());
+  const names = getDistinctNames(cells);
   if (names.length === 0) return null;
 
-  const teamKey = getNameKey(teamName);
-  const keysByRow = namesByRow.filter((row) => row.some(Boolean)).map((row) => row.map(getNameKey));
   const candidateLists = [
-    names.filter((name) => getNameKey(name) === teamKey),
-    names.filter((name) => getNameKey(name).includes(teamKey)),
-    names.filter((name) => keysByRow.every((keys) => keys.includes(getNameKey(name)))),
+    names.filter((name) => getNameKey(name) === getNameKey(teamName)),
+    names.filter((name) => isNameVariant(name, teamName)),
+    names,
   ];
   const answer = candidateLists.find((candidates) => candidates.length === 1)?.[0] ?? null;
   const prompt = 'Which team is yours?';

@@ -1,3 +1,4 @@
+import { shiftDay } from '../../time';
 import { folded } from '../../words';
 
 /** An invalid row. `message` is shown to the user beside the line number. */
@@ -20,6 +21,12 @@ export function parseBoolean(cell: string, fieldLabel: string): boolean {
   if (/^(n|no|false|0)?$/.test(text)) return false;
   throw new RowError(`${fieldLabel}: ${quoteCell(cell)} isn’t yes or no.`);
 }
+
+const spreadsheetEpoch = '1899-12-30';
+
+/** A date cell that has lost its format holds a count of days. Returns it as `YYYY-MM-DD`. */
+export const convertSerialDate = (cell: string): string =>
+  /^[345]\d{4}$/.test(cell) ? shiftDay(spreadsheetEpoch, Number(cell)) : cell;
 
 const monthName = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
 const datePattern = new RegExp(

@@ -1,24 +1,21 @@
 import { pathTo } from '../../../data/links';
+import type { ImportedEvent } from '../../../data/teams/import/calls';
 import type { Team } from '../../../data/teams/records';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import {
-  buildImportedEvent,
   planScheduleImport,
+  type EventChange,
 } from '../../../domain/teams/import/schedule/planImport';
 import { counted } from '../../../domain/words';
 import type { CallContext } from '../../core/context';
 import { handler } from '../../core/handler';
-import { db, newId, readAll, ref } from '../../core/store';
+import { readAll } from '../../core/store';
 import { requireStaff } from '../access';
 import { refreshAttendanceCopies } from '../schedule/attendance';
 import { requireCanEditSchedule, staffRoles } from '../schedule/eventAccess';
 import { formatEventSummary, notifyTeam } from '../schedule/eventNotices';
 import { queryTeamEvents } from '../schedule/eventStore';
-
-interface EventChange {
-  event: TeamEvent;
-  summary: string;
-}
+import { createEvents, updateEvents } from './saveEvents';
 
 const maxChangesInNotice = 3;
 
@@ -57,23 +54,17 @@ export const importSchedule = handler(
     const team = await requireStaff(context, teamId);
     await requireCanEditSchedule(context, team);
 
-    // Planning inside the transaction keeps concurrent imports from adding a row twice.
-    const { addedEvents, changes } = await db.runTransaction(async (tx) => {
-      const storedEvents = await readAll(queryTeamEvents(teamId), tx);
-      const options = { timeZone: team.timeZone, updateSimilar };
-      const { plannedEvents } = planScheduleImport(events, storedEvents, options);
-      const written = {
-        addedEvents: plannedEvents
-          .filter(({ action }) => action === 'add')
-          .map(({ values }) => buildImportedEvent(newId(), team, values)),
-        changes: plannedEvents.flatMap(({ updatedEvent, changeSummary }) =>
-          updatedEvent ? { event: updatedEvent, summary: changeSummary } : [],
-        ),
-      };
-      for (const event of written.addedEvents) tx.create(ref('events', event.id), event);
-      for (const { event } of written.changes) tx.set(ref('events', event.id), event);
-      return written;
-    });
+    const storedEvents = await readAll(queryTeamEvents(teamId));
+    const options = { timeZone: team.timeZone, updateSimilar };
+    const { plannedEvents } = planScheduleImport(events, storedEvents, options);
+    const newRows: ImportedEvent[] = [];
+    const rowsByEventId = new Map<string, ImportedEvent>();
+    for (const { action, values, changedEventId } of plannedEvents) {
+      if (action === 'add') newRows.push(values);
+      if (changedEventId) rowsByEventId.set(changedEventId, values);
+    }
+    const changes = await updateEvents(team, rowsByEventId);
+    const addedEvents = await createEvents(team, newRows);
 
     await refreshAttendanceCopies(changes.map(({ event }) => event));
     if (tellFamilies) await notifyImport(context, team, addedEvents, changes);

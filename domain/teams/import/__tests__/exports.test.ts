@@ -50,7 +50,7 @@ const eventSample = fc.record({
   status: fc.constantFrom('scheduled', 'cancelled'),
   result: fc.option(fc.record({ us: points, them: points }, { noNullPrototype: true })),
   kind: fc.constantFrom('practice', 'game', 'tournament', 'camp'),
-  name: textWith(' '),
+  name: fc.oneof(textWith(' '), fc.constantFrom('Scrimmage vs. Dads', 'Hawks at the lake')),
   opponent: textWith(' '),
   homeOrAway: fc.constantFrom('home', 'away', null),
   location: textWith('\n'),

@@ -61,6 +61,13 @@ describe('XLSX', () => {
     ]);
   });
 
+  test('reads ISO date cells as wall-clock values', async () => {
+    const row = [{ iso: '2027-03-13T00:00:00' }, { iso: '18:29:59.999999999' }];
+    expect(getEventFields(await previewWorkbook({ Games: [games[0], row] }))).toMatchObject([
+      { day: '2027-03-13', startTime: '18:30' },
+    ]);
+  });
+
   test('reports a problem with the worksheet’s row number', async () => {
     const { problems } = await previewWorkbook({ Games: [[], [], ...games, [], ['soon', '9am']] });
     expect(problems).toMatchObject([{ line: 6 }]);

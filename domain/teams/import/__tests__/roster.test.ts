@@ -21,6 +21,9 @@ describe('parsing', () => {
     ['Juan de la Cruz', 'Juan', 'D'],
     ['Theo Banks Jr.', 'Theo', 'B'],
     ['Ava', 'Ava', ''],
+    ['Eli Ross (GK)', 'Eli', 'R'],
+    ['Eli Ross #7', 'Eli', 'R'],
+    ['3. Mia Lee *', 'Mia', 'L'],
     ['Ava Ｓtone', 'Ava', 'S'],
   ])('splits the name %s', (name, firstName, lastInitial) => {
     expect(getPlayers(previewRoster(['#;Player', `#7;${name}`]))).toMatchObject([
@@ -34,6 +37,54 @@ describe('parsing', () => {
       'Pat,Ava,ava@example.com,Pat Stone <PAT@example.com>,a@example.com; b@example.com',
     ]);
     expect(preview.invitations).toEqual(['a@example.com', 'b@example.com', 'pat@example.com']);
+  });
+
+  test.each([
+    ['pat@example.com (mom)', ['pat@example.com']],
+    ['Lee, Pat <pat@example.com>', ['pat@example.com']],
+    ['none', []],
+  ])('reads the email cell %s', (cell, emails) => {
+    expect(getPlayers(previewRoster(['Name;Email', `Ava;${cell}`]))).toMatchObject([{ emails }]);
+  });
+
+  test('reads a birth date that has lost its format', () => {
+    expect(getPlayers(previewRoster(['Name,DOB', 'Ava,42827']))).toMatchObject([
+      { birthYear: 2017 },
+    ]);
+  });
+
+  test('prefers the player’s name to a plain first name', () => {
+    const preview = previewRoster(['First Name,Last Name,Player Name', 'Pat,Jones,Ava Stone']);
+    expect(getPlayers(preview)).toMatchObject([{ firstName: 'Ava', lastInitial: 'S' }]);
+  });
+
+  test('asks which of two first name columns is the player’s', () => {
+    expect(previewRoster(['First Name,First Name', 'Pat,Ava'])).toMatchObject({
+      rows: [],
+      questions: [{ id: 'repeated', answer: null }],
+    });
+  });
+
+  test.each([
+    [['Goalies:']],
+    [['Updated 1/5/2027']],
+    [['Coaches', 'Dana Wu']],
+    [['Coach Dana Wu']],
+    [['Dana Wu,Head Coach']],
+    [['Eli Ross,Forward,Withdrawn']],
+  ])('adds no player for the lines %j', (lines) => {
+    const preview = previewRoster(['Name,Position,Status', 'Ava Stone', ...lines]);
+    expect(preview).toMatchObject({ rows: [{ line: 2 }], problems: [] });
+  });
+
+  test('does not invite an unassigned player in a file of several teams', () => {
+    const lines = ['Name,Team,Email', 'Ava,Cedar Hawks,', 'Eli,Otters,', 'Mia,,a@example.com'];
+    expect(previewRoster(lines)).toMatchObject({ invitations: [], problems: [{ line: 4 }] });
+  });
+
+  test('flags jerseys that may be line numbers', () => {
+    const { assumptions } = previewRoster(['#,Name', '1,Ava', '2,Eli', '3,Mia']);
+    expect(assumptions).toEqual([expect.stringContaining('only numbers the lines')]);
   });
 
   test('merges the lines of one player', () => {
@@ -61,6 +112,8 @@ describe('parsing', () => {
 
   test.each([
     [',7,,', 'The first name is missing'],
+    ['Eli Ross 12,,,', 'more than one player’s name'],
+    ['Ava & Eli Ross,,,', 'more than one player’s name'],
     ['Ava,seven,,', 'Jersey: Enter a number'],
     ['Ava,,4/2/1985,', 'aged up to 18'],
     ['Ava,,soon,', 'isn’t a birth date'],

@@ -90,13 +90,45 @@ describe('column layouts', () => {
     expect(preview.skipped.map(({ line }) => line)).toEqual([2, 4, 5, 6]);
   });
 
-  test('skips a date that is marked as having no game', () => {
-    expect(previewSchedule(['Date,Event', '3/13/27,NO GAME - Spring Break']).rows).toEqual([]);
+  test.each([
+    ',,NO GAME - Spring Break,,',
+    ',,Spring break - no game,,',
+    ',,BYE!,,',
+    ',OFF,Easter,,',
+    ',,,BYE,',
+    ',,,,No game',
+    ',,,,',
+  ])('skips a date followed by %s', (cells) => {
+    const preview = previewSchedule(['Date,Time,Opponent,Place,Notes', `3/13/27${cells}`]);
+    expect(preview).toMatchObject({ rows: [], problems: [], skipped: [{ line: 2 }] });
   });
 
-  test('reads a cancellation typed into the name', () => {
-    const { rows } = previewSchedule(['Date,Event', '3/13/27,CANCELED - Practice']);
-    expect(rows[0].values.status).toBe('cancelled');
+  test.each([
+    ['CANCELED - Game,Otters,', 'cancelled'],
+    [',Otters (cancelled),', 'cancelled'],
+    [',Otters,CANCELLED - rain', 'cancelled'],
+    [',Otters,Cancelled if it rains', null],
+  ])('reads the status typed in %s', (cells, status) => {
+    const { rows } = previewSchedule(['Date,Event,Opponent,Notes', `3/13/27,${cells}`]);
+    expect(rows[0].values).toMatchObject({ status, fields: { opponent: 'Otters' } });
+  });
+
+  test.each([
+    ['Event', 'Hawks @ Rovers', { kind: 'game', opponent: 'Rovers', homeOrAway: 'away' }],
+    ['Event', 'Lions vs Cedar Hawks U10', { kind: 'game', opponent: 'Lions' }],
+    ['Event', 'Game at Oak Park', { kind: 'game', opponent: '' }],
+    ['Event', 'Game vs Lions at Oak Park', { opponent: 'Lions', location: 'Oak Park' }],
+    ['Event', 'Hawks practice at Lincoln', { kind: 'practice', opponent: '' }],
+    ['Event', 'Pre-game practice', { kind: 'practice' }],
+    ['Description', 'Game vs Lions', { kind: 'game', opponent: 'Lions' }],
+    ['Opponent', 'Otters (H)', { opponent: 'Otters', homeOrAway: 'home' }],
+    ['Opponent', 'Practice (optional)', { kind: 'practice', opponent: '' }],
+    ['Opponent', 'Memorial Day Tournament', { kind: 'tournament', opponent: '' }],
+    ['Type', 'G', { kind: 'game', name: '' }],
+    ['Court #', '3', { location: 'Court 3' }],
+  ])('reads the %s cell %s', (header, cell, expected) => {
+    const preview = previewSchedule([`Date,${header}`, `3/13/27,${cell}`]);
+    expect(getEventFields(preview)).toMatchObject([expected]);
   });
 
   test('reports times whose header names another zone', () => {
@@ -129,6 +161,43 @@ describe('column layouts', () => {
       answers: { 'line-2': 'skip' },
     });
     expect(getEventFields(preview)).toMatchObject([{ day: '2027-03-14' }]);
+  });
+});
+
+describe('a sheet with two tables', () => {
+  const games = ['Games', 'Date,Time,Opponent,Place', '3/20/27,9am,Otters,Oak'];
+  const practices = ['Practices', 'Date,Time,Place', '3/16/27,6pm,Cedar'];
+  const game = { day: '2027-03-20', opponent: 'Otters', location: 'Oak' };
+  const practice = { day: '2027-03-16', opponent: '', location: 'Cedar' };
+  const sideBySide = [`${practices[1]},,${games[1]}`, `${practices[2]},,${games[2]}`];
+
+  test('reads a lower table by its own header', () => {
+    expect(getEventFields(previewSchedule([...games, ...practices]))).toMatchObject([
+      game,
+      practice,
+    ]);
+  });
+
+  test('keeps a table above the widest header', () => {
+    expect(getEventFields(previewSchedule([...practices, ...games]))).toMatchObject([
+      practice,
+      game,
+    ]);
+  });
+
+  test('asks which of two side-by-side tables to import', () => {
+    expect(previewSchedule(sideBySide)).toMatchObject({
+      rows: [],
+      questions: [{ id: 'repeated', answer: null }],
+    });
+  });
+
+  test.each([
+    ['1', practice],
+    ['2', game],
+  ])('reads only side-by-side table %s', (repeated, expected) => {
+    const preview = previewSchedule(sideBySide, { answers: { repeated } });
+    expect(getEventFields(preview)).toMatchObject([expected]);
   });
 });
 
@@ -168,6 +237,40 @@ describe('league files', () => {
     expect(getEventFields(preview)).toMatchObject([{ opponent: 'Lions', homeOrAway: 'home' }]);
   });
 
+  test.each([
+    ['whose name only contains ours', ['3/13/27,Nighthawks,Otters']],
+    ['that is in every row', ['3/13/27,Comets,Otters', '3/20/27,Rovers,Comets']],
+  ])('does not preselect a team %s', (_, rows) => {
+    expect(previewSchedule(['Date,Home,Away', ...rows], { teamName: 'Hawks' }).rows).toEqual([]);
+  });
+
+  test.each(['Ceder Hawks', 'Cedar Hakws', 'Cedar Hawk', 'Hawks', 'Cedar Hawks (Wu)'])(
+    'includes %s once the user confirms it as the same team',
+    (alias) => {
+      const preview = previewSchedule(
+        ['Date,Home,Away', '3/13/27,Cedar Hawks,Otters', `3/20/27,${alias},Comets`],
+        { answers: { [`alias-${alias}`]: 'Yes' } },
+      );
+      expect(getEventFields(preview)).toMatchObject([
+        { opponent: 'Otters' },
+        { opponent: 'Comets' },
+      ]);
+    },
+  );
+
+  test.each([
+    ['Event', ' vs '],
+    ['Team A,Team B', ','],
+    ['Team,vs,Team', ',vs,'],
+  ])('filters by the columns %s', (headers, separator) => {
+    const preview = previewSchedule([
+      `Date,${headers}`,
+      `3/13/27,Lions${separator}Cedar Hawks`,
+      `3/13/27,Comets${separator}Otters`,
+    ]);
+    expect(getEventFields(preview)).toMatchObject([{ kind: 'game', opponent: 'Lions' }]);
+  });
+
   test('skips a bye', () => {
     expect(previewSchedule(['Date,Home,Away', '3/13/27,Cedar Hawks,BYE'])).toMatchObject({
       rows: [],
@@ -175,11 +278,15 @@ describe('league files', () => {
     });
   });
 
-  test('puts the team’s own score first', () => {
-    const { rows } = previewSchedule([
-      'Date,Home,Away,Home Score,Away Score',
-      '1/16/27,Otters,Cedar Hawks,1,3',
-    ]);
+  test.each([
+    ['Home,Away,Home Score,Away Score', 'Otters,Cedar Hawks,1,3'],
+    ['Home,Away,Score', 'Otters,Cedar Hawks,1-3'],
+    ['Away,Home,Score', 'Cedar Hawks,Otters,3-1'],
+    ['Team 1,Team 2,Score', 'Otters,Cedar Hawks,1-3'],
+    ['Game,Score', 'Cedar Hawks @ Otters,3-1'],
+    ['Opponent,Result,Score', 'Otters,Win,1-3'],
+  ])('puts the team’s own score first under %s', (headers, cells) => {
+    const { rows } = previewSchedule([`Date,${headers}`, `1/16/27,${cells}`]);
     expect(rows[0].values.result).toEqual({ us: 3, them: 1 });
   });
 

@@ -59,6 +59,17 @@ describe('dates', () => {
     expect(problems).toEqual([{ line: 3, message: 'The date is missing.' }]);
   });
 
+  test('gives a line the date above it when the user says so', () => {
+    const preview = previewSchedule(['Date,Time', '3/13/27,9am', ',11am'], {
+      answers: { fillDates: 'Yes' },
+    });
+    expect(getEventFields(preview)[1]).toMatchObject({ day: '2027-03-13', startTime: '11:00' });
+  });
+
+  test('reads a date at midnight as having no time', () => {
+    expect(parseRow({ Date: '3/13/2027 0:00' }).allDay).toBe(true);
+  });
+
   test('continues dates without a year into the next year', () => {
     const preview = previewSchedule(['Date', 'Nov 20', 'Jan 8'], { today: '2027-10-01' });
     expect(getEventFields(preview).map(({ day }) => day)).toEqual(['2027-11-20', '2028-01-08']);
@@ -107,6 +118,32 @@ describe('times', () => {
     expect(fields).toMatchObject({ startTime: '19:00', endTime: '20:00' });
   });
 
+  test.each([
+    { Date: '2027-04-17T00:00:00.000Z', Time: '9pm' },
+    { Date: '2027-04-17 00:00:00', Time: '1899-12-30 21:00:00' },
+    { Date: '2027-04-17 21:00:00 -0500' },
+    { Date: '2027-04-18 02:00:00+00' },
+    { Date: '46494.875' },
+    { Date: '46494', Time: '0.875' },
+    { Date: '4/17/27', Time: '9:00', 'AM/PM': 'PM' },
+  ])('reads the start in %j', (cells) => {
+    expect(parseRow(cells)).toMatchObject({
+      day: '2027-04-17',
+      startTime: '21:00',
+      endTime: '22:00',
+    });
+  });
+
+  test.each([
+    [['5:30', '13:00'], { id: 'hour-5', answer: null }],
+    [['05:30', '13:00'], { id: 'hour-5', answer: 'AM' }],
+    [['05:30'], { id: 'hour-5', answer: 'PM' }],
+    [['07:00'], { id: 'hour-7', answer: 'AM' }],
+  ])('asks for AM or PM among the times %j', (times, expected) => {
+    const lines = ['Date,Time,Length', ...times.map((time) => `3/13/27,${time},60`)];
+    expect(previewSchedule(lines).questions).toMatchObject([expected]);
+  });
+
   test('asks for the length when there is no end', () => {
     expect(previewRow({ Date: '3/13/27', Time: '9am' }).questions).toMatchObject([
       { id: 'duration' },
@@ -126,6 +163,16 @@ describe('times', () => {
 });
 
 test.each([
+  [{ Date: '3/13/27', Time: '9am', End: '10pm' }, 'Check AM and PM on line 2.'],
+  [{ Date: '3/13/27', Time: '12:30 AM' }, 'Check AM and PM on line 2.'],
+  [{ Date: '3/13/26' }, 'Check the year on line 2.'],
+  [{ Date: '3/13/72' }, 'Check the year on line 2.'],
+])('flags the unlikely value in %j', (cells, expected) => {
+  expect(previewRow(cells).assumptions).toContain(expected);
+});
+
+test.each([
+  [{ Date: '3/14/27', Time: '2:30 AM' }, 'the clocks go forward'],
   [{ Date: 'Mon, Mar 9, 2027' }, 'Mar 9, 2027 is a Tuesday'],
   [{ Date: '14/14/2027' }, 'there is no month 14'],
   [{ Date: '3/13/27', Time: '7:00' }, '“7:00” could be AM or PM'],

@@ -1,4 +1,4 @@
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
 import { Refusal } from '../../../../data/refusal';
 import type { Sheet } from '../../../../data/teams/import/preview';
@@ -8,6 +8,23 @@ import { hasContent, normalizeCell } from './cells';
 const maxInflatedBytes = 30 * 1024 * 1024;
 // Excel stores a time without a date on day 0 of its 1900 or 1904 epoch.
 const lastEpochYear = 1904;
+
+const isoDateCellPattern = /( t="d"[^<>]*><v>)(\d{4}-\d\d-\d\d)?T?([\d:.]{0,12})\d*Z?(?=<\/v>)/g;
+
+/**
+ * Marks ISO date cells, which Strict Open XML uses, as UTC. read-excel-file would parse them in
+ * the device's time zone, and rejects a time without a date.
+ */
+function normalizeIsoDateCells(worksheet: Uint8Array<ArrayBuffer>): Uint8Array<ArrayBuffer> {
+  const isLatin1 = true;
+  const xml = strFromU8(worksheet, isLatin1);
+  if (!xml.includes(' t="d"')) return worksheet;
+  const normalizedXml = xml.replace(
+    isoDateCellPattern,
+    (_, tags: string, day = '1899-12-30', time: string) => `${tags}${day}T${time || '00:00'}Z`,
+  );
+  return strToU8(normalizedXml, isLatin1);
+}
 
 /**
  * Returns the archive's XML entries, uncompressed. read-excel-file inflates entries over 512 KB in
@@ -26,6 +43,9 @@ function inflateArchive(bytes: Uint8Array): Uint8Array {
       return true;
     },
   });
+  for (const [name, entry] of Object.entries(entries)) {
+    if (name.includes('worksheets/')) entries[name] = normalizeIsoDateCells(entry);
+  }
   return zipSync(entries, { level: 0 });
 }
 

@@ -3,7 +3,7 @@ import type { ImportedPlayer } from '../../../../data/teams/import/calls';
 import type { RosterEntry } from '../../../../data/teams/records';
 import { grouped } from '../../../lists';
 import { addMatches, getUnmatchedRecords } from '../matching';
-import { getNameKey } from '../questions';
+import { getNameKey } from '../names';
 
 type PlayerDetails = Omit<ImportedPlayer, 'emails'>;
 

@@ -1,5 +1,5 @@
 import type { ImportedPlayer } from '../../../../data/teams/import/calls';
-import { rosterFieldSpecs } from '../../../../data/teams/import/columns';
+import { rosterFieldSpecs, type RosterField } from '../../../../data/teams/import/columns';
 import type {
   ImportPreview,
   LineMessage,
@@ -17,10 +17,14 @@ import {
   sortByLine,
   type ParsedRow,
 } from '../parseRows';
-import { buildTeamQuestion, getNameKey, teamRequiredMessage } from '../questions';
+import { getNameKey } from '../names';
+import { buildTeamQuestion, teamRequiredMessage } from '../questions';
 import { buildTable } from '../table';
-import { parsePlayer, type ParsedPlayer, type RosterCells } from './parsePlayer';
+import { RowError } from '../values';
+import { skipHeadings } from './headings';
+import { parsePlayer, type ParsedPlayer } from './parsePlayer';
 import { groupInvitablePlayers, planRosterImport, type PlannedPlayer } from './planImport';
+import { removeAnnotations, type RosterCells } from './playerNames';
 
 interface RosterPreview extends ImportPreview<ImportedPlayer> {
   /** The addresses that would be invited. */
@@ -59,7 +63,25 @@ function listNewInvitations(plan: PlannedPlayer[], pendingInvitations: readonly 
 }
 
 const hasAmbiguousFullName = ({ firstName, lastName, fullName }: RosterCells): boolean =>
-  !firstName && !lastName && !fullName.includes(',') && fullName.split(/\s+/).length > 2;
+  !firstName &&
+  !lastName &&
+  !fullName.includes(',') &&
+  removeAnnotations(fullName).split(' ').length > 2;
+
+function listAssumptions(rows: RosterCells[]): string[] {
+  const assumptions: string[] = [];
+  if (rows.some(hasAmbiguousFullName)) {
+    assumptions.push(
+      'In a name of three or more words, the last is read as the last name. Check those below.',
+    );
+  }
+  if (rows.length > 2 && rows.every(({ jersey }, index) => jersey === String(index + 1))) {
+    assumptions.push(
+      'The jerseys count 1, 2, 3. If that column only numbers the lines, leave it out.',
+    );
+  }
+  return assumptions;
+}
 
 export function buildRosterPreview(
   sheets: Sheet[],
@@ -67,9 +89,10 @@ export function buildRosterPreview(
   { answers, teamName, today }: PreviewOptions,
 ): RosterPreview {
   const table = buildTable(sheets, rosterFieldSpecs, answers);
-  const allCells = getDataCells(table.rows);
+  const tableRows = skipHeadings(table.rows);
+  const allCells = getDataCells(tableRows);
   const teamQuestion = buildTeamQuestion(
-    allCells.map(({ team }) => [team]),
+    allCells.map(({ team }) => team),
     teamName,
     answers,
   );
@@ -85,11 +108,14 @@ export function buildRosterPreview(
   if (teamQuestion?.answer === null) return block(teamRequiredMessage);
 
   const teamKey = getNameKey(teamQuestion?.answer ?? '');
-  const parsed = parseRows(table.rows, (cells) =>
-    cells.team && getNameKey(cells.team) !== teamKey
-      ? { skipReason: 'Another team’s player' }
-      : parsePlayer(cells, Number(today.slice(0, 4))),
-  );
+  const hasSeveralTeams = (teamQuestion?.options.length ?? 0) > 1;
+  const parsed = parseRows<RosterField, ParsedPlayer>(tableRows, (cells) => {
+    if (cells.team && getNameKey(cells.team) !== teamKey) {
+      return { skipReason: 'Another team’s player' };
+    }
+    if (!cells.team && hasSeveralTeams) throw new RowError('The team is missing.');
+    return parsePlayer(cells, Number(today.slice(0, 4)));
+  });
   const { uniqueRows, duplicates } = mergeDuplicateRows(parsed.rows);
   const plan = planRosterImport(
     uniqueRows.map(({ values }) => values),
@@ -113,9 +139,7 @@ export function buildRosterPreview(
     headerLine: table.headerLine,
     columns: table.columns,
     questions: [...table.questions, ...teamQuestions],
-    assumptions: allCells.some(hasAmbiguousFullName)
-      ? ['In a name of three or more words, the last is read as the last name. Check those below.']
-      : [],
+    assumptions: listAssumptions(allCells),
     rows,
     problems: sortByLine(problems),
     skipped: sortByLine([...parsed.skipped, ...duplicates]),

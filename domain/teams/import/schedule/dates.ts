@@ -1,10 +1,10 @@
 import { format } from 'date-fns/format';
 import { isExists } from 'date-fns/isExists';
 import { range } from '../../../lists';
-import { shiftDay, weekdayOf } from '../../../time';
+import { weekdayOf } from '../../../time';
 import { formatDay, weekdayNames } from '../../../timeLabels';
 import { folded } from '../../../words';
-import { quoteCell, RowError } from '../values';
+import { convertSerialDate, quoteCell, RowError } from '../values';
 
 export type DateOrder = 'monthFirst' | 'dayFirst';
 
@@ -26,9 +26,6 @@ export interface DateOptions {
 }
 
 const maxDateLength = 60;
-// A date cell that has lost its format holds the number of days since this date.
-const spreadsheetEpoch = '1899-12-30';
-const serialDatePattern = /^[45]\d{4}$/;
 const weekdayPattern = /\b(sun|mon|tue|wed|thu|fri|sat)[a-z]*/;
 const monthNames = range(12).map((index) => format(new Date(2000, index), 'MMMM'));
 
@@ -54,10 +51,7 @@ function orderTokens(text: string, dateOrder: DateOrder) {
 /** Returns null when `cell` does not have the shape of a date. The parts may be out of range. */
 export function parseDateParts(cell: string, dateOrder: DateOrder): DateParts | null {
   if (cell.length > maxDateLength) return null;
-  if (serialDatePattern.test(cell)) {
-    return parseDateParts(shiftDay(spreadsheetEpoch, Number(cell)), dateOrder);
-  }
-  const text = folded(cell).replace(/(\d)(st|nd|rd|th)\b/, '$1');
+  const text = folded(convertSerialDate(cell)).replace(/(\d)(st|nd|rd|th)\b/, '$1');
   const ordered = orderTokens(text.replace(weekdayPattern, '').trim(), dateOrder);
   if (!ordered) return null;
 

@@ -2,25 +2,20 @@
 import type { EventFields } from '../../../../data/teams/schedule/eventFields';
 import { eventKindLabels, type EventKind } from '../../../../data/teams/schedule/records';
 import { folded } from '../../../words';
-import { getNameKey } from '../questions';
+import { getNameKey } from '../names';
 import { collapseWhitespace, quoteCell, RowError } from '../values';
 import type { ScheduleCells } from './timingCells';
+import { findKind, isNonGameName, parseTitle, type Matchup } from './titles';
 
 type Side = EventFields['homeOrAway'];
-type Matchup = Pick<EventFields, 'name' | 'opponent' | 'homeOrAway'>;
 
-// In order of precedence: a `Training match` is a game.
-const kindPatterns: [EventKind, RegExp][] = [
-  ['game', /\b(games?|match|scrimmage|friendly|playoffs?|(semi|quarter)finals?|vs)\b/],
-  ['tournament', /\b(tournament|tourney|cup|jamboree|showcase)\b/],
-  ['camp', /\b(camp|clinic)\b/],
-  ['practice', /\b(practi[cs]es?|training|workout)\b/],
-];
-
-export function findKind(text: string): EventKind | undefined {
-  const foldedText = folded(text);
-  return kindPatterns.find(([, pattern]) => pattern.test(foldedText))?.[0];
+interface MatchupOptions {
+  /** The `getNameKey` of each of the importing team's spellings in the file. */
+  teamKeys: string[];
+  hasOpponentColumn: boolean;
 }
+
+const sideSuffixPattern = / ?\((h|a|home|away)\)$/i;
 
 function findSide(cell: string): Side {
   const text = folded(cell);
@@ -31,7 +26,7 @@ function findSide(cell: string): Side {
 
 function parseSide(cell: string): Side {
   const side = findSide(cell);
-  if (side || /^(n|neutral|neither|tb[acd])?$/i.test(cell)) return side;
+  if (side || /^(n|neutral|neither|unknown|tb[acd])?$/i.test(cell)) return side;
   throw new RowError(`${quoteCell(cell)} isn’t Home or Away.`);
 }
 
@@ -46,14 +41,23 @@ export function getTeamNames(cells: ScheduleCells): string[] {
   return [first, cells.awayTeam || cells.opponent || cells.opponentId].map(collapseWhitespace);
 }
 
-function parseTeamColumns(cells: ScheduleCells, teamKey: string): Omit<Matchup, 'name'> {
+/** True if the row names two teams, and the importing team is not the first of `getTeamNames`. */
+export function isTeamListedSecond(cells: ScheduleCells, teamKeys: string[]): boolean {
+  const [first] = getTeamNames(cells);
+  return first !== undefined && !teamKeys.includes(getNameKey(first));
+}
+
+function parseTeamColumns(cells: ScheduleCells, teamKeys: string[]): Omit<Matchup, 'name'> {
   const [first, second = ''] = getTeamNames(cells);
   const statedSide =
     parseSide(cells.homeOrAway) ?? getSideFromHomeColumn(cells) ?? findSide(cells.kind);
   if (first === undefined) {
-    return { opponent: collapseWhitespace(cells.opponent), homeOrAway: statedSide };
+    const opponent = collapseWhitespace(cells.opponent);
+    const suffixSide = findSide(sideSuffixPattern.exec(opponent)?.[1] ?? '');
+    if (statedSide || !suffixSide) return { opponent, homeOrAway: statedSide };
+    return { opponent: opponent.replace(sideSuffixPattern, ''), homeOrAway: suffixSide };
   }
-  const isFirst = getNameKey(first) === teamKey;
+  const isFirst = !isTeamListedSecond(cells, teamKeys);
   const opponent = isFirst ? second : first;
   if (!opponent) return { opponent, homeOrAway: null };
   const firstSide = first === collapseWhitespace(cells.homeTeam) ? 'home' : statedSide;
@@ -61,54 +65,43 @@ function parseTeamColumns(cells: ScheduleCells, teamKey: string): Omit<Matchup, 
   return { opponent, homeOrAway: firstSide === 'home' ? 'away' : 'home' };
 }
 
-const titlePattern = /^(?:(.{1,80}?) )?(?:(vs?\.?|at) |(@) ?)(.+)$/i;
-
-/** Returns `cells` with a `matchup` such as `Hawks vs. Rovers` moved to the team columns. */
-export function separateMatchupCell(cells: ScheduleCells): ScheduleCells {
-  // A `Game` column often holds only a number.
-  if (!/\p{L}{3}/u.test(cells.matchup) || cells.opponent || cells.awayTeam) return cells;
-  const [, left, word, symbol, right = ''] =
-    titlePattern.exec(collapseWhitespace(cells.matchup)) ?? [];
-  if (!left || findKind(left)) return { ...cells, name: cells.name || cells.matchup };
-  if (symbol || word?.toLowerCase() === 'at') return { ...cells, awayTeam: left, homeTeam: right };
-  return { ...cells, team: left, opponent: right };
-}
-
-/** Parses `@ Rovers`, `Game vs. Rovers` or `Rovers at Hawks`. Returns null for other text. */
-function parseTitle(title: string, teamKey: string): Matchup | null {
-  const [, left = '', word, symbol, right = ''] = titlePattern.exec(title) ?? [];
-  if (!right) return null;
-  const isLeftAway = Boolean(symbol) || word?.toLowerCase() === 'at';
-  if (left && getNameKey(right) === teamKey) {
-    return { name: '', opponent: left, homeOrAway: isLeftAway ? 'home' : null };
-  }
-  const homeOrAway = isLeftAway ? 'away' : null;
-  if (!left || getNameKey(left) === teamKey) return { name: '', opponent: right, homeOrAway };
-  return findKind(left) === 'game' ? { name: left, opponent: right, homeOrAway } : null;
-}
-
-function parseNames(cells: ScheduleCells, teamKey: string): Matchup {
+function parseNames(
+  cells: ScheduleCells,
+  { teamKeys, hasOpponentColumn }: MatchupOptions,
+): Matchup {
   const name = collapseWhitespace(cells.name);
-  const { opponent, homeOrAway } = parseTeamColumns(cells, teamKey);
+  const { opponent, homeOrAway } = parseTeamColumns(cells, teamKeys);
   const side =
     homeOrAway ?? (/^(home|away)$/i.test(cells.location) ? findSide(cells.location) : null);
-  if (/^(team )?(practice|training|tournament|camp)$/i.test(opponent)) {
+  if (isNonGameName(opponent) && findKind(cells.kind) !== 'game') {
     return { name: name || opponent, opponent: '', homeOrAway: null };
   }
-  const title = parseTitle(opponent || name, teamKey);
+  // Beside its own type and opponent columns, as in Pinnie's export, a name is kept as typed.
+  const isNameLiteral = hasOpponentColumn && findKind(cells.kind) !== undefined;
+  const title = parseTitle(isNameLiteral ? opponent : opponent || name, teamKeys);
   if (!title) return { name, opponent, homeOrAway: side };
   return { ...title, name: opponent ? name : title.name, homeOrAway: side ?? title.homeOrAway };
 }
 
-/** `teamKey` is the `getNameKey` of the importing team, as the file spells it. */
-export function parseMatchup(cells: ScheduleCells, teamKey: string): Matchup & { kind: EventKind } {
-  const matchup = parseNames(cells, teamKey);
+/** Drops a name such as `vs. Rovers`, which only repeats the opponent. */
+function removeRedundantName(matchup: Matchup, teamKeys: string[]): Matchup {
+  const title = parseTitle(matchup.name, teamKeys);
+  if (!title || title.name || title.opponent !== matchup.opponent) return matchup;
+  return { ...title, homeOrAway: matchup.homeOrAway ?? title.homeOrAway };
+}
+
+export function parseMatchup(
+  cells: ScheduleCells,
+  options: MatchupOptions,
+): Matchup & { kind: EventKind } {
+  const matchup = removeRedundantName(parseNames(cells, options), options.teamKeys);
   const statedKind = findKind(cells.kind);
   if (statedKind) return { ...matchup, kind: statedKind };
 
   const defaultKind = matchup.homeOrAway ? 'game' : 'practice';
   const kind = matchup.opponent ? 'game' : (findKind(matchup.name) ?? defaultKind);
   // A type without an EventKind, such as `Picture day`, is kept as the name.
-  const name = matchup.name || (matchup.opponent ? '' : collapseWhitespace(cells.kind));
+  const isTypeUseful = !matchup.opponent && !/^(event|other)$/i.test(cells.kind);
+  const name = matchup.name || (isTypeUseful ? collapseWhitespace(cells.kind) : '');
   return { ...matchup, kind, name: folded(name) === folded(eventKindLabels[kind]) ? '' : name };
 }

@@ -1,20 +1,25 @@
 import { importedEvent, type ImportedEvent } from '../../../../data/teams/import/calls';
-import type { EventFields } from '../../../../data/teams/schedule/eventFields';
 import type { Score } from '../../../../data/teams/schedule/records';
 import { unique } from '../../../lists';
+import { instantAt, timeIn } from '../../../time';
 import { validateRow, type RowOutcome } from '../parseRows';
-import { parseBoolean } from '../values';
+import { parseBoolean, RowError } from '../values';
 import { parseDateParts } from './dates';
-import { parseMatchup } from './matchup';
+import { isTeamListedSecond, parseMatchup } from './matchup';
 import { assertTeamZone } from './times';
 import { parseTiming } from './timing';
 import type { ScheduleCells } from './timingCells';
 import type { TimingOptions } from './timingOptions';
+import type { Matchup } from './titles';
 
 interface EventOptions extends TimingOptions {
-  teamKey: string;
+  teamKeys: string[];
   timeZone: string;
   today: string;
+  isAwayListedFirst: boolean;
+  hasOpponentColumn: boolean;
+  /** False when the date's column is the only one that is imported. */
+  hasDetailColumns: boolean;
 }
 
 const propertyLabels = {
@@ -25,59 +30,112 @@ const propertyLabels = {
   notes: 'Notes',
 };
 
-function parseStatus({ status, isCancelled, name, notes }: ScheduleCells): ImportedEvent['status'] {
+const cancelledWords = '(cancell?ed|postponed|rained out)';
+const cancelledMarkPattern = new RegExp(`[ *(:–-]{0,4}\\b${cancelledWords}\\b[ *!):–-]{0,4}`, 'i');
+// `Cancelled - rain`, but not `Cancelled if it rains`.
+const cancelledNotePattern = new RegExp(`^\\W*${cancelledWords} *($|[^\\w ?]|due to|because)`, 'i');
+const byePattern = /^\W*(bye( week)?|off)\W*$|^\W*no (game|practice)s?\b/i;
+const noEventPattern = /\bno (game|practice)s?\b/i;
+
+function parseStatus(cells: ScheduleCells): ImportedEvent['status'] {
+  const { status, isCancelled, name, opponent, notes } = cells;
   if (parseBoolean(isCancelled, 'Cancelled')) return 'cancelled';
-  if (/cancel|postpone|rain(ed)? ?out|called off|deleted/i.test(status)) return 'cancelled';
+  if (/cancel|postpone|rain(ed)? ?out|called off|deleted|^ppd/i.test(status)) return 'cancelled';
   if (status || isCancelled) return 'scheduled';
-  return /\bcancell?ed\b/i.test(name) || /^cancell?ed\W*$/i.test(notes) ? 'cancelled' : null;
+  const isMarked = cancelledMarkPattern.test(`${name} ${opponent}`);
+  return isMarked || cancelledNotePattern.test(notes) ? 'cancelled' : null;
 }
 
-/** A leading W or L decides whose score is whose. Otherwise a league file lists the home team first. */
-function parseResult(cells: ScheduleCells, side: EventFields['homeOrAway']): Score | null {
+/** Turns `Rovers - CANCELLED` into `Rovers`, so that the row still matches its stored event. */
+const removeCancelledMarks = (cells: ScheduleCells): ScheduleCells => ({
+  ...cells,
+  name: cells.name.replace(cancelledMarkPattern, ' '),
+  opponent: cells.opponent.replace(cancelledMarkPattern, ' '),
+});
+
+/** A single score cell lists the teams in the order of their columns. */
+function isOwnScoreSecond(cells: ScheduleCells, matchup: Matchup, options: EventOptions): boolean {
+  if (!cells.result) return matchup.homeOrAway === 'away';
+  if (options.isAwayListedFirst) return matchup.homeOrAway === 'home';
+  return isTeamListedSecond(cells, options.teamKeys);
+}
+
+/** A W or L beside the score decides whose points are whose. */
+function parseResult(cells: ScheduleCells, matchup: Matchup, options: EventOptions): Score | null {
   const text = cells.result || `${cells.homeScore}-${cells.awayScore}`;
   const match =
     /^(?:([wltd])[a-z]*,? ?)?(\d{1,3}) ?[-–:] ?(\d{1,3})(?: \(?([wltd])[a-z]*\)?)?$/i.exec(text);
   if (!match) return null;
-  const outcome = (match[1] ?? match[4])?.toUpperCase();
+  const outcome = (match[1] ?? match[4] ?? cells.outcome.charAt(0)).toUpperCase();
   const [first, second] = [Number(match[2]), Number(match[3])];
   const [low, high] = [Math.min(first, second), Math.max(first, second)];
   if (outcome === 'W') return { us: high, them: low };
   if (outcome === 'L') return { us: low, them: high };
-  const isHomeFirst = Boolean(cells.awayTeam || cells.awayScore);
-  return isHomeFirst && side === 'away' ? { us: second, them: first } : { us: first, them: second };
+  return isOwnScoreSecond(cells, matchup, options)
+    ? { us: second, them: first }
+    : { us: first, them: second };
 }
 
-/** True for a row such as `Week 2`, which has at most one value and no date. */
-function isSectionHeading(cells: ScheduleCells): boolean {
-  const values = Object.values({ ...cells, timeZone: '' }).filter(Boolean);
-  if (values.length > 1 || parseDateParts(cells.date, 'monthFirst')) return false;
-  return !values.some((value) => /\d[/:]\d/.test(value));
+/** True for a bye. Without a start time, `Spring break - no game` in any text cell counts too. */
+function isBye(cells: ScheduleCells, { opponent, name }: Matchup): boolean {
+  const subject = opponent || name;
+  if ([subject, cells.kind, cells.startTime].some((text) => byePattern.test(text))) return true;
+  if (cells.startTime) return false;
+  const texts = subject ? [subject] : [cells.location, cells.notes];
+  return texts.some((text) => byePattern.test(text) || noEventPattern.test(text));
 }
 
-/** `cells` have been through `separateTimingCells`. Throws a RowError for an invalid row. */
-export function parseEvent(cells: ScheduleCells, options: EventOptions): RowOutcome<ImportedEvent> {
-  if (isSectionHeading(cells)) return { skipReason: 'A heading or note, with no date' };
-  const matchup = parseMatchup(cells, options.teamKey);
-  if (/^(bye( week)?$|no (game|practice)s?\b)/i.test(matchup.opponent || matchup.name)) {
-    return { skipReason: 'No event on this date' };
+/** Returns a skip reason for a row such as `Week 2`, which has at most one value. */
+function getHeadingSkipReason(cells: ScheduleCells, hasDetailColumns: boolean): string | null {
+  const values = Object.values(cells).filter((value) => value && value !== cells.timeZone);
+  if (values.length > 1) return null;
+  if (parseDateParts(cells.date, 'monthFirst')) {
+    return hasDetailColumns ? 'A date with no event' : null;
   }
+  return values.some((value) => /\d[/:]\d/.test(value)) ? null : 'A heading or note, with no date';
+}
+
+/** Omits a part that another part starts with, as `Oak Park` beside `Oak Park Field 3`. */
+function formatLocation({ location, subLocation, address }: ScheduleCells): string {
+  const parts = unique([location, subLocation, address]).filter(Boolean);
+  const isRedundant = (part: string) =>
+    /\p{L}/u.test(part) && parts.some((other) => other.startsWith(`${part} `));
+  return parts.filter((part) => !isRedundant(part)).join(', ');
+}
+
+/** US clocks skip from 2:00 to 3:00 AM when daylight saving time starts. */
+function assertStartExists(day: string, startTime: string, timeZone: string): void {
+  if (!startTime.startsWith('02')) return;
+  if (timeIn(instantAt(day, startTime, timeZone), timeZone) !== startTime) {
+    throw new RowError('This start time doesn’t exist: the clocks go forward that night.');
+  }
+}
+
+/** `cells` have been through `normalizeRows`. Throws a RowError for an invalid row. */
+export function parseEvent(cells: ScheduleCells, options: EventOptions): RowOutcome<ImportedEvent> {
+  const skipReason = getHeadingSkipReason(cells, options.hasDetailColumns);
+  if (skipReason) return { skipReason };
+  const status = parseStatus(cells);
+  const isMarkedInText = status === 'cancelled' && !cells.status;
+  const matchup = parseMatchup(isMarkedInText ? removeCancelledMarks(cells) : cells, options);
+  if (isBye(cells, matchup)) return { skipReason: 'No event on this date' };
 
   assertTeamZone(cells.timeZone, options.timeZone);
   const { hasEndTime, ...timing } = parseTiming(cells, options);
-  const locationParts = unique([cells.location, cells.subLocation, cells.address]);
+  assertStartExists(timing.day, timing.startTime, options.timeZone);
   // League software exports 0-0 for games that have not been played.
   const canHaveResult = matchup.kind === 'game' && timing.day <= options.today;
   const values = {
     fields: {
       ...matchup,
       ...timing,
-      location: locationParts.filter(Boolean).join(', '),
+      location: formatLocation(cells),
       uniform: cells.uniform,
       notes: cells.notes,
     },
     hasEndTime,
-    status: parseStatus(cells),
-    result: canHaveResult ? parseResult(cells, matchup.homeOrAway) : null,
+    status,
+    result: canHaveResult ? parseResult(cells, matchup, options) : null,
   };
   return { values: validateRow(importedEvent, values, propertyLabels) };
 }

@@ -11,8 +11,8 @@ import {
   buildEvent,
 } from '../../schedule/revisions';
 import { toEventDetails, toEventFieldsInZone } from '../../schedule/wallClock';
-import { addMatches } from '../matching';
-import { getNameKey } from '../questions';
+import { addMatches, getUnmatchedRecords } from '../matching';
+import { getNameKey } from '../names';
 
 interface StoredEvent {
   event: TeamEvent;
@@ -22,9 +22,15 @@ interface StoredEvent {
 interface PlannedEvent {
   values: ImportedEvent;
   action: 'add' | 'change' | 'unchanged';
-  /** The stored event after the import, when `action` is `change`. */
-  updatedEvent: TeamEvent | null;
+  /** Set when `action` is `change`. */
+  changedEventId: string | null;
   changeSummary: string;
+}
+
+export interface EventChange {
+  /** The event after the change. */
+  event: TeamEvent;
+  summary: string;
 }
 
 interface PlanOptions {
@@ -64,7 +70,7 @@ const matchByFields = (getKey: (fields: EventFields) => string | null) => ({
 
 const sameImportKey = {
   getRowKey: getImportKey,
-  getRecordKey: ({ event }: StoredEvent) => event.importKey,
+  getRecordKey: (event: TeamEvent) => event.importKey,
 };
 const sameFields = matchByFields(serializeFields);
 const sameStartAndSubject = matchByFields(
@@ -78,7 +84,7 @@ const sameOpponentAndSide = matchByFields((fields) =>
 
 function findExactMatches(rows: readonly ImportedEvent[], stored: StoredEvent[]) {
   const matches = new Map<ImportedEvent, StoredEvent>();
-  for (const rule of [sameImportKey, sameFields, sameStartAndSubject]) {
+  for (const rule of [sameFields, sameStartAndSubject]) {
     addMatches(matches, rows, stored, rule);
   }
   return matches;
@@ -89,12 +95,13 @@ function findSimilarMatches(
   rows: readonly ImportedEvent[],
   stored: StoredEvent[],
   exactMatches: Map<ImportedEvent, StoredEvent>,
+  hasIdenticalRows: boolean,
 ) {
   const matches = new Map(exactMatches);
   addMatches(matches, rows, stored, sameDayAndSubject);
   addMatches(matches, rows, stored, sameStartAndKind);
   // A file that shares no event with the schedule is a new part of the season, with its rematches.
-  if (matches.size > 0) {
+  if (hasIdenticalRows || matches.size > 0) {
     const movableGames = stored.filter(
       ({ event }) => event.importKey && !event.result && !event.attendanceTaken,
     );
@@ -121,19 +128,21 @@ function mergeFields(stored: EventFields, { fields, hasEndTime }: ImportedEvent)
   };
 }
 
-function planUpdate(values: ImportedEvent, stored: StoredEvent, timeZone: string): PlannedEvent {
-  const unchanged = { values, action: 'unchanged', updatedEvent: null, changeSummary: '' } as const;
-  const importKey = getImportKey(values);
-  if (stored.event.importKey === importKey) return unchanged;
-
-  let event = stored.event;
+/** Returns null if `values` changes nothing in `storedEvent`. */
+export function applyImportedRow(
+  storedEvent: TeamEvent,
+  values: ImportedEvent,
+  timeZone: string,
+): EventChange | null {
+  let event = storedEvent;
   const sentences: string[] = [];
-  const fields = mergeFields(stored.fields, values);
+  const storedFields = toEventFieldsInZone(storedEvent, timeZone);
+  const fields = mergeFields(storedFields, values);
   if (values.status === 'scheduled' && event.status === 'cancelled') {
     event = applyRestoration(event);
     sentences.push('It is back on.');
   }
-  if (serializeFields(fields) !== serializeFields(stored.fields)) {
+  if (serializeFields(fields) !== serializeFields(storedFields)) {
     event = applyEdit(event, toEventDetails(fields, timeZone));
     sentences.push(event.lastChange);
   }
@@ -146,9 +155,8 @@ function planUpdate(values: ImportedEvent, stored: StoredEvent, timeZone: string
     event = { ...event, result };
     sentences.push(`Result: ${formatResult(result)}.`);
   }
-  if (event === stored.event) return unchanged;
-  const updatedEvent = { ...event, importKey };
-  return { values, action: 'change', updatedEvent, changeSummary: sentences.join(' ') };
+  if (event === storedEvent) return null;
+  return { event: { ...event, importKey: getImportKey(values) }, summary: sentences.join(' ') };
 }
 
 /** Returns one PlannedEvent for each of `rows`, in order. */
@@ -157,17 +165,29 @@ export function planScheduleImport(
   events: readonly TeamEvent[],
   { timeZone, updateSimilar }: PlanOptions,
 ) {
-  const stored = [...events]
-    .sort((a, b) => +a.start - +b.start || (a.id < b.id ? -1 : 1))
-    .map((event) => ({ event, fields: toEventFieldsInZone(event, timeZone) }));
-  const exactMatches = findExactMatches(rows, stored);
-  const similarMatches = findSimilarMatches(rows, stored, exactMatches);
+  const sortedEvents = [...events].sort((a, b) => +a.start - +b.start || (a.id < b.id ? -1 : 1));
+  // Identical rows are matched first, since they need no time zone conversion.
+  const identicalMatches = new Map<ImportedEvent, TeamEvent>();
+  addMatches(identicalMatches, rows, sortedEvents, sameImportKey);
+  const otherRows = rows.filter((row) => !identicalMatches.has(row));
+  const otherEvents = getUnmatchedRecords(identicalMatches, sortedEvents).map((event) => ({
+    event,
+    fields: toEventFieldsInZone(event, timeZone),
+  }));
+  const exactMatches = findExactMatches(otherRows, otherEvents);
+  const hasIdenticalRows = identicalMatches.size > 0;
+  const similarMatches = findSimilarMatches(otherRows, otherEvents, exactMatches, hasIdenticalRows);
   const matches = updateSimilar ? similarMatches : exactMatches;
 
   const plannedEvents = rows.map((values): PlannedEvent => {
     const match = matches.get(values);
-    if (match) return planUpdate(values, match, timeZone);
-    return { values, action: 'add', updatedEvent: null, changeSummary: '' };
+    const change = match && applyImportedRow(match.event, values, timeZone);
+    if (change) {
+      const { event, summary } = change;
+      return { values, action: 'change', changedEventId: event.id, changeSummary: summary };
+    }
+    const action = match || identicalMatches.has(values) ? 'unchanged' : 'add';
+    return { values, action, changedEventId: null, changeSummary: '' };
   });
   return { plannedEvents, similarCount: similarMatches.size - exactMatches.size };
 }

@@ -18,12 +18,11 @@ import {
   type ParsedRow,
 } from '../parseRows';
 import { buildTable } from '../table';
-import { findKind, separateMatchupCell } from './matchup';
+import { listRowAssumptions } from './assumptions';
+import { getColumnLayout, normalizeRows } from './normalizeRows';
 import { parseEvent } from './parseEvent';
 import { getImportKey, planScheduleImport } from './planImport';
 import { selectTeam } from './teamSelection';
-import { splitZoneSuffix } from './times';
-import { separateTimingCells } from './timingCells';
 import { resolveTimingOptions } from './timingOptions';
 
 export const shouldUpdateSimilar = (answers: ImportAnswers): boolean => answers.similar !== 'add';
@@ -50,25 +49,6 @@ function removeDuplicateRows(rows: ParsedRow<ImportedEvent>[]) {
   return { uniqueRows: [...rowsByKey.values()], duplicates };
 }
 
-function listRowAssumptions(events: ImportedEvent[], hasKindColumn: boolean): string[] {
-  const assumptions: string[] = [];
-  const fields = events.map((event) => event.fields);
-  const practices = fields.filter(({ kind }) => kind === 'practice');
-  const hasOnlyPractices = practices.length > 0 && practices.length === fields.length;
-  if (
-    (hasOnlyPractices && !hasKindColumn) ||
-    practices.some(({ name }) => name && !findKind(name))
-  ) {
-    assumptions.push(
-      'Lines with no opponent are added as practices, unless they name a game, tournament or camp.',
-    );
-  }
-  if (fields.some(({ allDay }) => allDay)) {
-    assumptions.push('Events without a start time are added for the whole day.');
-  }
-  return assumptions;
-}
-
 export function buildSchedulePreview(
   sheets: Sheet[],
   storedEvents: readonly TeamEvent[],
@@ -78,12 +58,7 @@ export function buildSchedulePreview(
   const table = buildTable(sheets, scheduleFieldSpecs, answers);
   if (table.blockingError) return buildBlockedPreview(table, table.blockingError);
 
-  const timeHeader = table.columns.find(({ field }) => field === 'startTime')?.header ?? '';
-  const headerZoneName = splitZoneSuffix(timeHeader).zoneName;
-  const tableRows = table.rows.map((row) => ({
-    ...row,
-    cells: separateTimingCells(separateMatchupCell(row.cells), timeZone, headerZoneName),
-  }));
+  const { rows: tableRows, questions: layoutQuestions } = normalizeRows(table, options);
   const allCells = getDataCells(tableRows);
   if (!allCells.some(({ date }) => date)) {
     return buildBlockedPreview(table, 'No dates were found. Choose which column holds the date.');
@@ -93,7 +68,13 @@ export function buildSchedulePreview(
   if (team.blockingError) return buildBlockedPreview(table, team.blockingError, team.questions);
 
   const timing = resolveTimingOptions(allCells, allCells.filter(team.includesRow), options);
-  const eventOptions = { ...timing.timingOptions, teamKey: team.teamKey, timeZone, today };
+  const eventOptions = {
+    ...timing.timingOptions,
+    teamKeys: team.teamKeys,
+    timeZone,
+    today,
+    ...getColumnLayout(table),
+  };
   const parsed = parseRows(tableRows, (cells) =>
     team.includesRow(cells)
       ? parseEvent(cells, eventOptions)
@@ -104,15 +85,19 @@ export function buildSchedulePreview(
   const events = uniqueRows.map(({ values }) => values);
   const updateSimilar = shouldUpdateSimilar(answers);
   const plan = planScheduleImport(events, storedEvents, { timeZone, updateSimilar });
-  const questions = [...table.questions, ...team.questions, ...timing.questions];
+  const questions = [
+    ...table.questions,
+    ...team.questions,
+    ...layoutQuestions,
+    ...timing.questions,
+  ];
   if (plan.similarCount > 0) questions.push(buildSimilarQuestion(plan.similarCount, updateSimilar));
 
-  const hasKindColumn = table.columns.some(({ field }) => field === 'kind');
   return {
     headerLine: table.headerLine,
     columns: table.columns,
     questions,
-    assumptions: [...timing.assumptions, ...listRowAssumptions(events, hasKindColumn)],
+    assumptions: [...timing.assumptions, ...listRowAssumptions(uniqueRows, eventOptions)],
     rows: plan.plannedEvents.map(({ action, values, changeSummary }, index) => ({
       line: uniqueRows[index]?.line ?? 0,
       action,

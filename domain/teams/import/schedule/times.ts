@@ -29,8 +29,8 @@ export function parseTimeCandidates(cell: string): number[] {
   const morningTime = (hour % 12) * 60 + Number(minuteText);
   if (hour > 23 || (hour > 12 && meridiem === 'a')) return [];
   if (hour > 12 || meridiem === 'p') return [morningTime + noonMinutes];
-  // `01:00` to `06:59` stay ambiguous: a spreadsheet pads a typed `6:00` that meant 6 PM.
-  if (hour === 0 || meridiem === 'a' || /^0[789]$/.test(hourText)) return [morningTime];
+  // A leading zero stays ambiguous: a spreadsheet pads a typed `6:00` that meant 6 PM.
+  if (hour === 0 || meridiem === 'a') return [morningTime];
   return [morningTime, morningTime + noonMinutes];
 }
 
@@ -56,7 +56,7 @@ const maxDurationMinutes = 14 * dayMinutes;
 
 /** A bare number up to `maxBareHours` is hours, since no event lasts that few minutes. */
 export function parseDurationMinutes(cell: string): number {
-  const text = folded(cell);
+  const text = folded(cell).replace(/^(\d),(\d\d?)(?!\d)/, '$1.$2');
   const bareNumber = Number(text);
   const minutes =
     parseLengthWithUnit(text) ?? Math.round(bareNumber * (bareNumber <= maxBareHours ? 60 : 1));

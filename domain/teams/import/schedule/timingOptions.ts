@@ -18,7 +18,10 @@ export interface TimingOptions extends DateOptions {
 // prettier-ignore
 const daytimeMeridiems: (Meridiem | null)[] =
   ['PM', 'PM', 'PM', 'PM', 'PM', 'PM', null, null, null, 'AM', 'AM', 'AM'];
-const twentyFourHourMeridiems = daytimeMeridiems.map((_, hour): Meridiem => (hour ? 'AM' : 'PM'));
+// prettier-ignore
+const twentyFourHourMeridiems: (Meridiem | null)[] =
+  ['PM', null, null, null, null, null, null, null, 'AM', 'AM', 'AM', 'AM'];
+const earliestUsualHour = 7;
 
 function resolveDateOrder(dates: string[], { answers }: PreviewOptions) {
   const numericDates = dates.flatMap((text) => {
@@ -86,26 +89,52 @@ function isTwentyFourHourClock(times: string[]): boolean {
   return times.some((time) => (parseTimeCandidates(time)[0] ?? 0) >= noonMinutes + 60);
 }
 
-function resolveMeridiems(rows: ScheduleCells[], { answers }: PreviewOptions) {
+/** Returns one time for each hour, from 0 to 11, that has no AM or PM and that its row does not decide. */
+function collectAmbiguousTimes(rows: ScheduleCells[]): Map<number, string> {
+  const times = rows.flatMap(({ date, endDate, startTime, endTime }) => {
+    if (endDate && endDate !== date) return [startTime, endTime];
+    return parseTimeCandidates(endTime).length === 1 ? [] : [startTime];
+  });
   const sampleByHour = new Map<number, string>();
-  for (const { startTime, endTime } of rows) {
-    const [morningTime = 0, eveningTime] = parseTimeCandidates(startTime);
-    const isAmbiguous = eveningTime !== undefined && parseTimeCandidates(endTime).length !== 1;
-    if (isAmbiguous) sampleByHour.set(Math.floor(morningTime / 60), startTime);
+  for (const time of unique(times)) {
+    const [morningTime = 0, eveningTime] = parseTimeCandidates(time);
+    if (eveningTime !== undefined) sampleByHour.set(Math.floor(morningTime / 60), time);
   }
+  return sampleByHour;
+}
 
-  const meridiemByHour = [...daytimeMeridiems];
+/** No sign is enough by itself: typed sheets mix `5:30` with `13:00`, and spreadsheets pad hours. */
+function preselectMeridiem(sample: string, hour: number, isTwentyFourHour: boolean) {
+  const morningSigns = [isTwentyFourHour, sample.startsWith('0'), hour >= earliestUsualHour];
+  return morningSigns.filter(Boolean).length >= 2 ? 'AM' : null;
+}
+
+function resolveMeridiems(
+  rows: ScheduleCells[],
+  isTwentyFourHour: boolean,
+  { answers }: PreviewOptions,
+) {
+  const sampleByHour = collectAmbiguousTimes(rows);
+  const meridiemByHour = [...(isTwentyFourHour ? twentyFourHourMeridiems : daytimeMeridiems)];
   const questions: ImportQuestion[] = [];
   for (const [hour, sample] of sampleByHour) {
-    if (daytimeMeridiems[hour]) continue;
-    const prompt = `Are times like ${quoteCell(sample)} AM or PM?`;
-    const options = toOptions(['AM', 'PM']);
-    const question = applyAnswer({ id: `hour-${hour}`, prompt, options, answer: null }, answers);
+    // An XLSX cell that shows 5:30 AM is read as `05:30`, like one typed as `5:30`.
+    const isPaddedAfternoon = meridiemByHour[hour] === 'PM' && sample.startsWith('0');
+    if (meridiemByHour[hour] && !isPaddedAfternoon) continue;
+    const question = applyAnswer(
+      {
+        id: `hour-${hour}`,
+        prompt: `Are times like ${quoteCell(sample)} AM or PM?`,
+        options: toOptions(['AM', 'PM']),
+        answer: meridiemByHour[hour] ?? preselectMeridiem(sample, hour, isTwentyFourHour),
+      },
+      answers,
+    );
     meridiemByHour[hour] = question.answer as Meridiem | null;
     questions.push(question);
   }
   const assumptions =
-    sampleByHour.size > questions.length
+    !isTwentyFourHour && sampleByHour.size > questions.length
       ? ['Times without AM or PM are read as daytime, from 9:00 AM to 5:59 PM.']
       : [];
   return { meridiemByHour, questions, assumptions };
@@ -144,9 +173,7 @@ export function resolveTimingOptions(
   const dates = unique(allRows.flatMap(({ date, endDate }) => [date, endDate]));
   const order = resolveDateOrder(dates, options);
   const season = resolveSeasonStart(dates, order.dateOrder, options);
-  const meridiems = isTwentyFourHourClock(times)
-    ? { meridiemByHour: twentyFourHourMeridiems, questions: [], assumptions: [] }
-    : resolveMeridiems(teamRows, options);
+  const meridiems = resolveMeridiems(teamRows, isTwentyFourHourClock(times), options);
   const duration = resolveDefaultDuration(teamRows, options);
   const timingOptions: TimingOptions = {
     dateOrder: order.dateOrder,
