@@ -69,9 +69,14 @@ export const setSeatAlert = handler(
     if (!on) return void (await ref('seatAlerts', id).delete());
 
     requireNotSelf(context, proId);
-    const schedule = await readSchedule(context, proId, getCoveringSpan([start]));
+    const [schedule, storedAlert] = await Promise.all([
+      readSchedule(context, proId, getCoveringSpan([start])),
+      read(ref('seatAlerts', id)),
+    ]);
     requireSlot(schedule, start, context.now);
-    const alert = { id, userId, proId, start, seats, createdAt: context.now };
+    // `createdAt` is part of the notice's key, so a repeated call must keep it.
+    const createdAt = storedAlert?.createdAt ?? context.now;
+    const alert = { id, userId, proId, start, seats, createdAt };
     await ref('seatAlerts', id).set(alert);
     // A seat may have been released before the alert was stored.
     await checkSlot(context, schedule, start, [alert]);

@@ -25,7 +25,7 @@ export const onCoveredGameChanged = onWrite('events', async (context, { before, 
       key,
       topic: 'bookings',
       path: pathTo('Booking', gig.id),
-      aboutIds: [],
+      aboutIds: gig.childIds,
     });
     await postBookingUpdate(context, gig, key, notice.body);
   }
