@@ -88,7 +88,11 @@ export const bookingLifecycle: Lifecycle = {
     await updateAll(context, bookings.flat(), (booking) => removeUser(booking, id, context.now));
   },
 
-  exportChild: async (child) => ({ bookings: await readAll(queryByChild(child.id)) }),
+  async exportChild(child) {
+    // Another guardian's booking can name a child whom `child.parentId` no longer guards.
+    const bookings = await readAll(queryByChild(child.id));
+    return { bookings: bookings.filter(({ guardianIds }) => guardianIds.includes(child.parentId)) };
+  },
 
   async exportUser({ id }) {
     const sections: Record<string, Query> = {

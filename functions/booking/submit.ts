@@ -1,4 +1,5 @@
 /** Shared by all new requests: loads the parties and stores the bookings idempotently. */
+import { isDeepStrictEqual } from 'node:util';
 import type { Booking } from '../../data/booking/records';
 import { Refusal } from '../../data/refusal';
 import { applyConfirmation, buildBooking } from '../../domain/booking/transitions';
@@ -59,10 +60,23 @@ export async function submitRequest(
   { fields, regular }: Awaited<ReturnType<typeof readParties>>,
   { startsById, quotedCents, getTerms, validate }: Submission,
 ): Promise<void> {
-  function requireSameRequest({ id, parentId, proId, start, sequence }: Booking): void {
-    if (parentId !== fields.parentId) throw notFound('booking');
+  const ids = Object.keys(startsById);
+
+  function matchesRequest({ id, proId, childIds, seriesId, start, sequence }: Booking): boolean {
     const mayHaveMoved = sequence > 1;
-    if (proId === fields.proId && (mayHaveMoved || +start === Number(startsById[id]))) return;
+    const isSeriesRequest = ids.length > 1;
+    return (
+      proId === fields.proId &&
+      Boolean(seriesId) === isSeriesRequest &&
+      isDeepStrictEqual(new Set(childIds), new Set(fields.childIds)) &&
+      (mayHaveMoved || +start === Number(startsById[id]))
+    );
+  }
+
+  /** After a lost reply, the family may edit the request and send it under the same id. */
+  function requireSameRequest(stored: Booking[]): void {
+    if (stored.some(({ parentId }) => parentId !== fields.parentId)) throw notFound('booking');
+    if (stored.length === ids.length && stored.every(matchesRequest)) return;
     const sentence = 'Your earlier request went through. You’ll find it in your bookings.';
     throw new Refusal('already-requested', sentence);
   }
@@ -82,10 +96,11 @@ export async function submitRequest(
   }
 
   await updateBookings(context, {
-    ids: Object.keys(startsById),
-    plan(earlier) {
-      earlier.forEach(requireSameRequest);
-      return earlier.length > 0 ? earlier : buildBookings();
+    ids,
+    plan(stored) {
+      if (stored.length === 0) return buildBookings();
+      requireSameRequest(stored);
+      return stored;
     },
     validate,
   });

@@ -1,5 +1,7 @@
 import { range } from '../../../domain/lists';
 import { shiftDay } from '../../../domain/time';
+import { bookingLifecycle } from '../../../functions/booking/lifecycle';
+import { ref } from '../../../functions/core/store';
 import { expectRefusal } from '../../support/backend';
 import {
   addWindow,
@@ -76,6 +78,38 @@ test('a request sent twice concurrently notifies the trainer once', async () => 
   expect(await readNoticeTitles(trainer, `/booking/${request.bookingId}`)).toEqual([
     'New booking request',
   ]);
+});
+
+test('a request resent with another child is refused', async () => {
+  const start = getSlotStart(allocateMonday());
+  const bookingId = await requestSession(groupTrainer, pat, start);
+  const childIds = pat.childIds.slice(0, 2);
+  await expectRefusal(
+    'already-requested',
+    requestSession(groupTrainer, pat, start, { bookingId, childIds }),
+  );
+});
+
+test('a request resent as a weekly series is refused', async () => {
+  const day = allocateMonday(2);
+  const seriesId = await requestSession(trainer, pat, getSlotStart(day));
+  const starts = [getSlotStart(day), getSlotStart(shiftDay(day, 7))];
+  await expectRefusal(
+    'already-requested',
+    callAs(pat)('createSeries', { seriesId, proId: trainer.uid, childIds: [pat.childId], starts }),
+  );
+});
+
+test('a child’s export omits a booking that their parent cannot read', async () => {
+  const day = allocateMonday();
+  const childIds = [await addChild(pat)];
+  const readableId = await requestSession(trainer, pat, getSlotStart(day), { childIds });
+  const unreadableId = await requestSession(trainer, pat, getSlotStart(day, '18:00'), { childIds });
+  await ref('bookings', unreadableId).update({ guardianIds: [sam.uid] });
+
+  const { bookings } = await bookingLifecycle.exportChild({ id: childIds[0], parentId: pat.uid });
+
+  expect(bookings.map(({ id }) => id)).toEqual([readableId]);
 });
 
 test('another family’s booking id cannot be reused', async () => {
