@@ -24,9 +24,14 @@ export async function allZipPlaces(): Promise<readonly ZipPlace[]> {
   return everyPlace;
 }
 
+export async function findZipPlace(zip: string): Promise<ZipPlace | undefined> {
+  const row = /^\d{5}$/.test(zip) && new RegExp(`${zip}\\|[^;]+`).exec(await loadRows())?.[0];
+  return row ? parseRow(row) : undefined;
+}
+
 /** Where a five-digit ZIP is. Refuses, naming the `zip` field, when there is no such ZIP. */
 export async function placeOfZip(zip: string): Promise<ZipPlace> {
-  const row = /^\d{5}$/.test(zip) && new RegExp(`${zip}\\|[^;]+`).exec(await loadRows())?.[0];
-  if (!row) throw new Refusal('unknown-zip', `We can’t find the ZIP code ${zip}.`, 'zip');
-  return parseRow(row);
+  const place = await findZipPlace(zip);
+  if (!place) throw new Refusal('unknown-zip', `We can’t find the ZIP code ${zip}.`, 'zip');
+  return place;
 }

@@ -1,12 +1,20 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import { checkResultLabels } from '../../data/admin/calls';
 import { pathTo } from '../../data/links';
 import { Refusal } from '../../data/refusal';
 import { readPro } from '../account/standing';
 import { handler } from '../core/handler';
 import { notify } from '../core/notify';
-import { db, ref } from '../core/store';
+import { collection, db, readAll, ref } from '../core/store';
 import { propagatePro } from '../propagate';
 import { recordDecision } from './recordDecision';
+
+async function readLatestDecision(proId: string, tx: Transaction) {
+  const decisions = await readAll(collection('adminDecisions').where('subjectId', '==', proId), tx);
+  return decisions
+    .filter(({ queue }) => queue === 'verification')
+    .sort((a, b) => +b.decidedAt - +a.decidedAt)[0];
+}
 
 export const decideVerification = handler(
   'decideVerification',
@@ -14,32 +22,34 @@ export const decideVerification = handler(
   async (context, { proId, decision, checkResult, reason }) => {
     const approved = decision === 'approve';
     const verifyStatus = approved ? 'clear' : 'rejected';
+    const note = `${checkResultLabels[checkResult]}. ${reason}`.trim();
 
     // A decision can be reversed: after a dispute, or when the agency reports something new.
-    const changed = await db.runTransaction(async (tx) => {
+    const recorded = await db.runTransaction(async (tx) => {
       const pro = await readPro(proId, tx);
       if (!pro.checkConsent) {
         throw new Refusal('no-consent', 'This pro has not authorized a background check.');
       }
-      if (pro.verifyStatus === verifyStatus) return false;
+      if (pro.verifyStatus === verifyStatus) {
+        const latest = await readLatestDecision(proId, tx);
+        if (latest?.note === note) return latest;
+      }
       tx.update(ref('proProfiles', proId), {
         verifyStatus,
         verifiedAt: approved ? context.now : null,
         rejectionReason: approved ? null : reason,
       });
-      recordDecision(context, tx, {
+      return recordDecision(context, tx, {
         queue: 'verification',
         subjectId: proId,
         outcome: verifyStatus,
-        note: `${checkResultLabels[checkResult]}. ${reason}`.trim(),
+        note,
       });
-      return true;
     });
-    if (!changed) return;
 
     await propagatePro(context, proId);
     await notify(context, [proId], {
-      key: `verification/${context.now.toISOString()}`,
+      key: `verification/${recorded.decidedAt.toISOString()}`,
       topic: 'account',
       title: approved ? 'You’re verified' : 'Your background check was not approved',
       body: approved ? 'Families can now book and message you.' : 'See why, and how to dispute it.',

@@ -8,7 +8,8 @@ export function recordDecision(
   { caller, now }: CallContext,
   tx: Transaction,
   decision: Pick<AdminDecision, 'queue' | 'subjectId' | 'outcome' | 'note'>,
-): void {
-  const id = newId();
-  tx.create(ref('adminDecisions', id), { ...decision, id, adminId: caller.id, decidedAt: now });
+): AdminDecision {
+  const record = { ...decision, id: newId(), adminId: caller.id, decidedAt: now };
+  tx.create(ref('adminDecisions', record.id), record);
+  return record;
 }

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Listing, ListingCore } from '../../data/discover/records';
 import { composeListing, getListingZip, type Owner } from '../../domain/discover/compose';
-import { placeOfZip } from '../../domain/zips';
+import { findZipPlace, placeOfZip } from '../../domain/zips';
 import type { CallContext, Context } from '../core/context';
 import { collection, db, notFound, read, ref } from '../core/store';
 
@@ -39,7 +39,9 @@ export function updateListing(
     const owner = { user, pro };
     const core = await revise(stored, owner, tx);
     if (!core) return undefined;
-    const listing = composeListing(core, owner, await placeOfZip(getListingZip(core, owner)), now);
+    // The rules accept any five digits as `user.zip`. An unknown one must not block hiding a listing.
+    const place = (await findZipPlace(getListingZip(core, owner))) ?? (await placeOfZip(core.zip));
+    const listing = composeListing(core, owner, place, now);
     if (!isDeepStrictEqual(listing, stored)) tx.set(ref('listings', id), listing);
     return listing;
   });

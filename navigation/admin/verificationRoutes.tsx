@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { decisionsAbout } from '../../api/admin/reports';
 import { prosByStatus, proUnderReview, userUnderReview } from '../../api/admin/verification';
 import { call } from '../../api/call';
 import { AwaitRecord, useFeedback } from '../../components';
@@ -28,8 +29,12 @@ export function VerificationReviewRoute({ navigation, route }: RouteProps<'Verif
   const { proId } = route.params;
   const { toast } = useFeedback();
   const state = mapLoadable(
-    allLoaded({ user: useLive(userUnderReview(proId)), pro: useLive(proUnderReview(proId)) }),
-    ({ user, pro }) => user && pro && { user, pro },
+    allLoaded({
+      user: useLive(userUnderReview(proId)),
+      pro: useLive(proUnderReview(proId)),
+      decisions: useLive(decisionsAbout(proId)),
+    }),
+    ({ user, pro, decisions }) => user && pro && { user, pro, decisions },
   );
   return (
     <AwaitRecord title="Review a check" state={state}>

@@ -9,6 +9,7 @@ import {
 } from '../../components';
 import { IdentityBand } from '../../components/account/IdentityBand';
 import { verifyBadges } from '../../components/account/verifyBadges';
+import { DecisionHistory } from '../../components/admin/DecisionHistory';
 import type { ProProfile, User } from '../../data/account/records';
 import {
   checkResultLabels,
@@ -16,16 +17,20 @@ import {
   verificationDecisionLabels,
   type VerificationDecision,
 } from '../../data/admin/calls';
+import type { AdminDecision } from '../../data/admin/records';
 import { listSports } from '../../data/sports';
 import { formatWhen, localZone } from '../../domain/timeLabels';
 
 interface VerificationReviewScreenProps {
   user: User;
   pro: ProProfile;
+  /** Every admin decision about `user`, from any queue. */
+  decisions: AdminDecision[];
   onDecide: (decision: VerificationDecision) => Promise<void>;
 }
 
-export function VerificationReviewScreen({ user, pro, onDecide }: VerificationReviewScreenProps) {
+export function VerificationReviewScreen(props: VerificationReviewScreenProps) {
+  const { user, pro, decisions, onDecide } = props;
   const form = useForm(verificationDecision, { reason: '' }, onDecide);
   const consent = pro.checkConsent;
   return (
@@ -42,6 +47,7 @@ export function VerificationReviewScreen({ user, pro, onDecide }: VerificationRe
           About: pro.bio,
         }}
       />
+      <DecisionHistory decisions={decisions.filter(({ queue }) => queue === 'verification')} />
       <ChoiceField
         form={form}
         name="checkResult"

@@ -1,6 +1,6 @@
 import { makeAdmin } from '../../../functions/admin/makeAdmin';
 import { spendAllowance } from '../../../functions/core/rateLimit';
-import { auth, collection, readAll } from '../../../functions/core/store';
+import { auth, collection, readAll, ref } from '../../../functions/core/store';
 import { expectRefusal, readStored } from '../../support/backend';
 import {
   callWith,
@@ -100,6 +100,28 @@ test('a rejection needs a reason, and the pro cannot start over', async () => {
     verifyStatus: 'rejected',
     rejectionReason: 'A disqualifying record.',
   });
+});
+
+test('rejecting again with another reason replaces the reason', async () => {
+  const [pro, admin] = await Promise.all([
+    newPro('coach', { verifyStatus: 'pending' }),
+    newAdmin(),
+  ]);
+  const rejection = { proId: pro.uid, decision: 'reject', checkResult: 'records' };
+  await admin.call('decideVerification', { ...rejection, reason: 'The first report.' });
+
+  await admin.call('decideVerification', { ...rejection, reason: 'The corrected report.' });
+
+  expect((await readStored('proProfiles', pro.uid)).rejectionReason).toBe('The corrected report.');
+});
+
+test('a rejection hides the listing of a trainer whose stored ZIP does not exist', async () => {
+  const trainer = await newPro('trainer');
+  await ref('users', trainer.uid).update({ zip: '00000' });
+
+  await decideCheck(trainer, 'reject');
+
+  expect((await readStored('listings', trainer.uid)).status).toBe('hidden');
 });
 
 test('the operator’s script makes an admin, and never promotes an existing account', async () => {
