@@ -26,11 +26,18 @@ const typeSynonyms: Partial<Record<ListingType, string>> = {
   trainer: 'training coach lessons',
 };
 
+/** Ignored in a search such as "soccer camps near me", unless it has no other words. */
+const stopWords = ['and', 'at', 'for', 'in', 'me', 'my', 'near', 'of', 'the', 'with'];
+
 type UntaggedListing = Omit<Listing, 'tags'>;
+
+/** Rewrites `u-10` and `10u` in lower-case `text` as `u10`. */
+const normalizeAgeGroups = (text: string) =>
+  text.replace(/\bu-(\d{1,2})\b/g, 'u$1').replace(/\b(\d{1,2})u\b/g, 'u$1');
 
 /** The distinct words of `text`, in lower case, without accents and cut to `maxPrefixLength`. */
 function splitWords(text: string): string[] {
-  const words = folded(text)
+  const words = normalizeAgeGroups(folded(text))
     .replace(/['’]/g, '')
     .split(/[^\p{L}\p{N}]+/u)
     .map((word) => [...word].slice(0, maxPrefixLength))
@@ -75,17 +82,24 @@ export function buildListingTags(listing: UntaggedListing): Listing['tags'] {
     listing.zip,
     getAboutText(listing),
   ].join(' ');
+  const acceptedAgeGroups = listing.ageGroups.length > 0 ? listing.ageGroups : ageGroups;
   const tags = toTags({
     type: [listing.type],
     sport: getListingSports(listing),
-    age: listing.ageGroups.length > 0 ? listing.ageGroups : ageGroups,
+    age: acceptedAgeGroups,
     skill: listing.skill ? [listing.skill] : Object.keys(skillLabels),
     word: [
       ...splitWords(searchableText).slice(0, maxIndexedWords).flatMap(getPrefixes),
-      ...listing.ageGroups.map(folded),
+      ...acceptedAgeGroups.map(folded),
     ],
   });
   return Object.fromEntries(tags.map((tag) => [tag, true]));
+}
+
+function getSearchWords(text: string): string[] {
+  const words = splitWords(text);
+  const keywords = words.filter((word) => !stopWords.includes(word));
+  return (keywords.length > 0 ? keywords : words).slice(0, maxSearchWords);
 }
 
 /** A listing matches the search if it has all of the returned tags. */
@@ -95,5 +109,5 @@ export const buildSearchTags = ({ type, sport, ageGroup, skill, text }: ListingS
     sport: [sport],
     age: [ageGroup],
     skill: [skill],
-    word: splitWords(text).slice(0, maxSearchWords),
+    word: getSearchWords(text),
   });

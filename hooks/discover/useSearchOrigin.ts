@@ -4,10 +4,14 @@ import type { Point, SearchOrigin } from '../../data/discover/search';
 import type { Loadable } from '../../data/loadable';
 import { Refusal } from '../../data/refusal';
 import { formatTown } from '../../domain/discover/compose';
+import { getDistanceMiles } from '../../domain/discover/geo';
 import { placeOfZip } from '../../domain/zips';
 import { useAccount } from '../account/useAccount';
 import { useDevice } from '../handedIn';
 import { useLive } from '../useLive';
+
+/** A smaller move keeps the origin, so that position jitter does not reset the list. */
+const minOriginMoveMiles = 1;
 
 async function getZipOrigin(zip: string): Promise<SearchOrigin> {
   const place = await placeOfZip(zip);
@@ -40,6 +44,14 @@ export function useSearchOrigin() {
     setPosition(current);
   }
 
+  async function refreshPosition() {
+    if (!position) return;
+    const current = await location.getPosition({ canPrompt: false });
+    if (!current || getDistanceMiles(position, current) < minOriginMoveMiles) return;
+    // `latest` is null if the user switched to the ZIP in the meantime.
+    setPosition((latest) => latest && current);
+  }
+
   const deviceOrigin = useMemo(
     (): SearchOrigin | null => position && { ...position, source: 'device', label: 'Near you' },
     [position],
@@ -47,5 +59,5 @@ export function useSearchOrigin() {
   const origin: Loadable<SearchOrigin> = deviceOrigin
     ? { ...zipOrigin, data: deviceOrigin, loading: false, error: null }
     : zipOrigin;
-  return { origin, toggleOrigin };
+  return { origin, toggleOrigin, refreshPosition };
 }

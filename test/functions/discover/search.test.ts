@@ -62,6 +62,14 @@ test.each(['FUTBOL', ' fútbol ', 'fut', 'week, futbol!', 'leander'])(
   },
 );
 
+test('stop words in the text are ignored', async () => {
+  expect(await searchTitles({ text: 'basketball leagues near me' })).toEqual(['Hoops']);
+});
+
+test.each(['U14', 'u-14', '14U'])('the text "%s" matches like the U14 filter', async (text) => {
+  expect(await searchTitles({ text })).toEqual(['Hoops', 'Downtown']);
+});
+
 test('leaves out a listing past visibleUntil before the sweep hides it', async () => {
   const listingId = await newProgram(coach, { title: 'Expired' });
   await ref('listings', listingId).update({ visibleUntil: new Date(Date.now() - 1000) });
