@@ -8,12 +8,17 @@ const handle = (decoration: RegExp, shape: RegExp, message: string) =>
     .refine((name) => name === '' || shape.test(name), message)
     .default('');
 
+/** A number copied from iOS Contacts has invisible direction marks and non-breaking hyphens. */
+const normalizePastedText = (typed: string) =>
+  typed.replace(/[\u202a-\u202e]/g, '').replace(/\u2011/g, '-');
+
 const isPhoneNumber = (typed: string) => /^\+?1?\d{10}$/.test(typed.replace(/[\s().-]/g, ''));
 
 export const paymentMethods = z
   .object({
     card: z.boolean().default(false),
     zelle: text(120)
+      .transform(normalizePastedText)
       .refine(
         (typed) => typed === '' || isPhoneNumber(typed) || email.safeParse(typed).success,
         'Enter the email or US phone number that you use with Zelle.',

@@ -28,6 +28,11 @@ test('D2: an email and a handle are the same as their clean forms', () => {
   }
 });
 
+test('a Zelle number pasted from iOS Contacts is the same as its clean form', () => {
+  const zelle = '\u202d(512) 555\u20110134\u202c';
+  expect(paymentMethods.parse({ zelle }).zelle).toBe('(512) 555-0134');
+});
+
 test.each([
   ['96799', 'Pacific/Pago_Pago'],
   ['04730', 'America/New_York'],
