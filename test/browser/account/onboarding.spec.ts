@@ -1,6 +1,15 @@
 import { devAction } from '../../../dev/devAction';
+import { auth, read, ref } from '../../../functions/core/store';
 import { expect, test } from '../../support/browser';
-import { freshEmail, freshId, newAdmin, newParent, newPro, password } from '../../support/people';
+import {
+  freshEmail,
+  freshId,
+  newAdmin,
+  newParent,
+  newPro,
+  newSignIn,
+  password,
+} from '../../support/people';
 
 test('a parent signs up, is interrupted, resumes, and adds a child', async ({ open }) => {
   const pat = await open();
@@ -55,9 +64,11 @@ test('a wrong password is explained, a forgotten one is reset, and the profile i
   await pat.fill({ Email: email, Password: 'not-the-one' });
   await pat.tap('Sign in');
   await pat.expectText('That email and password don’t match.');
+  await pat.audit('sign-in');
   await pat.tap('Forgot your password?');
   await pat.tap('Send the link');
   await pat.expectText('Check your email');
+  await pat.audit('password-reset-sent');
   expect(await devAction('readMail', email)).toMatchObject([{ subject: 'Reset your password' }]);
   await pat.tap('Back to sign in');
   await pat.fill({ Password: password });
@@ -72,6 +83,54 @@ test('a wrong password is explained, a forgotten one is reset, and the profile i
   await pat.audit('settings');
   await pat.tap('Sign out');
   await pat.expectText('never miss a game');
+});
+
+test('a new trainer needs a rate and a payment method to reach Verification', async ({ open }) => {
+  const phone = await open(await newSignIn());
+  await phone.choose('Trainer');
+  await phone.tap('Continue');
+  await phone.fill({ 'Your name': 'Jo Park', 'ZIP code': '78613' });
+  await phone.choose('Soccer');
+  await phone.tap('Save profile');
+  await phone.expectText('Enter an amount like', 'Add at least one way for families to pay you.');
+  await phone.audit('pro-setup');
+
+  await phone.fill({ 'Rate per session': '$60', 'Cash App': '$jopark' });
+  await phone.tap('Save profile');
+
+  await phone.expectText('Background check disclosure');
+});
+
+test('a pro edits their profile and payment handles', async ({ open }) => {
+  const trainer = await newPro('trainer');
+  const phone = await open(trainer);
+  await phone.tab('Profile');
+  await phone.tap('Settings');
+  await phone.tap('Edit profile');
+  await phone.fill({ 'Rate per session': '72.50' });
+  await phone.audit('edit-profile');
+  await phone.tap('Save');
+  await phone.tap('Payment handles');
+  await phone.fill({ Venmo: '@jo-park-soccer' });
+  await phone.audit('payment-handles');
+  await phone.tap('Save');
+
+  await expect
+    .poll(() => read(ref('proProfiles', trainer.uid)))
+    .toMatchObject({ ratesCents: 7250, paymentMethods: { venmo: 'jo-park-soccer' } });
+});
+
+test('a call made after the sign-in was deleted returns to Welcome', async ({ open }) => {
+  const person = await newSignIn();
+  const phone = await open(person);
+  await phone.tap('Continue');
+  await phone.fill({ 'Your name': 'Pat Lee', 'ZIP code': '78613' });
+  await phone.choose('Soccer');
+  await auth.deleteUser(person.uid);
+
+  await phone.tap('Save profile');
+
+  await phone.expectText('never miss a game');
 });
 
 test('a pro authorizes a check, and reads the admin’s reason for rejecting it', async ({
@@ -103,6 +162,8 @@ test('a pro authorizes a check, and reads the admin’s reason for rejecting it'
   await admin.audit('admin-review');
   await admin.tap('Record decision');
   await admin.tab('Rejected');
-  await admin.expectText(legalName);
+  await admin.tap(new RegExp(legalName));
+  await admin.expectText('Records found. The report lists');
   await jo.expectText('The report lists a disqualifying offense.', 'If this is wrong');
+  await jo.audit('check-rejected');
 });

@@ -1,5 +1,6 @@
-import { hourMs, later } from '../../../domain/time';
+import { dayMs, hourMs, later } from '../../../domain/time';
 import { formatDay } from '../../../domain/timeLabels';
+import { ref } from '../../../functions/core/store';
 import {
   addWindow,
   blockDay,
@@ -9,18 +10,33 @@ import {
 } from '../../support/booking';
 import { expect, test } from '../../support/browser';
 import { getDayFromToday } from '../../support/dates';
-import { newPro } from '../../support/people';
+import { newAdmin, newChildLogin, newPro } from '../../support/people';
 import { getUpcomingMonday, openDay } from './steps';
 
-test('a trainer adds hours, a parent books, and both calendars show it confirmed @check-4', async ({
+test('a cleared trainer adds hours, a parent books, and both calendars show it confirmed @check-4', async ({
   open,
 }) => {
   const monday = getUpcomingMonday();
-  const [trainer, parent] = await Promise.all([
-    newPro('trainer'),
+  const [admin, trainer, parent] = await Promise.all([
+    newAdmin(),
+    newPro('trainer', { verifyStatus: 'pending' }),
     createFamily('Pat Lee', ['Robin', 'Sky']),
   ]);
-  const trainerPhone = await open(trainer);
+  // The queue is oldest first, and also holds other tests' pros.
+  await ref('proProfiles', trainer.uid).update({
+    'checkConsent.at': later(new Date(), -7 * dayMs),
+  });
+  const [adminConsole, trainerPhone] = await Promise.all([
+    open(admin, { viewport: { width: 1200, height: 800 } }),
+    open(trainer),
+  ]);
+  await adminConsole.expectText(trainer.email);
+  await adminConsole.audit('verification-queue');
+  await adminConsole.tap(new RegExp(trainer.email));
+  await adminConsole.choose('No records found');
+  await adminConsole.choose('Approve');
+  await adminConsole.tap('Record decision');
+
   await trainerPhone.tab('Bookings');
   await trainerPhone.expectText('Families can book you once');
   await trainerPhone.tap('Availability');
@@ -220,6 +236,16 @@ test('a declined request shows in the family’s booking thread', async ({ open 
   await parentPhone.expectText('Jo Park declined this.');
   await parentPhone.tap('Messages');
   await parentPhone.expectText(/^Declined: /);
+});
+
+test('a child sees their booking without its price, note or actions', async ({ open }) => {
+  const [trainer, parent] = await Promise.all([newPro('trainer'), createFamily()]);
+  const note = 'Robin is shy.';
+  const bookingId = await createConfirmedBooking(trainer, parent, parent.childId, { note });
+  const child = await newChildLogin(parent.childId, { calendar: true });
+  const phone = await open(child, { path: `/booking/${bookingId}` });
+  await phone.expectText('Training session', 'Milburn Park');
+  await phone.expectNoText(/\$60|Robin is shy|Cancel booking|Invoice/);
 });
 
 test('picking a later date shows that date’s slots', async ({ open }) => {
