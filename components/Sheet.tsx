@@ -1,9 +1,11 @@
 import {
   BottomSheetBackdrop,
+  BottomSheetFooter,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { createContext, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
@@ -21,10 +23,13 @@ interface SheetProps {
   onClose: () => void;
   /** Drawn at the app's root, so it sees the theme and feedback but not the route or account. */
   children: ReactNode;
+  /** Pinned below `children`, which scroll. */
+  footer?: ReactNode;
 }
 
 /** A bottom sheet, open for as long as it is rendered: `{editing && <Sheet …>}`. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, onClose, children, footer }: SheetProps) {
+  const hasFooter = Boolean(footer);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
@@ -60,9 +65,13 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       handleComponent={null}
       backdropComponent={Scrim}
       backgroundComponent={Surface}
+      footerComponent={hasFooter ? (props) => <Footer {...props}>{footer}</Footer> : undefined}
       style={{ marginHorizontal: Math.max(0, (width - columnWidth.app) / 2) }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        enableFooterMarginAdjustment={hasFooter}
+      >
         <Stack
           role="dialog"
           aria-modal
@@ -80,6 +89,26 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         </Stack>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+function Footer({ children, ...position }: BottomSheetFooterProps & { children: ReactNode }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheetFooter
+      {...position}
+      style={{
+        paddingHorizontal: space.lg,
+        paddingTop: space.md,
+        paddingBottom: insets.bottom + space.md,
+        borderTopWidth: 1,
+        borderColor: colors.line,
+        backgroundColor: colors.background,
+      }}
+    >
+      {children}
+    </BottomSheetFooter>
   );
 }
 

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { Section, Stack, SwitchField, Text, TextField, verbatim } from '..';
 import type { ProfileForm } from './ProfileFields';
 
@@ -7,6 +9,14 @@ interface PaymentMethodFieldsProps {
 }
 
 export function PaymentMethodFields({ form, cardsAvailable }: PaymentMethodFieldsProps) {
+  const { control, trigger } = form;
+  const { isSubmitted } = useFormState({ control });
+  const hasMethod = Object.values(useWatch({ control, name: 'pro.paymentMethods' })).some(Boolean);
+  // The "add at least one" error is on `venmo`, and an edit revalidates only the edited field.
+  useEffect(() => {
+    if (isSubmitted && hasMethod) void trigger('pro.paymentMethods.venmo');
+  }, [isSubmitted, hasMethod, trigger]);
+
   return (
     <Section title="How families pay you">
       <Stack gap="lg">

@@ -6,7 +6,8 @@ import { formatDay, formatSpan } from '../../domain/timeLabels';
 import { counted } from '../../domain/words';
 
 interface BookingSummaryProps {
-  proName: string;
+  /** Omitted in the pro's own view. */
+  proName?: string;
   childNames: string;
   /** One session, or the weeks of a series in start order. */
   sessions: readonly (Span & { place: string })[];

@@ -17,7 +17,16 @@ interface FilterSheetProps {
 /** Each choice applies immediately, so the filters are kept however the sheet is dismissed. */
 export function FilterSheet({ filters, onChange, onClose }: FilterSheetProps) {
   return (
-    <Sheet title="Filters" onClose={onClose}>
+    <Sheet
+      title="Filters"
+      onClose={onClose}
+      footer={
+        <Row>
+          <Button grow look="outline" label="Reset" onPress={() => onChange(noFilters)} />
+          <Button grow label="Show results" onPress={onClose} />
+        </Row>
+      }
+    >
       <Field label="Distance">
         <Segmented
           label="Distance"
@@ -50,10 +59,6 @@ export function FilterSheet({ filters, onChange, onClose }: FilterSheetProps) {
         value={filters.type}
         onChange={(type) => onChange({ ...filters, type })}
       />
-      <Row>
-        <Button grow look="outline" label="Reset" onPress={() => onChange(noFilters)} />
-        <Button grow label="Show results" onPress={onClose} />
-      </Row>
     </Sheet>
   );
 }

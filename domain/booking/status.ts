@@ -38,7 +38,7 @@ export const getPendingMove = (booking: Booking, now: Date): Move | null =>
   booking.move && now < getMoveExpiry(booking, booking.move) ? booking.move : null;
 
 /** Withdrawing a request that was never confirmed is not late. */
-export const isLateAt = (booking: Booking, now: Date): boolean =>
+export const isLateAt = (booking: Pick<Booking, 'status' | 'start'>, now: Date): boolean =>
   booking.status === 'confirmed' && +booking.start - +now < lateCancellationHours * hourMs;
 
 /** The next instant at which the booking expires, completes or needs a reminder. */

@@ -17,7 +17,8 @@ function describeClosure(booking: Booking, viewerSide: BookingSide): string {
       : 'Cancelled because this pro is no longer on Pinnie.';
   }
   const proName = viewerSide === 'pro' ? 'You' : booking.proName;
-  const actor = closedBy === 'pro' ? proName : 'The family';
+  const familyName = viewerSide === 'family' ? 'Your family' : 'The family';
+  const actor = closedBy === 'pro' ? proName : familyName;
   const timing = lateCancellation ? ` within ${lateCancellationHours} hours of the start` : '';
   const sentence = `${actor} ${status} this${timing}.`;
   return lateFee ? `${sentence} ${lateFeeSentences[lateFee]}` : sentence;
@@ -30,6 +31,14 @@ export function describeStatus(booking: Booking, viewerSide: BookingSide): strin
   if (status !== 'requested' || viewerSide === 'pro') return null;
   const deadline = formatWhen(getRequestExpiry(booking), timeZone);
   return `This time is held for you. ${proName} has until ${deadline} to answer.`;
+}
+
+/** The payment and cancellation terms shown before requesting a session at `start`. */
+export function describePaymentTerms(start: Date, now: Date): string {
+  const cancellation = isLateAt({ status: 'confirmed', start }, now)
+    ? `It starts within ${lateCancellationHours} hours, so you may be charged if you then cancel.`
+    : `Cancel for free until ${lateCancellationHours} hours before.`;
+  return `Nothing to pay now. You get an invoice once it’s confirmed, with no added fees. ${cancellation}`;
 }
 
 /** What happens if `viewerSide` cancels `booking` at `now`. */

@@ -1,17 +1,20 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Images from 'lucide-react-native/icons/images';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Navigation from 'lucide-react-native/icons/navigation';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { MenuItem } from '../../components/Menu';
 import type { Booking, BookingSide } from '../../data/booking/records';
 import { getBookingThreadId } from '../../data/messages/ids';
 import { getThreadBookingId } from '../../domain/booking/series';
+import { useDevice } from '../../hooks/handedIn';
 import { useAppNavigation } from '../useAppNavigation';
 
-/** Menu items that lead from a booking to its thread, invoice, delivery and a repeat booking. */
+/** Menu items that lead from a booking to its thread, place, invoice, delivery and a repeat booking. */
 export function useBookingLinks(booking: Booking, side: BookingSide): MenuItem[] {
   const { navigate } = useAppNavigation();
-  const { id: bookingId, kind, status, proId, invoiceId } = booking;
+  const { otherApps } = useDevice();
+  const { id: bookingId, kind, status, proId, place, invoiceId } = booking;
   const conversationId = getBookingThreadId(getThreadBookingId(booking));
   const items: MenuItem[] = [
     {
@@ -21,6 +24,13 @@ export function useBookingLinks(booking: Booking, side: BookingSide): MenuItem[]
       onPress: () => navigate('Thread', { conversationId }),
     },
   ];
+  if (status === 'confirmed' && place !== '') {
+    items.push({
+      icon: Navigation,
+      title: 'Directions',
+      onPress: () => otherApps.directionsTo(place),
+    });
+  }
   if (invoiceId) {
     items.push({
       icon: ReceiptText,

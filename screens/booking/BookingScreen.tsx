@@ -76,7 +76,7 @@ export function BookingScreen(props: BookingScreenProps) {
         />
       )}
       <BookingSummary
-        proName={booking.proName}
+        proName={viewer === 'pro' ? undefined : booking.proName}
         parentName={booking.parentName}
         childNames={formatChildNames(booking)}
         sessions={[booking]}

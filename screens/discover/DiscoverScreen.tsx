@@ -79,6 +79,14 @@ export function DiscoverScreen(props: DiscoverScreenProps) {
     },
   };
   const isNarrowed = text !== '' || filterLabels.length > 0;
+  const isEmpty = results.data?.length === 0;
+
+  function getFooterAction(): Action | undefined {
+    if (!widenAction) return undefined;
+    if (isLastPage) return widenAction;
+    return isEmpty && isNarrowed ? clearAction : undefined;
+  }
+  const footerAction = getFooterAction();
 
   return (
     <Screen
@@ -135,7 +143,7 @@ export function DiscoverScreen(props: DiscoverScreenProps) {
               </Text>
             </>
           }
-          footer={isLastPage && widenAction && <Button {...widenAction} look="link" small />}
+          footer={footerAction && <Button {...footerAction} look="link" small />}
           empty={buildEmptyState(filters.miles, widenAction, isNarrowed ? clearAction : undefined)}
           renderItem={(listing) => (
             <ListingCard

@@ -93,7 +93,13 @@ export function WeeklyHoursScreen(props: WeeklyHoursScreenProps) {
         max={maxCapacity}
       />
       <MoneyField form={form} name="priceCents" label="Price per player" />
-      <TextField form={form} name="place" label="Place" placeholder="Park, field or gym" />
+      <TextField
+        form={form}
+        name="place"
+        label="Place"
+        placeholder="Park, field or gym"
+        hint="Include the street address, and families get exact directions."
+      />
       <AffectedBookings
         bookings={props.affectedBookings}
         scope="in these hours"

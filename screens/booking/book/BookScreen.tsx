@@ -17,7 +17,7 @@ import { SlotPicker, type SlotPickerProps } from '../../../components/booking/Sl
 import { bookingNote } from '../../../data/booking/calls';
 import { getTotalCents } from '../../../domain/booking/series';
 import type { Slot } from '../../../domain/booking/slots';
-import { lateCancellationHours } from '../../../domain/booking/status';
+import { describePaymentTerms } from '../../../domain/booking/statusText';
 import { formatPrice } from '../../../domain/cents';
 import { counted, listed } from '../../../domain/words';
 import { ChildrenStep, type ChildrenStepProps } from './ChildrenStep';
@@ -131,9 +131,7 @@ export function BookScreen(props: BookScreenProps) {
             multiline
           />
           {quotedCents > 0 && (
-            <Banner
-              message={`Nothing to pay now. You get an invoice once it’s confirmed, with no added fees. Cancel for free until ${lateCancellationHours} hours before.`}
-            />
+            <Banner message={describePaymentTerms(selectedSlot.start, props.now)} />
           )}
         </>
       )}

@@ -96,6 +96,7 @@ test('a new trainer needs a rate and a payment method to reach Verification', as
   await phone.audit('pro-setup');
 
   await phone.fill({ 'Rate per session': '$60', 'Cash App': '$jopark' });
+  await phone.expectNoText('Add at least one way');
   await phone.tap('Save profile');
 
   await phone.expectText('Background check disclosure');
