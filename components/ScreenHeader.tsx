@@ -34,7 +34,7 @@ export function ScreenHeader({ title, subtitle, actions, onBack }: ScreenHeaderP
     );
   }
   return (
-    <Row style={{ paddingHorizontal: space.sm, paddingVertical: space.xs, minHeight: 56 }}>
+    <Row style={{ paddingHorizontal: space.sm, paddingVertical: space.sm, minHeight: 60 }}>
       <IconButton icon={ChevronLeft} label="Back" look="plain" onPress={onBack} />
       <Stack grow gap="none">
         <Text variant="heading" role="heading" centered numberOfLines={2}>

@@ -1,10 +1,19 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getInitialURL } from 'expo-linking';
 import { linkBase, linkPaths } from '../data/links';
 import { usePreferences } from '../stores/preferences';
 import type { RootParams } from './types';
 
 type RouteName = keyof RootParams;
+
+let isLaunchUrlConsumed = false;
+
+/** The navigator remounts at each sign-in and sign-out, and a phone reports its launch URL every time. */
+async function consumeLaunchUrl(): Promise<string | null> {
+  if (isLaunchUrlConsumed) return null;
+  isLaunchUrlConsumed = true;
+  return getInitialURL();
+}
 
 export function canOpenPath(path: string, routeNames: readonly string[]): boolean {
   const routeName = getStateFromPath(path, { screens: linkPaths })?.routes.at(-1)?.name;
@@ -23,6 +32,7 @@ export function linkingFor(
   return {
     prefixes: [createURL('/'), 'pinnie://', `${linkBase}/`],
     config: { initialRouteName: first, screens: linkPaths },
+    getInitialURL: consumeLaunchUrl,
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);
       const target = state?.routes.at(-1)?.name ?? '';
