@@ -3,7 +3,7 @@ import { noFilters, type NearbyListing } from '../../data/discover/search';
 import type { TeamEvent } from '../../data/teams/schedule/records';
 import { findGigRefusal } from '../../domain/booking/gigs';
 import { isOpenToFamilies } from '../../domain/discover/visibility';
-import { coverageRadiusMiles, getScheduleKey } from '../../domain/media/coverage';
+import { coverageRadiusMiles, getCoverageSpan, getScheduleKey } from '../../domain/media/coverage';
 import { dayIn } from '../../domain/time';
 import { placeOfZip } from '../../domain/zips';
 import { fetchCommitments } from '../booking/schedule';
@@ -18,9 +18,10 @@ async function isProAvailable(listing: NearbyListing, game: TeamEvent): Promise<
   const { ownerId, timeZone } = listing;
   const now = new Date();
   if (!isOpenToFamilies(listing, now)) return false;
-  const days = { first: dayIn(game.start, timeZone), last: dayIn(game.end, timeZone) };
+  const span = getCoverageSpan(game);
+  const days = { first: dayIn(span.start, timeZone), last: dayIn(span.end, timeZone) };
   const commitments = await fetchCommitments(ownerId, days);
-  return findGigRefusal(game, { ...commitments, timeZone }, now) === null;
+  return findGigRefusal(span, { ...commitments, timeZone }, now) === null;
 }
 
 /** Checks pros nearest first, until `batchSize` are available or `maxCheckedCount` were checked. */

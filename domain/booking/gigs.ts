@@ -5,8 +5,8 @@ import { hourMs, minuteMs, type Span } from '../time';
 import { findOverlappingHolds } from './holds';
 import { findDateRefusal } from './slots';
 
-const minGigMinutes = 30;
-const maxGigHours = 12;
+export const minGigMinutes = 30;
+export const maxGigHours = 12;
 
 /** A pro's holds and blocked dates over a range of days. */
 export interface Commitments {

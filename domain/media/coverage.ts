@@ -1,16 +1,28 @@
 /** Rules for booking a media pro to cover a team's game. */
 import type { TeamEvent } from '../../data/teams/schedule/records';
+import { maxGigHours, minGigMinutes } from '../booking/gigs';
 import { formatEventDays, formatEventTime } from '../teams/schedule/eventLabels';
 import { formatEventTitle } from '../teams/schedule/title';
+import { hourMs, later, minuteMs, type Span } from '../time';
 
 /** Search radius around the parent's ZIP code. */
 export const coverageRadiusMiles = 50;
 
 /** Returns the user-facing reason why `game` cannot be covered at `now`, or null if it can. */
 export function getCoverageError(game: TeamEvent, now: Date): string | null {
+  if (game.kind !== 'game' && game.kind !== 'tournament') return 'This event isn’t a game.';
   if (game.status === 'cancelled') return 'This game was cancelled.';
   if (game.allDay) return 'This game has no start time yet. Come back once the coach sets one.';
+  if (+game.end - +game.start > maxGigHours * hourMs) {
+    return `A shoot lasts up to ${maxGigHours} hours. Book part of this from a media pro’s page.`;
+  }
   return game.start <= now ? 'This game has already started.' : null;
+}
+
+/** The span of `game`, extended to the shortest gig that can be booked. */
+export function getCoverageSpan({ start, end }: Span): Span {
+  const earliestEnd = later(start, minGigMinutes * minuteMs);
+  return { start, end: end < earliestEnd ? earliestEnd : end };
 }
 
 const isScheduled = (game: TeamEvent | undefined): game is TeamEvent =>

@@ -3,6 +3,7 @@ import type { TeamEvent } from '../../data/teams/schedule/records';
 import { formatEventTitle } from '../teams/schedule/title';
 import { dayIn, instantAt, later, minuteMs, timeIn, type Span } from '../time';
 import { counted } from '../words';
+import { getCoverageSpan } from './coverage';
 
 const standardDurationsMinutes = [30, 60, 90, 120, 150, 180, 240, 360, 480];
 
@@ -46,7 +47,7 @@ export const buildGameProposal = (game: TeamEvent, childIds: string[]): GigField
   childIds,
   day: dayIn(game.start, game.timeZone),
   time: timeIn(game.start, game.timeZone),
-  minutes: Math.round((+game.end - +game.start) / minuteMs),
+  minutes: Math.round((+getCoverageSpan(game).end - +game.start) / minuteMs),
   place: game.location,
   note: game.uniform
     ? `${formatEventTitle(game)}. Uniform: ${game.uniform}`

@@ -7,7 +7,7 @@ import type { Booking } from '../../data/booking/records';
 import type { NearbyListing } from '../../data/discover/search';
 import type { Loadable } from '../../data/loadable';
 import type { TeamEvent } from '../../data/teams/schedule/records';
-import { coverageRadiusMiles } from '../../domain/media/coverage';
+import { coverageRadiusMiles, getCoverageSpan } from '../../domain/media/coverage';
 import { formatEventDays, formatEventTime } from '../../domain/teams/schedule/eventLabels';
 import { formatEventTitle } from '../../domain/teams/schedule/title';
 
@@ -77,7 +77,7 @@ export function CoverGameScreen(props: CoverGameScreenProps) {
         renderItem={(listing) => (
           <AvailableProCard
             listing={listing}
-            span={game}
+            span={getCoverageSpan(game)}
             onOpenPortfolio={() => props.onOpenPortfolio(listing.ownerId)}
             onRequest={() => props.onRequest(listing.ownerId)}
           />

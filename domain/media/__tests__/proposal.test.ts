@@ -37,6 +37,11 @@ test('an unedited game proposal has the span of the game', () => {
   expect(span).toEqual({ start: game.start, end: game.end });
 });
 
+test('a 20-minute game is proposed as the shortest gig', () => {
+  const shortGame = { ...game, end: new Date('2027-03-14T23:50Z') };
+  expect(buildGameProposal(shortGame, []).minutes).toBe(30);
+});
+
 test('getDurationOptions inserts a non-standard duration in order', () => {
   const labels = getDurationOptions(75).map(({ label }) => label);
   expect(labels.slice(0, 4)).toEqual(['30 min', '1 hour', '1 hour 15 min', '1 hour 30 min']);
@@ -59,6 +64,8 @@ describe('getCoverageError', () => {
   test.each([
     [{ status: 'cancelled' }, 'cancelled'],
     [{ allDay: true }, 'no start time'],
+    [{ kind: 'practice' }, 'isn’t a game'],
+    [{ end: new Date('2027-03-16T00:00Z') }, 'up to 12 hours'],
     [{ start: now }, 'already started'],
   ])('rejects a game with %j', (overrides, expected) => {
     expect(getCoverageError({ ...game, ...overrides }, now)).toContain(expected);

@@ -36,7 +36,7 @@ async function createCoveredGame() {
 /** Makes the call `name` as the coach, and returns the event's snapshots around it. */
 async function changeGame({ eventId }, name, input = {}) {
   const before = await db.doc(`events/${eventId}`).get();
-  await callAs(team.coach, name, { eventId, ...input });
+  await team.coach.call(name, { eventId, ...input });
   return { before, after: await db.doc(`events/${eventId}`).get() };
 }
 
