@@ -13,10 +13,11 @@ export function getCoverageError(game: TeamEvent, now: Date): string | null {
   if (game.kind !== 'game' && game.kind !== 'tournament') return 'This event isn’t a game.';
   if (game.status === 'cancelled') return 'This game was cancelled.';
   if (game.allDay) return 'This game has no start time yet. Come back once the coach sets one.';
+  if (game.start <= now) return 'This game has already started.';
   if (+game.end - +game.start > maxGigHours * hourMs) {
     return `A shoot lasts up to ${maxGigHours} hours. Book part of this from a media pro’s page.`;
   }
-  return game.start <= now ? 'This game has already started.' : null;
+  return null;
 }
 
 /** The span of `game`, extended to the shortest gig that can be booked. */
