@@ -5,6 +5,17 @@ import { findChromium } from './scripts/findChromium';
 // APP_URL points the tests at an app that is already being served, such as `npm run dev`.
 const runningApp = process.env.APP_URL;
 
+// The two omnibox pages cost 0.6 s of CPU per context. This flag replaces Playwright's own list.
+const disabledChromiumFeatures = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+  'Translate',
+];
+
 export default defineConfig({
   testDir: 'test/browser',
   timeout: 180_000,
@@ -21,7 +32,10 @@ export default defineConfig({
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', `--disable-features=${disabledChromiumFeatures.join()}`],
+    },
   },
   webServer: runningApp
     ? undefined
