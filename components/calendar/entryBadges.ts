@@ -4,7 +4,7 @@ import type { AgendaEntry, CalendarItem } from '../../data/calendar/items';
 
 const statusBadges: Record<CalendarItem['status'], BadgeProps> = {
   confirmed: { label: 'Confirmed', tone: 'live' },
-  requested: { label: 'Requested', tone: 'finished' },
+  requested: { label: 'Requested', tone: 'waiting' },
   cancelled: { label: 'Cancelled', tone: 'problem' },
 };
 

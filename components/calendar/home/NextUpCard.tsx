@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
-import { Badge, FieldDrawing, Icon, Row, Stack, Tappable, Text, type Glyph } from '../..';
+import { FieldDrawing, Icon, Row, Stack, Tappable, Text, type Glyph } from '../..';
 import type { AgendaEntry } from '../../../data/calendar/items';
 import type { Sport } from '../../../data/sports';
 import {
@@ -12,7 +12,6 @@ import {
   joinLabels,
 } from '../../../domain/calendar/entryLabels';
 import { radius, space, useTheme } from '../../../theme';
-import { getEntryBadges } from '../entryBadges';
 import { KindTile } from '../KindTile';
 
 interface NextUpCardProps {
@@ -26,7 +25,6 @@ interface NextUpCardProps {
 export function NextUpCard({ entry, today, sport, onOpen }: NextUpCardProps) {
   const { colors } = useTheme();
   const { item } = entry;
-  const badges = getEntryBadges(entry);
   return (
     <Tappable
       onPress={() => onOpen(item.path)}
@@ -42,7 +40,7 @@ export function NextUpCard({ entry, today, sport, onOpen }: NextUpCardProps) {
       <Row gap="md">
         <Stack grow gap="none">
           <Text variant="overline" color="accent">
-            Up next
+            {item.status === 'requested' ? 'Up next · Not confirmed yet' : 'Up next'}
           </Text>
           <Text variant="figure" color="onHero" numberOfLines={3}>
             {item.title}
@@ -57,13 +55,6 @@ export function NextUpCard({ entry, today, sport, onOpen }: NextUpCardProps) {
         <DetailLine icon={Info} text={joinLabels(item.notes)} />
         <DetailLine icon={TriangleAlert} text={joinLabels(entry.clashes)} />
       </Stack>
-      {badges.length > 0 && (
-        <Row wrap>
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </Row>
-      )}
     </Tappable>
   );
 }

@@ -2,6 +2,7 @@ import { readStored } from '../../support/backend';
 import { createCompletedBooking, createRequestedBooking } from '../../support/booking';
 import { expect, test } from '../../support/browser';
 import { getDayFromToday } from '../../support/dates';
+import { writeMessage } from '../../support/messages';
 import { addChild, newChildLogin, newParent, newPro } from '../../support/people';
 import { addEvent } from '../../support/schedule';
 import { newFamilyOn, newTeam } from '../../support/teams';
@@ -68,6 +69,17 @@ test('Home shows a pending request to both sides, and the parent’s invoice and
   await trainerPhone.expectText('Pending requests', 'Pat Lee');
   await expect(trainerPhone.control('button', 'Outstanding')).toContainText('$60');
   await trainerPhone.audit('home-trainer');
+});
+
+test('an unread message on Home opens its thread', async ({ open }) => {
+  const [trainer, parent] = await Promise.all([newPro('trainer'), newParent()]);
+  const { conversationId } = await parent.call('startConversation', { userId: trainer.uid });
+  await writeMessage(conversationId, trainer, 'Bring shin guards.');
+
+  const phone = await open(parent);
+  await phone.expectText('1 unread message');
+  await phone.tap(/Bring shin guards/);
+  await expect(phone.control('heading', 'Jo Park')).toBeVisible();
 });
 
 test('a new trainer sees the steps left before they can be booked', async ({ open }) => {
