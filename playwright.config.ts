@@ -9,11 +9,14 @@ const runningApp = process.env.APP_URL;
 const disabledChromiumFeatures = [
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
   'HttpsUpgrades',
+  'NetworkTimeServiceQuerying',
   'MediaRouter',
   'OptimizationHints',
   'PaintHolding',
-  'Translate',
+  'PreconnectToSearch',
 ];
 
 export default defineConfig({
