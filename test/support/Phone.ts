@@ -61,7 +61,9 @@ export class Phone {
     return this.inPicker(label, async (sheet) => {
       const month = sheet.getByText(/^[A-Z][a-z]+ \d{4}$/);
       while ((await month.textContent()) !== formatDay(day, 'month')) {
+        const previousMonth = await month.textContent();
         await sheet.getByRole('button', { name: 'Next month' }).click();
+        await expect(month).not.toHaveText(previousMonth);
       }
       await sheet.getByRole('button', { name: startingWith(formatDay(day)) }).click();
     });
