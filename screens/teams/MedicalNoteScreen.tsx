@@ -27,7 +27,7 @@ export function MedicalNoteScreen({ firstName, teamNames, note, onSave }: Medica
     >
       <Banner
         icon={Lock}
-        message={`Only ${firstName}’s guardians and the coaches of ${listed(teamNames)} see this. It is deleted when the season ends.`}
+        message={`Only ${firstName}’s guardians and the coaches of ${listed(teamNames)} see this. It is copied to teams you join later, and deleted when each season ends.`}
       />
       <TextField form={form} name="contactName" label="Emergency contact" autoCapitalize="words" />
       <TextField form={form} name="contactPhone" label="Phone" inputMode="tel" autoComplete="tel" />
