@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import type { Paged } from '../data/loadable';
 import { space } from '../theme';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
@@ -15,6 +15,11 @@ interface ListProps<Item> {
   footer?: ReactNode;
 }
 
+// With a container `gap`, FlatList finds no row at a scroll offset between rows and can stay blank.
+function RowSeparator() {
+  return <View style={{ height: space.sm }} />;
+}
+
 /** A virtualised, paged list with its loading, empty and error states. Put it in `<Screen fixed>`. */
 export function List<Item extends { id: string }>(props: ListProps<Item>) {
   const { state, renderItem, empty, header, footer } = props;
@@ -27,7 +32,10 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
       onEndReachedThreshold={0.5}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
-      contentContainerStyle={{ padding: space.lg, paddingTop: space.xs, gap: space.sm }}
+      contentContainerStyle={{ padding: space.lg, paddingTop: space.xs }}
+      ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponentStyle={{ paddingBottom: space.sm }}
+      ListFooterComponentStyle={{ paddingTop: space.sm }}
       ListHeaderComponent={
         <Stack>
           {header}

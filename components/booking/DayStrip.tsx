@@ -22,7 +22,7 @@ export function DayStrip({ days, selectedDay, onSelect }: DayStripProps) {
       keyExtractor={({ day }) => day}
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, marginHorizontal: -space.lg }}
-      contentContainerStyle={{ paddingHorizontal: space.lg, gap: space.sm }}
+      contentContainerStyle={{ paddingHorizontal: space.lg }}
       renderItem={({ item: { day, openSlotCount } }) => {
         const isSelected = day === selectedDay;
         const captionColor = isSelected ? 'onStrong' : 'secondary';
@@ -34,6 +34,7 @@ export function DayStrip({ days, selectedDay, onSelect }: DayStripProps) {
             onPress={() => onSelect(day)}
             style={{
               minWidth: 56,
+              marginRight: space.sm,
               padding: space.sm,
               alignItems: 'center',
               borderRadius: radius.card,
