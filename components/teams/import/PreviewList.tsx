@@ -78,6 +78,7 @@ export function PreviewList<Values>(props: PreviewListProps<Values>) {
         );
       case 'row': {
         const { line, values, action, changeSummary } = item.row;
+        const { title, detail } = getRowLabels(values);
         const skipButton = (
           <IconButton
             icon={X}
@@ -88,7 +89,8 @@ export function PreviewList<Values>(props: PreviewListProps<Values>) {
         );
         return (
           <ListRow
-            {...getRowLabels(values)}
+            title={title}
+            detail={[...detail, `Line ${line}`]}
             leading={renderLeading(values)}
             trailing={action !== 'unchanged' && skipButton}
           >

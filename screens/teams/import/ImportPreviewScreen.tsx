@@ -80,7 +80,7 @@ export function ImportPreviewScreen<Values>(props: ImportPreviewScreenProps<Valu
       {preview.questions.map((question) => (
         <QuestionCard key={question.id} question={question} onAnswer={onAnswer} />
       ))}
-      {preview.assumptions.length > 0 && <Banner message={preview.assumptions.join(' ')} />}
+      {preview.assumptions.length > 0 && <Banner message={preview.assumptions.join('\n')} />}
     </Stack>
   );
 

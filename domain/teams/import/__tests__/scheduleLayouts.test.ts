@@ -124,6 +124,8 @@ describe('column layouts', () => {
     ['Opponent', 'Otters (H)', { opponent: 'Otters', homeOrAway: 'home' }],
     ['Opponent', 'Practice (optional)', { kind: 'practice', opponent: '' }],
     ['Opponent', 'Memorial Day Tournament', { kind: 'tournament', opponent: '' }],
+    ['Opponent', 'Picture Day', { name: 'Picture Day', opponent: '' }],
+    ['Opponent', 'Party Animals', { kind: 'game', opponent: 'Party Animals' }],
     ['Type', 'G', { kind: 'game', name: '' }],
     ['Court #', '3', { location: 'Court 3' }],
   ])('reads the %s cell %s', (header, cell, expected) => {

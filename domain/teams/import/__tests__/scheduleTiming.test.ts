@@ -165,6 +165,7 @@ describe('times', () => {
 test.each([
   [{ Date: '3/13/27', Time: '9am', End: '10pm' }, 'Check AM and PM on line 2.'],
   [{ Date: '3/13/27', Time: '12:30 AM' }, 'Check AM and PM on line 2.'],
+  [{ Date: '3/16/27 - 3/23/27', Time: '6pm' }, 'Check the last day on line 2.'],
   [{ Date: '3/13/26' }, 'Check the year on line 2.'],
   [{ Date: '3/13/72' }, 'Check the year on line 2.'],
 ])('flags the unlikely value in %j', (cells, expected) => {

@@ -19,11 +19,14 @@ function formatLines(rows: ParsedRow<ImportedEvent>[]): string {
   return `${rows.length === 1 ? 'line' : 'lines'} ${listed(lines)}`;
 }
 
-function hasUnusualTime({ kind, allDay, lastDay, startTime, endTime }: EventFields): boolean {
+const isShortKind = ({ kind }: EventFields): boolean => kind === 'game' || kind === 'practice';
+
+function hasUnusualTime(fields: EventFields): boolean {
+  const { allDay, lastDay, startTime, endTime } = fields;
   if (allDay) return false;
   if (startTime < earliestUsualStart || startTime >= latestUsualStart) return true;
-  const isShortKind = kind === 'game' || kind === 'practice';
-  return isShortKind && !lastDay && minutesOf(endTime) - minutesOf(startTime) > maxUsualMinutes;
+  const minutes = minutesOf(endTime) - minutesOf(startTime);
+  return isShortKind(fields) && !lastDay && minutes > maxUsualMinutes;
 }
 
 function hasUnusualDay({ day }: EventFields, today: string): boolean {
@@ -37,16 +40,14 @@ export function listRowAssumptions(
 ): string[] {
   const filterRows = (predicate: (fields: EventFields) => boolean) =>
     rows.filter(({ values }) => predicate(values.fields));
-  const assumptions: string[] = [];
-
-  const unusualTimeRows = filterRows(hasUnusualTime);
-  if (unusualTimeRows.length > 0) {
-    assumptions.push(`Check AM and PM on ${formatLines(unusualTimeRows)}.`);
-  }
-  const unusualDayRows = filterRows((fields) => hasUnusualDay(fields, today));
-  if (unusualDayRows.length > 0) {
-    assumptions.push(`Check the year on ${formatLines(unusualDayRows)}.`);
-  }
+  const unusualRowsBySubject = {
+    'AM and PM': filterRows(hasUnusualTime),
+    'the year': filterRows((fields) => hasUnusualDay(fields, today)),
+    'the last day': filterRows((fields) => isShortKind(fields) && fields.lastDay !== ''),
+  };
+  const assumptions = Object.entries(unusualRowsBySubject)
+    .filter(([, unusualRows]) => unusualRows.length > 0)
+    .map(([subject, unusualRows]) => `Check ${subject} on ${formatLines(unusualRows)}.`);
 
   const practices = filterRows(({ kind }) => kind === 'practice').map(
     ({ values }) => values.fields,

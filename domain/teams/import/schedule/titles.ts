@@ -15,6 +15,11 @@ const kindPatterns: [EventKind, RegExp][] = [
   ['camp', /\b(camp|clinic)\b/],
   ['practice', /\b(practi[cs]es?|training|workout)\b/],
 ];
+const nonGamePatterns = [
+  /\b(practice|tournament|tryouts?)\b/i,
+  /\b(pictures?|photos?|party|dinner|banquet|meeting)( (day|night|at)\b| *($|[^\w ]))/i,
+  /^(team )?(training|camp)$/i,
+];
 const titlePattern = /^(?:(.{1,80}?) )?(?:(vs?\.?|at) |(@) ?)(.+)$/i;
 const placePattern = /\b(park|fields?|gym|complex|center|stadium|arena|rink|court|home)\b/i;
 
@@ -57,7 +62,6 @@ export function parseTitle(title: string, teamKeys: string[]): Matchup | null {
   return leftKind === 'game' ? { name: left, opponent: right, homeOrAway } : null;
 }
 
-/** True for text such as `Picture day`, which names an event and not a team. */
+/** True for text that names an event and not a team: `Team party`, but not `Party Animals`. */
 export const isNonGameName = (text: string): boolean =>
-  /\b(practice|tournament|pictures?|photos?|party|dinner|banquet|meeting|tryouts?)\b/i.test(text) ||
-  /^(team )?(training|camp)$/i.test(text);
+  nonGamePatterns.some((pattern) => pattern.test(text));
