@@ -27,7 +27,10 @@ async function syncInvoice(context: Context, booking: Booking): Promise<void> {
   // A closed booking's invoice is issued only if missing: its pro may since have been erased.
   if (booking.status === 'confirmed' || !(await read(ref('invoices', invoiceId)))) {
     const parties = { issuerId, payerId, childIds };
-    await issueInvoice(context, { ...parties, ...getInvoiceTerms(booking), invoiceId, bookingId });
+    const order = { ...parties, ...getInvoiceTerms(booking), invoiceId, bookingId };
+    // A series announces only its first invoice. The others get the usual due date reminders.
+    const isLaterWeek = booking.seriesId !== null && booking.seriesId !== bookingId;
+    await issueInvoice(context, order, { shouldNotify: !isLaterWeek });
   }
   // A concurrent cancellation may have run before the invoice existed.
   const latest = (await read(ref('bookings', bookingId))) ?? booking;

@@ -119,8 +119,11 @@ export async function issueInvoices(
 export async function issueInvoice(
   context: Context,
   order: InvoiceTerms & InvoiceRecipient,
+  { shouldNotify = true } = {},
 ): Promise<void> {
-  if (sumItems(order.items) > 0) await issueInvoices(context, order, [order]);
+  if (sumItems(order.items) === 0) return;
+  if (shouldNotify) await issueInvoices(context, order, [order]);
+  else await createMissingInvoices(await buildInvoices(context, order, [order]));
 }
 
 /** Voids an open invoice, and sets `refundDue` on a paid or reported one. Idempotent. */

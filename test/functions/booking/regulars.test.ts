@@ -90,6 +90,17 @@ describe('a weekly series', () => {
     expect(await readNoticeTitles(pat, `/booking/${seriesId}`)).toEqual(['Booking confirmed']);
   });
 
+  test('announces only the first week’s invoice', async () => {
+    const seriesId = await requestThreeWeeks();
+    await confirmSeries(seriesId);
+    const titlesByWeek = await Promise.all(
+      (await readWeeks(seriesId)).map((week) =>
+        readNoticeTitles(pat, `/invoice/${week.invoiceId}`),
+      ),
+    );
+    expect(titlesByWeek.flat()).toEqual([expect.stringContaining('New invoice')]);
+  });
+
   test('sends one expiry notice', async () => {
     const seriesId = await requestThreeWeeks();
     await runJob(
