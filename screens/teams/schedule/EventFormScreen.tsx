@@ -72,7 +72,7 @@ export function EventFormScreen({ team, editing, copying, onSave }: EventFormScr
       subtitle={team.name}
       footer={<SubmitButton form={form} label={editing ? 'Save changes' : 'Add to schedule'} />}
     >
-      {editing?.seriesId && (
+      {Boolean(editing?.seriesId) && (
         <ChoiceField form={form} name="scope" label="Change" options={optionsOf(scopeLabels)} />
       )}
       <ChoiceField
