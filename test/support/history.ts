@@ -17,7 +17,7 @@ import { addChild, freshEmail, freshId, newAdmin, newParent, newPro } from './pe
 import { addEvent } from './schedule';
 import { invite, joinTeam, newTeam } from './teams';
 
-const generateFullName = () => `${createUniqueWord()} ${createUniqueWord()}`;
+export const generateFullName = () => `${createUniqueWord()} ${createUniqueWord()}`;
 
 async function createPro(role) {
   const name = generateFullName();
@@ -169,10 +169,12 @@ let nextBookingDayOffset = 3;
 export async function addHistory(adults, child) {
   const signature = `From ${adults.parent.name}, for ${child.name}.`;
   const day = getDayFromToday(nextBookingDayOffset++);
-  const { teamId, eventId } = await addTeamHistory(adults, child, signature);
+  const [{ teamId, eventId }, futureBookingId] = await Promise.all([
+    addTeamHistory(adults, child, signature),
+    addTrainingHistory(adults, child, signature, day),
+    addMediaHistory(adults, child, signature, day),
+  ]);
   await addProgramHistory(adults, child, signature);
-  const futureBookingId = await addTrainingHistory(adults, child, signature, day);
-  await addMediaHistory(adults, child, signature, day);
   const loginUserId = await addMessageHistory(adults, child, signature);
   await inviteGuardian(adults.parent, adults.trainer.email, [child.id]);
   return { teamId, eventId, futureBookingId, loginUserId };

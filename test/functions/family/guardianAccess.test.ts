@@ -2,7 +2,13 @@ import { createConfirmedBooking } from '../../support/booking';
 import { findDocuments, getCollectionNames } from '../../support/databaseScan';
 import { getDayFromToday } from '../../support/dates';
 import { addGuardian } from '../../support/family';
-import { addHistory, createAdults, createChild } from '../../support/history';
+import {
+  addHistory,
+  createAdults,
+  createChild,
+  generateFullName,
+  getPersonalTerms,
+} from '../../support/history';
 import { newParent } from '../../support/people';
 import { getFirestoreAs } from '../../support/rules';
 import { addEvent } from '../../support/schedule';
@@ -40,8 +46,8 @@ beforeAll(async () => {
   ]);
   const { teamId } = await addHistory(adults, child);
   await createConfirmedBooking(adults.trainer, parent, [sibling.id], { day: getDayFromToday(20) });
-  guardian = await addGuardian(parent, [child.id]);
-  await createConfirmedBooking(adults.trainer, parent, [child.id, sibling.id], {
+  guardian = await addGuardian(parent, [child.id], { name: generateFullName() });
+  await createConfirmedBooking(adults.mediaPro, parent, [child.id, sibling.id], {
     day: getDayFromToday(21),
   });
   await createConfirmedBooking(adults.trainer, guardian, [child.id], { day: getDayFromToday(22) });
@@ -79,4 +85,9 @@ test('a guardian can read no document that names another child of the family', a
 test('a removed guardian can read none of the child’s records once the call returns', async () => {
   await parent.call('removeGuardian', { childId: child.id, guardianId: guardian.uid });
   expect(await filterReadable(guardian, childDocuments)).toEqual([]);
+});
+
+test('no document names a removed guardian who then deletes their account', async () => {
+  await guardian.call('deleteAccount', {});
+  expect(await findDocuments(getPersonalTerms(guardian))).toEqual([]);
 });
