@@ -64,7 +64,7 @@ export function ImportPreviewScreen<Values>(props: ImportPreviewScreenProps<Valu
           ]}
         />
       )}
-      {rows.length > 0 && blockingError && <Banner tone="error" message={blockingError} />}
+      {rows.length > 0 && blockingError !== null && <Banner tone="error" message={blockingError} />}
       {columns.length > 0 && (
         <ListRow
           icon={Columns3}

@@ -47,7 +47,7 @@ export function ImportSourceScreen(props: ImportSourceScreenProps) {
         message={`An export from your league or last team app, or a sheet of your own. CSV or Excel, up to ${counted(maxImportRows, 'row')} and 2 MB.`}
         action={{ label: 'Choose a file', onPress: onPickFile }}
       />
-      {fileError && <Banner tone="error" message={fileError} />}
+      {fileError !== null && <Banner tone="error" message={fileError} />}
       <TextField
         form={form}
         name="text"
