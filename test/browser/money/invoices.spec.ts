@@ -1,5 +1,5 @@
 import { actAs } from '../../../dev/actAs';
-import { ref } from '../../../functions/core/store';
+import { read, ref } from '../../../functions/core/store';
 import { expect, test } from '../../support/browser';
 import { newClient, readIssuedInvoices, sendInvoice } from '../../support/money';
 import { newFamilyOn, newTeam } from '../../support/teams';
@@ -66,42 +66,51 @@ test('a coach bills the whole roster in one step', async ({ open }) => {
   }
 });
 
-for (const timezoneId of ['America/Los_Angeles', 'Pacific/Honolulu']) {
-  test(`T7: a due date picked in ${timezoneId} is stored and shown unchanged`, async ({ open }) => {
-    const { pro } = await newClient();
+test.describe('a trainer with one client', () => {
+  let pro, parent;
+
+  test.beforeAll(async () => {
+    ({ pro, parent } = await newClient());
+    // T7 sets the browser's clock to a fixed date, at which the trial must still be running.
     await ref('proProfiles', pro.uid).update({ trialEndsAt: new Date('2099-01-01') });
-    const phone = await open(pro, { timezoneId });
-    await phone.page.clock.setSystemTime('2027-02-10T20:00Z');
-    await openFinances(phone);
-    await phone.tap('New invoice');
-    await phone.fill({ Description: 'Clinic', Amount: '45' });
-    await phone.pickDate('Due date', '2027-03-01');
-    await phone.tap('Send invoice');
-    await phone.expectText('To Pat Lee', 'Monday, March 1');
-    expect(await readIssuedInvoices(pro)).toMatchObject([{ dueDate: '2027-03-01' }]);
   });
-}
 
-test('an issuer rejects a report, records cash and then a refund', async ({ open }) => {
-  const { pro, parent } = await newClient();
-  const invoiceId = await sendInvoice(pro, parent);
-  await actAs(parent.uid)('reportInvoicePaid', { invoiceId, method: 'venmo' });
-  const phone = await open(pro, { path: `/invoice/${invoiceId}` });
-  await phone.tap('Not received');
-  await phone.tap('Record a payment');
-  await phone.choose('Cash or other');
-  await phone.audit('record-payment');
-  await phone.tap('Mark as paid');
-  await phone.expectText('Paid · Cash or other');
-  await phone.tap('Record a refund');
-  await phone.tap('I’ve refunded it');
-  await phone.expectText(/^Refunded$/);
-});
+  for (const timezoneId of ['America/Los_Angeles', 'Pacific/Honolulu']) {
+    test(`T7: a due date picked in ${timezoneId} is stored and shown unchanged`, async ({
+      open,
+    }) => {
+      const phone = await open(pro, { timezoneId });
+      await phone.page.clock.setSystemTime('2027-02-10T20:00Z');
+      await openFinances(phone);
+      await phone.tap('New invoice');
+      await phone.fill({ Description: 'Clinic', Amount: '45' });
+      await phone.pickDate('Due date', '2027-03-01');
+      await phone.tap('Send invoice');
+      await phone.expectText('To Pat Lee', 'Monday, March 1');
+      const invoiceId = phone.page.url().split('/').at(-1);
+      expect(await read(ref('invoices', invoiceId))).toMatchObject({ dueDate: '2027-03-01' });
+    });
+  }
 
-test('an issuer voids an open invoice', async ({ open }) => {
-  const { pro, parent } = await newClient();
-  const phone = await open(pro, { path: `/invoice/${await sendInvoice(pro, parent)}` });
-  await phone.tap('Void invoice');
-  await phone.tap('Void it');
-  await phone.expectText(/^Voided$/);
+  test('an issuer rejects a report, records cash and then a refund', async ({ open }) => {
+    const invoiceId = await sendInvoice(pro, parent);
+    await actAs(parent.uid)('reportInvoicePaid', { invoiceId, method: 'venmo' });
+    const phone = await open(pro, { path: `/invoice/${invoiceId}` });
+    await phone.tap('Not received');
+    await phone.tap('Record a payment');
+    await phone.choose('Cash or other');
+    await phone.audit('record-payment');
+    await phone.tap('Mark as paid');
+    await phone.expectText('Paid · Cash or other');
+    await phone.tap('Record a refund');
+    await phone.tap('I’ve refunded it');
+    await phone.expectText(/^Refunded$/);
+  });
+
+  test('an issuer voids an open invoice', async ({ open }) => {
+    const phone = await open(pro, { path: `/invoice/${await sendInvoice(pro, parent)}` });
+    await phone.tap('Void invoice');
+    await phone.tap('Void it');
+    await phone.expectText(/^Voided$/);
+  });
 });
