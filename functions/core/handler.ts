@@ -1,11 +1,11 @@
 /** What every call goes through: sign-in, the live user document, role, schema and rate. */
-import type { DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
 import { isProRole, type Role, type User } from '../../data/account/records';
 import { calls, type CallName, type CallReply, type ParsedInput } from '../../data/calls';
 import { Refusal } from '../../data/refusal';
+import { readSnapshot } from './batchedReads';
 import type { CallContext, RequestContext, SignIn } from './context';
 import { getCounterRef, spendAllowance, type RateLimit } from './rateLimit';
-import { db, ref } from './store';
+import { read, ref } from './store';
 
 export type Handler<Name extends CallName> = (
   context: RequestContext,
@@ -40,26 +40,6 @@ interface HandlerOptions {
   allowSuspended?: boolean;
 }
 
-/** Reads the user `uid`, and their pro profile and rate counter if needed, in one round trip. */
-async function readCallerDocuments(uid: string, counterKey: string, options: HandlerOptions) {
-  const userRef = ref('users', uid);
-  const profileRef = ref('proProfiles', uid);
-  const counterRef = getCounterRef(counterKey);
-  const documents: DocumentReference[] = [userRef];
-  if (options.roles.every(isProRole)) documents.push(profileRef);
-  if (options.limit) documents.push(counterRef);
-
-  const snapshots = await db.getAll(...documents);
-  const findSnapshot = <Stored>({ path }: DocumentReference<Stored>) =>
-    snapshots.find((snapshot) => snapshot.ref.path === path) as
-      DocumentSnapshot<Stored> | undefined;
-  return {
-    caller: findSnapshot(userRef)?.data(),
-    callerProfile: findSnapshot(profileRef)?.data(),
-    counter: findSnapshot(counterRef),
-  };
-}
-
 export function requireNotSuspended({ suspendedAt }: User): void {
   if (suspendedAt) throw new Refusal('suspended', 'This account is suspended.');
 }
@@ -74,11 +54,11 @@ export function handler<Name extends CallName>(
     const signIn = requireSignIn(context);
     const counterKey = `${name}/${signIn.uid}`;
     // A token outlives revocation and deletion by up to an hour; the document does not.
-    const { caller, callerProfile, counter } = await readCallerDocuments(
-      signIn.uid,
-      counterKey,
-      options,
-    );
+    const [caller, callerProfile, counter] = await Promise.all([
+      read(ref('users', signIn.uid)),
+      options.roles.every(isProRole) ? read(ref('proProfiles', signIn.uid)) : undefined,
+      options.limit && readSnapshot(getCounterRef(counterKey)),
+    ]);
     if (!caller || caller.deletedAt) throw signedOut();
     if (!options.allowSuspended) requireNotSuspended(caller);
     if (!options.roles.includes(caller.role)) {

@@ -13,6 +13,7 @@ import {
 import type { CollectionPath, RecordAt } from '../../data/collections';
 import { recordConverter } from '../../data/recordConverter';
 import { Refusal } from '../../data/refusal';
+import { readSnapshot } from './batchedReads';
 
 const app = getApps()[0] ?? initializeApp();
 
@@ -34,7 +35,7 @@ export async function read<Stored>(
   document: DocumentReference<Stored>,
   tx?: Transaction,
 ): Promise<Stored | undefined> {
-  return (await (tx ? tx.get(document) : document.get())).data();
+  return (await readSnapshot(document, tx)).data();
 }
 
 export async function readAll<Stored>(query: Query<Stored>, tx?: Transaction): Promise<Stored[]> {
@@ -47,9 +48,8 @@ export async function readByIds<Path extends CollectionPath>(
   ids: readonly string[],
   tx?: Transaction,
 ): Promise<RecordAt<Path>[]> {
-  if (ids.length === 0) return [];
-  const snapshots = await (tx ?? db).getAll(...ids.map((id) => db.collection(path).doc(id)));
-  return snapshots.filter((one) => one.exists).map(recordConverter<RecordAt<Path>>().fromFirestore);
+  const snapshots = await Promise.all(ids.map((id) => readSnapshot(ref(path, id), tx)));
+  return snapshots.map((snapshot) => snapshot.data()).filter((record) => record !== undefined);
 }
 
 /** The same answer for what is missing and what is someone else's, so that neither is revealed. */
