@@ -1,4 +1,5 @@
 import type { Sport } from '../sports';
+import type { SeasonRecord } from './schedule/records';
 
 export interface Team {
   id: string;
@@ -17,6 +18,8 @@ export interface Team {
   guardianIds: string[];
   /** The active players. */
   childIds: string[];
+  /** Null while no game has a result. */
+  seasonRecord: SeasonRecord | null;
   createdAt: Date;
   archivedAt: Date | null;
 }

@@ -38,6 +38,7 @@ async function insertTeam(context: CallContext, teamId: string, fields: TeamFiel
       staffNames: { [caller.id]: caller.name },
       guardianIds: [],
       childIds: [],
+      seasonRecord: null,
       createdAt: now,
       archivedAt: null,
     });

@@ -36,15 +36,6 @@ export const watchPastEvents = (team: Team, today: string, count: number) =>
     { stored: true, storedAs: getTeamKey(team.id, 'events', 'past') },
   );
 
-export const watchScoredEvents = (teamId: string) =>
-  liveList(
-    getTeamKey(teamId, 'events', 'scored'),
-    query(queryTeamEvents(teamId), where('result', '!=', null)),
-    {
-      stored: true,
-    },
-  );
-
 export const watchSchedule = (teamId: string) =>
   liveList(`events/all/${teamId}`, queryTeamEvents(teamId));
 

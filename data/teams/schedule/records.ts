@@ -18,6 +18,10 @@ export interface Score {
   them: number;
 }
 
+export type Outcome = 'Won' | 'Lost' | 'Tied';
+
+export type SeasonRecord = Record<Outcome, number>;
+
 export interface Ride {
   driverId: string;
   seats: number;

@@ -1,6 +1,4 @@
-import type { Score, TeamEvent } from '../../../data/teams/schedule/records';
-
-export type Outcome = 'Won' | 'Lost' | 'Tied';
+import type { Outcome, Score, SeasonRecord, TeamEvent } from '../../../data/teams/schedule/records';
 
 export const getOutcome = ({ us, them }: Score): Outcome =>
   us === them ? 'Tied' : us > them ? 'Won' : 'Lost';
@@ -16,9 +14,11 @@ export const canRecordResult = (event: TeamEvent, now: Date): boolean =>
 export const getResult = (event: TeamEvent): Score | null =>
   event.kind === 'game' && event.status === 'scheduled' ? event.result : null;
 
-export function getSeasonRecord(events: readonly TeamEvent[]): Record<Outcome, number> {
+export function getSeasonRecord(events: readonly TeamEvent[]): SeasonRecord | null {
+  const scores = events.flatMap((event) => getResult(event) ?? []);
+  if (scores.length === 0) return null;
   const record = { Won: 0, Lost: 0, Tied: 0 };
-  for (const score of events.flatMap((event) => getResult(event) ?? [])) {
+  for (const score of scores) {
     record[getOutcome(score)] += 1;
   }
   return record;

@@ -15,6 +15,7 @@ import { refreshAttendanceCopies } from '../schedule/attendance';
 import { requireCanEditSchedule, staffRoles } from '../schedule/eventAccess';
 import { formatEventSummary, notifyTeam } from '../schedule/eventNotices';
 import { queryTeamEvents } from '../schedule/eventStore';
+import { syncSeasonRecord } from '../schedule/seasonRecord';
 import { createEvents, updateEvents } from './saveEvents';
 
 const maxChangesInNotice = 3;
@@ -66,7 +67,9 @@ export const importSchedule = handler(
     const changes = await updateEvents(team, rowsByEventId);
     const addedEvents = await createEvents(team, newRows);
 
-    await refreshAttendanceCopies(changes.map(({ event }) => event));
+    const changedEvents = changes.map(({ event }) => event);
+    await refreshAttendanceCopies(changedEvents);
+    await syncSeasonRecord(teamId, [...changedEvents, ...addedEvents]);
     if (tellFamilies) await notifyImport(context, team, addedEvents, changes);
     return { addedCount: addedEvents.length, changedCount: changes.length };
   },

@@ -21,6 +21,7 @@ import { clearAttendance, refreshAttendanceCopies } from './attendance';
 import { requireCanEditSchedule, requireStaffEvent, staffRoles } from './eventAccess';
 import { formatEventSummary, notifyEventRevision, notifyTeam } from './eventNotices';
 import { queryTeamEvents, transitionEvents } from './eventStore';
+import { recountSeasonRecord, syncSeasonRecord } from './seasonRecord';
 
 const callOptions = { roles: staffRoles, limit: { perHour: 200 } };
 const resultNoticeWindowMs = 2 * dayMs;
@@ -47,6 +48,7 @@ export const updateEvent = handler('updateEvent', callOptions, async (context, i
     return applyEdit(event, toEventDetails(fields, event.timeZone));
   });
   await refreshAttendanceCopies(changedEvents);
+  await syncSeasonRecord(team.id, events);
   if (!input.tellFamilies) return;
   const scheduledEvents = changedEvents.filter(({ status }) => status === 'scheduled');
   await notifyEventRevision(context, team, 'schedule change', scheduledEvents);
@@ -58,6 +60,7 @@ export const cancelEvent = handler('cancelEvent', callOptions, async (context, i
   const changedEvents = await transitionEvents(events, (event) =>
     applyCancellation(event, input.reason),
   );
+  await syncSeasonRecord(team.id, events);
   await notifyEventRevision(context, team, 'cancelled', changedEvents);
 });
 
@@ -66,6 +69,7 @@ export const restoreEvent = handler('restoreEvent', callOptions, async (context,
   await requireCanEditSchedule(context, team);
   const events = await readEventsInScope(targetEvent, input.scope);
   const changedEvents = await transitionEvents(events, applyRestoration);
+  await syncSeasonRecord(team.id, events);
   await notifyEventRevision(context, team, 'back on', changedEvents);
 });
 
@@ -84,6 +88,7 @@ export const deleteEvent = handler('deleteEvent', callOptions, async (context, i
     for (const note of notes) batch.delete(ref('answerNotes', note.id));
     await batch.commit();
   }
+  await syncSeasonRecord(team.id, events);
 });
 
 export const recordResult = handler('recordResult', callOptions, async (context, input) => {
@@ -94,6 +99,7 @@ export const recordResult = handler('recordResult', callOptions, async (context,
   }
   const { result } = input;
   await ref('events', event.id).update({ result });
+  await recountSeasonRecord(team.id);
   if (!result || context.now > later(event.end, resultNoticeWindowMs)) return;
   await notifyTeam(context, team, {
     key: `event-result/${event.id}/${result.us}-${result.them}`,

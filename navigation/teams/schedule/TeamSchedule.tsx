@@ -1,16 +1,11 @@
 import { useState } from 'react';
-import {
-  watchPastEvents,
-  watchScoredEvents,
-  watchUpcomingEvents,
-} from '../../../api/teams/schedule/events';
+import { watchPastEvents, watchUpcomingEvents } from '../../../api/teams/schedule/events';
 import type { Team } from '../../../data/teams/records';
 import { dayIn } from '../../../domain/time';
 import { useAccount } from '../../../hooks/account/useAccount';
 import { useScheduleExport } from '../../../hooks/teams/import/useSeasonExports';
 import { useIsStaff } from '../../../hooks/teams/schedule/useIsStaff';
 import { useOwnChildrenOnTeam } from '../../../hooks/teams/useOwnChildrenOnTeam';
-import { useLive } from '../../../hooks/useLive';
 import { useLivePages } from '../../../hooks/useLivePages';
 import { useNow } from '../../../hooks/useNow';
 import { ScheduleList, type Period } from '../../../screens/teams/schedule/ScheduleList';
@@ -31,7 +26,6 @@ export function TeamSchedule({ team }: { team: Team }) {
       team={team}
       period={period}
       events={{ ...events, data: visibleEvents }}
-      scored={useLive(watchScoredEvents(team.id)).data ?? []}
       viewer={{ uid, childIds, isStaff: useIsStaff(team) }}
       now={now}
       onPeriod={setPeriod}

@@ -23,7 +23,7 @@ import {
   isOpen,
   getUnansweredChildIds,
 } from '../../../domain/teams/schedule/involvement';
-import { getSeasonRecord, canRecordResult } from '../../../domain/teams/schedule/results';
+import { canRecordResult } from '../../../domain/teams/schedule/results';
 
 const periodLabels = { upcoming: 'Upcoming', past: 'Past' } as const;
 
@@ -33,7 +33,6 @@ interface ScheduleListProps {
   team: Team;
   period: Period;
   events: Paged<TeamEvent>;
-  scored: TeamEvent[];
   viewer: { uid: string; childIds: string[]; isStaff: boolean };
   now: Date;
   onPeriod: (period: Period) => void;
@@ -45,7 +44,7 @@ interface ScheduleListProps {
 
 export function ScheduleList(props: ScheduleListProps) {
   const { team, period, events, viewer, now } = props;
-  const record = Object.entries(getSeasonRecord(props.scored));
+  const record = Object.entries(team.seasonRecord ?? {});
   const canEditSchedule = viewer.isStaff && !team.archivedAt;
 
   function renderRow(event: TeamEvent) {
@@ -80,7 +79,7 @@ export function ScheduleList(props: ScheduleListProps) {
       renderItem={renderRow}
       header={
         <Stack gap="sm">
-          {record.some(([, count]) => count > 0) && (
+          {record.length > 0 && (
             <StatTiles stats={record.map(([label, count]) => ({ label, value: String(count) }))} />
           )}
           {viewer.isStaff && (

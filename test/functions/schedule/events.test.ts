@@ -171,6 +171,45 @@ describe('results', () => {
   });
 });
 
+describe('the season record', () => {
+  let teamId, eventId;
+
+  const readRecord = async () => (await readStored('teams', teamId)).seasonRecord;
+  const addPastGame = () => addEvent(coach, teamId, { day: getDayFromToday(-1) });
+
+  beforeEach(async () => {
+    teamId = (await newTeam({ coach })).id;
+    eventId = await addPastGame();
+    await coach.call('recordResult', { eventId, result: { us: 3, them: 1 } });
+  });
+
+  test('counts every game', async () => {
+    await coach.call('recordResult', { eventId: await addPastGame(), result: { us: 2, them: 2 } });
+    expect(await readRecord()).toEqual({ Won: 1, Lost: 0, Tied: 1 });
+  });
+
+  test('follows a corrected score', async () => {
+    await coach.call('recordResult', { eventId, result: { us: 1, them: 3 } });
+    expect(await readRecord()).toEqual({ Won: 0, Lost: 1, Tied: 0 });
+  });
+
+  test.each([
+    ['recordResult', { result: null }],
+    ['updateEvent', { event: buildGameFields({ kind: 'practice' }) }],
+    ['cancelEvent', {}],
+    ['deleteEvent', {}],
+  ])('drops a game after %s', async (name, input) => {
+    await coach.call(name, { eventId, ...input });
+    expect(await readRecord()).toBeNull();
+  });
+
+  test('counts a restored game again', async () => {
+    await coach.call('cancelEvent', { eventId });
+    await coach.call('restoreEvent', { eventId });
+    expect(await readRecord()).toEqual({ Won: 1, Lost: 0, Tied: 0 });
+  });
+});
+
 describe('access', () => {
   test('an assistant can add an event', async () => {
     const eventId = await addEvent(await newAssistantOn(team), team.id);
