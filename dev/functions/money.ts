@@ -4,7 +4,7 @@ import type { SubStatus } from '../../data/account/records';
 import { trialEndFrom } from '../../domain/account/standing';
 import { dayMs, later } from '../../domain/time';
 import { digest } from '../../functions/core/digest';
-import { db, failedWith, read, ref } from '../../functions/core/store';
+import { db, failedWith, newId, read, ref } from '../../functions/core/store';
 import { syncPlan } from '../../functions/money/plans';
 import type { CardRecords, PlanRecords } from '../../functions/money/services';
 import type { Charge } from '../../services/CardPayments';
@@ -12,7 +12,8 @@ import type { Charge } from '../../services/CardPayments';
 const periodMs = 30 * dayMs;
 
 const payments = db.collection('devCardPayments');
-const checks = db.collection('devCardChecks');
+const getCheckRef = (cardCheckId: string) =>
+  db.collection('devCardChecks').doc(digest(cardCheckId));
 const getPlanRef = (proId: string) => db.collection('devPlans').doc(proId);
 
 const cards: CardRecords = {
@@ -24,7 +25,7 @@ const cards: CardRecords = {
     }));
   },
   getCheckedUserId: async (cardCheckId) =>
-    ((await checks.doc(digest(cardCheckId)).get()).get('userId') as string | undefined) ?? null,
+    ((await getCheckRef(cardCheckId).get()).get('userId') as string | undefined) ?? null,
 };
 
 const plans: PlanRecords = {
@@ -51,8 +52,8 @@ async function approveCharge(charge: Charge): Promise<string> {
 }
 
 async function approveCardCheck(userId: string): Promise<string> {
-  const id = `check_${checks.doc().id}`;
-  await checks.doc(digest(id)).create({ userId });
+  const id = `check_${newId()}`;
+  await getCheckRef(id).create({ userId });
   return id;
 }
 

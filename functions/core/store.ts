@@ -49,7 +49,9 @@ export async function readByIds<Path extends CollectionPath>(
   tx?: Transaction,
 ): Promise<RecordAt<Path>[]> {
   const snapshots = await Promise.all(ids.map((id) => readSnapshot(ref(path, id), tx)));
-  return snapshots.map((snapshot) => snapshot.data()).filter((record) => record !== undefined);
+  return snapshots
+    .filter(({ exists }) => exists)
+    .map((snapshot) => snapshot.data() as RecordAt<Path>);
 }
 
 /** The same answer for what is missing and what is someone else's, so that neither is revealed. */

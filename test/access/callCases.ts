@@ -8,6 +8,7 @@ function buildCallCase(row) {
     name: row.name,
     title: formatRowTitle(row),
     refusalOnRepeat: row.refusalOnRepeat,
+    refreshedOnRepeat: row.refreshedOnRepeat,
     /** Puts the sender's account in its state, and returns the request. `uid` is null if signed out. */
     async arrange(ids) {
       await sender.arrange?.(ids);

@@ -6,6 +6,12 @@ export const isInCollection = ({ path }, collectionName) => path.startsWith(`${c
 export const omitRateCounters = (changes) =>
   changes.filter((change) => !isInCollection(change, 'rateLimits'));
 
+export const omitField = (changes, fieldName) =>
+  changes.map(({ path, fields }) => ({
+    path,
+    fields: fields && { ...fields, [fieldName]: undefined },
+  }));
+
 const volatilePatterns = {
   generatedId: /[A-Za-z0-9]{20,}/g,
   signInCode: /\b[A-Z0-9]{3}-[A-Z0-9]{3}-[A-Z0-9]{3}\b/g,
@@ -21,6 +27,8 @@ const maskVolatileValues = (text) =>
 
 function listLeafValues(prefix, value) {
   if (typeof value !== 'object' || value === null) return [`${prefix} = ${value}`];
+  // Indexes are omitted, because an array can be sorted by generated ids.
+  if (Array.isArray(value)) return value.flatMap((item) => listLeafValues(`${prefix}[]`, item));
   return Object.entries(value).flatMap(([key, child]) => listLeafValues(`${prefix}.${key}`, child));
 }
 

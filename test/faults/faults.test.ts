@@ -8,7 +8,7 @@ import { callCases } from '../access/callCases';
 import { clearDatabase } from '../access/database';
 import { createFixture } from '../access/fixture';
 import { callAs, services } from '../access/fixture/context';
-import { isInCollection, normalizeChanges, omitRateCounters } from './changes';
+import { isInCollection, normalizeChanges, omitField, omitRateCounters } from './changes';
 import { jobCases } from './jobCases';
 import { deleteSandboxes, runInSandbox } from './sandbox';
 import { writesByTriggerName } from './triggerCases';
@@ -32,7 +32,7 @@ function memoize(compute) {
   return () => (result ??= compute());
 }
 
-describe.each(callCases)('call $title', ({ name, arrange, refusalOnRepeat }) => {
+describe.each(callCases)('call $title', ({ name, arrange, refusalOnRepeat, refreshedOnRepeat }) => {
   const expectedOutcomes = ['accepted', refusalOnRepeat ?? 'accepted'];
 
   /** Returns `accepted`, or the refusal's reason. */
@@ -73,7 +73,8 @@ describe.each(callCases)('call $title', ({ name, arrange, refusalOnRepeat }) => 
   test('repeated, takes effect once', async () => {
     const { outcomes, afterFirst, afterSecond } = await runSequentially();
     expect(outcomes).toEqual(expectedOutcomes);
-    expect(omitRateCounters(afterSecond)).toEqual(omitRateCounters(afterFirst));
+    const getEffects = (changes) => omitField(omitRateCounters(changes), refreshedOnRepeat);
+    expect(getEffects(afterSecond)).toEqual(getEffects(afterFirst));
   });
 
   test('mails or notifies nobody else without a rate limit', async () => {

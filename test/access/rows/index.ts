@@ -12,6 +12,7 @@
  * - `refusalAfterAccessCheck`: a refusal reason that also counts as allowed.
  * - `sender`: who sends it in test/faults and the calls benchmark. Defaults to `allowed[0]`.
  * - `refusalOnRepeat`: the refusal reason for a duplicate. By default, a duplicate must succeed.
+ * - `refreshedOnRepeat`: a timestamp field that a duplicate is meant to update.
  *
  * Both:
  * - `pro`: the role of the pro who owns the data. Defaults to the file's `defaultPro`.

@@ -24,7 +24,13 @@ export const callRows = [
     allowed: ['clearPro'],
   },
   { name: 'reportInvoicePaid', input: { invoiceId, method: 'venmo' }, allowed: guardians },
-  { name: 'startCardPayment', input: { invoiceId }, allowed: guardians },
+  {
+    name: 'startCardPayment',
+    input: { invoiceId },
+    // Each attempt restarts the period in which a lost charge is recovered.
+    refreshedOnRepeat: 'cardStartedAt',
+    allowed: guardians,
+  },
   { name: 'recoverCardPayment', input: { invoiceId: 'charged' }, allowed: guardians },
   {
     name: 'markInvoicePaid',
