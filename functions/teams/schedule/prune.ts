@@ -60,8 +60,9 @@ export async function pruneSchedule(context: Context, teamId: string): Promise<v
  */
 export async function cancelFutureEvents({ now }: Context, teamId: string): Promise<number> {
   const events = await readAll(queryUpcomingEvents(teamId, now));
-  const cancelledEvents = await transitionEvents(events, (event) =>
+  await transitionEvents(events, (event) =>
     getResult(event) ? event : applyCancellation(event, ''),
   );
-  return cancelledEvents.length;
+  // Events that were already cancelled count too, so that a repeat returns the same number.
+  return events.filter((event) => !getResult(event)).length;
 }
