@@ -48,10 +48,12 @@ export async function readByIds<Path extends CollectionPath>(
   ids: readonly string[],
   tx?: Transaction,
 ): Promise<RecordAt<Path>[]> {
-  const snapshots = await Promise.all(ids.map((id) => readSnapshot(ref(path, id), tx)));
+  const snapshots = await Promise.all(
+    ids.map((id) => readSnapshot(db.collection(path).doc(id), tx)),
+  );
   return snapshots
     .filter(({ exists }) => exists)
-    .map((snapshot) => snapshot.data() as RecordAt<Path>);
+    .map(recordConverter<RecordAt<Path>>().fromFirestore);
 }
 
 /** The same answer for what is missing and what is someone else's, so that neither is revealed. */

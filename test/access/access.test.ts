@@ -1,4 +1,5 @@
 /** Who can do what: every row in rows/ against every actor in actors.ts. */
+import { startWriteLog } from '../../dev/writeLog';
 import { grouped } from '../../domain/lists';
 import { actors } from './actors';
 import { attemptCall, attemptOperation, loadCollectionRow, operations } from './attempts';
@@ -57,8 +58,9 @@ async function attemptCalls(actorName, rows) {
 
 /** Runs `rows`, undoes their writes, and returns whether any replied with data or wrote. */
 async function isAnyCallAllowed(actorName, rows, checkpoint) {
+  const listWrittenPaths = startWriteLog();
   const results = await attemptCalls(actorName, rows);
-  const changedPaths = await checkpoint.restore();
+  const changedPaths = await checkpoint.restore(listWrittenPaths());
   if (changedPaths.some((path) => path.startsWith('users/'))) await restoreAuthUsers();
   return results.includes(true) || changedPaths.some((path) => !path.startsWith('rateLimits/'));
 }
@@ -77,7 +79,8 @@ async function findCallMismatches(actorName) {
     if (wasAllowed === allowedRows.includes(row)) continue;
     mismatches.push(formatMismatch(formatRowTitle(row), wasAllowed));
   }
-  return mismatches;
+  const unloggedPaths = await checkpoint.restore();
+  return [...mismatches, ...unloggedPaths.map((path) => `${path}: missing from the write log`)];
 }
 
 describe.each(Object.keys(actors))('%s', (actorName) => {

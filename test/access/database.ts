@@ -32,24 +32,28 @@ export const loadRules = (content) =>
 export const clearDatabase = (project = accessProjectId) =>
   sendRequest('DELETE', `emulator/v1/${getDocumentsRoot(project)}`);
 
+const indexByPath = (root, documents) =>
+  new Map(documents.map((document) => [document.name.slice(root.length + 1), document]));
+
 /** Returns the documents of every collection in `project`, keyed by path. */
 async function listDocuments(project, select) {
   const root = getDocumentsRoot(project);
   const structuredQuery = { from: [{ allDescendants: true }], select };
   const results = await sendRequest('POST', `v1/${root}:runQuery`, { structuredQuery });
   const documents = results.flatMap(({ document }) => document ?? []);
-  return new Map(documents.map((document) => [document.name.slice(root.length + 1), document]));
+  return indexByPath(root, documents);
 }
 
-/** Returns `{ path, fields }` for each of `paths`. `fields` is null for a missing document. */
+/** Returns the documents that exist among `paths`, keyed by path. */
 async function readDocuments(project, paths) {
+  if (paths.length === 0) return new Map();
   const root = getDocumentsRoot(project);
   const documents = paths.map((path) => `${root}/${path}`);
   const results = await sendRequest('POST', `v1/${root}:batchGet`, { documents });
-  return paths.map((path, index) => ({
-    path,
-    fields: results.find(({ found }) => found?.name === documents[index])?.found.fields ?? null,
-  }));
+  return indexByPath(
+    root,
+    results.flatMap(({ found }) => found ?? []),
+  );
 }
 
 /** Sets each of `paths` to its entry in `documents`, or deletes it if it has none. */
@@ -76,25 +80,29 @@ export async function saveCheckpoint(project = accessProjectId) {
   const saved = await listDocuments(project);
   const expectedTimes = getUpdateTimes(saved);
 
-  async function listChangedPaths() {
-    const actualTimes = getUpdateTimes(await listDocuments(project, namesOnly));
-    const paths = unique([...expectedTimes.keys(), ...actualTimes.keys()]);
-    return paths.filter((path) => expectedTimes.get(path) !== actualTimes.get(path));
+  async function listChangedPaths(candidatePaths) {
+    const documents = candidatePaths
+      ? await readDocuments(project, candidatePaths)
+      : await listDocuments(project, namesOnly);
+    const paths = candidatePaths ?? unique([...saved.keys(), ...documents.keys()]);
+    return paths.filter((path) => expectedTimes.get(path) !== documents.get(path)?.updateTime);
   }
 
-  /** Returns `{ path, fields }` for each document whose content differs from the checkpoint. */
+  /** Returns `{ path, fields }` for each document whose content changed. Deleted: null `fields`. */
   async function readChanges() {
     const paths = await listChangedPaths();
-    if (paths.length === 0) return [];
     const documents = await readDocuments(project, paths);
-    return documents.filter(
-      ({ path, fields }) => !isDeepStrictEqual(fields, saved.get(path)?.fields),
-    );
+    return paths
+      .map((path) => ({ path, fields: documents.get(path)?.fields ?? null }))
+      .filter(({ path, fields }) => !isDeepStrictEqual(fields, saved.get(path)?.fields));
   }
 
-  /** Undoes all writes since the checkpoint, and returns the paths that they changed. */
-  async function restore() {
-    const paths = await listChangedPaths();
+  /**
+   * Undoes the writes since the checkpoint, and returns the paths that they changed.
+   * `candidatePaths` limits it to those documents, which is faster than listing the database.
+   */
+  async function restore(candidatePaths) {
+    const paths = await listChangedPaths(candidatePaths);
     if (paths.length === 0) return [];
     const writeResults = await writeDocuments(project, paths, saved);
     for (const [index, path] of paths.entries()) {
