@@ -5,7 +5,6 @@ import { profileBirthYears } from '../../domain/family/age';
 import { maxChildren } from '../../domain/family/guardians';
 import { handler } from '../core/handler';
 import { db, newId, notFound, read, readAll, ref } from '../core/store';
-import { propagateChild } from '../propagate';
 import { queryManagedChildren, readChildAsParent } from './guardianship';
 
 function requireChildhood(birthYear: number, now: Date): void {
@@ -45,6 +44,7 @@ export const addChild = handler(
   },
 );
 
+/** Changes nobody's access, so `onChildWritten` updates the copies after the reply. */
 export const updateChild = handler(
   'updateChild',
   { roles: adultRoles },
@@ -55,6 +55,5 @@ export const updateChild = handler(
       tx.update(ref('children', childId), fields);
       if (child.loginUserId) tx.update(ref('users', child.loginUserId), { name: fields.firstName });
     });
-    await propagateChild(context, childId);
   },
 );
