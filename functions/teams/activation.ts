@@ -109,5 +109,6 @@ export async function activateChildren(
   tx.update(ref('teams', team.id), {
     childIds: unique([...team.childIds, ...children.map((child) => child.id)]),
     guardianIds: unique([...team.guardianIds, ...children.flatMap((child) => child.guardianIds)]),
+    needsSync: true,
   });
 }

@@ -14,6 +14,7 @@ import {
   removePlayer,
   savePlayer,
 } from './rosterHandlers';
+import { syncChangedTeams } from './syncChangedTeams';
 import { archiveTeam, createTeam, reopenTeam, startSeason, updateTeam } from './teamHandlers';
 
 export const teamsArea = {
@@ -35,5 +36,5 @@ export const teamsArea = {
     acceptInvitation,
   },
   triggers: {},
-  jobs: { expireInvitations },
+  jobs: { expireInvitations, syncChangedTeams },
 } satisfies Area<typeof teamsCalls>;

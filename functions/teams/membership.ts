@@ -31,8 +31,8 @@ export async function syncMembership(
   ]);
 }
 
-/** Records the families of `children` as the coach's clients, then runs `syncMembership`. */
-export async function syncJoinedChildren(
+/** Records the families of `children` as the head coach's clients, who can be invoiced. */
+export async function recordFamilies(
   context: Context,
   team: Team,
   children: readonly Child[],
@@ -40,6 +40,14 @@ export async function syncJoinedChildren(
   const recordFamily = ({ id, parentId }: Child) =>
     recordClient(context, { proId: team.coachId, parentId, childIds: [id] });
   if (!team.archivedAt) await Promise.all(children.map(recordFamily));
+}
+
+export async function syncJoinedChildren(
+  context: Context,
+  team: Team,
+  children: readonly Child[],
+): Promise<void> {
+  await recordFamilies(context, team, children);
   const childIds = children.map(({ id }) => id);
   await syncMembership(context, team.id, childIds);
 }
@@ -95,7 +103,7 @@ export async function leaveRoster(
     if (!entry) return [];
     const guardianIds = await getRemainingGuardianIds(tx, team, entry);
     const childIds = team.childIds.filter((id) => id !== childId);
-    tx.update(ref('teams', teamId), { guardianIds, childIds });
+    tx.update(ref('teams', teamId), { guardianIds, childIds, needsSync: true });
     tx.update(ref('rosters', entry.id), { ...emptyFamilyFields, status: 'removed' });
     tx.delete(ref(medicalNotesPath(teamId), childId));
     return getDepartingIds(team, guardianIds);
@@ -132,7 +140,7 @@ export async function refreshRosterEntry(
     if (isDeepStrictEqual(entry, { ...entry, ...copy })) return { team, child, departedIds: [] };
     const others = await getRemainingGuardianIds(tx, team, entry);
     const guardianIds = unique([...others, ...child.guardianIds]);
-    tx.update(ref('teams', teamId), { guardianIds });
+    tx.update(ref('teams', teamId), { guardianIds, needsSync: true });
     tx.update(ref('rosters', entry.id), copy);
     if (note && isContactRemoved(note.contactName, entry, child)) {
       tx.update(noteRef, { contactName: '', contactPhone: '' });

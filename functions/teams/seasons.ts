@@ -1,5 +1,6 @@
 import { pathTo } from '../../data/links';
 import { medicalNotesPath, type Team } from '../../data/teams/records';
+import { dayMs, later } from '../../domain/time';
 import { counted } from '../../domain/words';
 import type { Context } from '../core/context';
 import { notify } from '../core/notify';
@@ -27,18 +28,19 @@ export async function syncTeamCopies(
 }
 
 /** Revokes invitations, cancels future events and deletes medical notes. History stays readable. */
-export async function archiveSeason(context: Context, team: Team): Promise<void> {
-  const archivedAt = await db.runTransaction(async (tx) => {
-    const at = (await readTeam(team.id, tx)).archivedAt ?? context.now;
-    tx.update(ref('teams', team.id), { archivedAt: at });
-    return at;
-  });
+export async function closeSeasonRecords(
+  context: Context,
+  team: Team,
+  archivedAt: Date,
+): Promise<void> {
   const [cancelledCount] = await Promise.all([
     cancelFutureEvents(context, team.id),
     revokeAllInvitations(team.id),
     db.recursiveDelete(db.collection(medicalNotesPath(team.id))),
     syncTeamCopies(context, team.id),
   ]);
+  // Old notices are deleted, so a much later run would send this one a second time.
+  if (context.now > later(archivedAt, dayMs)) return;
   const cancellation =
     cancelledCount > 0 ? `${counted(cancelledCount, 'upcoming event')} won’t take place. ` : '';
   await notify(context, getMemberIdsExceptCoach(team), {
@@ -49,4 +51,13 @@ export async function archiveSeason(context: Context, team: Team): Promise<void>
     path: pathTo('Team', team.id),
     aboutIds: [team.id],
   });
+}
+
+export async function archiveSeason(context: Context, team: Team): Promise<void> {
+  const archivedAt = await db.runTransaction(async (tx) => {
+    const at = (await readTeam(team.id, tx)).archivedAt ?? context.now;
+    tx.update(ref('teams', team.id), { archivedAt: at, needsSync: true });
+    return at;
+  });
+  await closeSeasonRecords(context, team, archivedAt);
 }

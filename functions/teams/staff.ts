@@ -20,6 +20,7 @@ export function joinStaff(tx: Transaction, team: Team, assistant: User): void {
   tx.update(ref('teams', team.id), {
     staffIds: [...team.staffIds, assistant.id],
     staffNames: { ...team.staffNames, [assistant.id]: assistant.name },
+    needsSync: true,
   });
 }
 
@@ -29,6 +30,7 @@ export async function leaveStaff(context: Context, teamId: string, userId: strin
     tx.update(ref('teams', teamId), {
       staffIds: staffIds.filter((id) => id !== userId),
       staffNames: Object.fromEntries(Object.entries(staffNames).filter(([id]) => id !== userId)),
+      needsSync: true,
     });
     return guardianIds.includes(userId) ? [] : [userId];
   });

@@ -39,6 +39,7 @@ async function insertTeam(context: CallContext, teamId: string, fields: TeamFiel
       guardianIds: [],
       childIds: [],
       seasonRecord: null,
+      needsSync: false,
       createdAt: now,
       archivedAt: null,
     });
@@ -78,7 +79,7 @@ export const reopenTeam = handler('reopenTeam', coaches, async (context, { teamI
   if (team.archivedAt) {
     await db.runTransaction(async (tx) => {
       await requireTeamQuota(tx, team.coachId);
-      tx.update(ref('teams', teamId), { archivedAt: null });
+      tx.update(ref('teams', teamId), { archivedAt: null, needsSync: true });
     });
   }
   await syncTeamCopies(context, teamId);
