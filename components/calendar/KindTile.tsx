@@ -37,6 +37,6 @@ export function KindTile({ kind, size = 44 }: { kind: CalendarKind; size?: numbe
 }
 
 export function KindDot({ kind }: { kind: CalendarKind }) {
-  const backgroundColor = kindHues[kind][useTheme().dark ? 'pale' : 'deep'];
+  const backgroundColor = kindHues[kind][useTheme().dark ? 'vivid' : 'deep'];
   return <View style={{ width: 7, height: 7, borderRadius: radius.pill, backgroundColor }} />;
 }
