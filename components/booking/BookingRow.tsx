@@ -1,5 +1,5 @@
 import type { Booking } from '../../data/booking/records';
-import { formatChildNames, getBookingSide } from '../../domain/booking/sides';
+import { formatBookedChildren, getBookingSide } from '../../domain/booking/sides';
 import { getPendingMove } from '../../domain/booking/status';
 import { dayIn } from '../../domain/time';
 import { formatWhen } from '../../domain/timeLabels';
@@ -26,7 +26,9 @@ export function BookingRow({ booking, viewerId, now, ...row }: BookingRowProps) 
       {...row}
       leading={<DayBlock day={dayIn(start, timeZone)} />}
       title={
-        isPro ? formatChildNames(booking) : `${formatChildNames(booking)} with ${booking.proName}`
+        isPro
+          ? formatBookedChildren(booking)
+          : `${formatBookedChildren(booking)} with ${booking.proName}`
       }
       detail={[formatWhen(start, timeZone), isPro ? booking.parentName : booking.place]}
     >

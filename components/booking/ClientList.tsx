@@ -4,7 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { Avatar, Card, IconButton, List, ListRow, Row, SwitchRow } from '..';
 import type { Paged } from '../../data/loadable';
 import type { Client } from '../../data/money/records';
-import { formatChildNames } from '../../domain/booking/sides';
+import { formatBookedChildren } from '../../domain/booking/sides';
 
 interface ClientListProps {
   clients: Paged<Client & { autoConfirm: boolean }>;
@@ -31,7 +31,7 @@ export function ClientList(props: ClientListProps) {
             frame="bare"
             leading={<Avatar name={client.parentName} />}
             title={client.parentName}
-            detail={formatChildNames(client)}
+            detail={formatBookedChildren(client)}
             trailing={
               canContact && (
                 <Row>

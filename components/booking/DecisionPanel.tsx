@@ -2,7 +2,7 @@ import { Button, Row, Stack, Text, type Action } from '..';
 import type { Decision } from '../../data/booking/calls';
 import type { Booking, Move } from '../../data/booking/records';
 import type { RequestGroup } from '../../domain/booking/series';
-import { formatChildNames } from '../../domain/booking/sides';
+import { formatBookedChildren } from '../../domain/booking/sides';
 import { getRequestExpiry } from '../../domain/booking/status';
 import { formatPrice } from '../../domain/cents';
 import { formatWhen } from '../../domain/timeLabels';
@@ -22,7 +22,7 @@ interface DecisionPanelProps {
 /** The pro's two choices for a pending request, move or late fee. */
 export function DecisionPanel({ group, handlers }: DecisionPanelProps) {
   const { prompt, secondary, primary } = getChoices(group, handlers);
-  const childNames = formatChildNames(group.first);
+  const childNames = formatBookedChildren(group.first);
   return (
     <Stack gap="sm">
       <Text variant="detail">{prompt}</Text>

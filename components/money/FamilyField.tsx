@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ChoiceCard, Input, Stack, Text, useField, type Form } from '..';
 import type { InvoiceDraft, TypedInvoice } from '../../data/money/calls';
 import type { Client } from '../../data/money/records';
-import { formatChildNames } from '../../domain/money/format';
+import { formatChildNames } from '../../domain/family/childNames';
 import { folded } from '../../domain/words';
 import { Picker } from '../form/Picker';
 

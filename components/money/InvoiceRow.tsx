@@ -2,7 +2,8 @@ import { ListRow, Stack, Text } from '..';
 import type { Invoice } from '../../data/money/records';
 import { formatCents } from '../../domain/cents';
 import { formatInvoiceTitle } from '../../domain/money/invoice';
-import { formatChildNames, formatLatestStatus } from '../../domain/money/format';
+import { formatChildNames } from '../../domain/family/childNames';
+import { formatLatestStatus } from '../../domain/money/format';
 import { InvoiceBadge } from './InvoiceBadge';
 
 interface InvoiceRowProps {

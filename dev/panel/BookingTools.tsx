@@ -1,7 +1,7 @@
 import { watchBookings } from '../../api/booking/bookings';
 import { Button, Section, Text, useFeedback } from '../../components';
 import type { BookingSide } from '../../data/booking/records';
-import { formatChildNames } from '../../domain/booking/sides';
+import { formatBookedChildren } from '../../domain/booking/sides';
 import { formatWhen } from '../../domain/timeLabels';
 import { useLive } from '../../hooks/useLive';
 import { useIdentity } from '../../stores/identity';
@@ -36,7 +36,7 @@ export function BookingTools() {
           key={booking.id}
           look="tinted"
           small
-          label={`Finish ${formatChildNames(booking)} with ${booking.proName}, ${formatWhen(booking.start, booking.timeZone)}`}
+          label={`Finish ${formatBookedChildren(booking)} with ${booking.proName}, ${formatWhen(booking.start, booking.timeZone)}`}
           onPress={() => finishBooking(booking.id)}
         />
       ))}

@@ -2,7 +2,7 @@
 import type { Role } from '../../data/account/records';
 import type { Booking, BookingKind, BookingSide } from '../../data/booking/records';
 import type { Child } from '../../data/family/records';
-import { listed } from '../words';
+import { formatChildNames, type NamedChildren } from '../family/childNames';
 
 export const roleByKind = { training: 'trainer', media: 'media' } as const satisfies Record<
   BookingKind,
@@ -23,8 +23,5 @@ export const getSharedGuardianIds = (children: readonly Child[]): string[] =>
   );
 
 /** `Maya and Leo`. */
-export const formatChildNames = ({
-  childIds,
-  childNames,
-}: Pick<Booking, 'childIds' | 'childNames'>): string =>
-  listed(childIds.flatMap((id) => childNames[id] ?? [])) || 'A former player';
+export const formatBookedChildren = (booking: NamedChildren): string =>
+  formatChildNames(booking) || 'A former player';

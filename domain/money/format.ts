@@ -4,15 +4,9 @@ import { formatCents } from '../cents';
 import { toCsv } from '../csv';
 import { dayIn } from '../time';
 import { formatDay } from '../timeLabels';
-import { listed } from '../words';
 import { getInvoiceStage, stageLabels } from './invoice';
 import { formatDecimalDollars } from './methods';
-
-export const formatChildNames = ({
-  childIds,
-  childNames,
-}: Pick<Invoice, 'childIds' | 'childNames'>) =>
-  listed(childIds.flatMap((childId) => childNames[childId] ?? []));
+import { formatChildNames } from '../family/childNames';
 
 const eventLabels: Record<InvoiceEvent['kind'], string> = {
   issued: 'Sent',

@@ -3,7 +3,7 @@ import type { Booking, BookingSide } from '../../data/booking/records';
 import { pathTo } from '../../data/links';
 import { canFreeSeats, describeChange } from '../../domain/booking/changeText';
 import { getThreadBookingId } from '../../domain/booking/series';
-import { formatChildNames } from '../../domain/booking/sides';
+import { formatBookedChildren } from '../../domain/booking/sides';
 import type { Context } from '../core/context';
 import { notify, type NoticeDraft } from '../core/notify';
 import { postBookingUpdate } from '../messages/bookingThread';
@@ -17,7 +17,7 @@ export async function notifySides(
   sides: BookingSide[],
   notice: Omit<NoticeDraft, 'path' | 'aboutIds'>,
 ): Promise<void> {
-  const childNames = formatChildNames(booking);
+  const childNames = formatBookedChildren(booking);
   const audiences = {
     pro: { userIds: [booking.proId], subject: `For ${childNames}` },
     family: { userIds: booking.guardianIds, subject: `${childNames} with ${booking.proName}` },

@@ -19,7 +19,7 @@ import { Menu, type MenuItem } from '../../components/Menu';
 import { bookingKindLabels, type Booking, type BookingSide } from '../../data/booking/records';
 import type { Loadable } from '../../data/loadable';
 import { findRequestGroup } from '../../domain/booking/series';
-import { formatChildNames } from '../../domain/booking/sides';
+import { formatBookedChildren } from '../../domain/booking/sides';
 import { describeStatus } from '../../domain/booking/statusText';
 import { dayIn } from '../../domain/time';
 import { formatWhen } from '../../domain/timeLabels';
@@ -78,7 +78,7 @@ export function BookingScreen(props: BookingScreenProps) {
       <BookingSummary
         proName={viewer === 'pro' ? undefined : booking.proName}
         parentName={booking.parentName}
-        childNames={formatChildNames(booking)}
+        childNames={formatBookedChildren(booking)}
         sessions={[booking]}
         timeZone={timeZone}
         totalCents={isChild ? null : booking.priceCents}

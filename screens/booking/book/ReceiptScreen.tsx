@@ -4,7 +4,7 @@ import { Button, Outcome, Screen } from '../../../components';
 import { BookingSummary } from '../../../components/booking/BookingSummary';
 import type { Booking } from '../../../data/booking/records';
 import { getTotalCents } from '../../../domain/booking/series';
-import { formatChildNames } from '../../../domain/booking/sides';
+import { formatBookedChildren } from '../../../domain/booking/sides';
 import { describeStatus } from '../../../domain/booking/statusText';
 
 interface ReceiptScreenProps {
@@ -35,7 +35,7 @@ export function ReceiptScreen({ booking, series, onOpenBooking, onDone }: Receip
       />
       <BookingSummary
         proName={booking.proName}
-        childNames={formatChildNames(booking)}
+        childNames={formatBookedChildren(booking)}
         sessions={sessions}
         timeZone={booking.timeZone}
         totalCents={getTotalCents(sessions)}
