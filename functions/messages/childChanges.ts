@@ -2,8 +2,19 @@
 import type { Child, ChildPermission } from '../../data/family/records';
 import type { Conversation } from '../../data/messages/records';
 import type { Context } from '../core/context';
+import { collection, pagesOf } from '../core/store';
 import { moveBlocksToCurrentLogin } from './blocks';
-import { forEachConversation, reconcileConversation } from './reconcile';
+import { reconcileConversations } from './reconcile';
+
+async function reconcileChildConversations(
+  context: Context,
+  childId: string,
+  isAffected: (conversation: Conversation) => boolean,
+) {
+  const query = collection('conversations').where('childIds', 'array-contains', childId);
+  for await (const page of pagesOf(query))
+    await reconcileConversations(context, page.filter(isAffected));
+}
 
 /** True for a booking thread whose guardians already match, which then needs no transaction. */
 function isCurrentBookingThread(
@@ -16,10 +27,11 @@ function isCurrentBookingThread(
 
 export async function syncChildMessaging(context: Context, child: Child): Promise<void> {
   await moveBlocksToCurrentLogin(child);
-  await forEachConversation('childIds', child.id, async (conversation) => {
-    if (isCurrentBookingThread(conversation, child)) return;
-    await reconcileConversation(context, conversation);
-  });
+  await reconcileChildConversations(
+    context,
+    child.id,
+    (conversation) => !isCurrentBookingThread(conversation, child),
+  );
 }
 
 /** Updates only the conversations of `childId` that require `permission`. */
@@ -28,7 +40,9 @@ export function syncChildPermission(
   childId: string,
   permission: ChildPermission,
 ): Promise<void> {
-  return forEachConversation('childIds', childId, async (conversation) => {
-    if (conversation.permission === permission) await reconcileConversation(context, conversation);
-  });
+  return reconcileChildConversations(
+    context,
+    childId,
+    (conversation) => conversation.permission === permission,
+  );
 }

@@ -7,7 +7,7 @@ import { readChildByPastLogin } from '../family/pastLogins';
 import { moveBlocksToCurrentLogin } from './blocks';
 import { buildBookingSpec } from './bookingThread';
 import { loadChildSpec } from './childConversations';
-import { listParticipants, syncConversation, type SpecLoader } from './saveConversation';
+import { listParticipants, syncConversations, type SpecLoader } from './saveConversation';
 import { loadTeamSpec } from './teamConversations';
 
 const pageSize = 50;
@@ -23,9 +23,15 @@ const loadCurrentSpec: SpecLoader = async (tx, existing) => {
   return { ...existing, participants: listParticipants(existing), isEnded: true };
 };
 
-/** Recomputes a conversation of any kind from the users and records that it derives from. */
-export const reconcileConversation = (context: Context, { id }: Conversation): Promise<void> =>
-  syncConversation(context, id, loadCurrentSpec);
+/** Recomputes conversations of any kind from the users and records that they derive from. */
+export const reconcileConversations = (context: Context, conversations: Conversation[]) =>
+  syncConversations(
+    context,
+    conversations.map(({ id }) => ({ id, loadSpec: loadCurrentSpec })),
+  );
+
+export const reconcileConversation = (context: Context, conversation: Conversation) =>
+  reconcileConversations(context, [conversation]);
 
 /** Calls `callback` for every conversation whose array `field` contains `id`. */
 export async function forEachConversation(

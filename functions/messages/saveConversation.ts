@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Conversation, Member, MemberRole } from '../../data/messages/records';
 import { standingOf } from '../../domain/account/standing';
-import { unique } from '../../domain/lists';
+import { chunked, unique } from '../../domain/lists';
 import type { Context } from '../core/context';
 import { collection, db, read, readAll, readByIds, ref } from '../core/store';
 import { clearUnreadState } from './inboxes';
@@ -28,6 +28,13 @@ export type SpecLoader = (
   tx: Transaction | undefined,
   existing: Conversation | undefined,
 ) => Promise<ConversationSpec | null>;
+
+export interface ConversationSource {
+  id: string;
+  loadSpec: SpecLoader;
+}
+
+const conversationsPerTransaction = 20;
 
 export const buildParticipants = (role: MemberRole, userIds: readonly string[]): Participant[] =>
   userIds.map((userId) => ({ userId, role }));
@@ -89,7 +96,11 @@ async function getClosedReason(
 }
 
 /** Returns the stored conversation and its replacement, or null if no write is needed. */
-async function computeChange(context: Context, id: string, loadSpec: SpecLoader, tx?: Transaction) {
+async function computeChange(
+  context: Context,
+  { id, loadSpec }: ConversationSource,
+  tx?: Transaction,
+) {
   const existing = await read(ref('conversations', id), tx);
   const spec = await loadSpec(tx, existing);
   if (!spec) return null;
@@ -117,27 +128,33 @@ async function computeChange(context: Context, id: string, loadSpec: SpecLoader,
   return isDeepStrictEqual(existing, updated) ? null : { existing, updated };
 }
 
-/** Creates or updates the conversation `id` in a transaction. Idempotent. */
-export async function saveConversation(
-  context: Context,
-  id: string,
-  loadSpec: SpecLoader,
-): Promise<void> {
-  const removedIds = await db.runTransaction(async (tx) => {
-    const change = await computeChange(context, id, loadSpec, tx);
-    if (!change) return [];
-    const { existing, updated } = change;
-    tx.set(ref('conversations', id), updated);
-    return existing?.memberIds.filter((userId) => !updated.memberIds.includes(userId)) ?? [];
+async function saveConversations(context: Context, sources: ConversationSource[]): Promise<void> {
+  const changes = await db.runTransaction(async (tx) => {
+    const results = await Promise.all(sources.map((source) => computeChange(context, source, tx)));
+    const requiredChanges = results.filter((change) => change !== null);
+    for (const { updated } of requiredChanges) tx.set(ref('conversations', updated.id), updated);
+    return requiredChanges;
   });
-  await clearUnreadState(id, removedIds);
+  await Promise.all(
+    changes.map(({ existing, updated }) => {
+      const removedIds = existing?.memberIds.filter((id) => !updated.memberIds.includes(id));
+      return clearUnreadState(updated.id, removedIds ?? []);
+    }),
+  );
 }
 
-/** Like `saveConversation`, but takes no locks when the conversation is already up to date. */
-export async function syncConversation(
+/** Creates or updates the conversation `id` in a transaction. Idempotent. */
+export const saveConversation = (context: Context, id: string, loadSpec: SpecLoader) =>
+  saveConversations(context, [{ id, loadSpec }]);
+
+/** Like `saveConversation` for each of `sources`, but takes no locks for those already up to date. */
+export async function syncConversations(
   context: Context,
-  id: string,
-  loadSpec: SpecLoader,
+  sources: ConversationSource[],
 ): Promise<void> {
-  if (await computeChange(context, id, loadSpec)) await saveConversation(context, id, loadSpec);
+  for (const chunk of chunked(sources, conversationsPerTransaction)) {
+    const changes = await Promise.all(chunk.map((source) => computeChange(context, source)));
+    const staleSources = chunk.filter((_, index) => changes[index] !== null);
+    if (staleSources.length > 0) await saveConversations(context, staleSources);
+  }
 }

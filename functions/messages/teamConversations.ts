@@ -5,7 +5,12 @@ import { chunked, unique } from '../../domain/lists';
 import type { Context } from '../core/context';
 import { collection, read, readAll, readByIds, ref } from '../core/store';
 import { buildChildParticipants, loadChildSpec } from './childConversations';
-import { buildParticipants, syncConversation, type ConversationSpec } from './saveConversation';
+import {
+  buildParticipants,
+  syncConversations,
+  type ConversationSource,
+  type ConversationSpec,
+} from './saveConversation';
 
 const maxDisjunctionCount = 30;
 
@@ -34,18 +39,17 @@ export async function loadTeamSpec(
   };
 }
 
-async function syncChildConversations(context: Context, childIds: string[]) {
+async function readChildConversationSources(childIds: string[]): Promise<ConversationSource[]> {
   const directQuery = collection('conversations').where('kind', '==', 'direct');
-  for (const chunk of chunked(childIds, maxDisjunctionCount)) {
-    const conversations = await readAll(directQuery.where('childIds', 'array-contains-any', chunk));
-    await Promise.all(
-      conversations.map((conversation) =>
-        syncConversation(context, conversation.id, (tx) =>
-          loadChildSpec(tx, conversation.childIds, conversation.refId),
-        ),
-      ),
-    );
-  }
+  const pages = await Promise.all(
+    chunked(childIds, maxDisjunctionCount).map((chunk) =>
+      readAll(directQuery.where('childIds', 'array-contains-any', chunk)),
+    ),
+  );
+  return pages.flat().map((conversation) => ({
+    id: conversation.id,
+    loadSpec: (tx) => loadChildSpec(tx, conversation.childIds, conversation.refId),
+  }));
 }
 
 async function readCurrentAndRemovedChildIds(teamId: string): Promise<string[]> {
@@ -67,11 +71,9 @@ export async function syncTeamConversations(
   changedChildIds?: string[],
 ): Promise<void> {
   const childIds = changedChildIds ?? (await readCurrentAndRemovedChildIds(teamId));
-  await syncChildConversations(context, childIds);
-  await Promise.all([
-    syncConversation(context, getTeamChatId(teamId), (tx) => loadTeamSpec(tx, teamId, 'group')),
-    syncConversation(context, getAnnouncementsId(teamId), (tx) =>
-      loadTeamSpec(tx, teamId, 'announcement'),
-    ),
+  await syncConversations(context, [
+    ...(await readChildConversationSources(childIds)),
+    { id: getTeamChatId(teamId), loadSpec: (tx) => loadTeamSpec(tx, teamId, 'group') },
+    { id: getAnnouncementsId(teamId), loadSpec: (tx) => loadTeamSpec(tx, teamId, 'announcement') },
   ]);
 }
