@@ -97,7 +97,7 @@ function Toast({ message, failed }: ToastProps) {
         backgroundColor: failed ? colors.error : colors.strong,
       }}
     >
-      <Text variant="strong" color="onStrong">
+      <Text variant="strong" color="onStrong" numberOfLines={failed ? undefined : 4}>
         {message}
       </Text>
     </View>
