@@ -4,16 +4,19 @@ import Share from 'lucide-react-native/icons/share';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 import {
+  Avatar,
+  Badge,
   Banner,
   Button,
   IconButton,
+  ListRow,
   Row,
   Screen,
   Section,
   type PressHandler,
 } from '../../components';
+import { getRegistrationBadge } from '../../components/discover/badges';
 import { ListingHero } from '../../components/discover/ListingHero';
-import { RegistrationRow } from '../../components/discover/programs/RegistrationRow';
 import type { Registration } from '../../data/discover/programs/records';
 import { listingTypeLabels, type Listing } from '../../data/discover/records';
 import { isProgramType } from '../../domain/discover/content';
@@ -73,11 +76,14 @@ export function ListingScreen(props: ListingScreenProps) {
       {registrations.length > 0 && (
         <Section title="Your sign-ups">
           {registrations.map((registration) => (
-            <RegistrationRow
+            <ListRow
               key={registration.id}
-              registration={registration}
-              onOpen={props.onOpenRegistration}
-            />
+              leading={<Avatar name={registration.childName} />}
+              title={registration.childName}
+              onPress={() => props.onOpenRegistration(registration.id)}
+            >
+              <Badge {...getRegistrationBadge(registration)} />
+            </ListRow>
           ))}
         </Section>
       )}

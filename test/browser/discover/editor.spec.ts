@@ -3,7 +3,7 @@ import { updateListing } from '../../../functions/discover/listingStore';
 import { expect, test } from '../../support/browser';
 import { getDayFromToday } from '../../support/dates';
 import { newProgram, newSignUp } from '../../support/discover';
-import { freshEmail, newPro, password } from '../../support/people';
+import { freshEmail, newParent, newPro, password } from '../../support/people';
 
 let coach;
 
@@ -113,6 +113,17 @@ test('a shared link opens the listing after signing up', async ({ open }) => {
   await recipient.fill({ 'Your name': 'Pat Lee', 'ZIP code': '78613' });
   await recipient.choose('Soccer');
   await recipient.tap('Save profile');
+
+  await recipient.expectText('Shared Camp');
+});
+
+test('a shared link opens the listing after signing in', async ({ open }) => {
+  const path = `/listing/${await newProgram(coach, { title: 'Shared Camp' })}`;
+  const recipient = await open(null, { path });
+
+  await recipient.tap('Sign in');
+  await recipient.fill({ Email: (await newParent()).email, Password: password });
+  await recipient.tap('Sign in');
 
   await recipient.expectText('Shared Camp');
 });
