@@ -13,6 +13,7 @@ import { retryOnConflict } from '../core/retryOnConflict';
 import { collection, db, readAll, ref } from '../core/store';
 import { runSideEffects } from './sideEffects';
 import { getOwnerHolds, readBuckets, stageBuckets, type LoadedBucket } from './holdBuckets';
+import { createConcurrencyLimiter } from './limitConcurrency';
 
 /** Holds that belong to other bookings. */
 export interface OtherHolds {
@@ -96,22 +97,13 @@ async function attemptCommit(
   return planned;
 }
 
-let lastQueuedRetry: Promise<unknown> = Promise.resolve();
+// Of the concurrent commits to one bucket, all but one fail. An attempt that waits reads newer
+// holds instead, and refuses a full slot without a commit.
+const maxConcurrentAttempts = 4;
+const runLimited = createConcurrencyLimiter(maxConcurrentAttempts);
 
-/** Runs retries in this process one at a time. In parallel, all but one would conflict again. */
-function enqueueRetry(update: BookingUpdate, now: Date): Promise<Booking[]> {
-  const retry = lastQueuedRetry.then(() => attemptCommit(update, now));
-  lastQueuedRetry = Promise.allSettled([retry]);
-  return retry;
-}
-
-function commitWithRetry(update: BookingUpdate, now: Date): Promise<Booking[]> {
-  let attemptCount = 0;
-  return retryOnConflict(() => {
-    attemptCount += 1;
-    return attemptCount === 1 ? attemptCommit(update, now) : enqueueRetry(update, now);
-  });
-}
+const commitWithRetry = (update: BookingUpdate, now: Date): Promise<Booking[]> =>
+  retryOnConflict(() => runLimited(() => attemptCommit(update, now)));
 
 /** Atomically updates bookings of one pro, then runs their side effects. */
 export async function updateBookings(context: Context, update: BookingUpdate): Promise<Booking[]> {
