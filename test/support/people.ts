@@ -37,6 +37,7 @@ export const callWith = (token) => async (name, data) => {
   const { result, error } = await post(`${functionsUrl}/${name}`, { data }, headers);
   if (error)
     throw new Refusal(error.details?.reason ?? error.status, error.message, error.details?.field);
+  if (result === undefined) throw new Error(`The reply to ${name} has no result or error.`);
   return result;
 };
 
