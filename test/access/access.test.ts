@@ -4,7 +4,7 @@ import { grouped } from '../../domain/lists';
 import { actors } from './actors';
 import { attemptCall, attemptOperation, loadCollectionRow, operations } from './attempts';
 import { clearDatabase, loadRules, readRules, saveCheckpoint } from './database';
-import { createFixture } from './fixture';
+import { createPrunedFixture } from './fixture';
 import { callAs } from './fixture/context';
 import { restoreAuthUsers } from './fixture/people';
 import { callRows, collectionRows, formatRowTitle } from './rows';
@@ -14,7 +14,7 @@ let ids, documentRows, fixtureCheckpoint;
 beforeAll(async () => {
   await loadRules(await readRules());
   await clearDatabase();
-  ids = await createFixture();
+  ids = await createPrunedFixture();
   documentRows = await Promise.all(collectionRows.map((row) => loadCollectionRow(row, ids)));
   fixtureCheckpoint = await saveCheckpoint();
 });

@@ -6,7 +6,7 @@ import { jobs, triggers } from '../../functions/areas';
 import { db } from '../../functions/core/store';
 import { callCases } from '../access/callCases';
 import { clearDatabase } from '../access/database';
-import { createFixture } from '../access/fixture';
+import { createPrunedFixture } from '../access/fixture';
 import { callAs, services } from '../access/fixture/context';
 import { isInCollection, normalizeChanges, omitField, omitRateCounters } from './changes';
 import { jobCases } from './jobCases';
@@ -16,7 +16,7 @@ import { writesByTriggerName } from './triggerCases';
 let ids, startTime;
 
 beforeAll(async () => {
-  ids = await createFixture();
+  ids = await createPrunedFixture();
   // A whole second, so that clocks a few milliseconds later are equal after `normalizeChanges`.
   startTime = later(startOfSecond(new Date()), 1000);
 });
