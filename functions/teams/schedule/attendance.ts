@@ -31,6 +31,8 @@ async function hasMarksAfter(tx: Transaction, event: TeamEvent, marks: NewMark[]
 const writeMarks = (eventId: string, marks: NewMark[]) =>
   db.runTransaction(async (tx) => {
     const event = await read(ref('events', eventId), tx);
+    // A concurrent `deleteEvent` has already cleared the marks.
+    if (!event && marks.every(({ mark }) => mark === null)) return;
     if (!event) throw notFound('event');
     const playerIds = marks.map(({ playerId }) => playerId);
     const markIds = playerIds.map((playerId) => getMarkId(event, playerId));

@@ -17,6 +17,7 @@ import {
 import { dayMs, later } from '../../../domain/time';
 import { handler } from '../../core/handler';
 import { collection, db, notFound, read, readAll, ref } from '../../core/store';
+import { requireStaff } from '../access';
 import { clearAttendance, refreshAttendanceCopies } from './attendance';
 import { requireCanEditSchedule, requireStaffEvent, staffRoles } from './eventAccess';
 import { formatEventSummary, notifyEventRevision, notifyTeam } from './eventNotices';
@@ -74,8 +75,9 @@ export const restoreEvent = handler('restoreEvent', callOptions, async (context,
 });
 
 export const deleteEvent = handler('deleteEvent', callOptions, async (context, input) => {
-  if (!(await read(ref('events', input.eventId)))) return;
-  const { event: targetEvent, team } = await requireStaffEvent(context, input.eventId);
+  const targetEvent = await read(ref('events', input.eventId));
+  if (!targetEvent) return;
+  const team = await requireStaff(context, targetEvent.teamId);
   const events = await readEventsInScope(targetEvent, input.scope);
   if (!events.every((event) => canDeleteEvent(event, team, context.now))) {
     throw new Refusal('event-open', 'Cancel upcoming events first, so that families are told.');
