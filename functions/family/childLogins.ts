@@ -19,7 +19,7 @@ import { deleteSignIn } from '../account/privacy/cleanup';
 import type { Context } from '../core/context';
 import { handler } from '../core/handler';
 import { db, newId, read, ref } from '../core/store';
-import { syncChildMessaging, syncChildPermission } from '../messages/childChanges';
+import { syncChildLogin, syncChildPermission } from '../messages/childChanges';
 import { readChildAsParent, requireLogin } from './guardianship';
 
 const rateLimitedOptions = { roles: adultRoles, limit: { perHour: 30 } };
@@ -46,7 +46,7 @@ export function deleteLoginUser(tx: Transaction, { loginUserId }: Child): void {
 export async function finishLoginRemoval(context: Context, childId: string): Promise<void> {
   const child = await read(ref('children', childId));
   if (!child) return;
-  await syncChildMessaging(context, child);
+  await syncChildLogin(context, child);
   const removedLoginId = child.pastLoginIds.at(-1);
   if (removedLoginId) await deleteSignIn(removedLoginId);
 }

@@ -1,4 +1,5 @@
 /** Updates a child's conversations after a change to their guardians, login or permissions. */
+import type { Query } from 'firebase-admin/firestore';
 import type { Child, ChildPermission } from '../../data/family/records';
 import type { Conversation } from '../../data/messages/records';
 import type { Context } from '../core/context';
@@ -6,14 +7,11 @@ import { collection, pagesOf } from '../core/store';
 import { moveBlocksToCurrentLogin } from './blocks';
 import { reconcileConversations } from './reconcile';
 
-async function reconcileChildConversations(
-  context: Context,
-  childId: string,
-  isAffected: (conversation: Conversation) => boolean,
-) {
-  const query = collection('conversations').where('childIds', 'array-contains', childId);
-  for await (const page of pagesOf(query))
-    await reconcileConversations(context, page.filter(isAffected));
+const queryChildConversations = (childId: string) =>
+  collection('conversations').where('childIds', 'array-contains', childId);
+
+async function reconcileMatches(context: Context, query: Query<Conversation>): Promise<void> {
+  for await (const page of pagesOf(query)) await reconcileConversations(context, page);
 }
 
 /** True for a booking thread whose guardians already match, which then needs no transaction. */
@@ -27,22 +25,23 @@ function isCurrentBookingThread(
 
 export async function syncChildMessaging(context: Context, child: Child): Promise<void> {
   await moveBlocksToCurrentLogin(child);
-  await reconcileChildConversations(
-    context,
-    child.id,
-    (conversation) => !isCurrentBookingThread(conversation, child),
-  );
+  for await (const page of pagesOf(queryChildConversations(child.id))) {
+    const affected = page.filter((conversation) => !isCurrentBookingThread(conversation, child));
+    await reconcileConversations(context, affected);
+  }
+}
+
+/** Like `syncChildMessaging`, but does not read booking threads, which never include a login. */
+export async function syncChildLogin(context: Context, child: Child): Promise<void> {
+  await moveBlocksToCurrentLogin(child);
+  const query = queryChildConversations(child.id).where('kind', 'in', ['direct', 'announcement']);
+  await reconcileMatches(context, query);
 }
 
 /** Updates only the conversations of `childId` that require `permission`. */
-export function syncChildPermission(
+export const syncChildPermission = (
   context: Context,
   childId: string,
   permission: ChildPermission,
-): Promise<void> {
-  return reconcileChildConversations(
-    context,
-    childId,
-    (conversation) => conversation.permission === permission,
-  );
-}
+): Promise<void> =>
+  reconcileMatches(context, queryChildConversations(childId).where('permission', '==', permission));
