@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const transform = { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] };
 const modulePathIgnorePatterns = ['<rootDir>/dist/', '<rootDir>/dev/.data/'];
 
@@ -26,6 +28,8 @@ const onPhone = (platform, testMatch) => {
 
 module.exports = {
   testTimeout: 90_000,
+  // Jest's default is one worker on two cores, which idles while it waits for the emulators.
+  maxWorkers: Math.min(3, availableParallelism()),
   // The concurrent tests in test/faults mostly wait for the emulator's lock timeout.
   maxConcurrency: 12,
   projects: [
