@@ -3,6 +3,7 @@ import { calendarSources } from '../../api/calendar/sources';
 import type { CalendarItem } from '../../data/calendar/items';
 import { allLoaded, type Loadable } from '../../data/loadable';
 import { buildCalendarItems } from '../../domain/calendar/items';
+import { narrowSpan } from '../../domain/calendar/narrowSpan';
 import { useLive } from '../useLive';
 import { useNow } from '../useNow';
 import type { Household } from './useHousehold';
@@ -13,11 +14,24 @@ export function useCalendarItems(
   selection: Parameters<typeof calendarSources>[1] | null,
 ): Loadable<CalendarItem[]> {
   const now = useNow();
-  const sources = household.data && selection && calendarSources(household.data, selection);
+  const eventSource =
+    household.data && selection && calendarSources(household.data, selection).events;
+  const eventsState = useLive(eventSource ?? null);
+
+  // With a `count`, the other queries wait for the events, and skip records that sort after them.
+  const boundingEvents = selection?.count ? eventsState.data : [];
+  const sources =
+    household.data &&
+    selection &&
+    boundingEvents &&
+    calendarSources(household.data, {
+      ...selection,
+      span: narrowSpan(selection.span, boundingEvents, selection.count),
+    });
   const state = allLoaded({
     viewer: household,
     bookings: useLive(sources?.bookings ?? null),
-    events: useLive(sources?.events ?? null),
+    events: eventsState,
     registrations: useLive(sources?.registrations ?? null),
     listings: useLive(sources?.listings ?? null),
   });
