@@ -5,7 +5,7 @@ import { findUncoveredShapes, parseUsageReport } from './queryShapes';
 
 const canaryCollection = 'indexCheckCanary';
 
-export async function fetchUsedShapes() {
+async function fetchUsedShapes() {
   const database = `projects/${projectId}/databases/(default)`;
   const response = await fetch(
     `http://${host}:${ports.firestore}/emulator/v1/projects/${projectId}:indexUsage?database=${database}`,

@@ -28,7 +28,7 @@ export function requiresIndex({ queryScope, fields }) {
   return order === 'DESCENDING' || !equalityOnlyFields.some((pattern) => pattern.test(fieldPath));
 }
 
-export function formatShape({ collectionGroup, queryScope, fields }) {
+function formatShape({ collectionGroup, queryScope, fields }) {
   const fieldList = fields.map((field) => `${field.fieldPath} ${field.order ?? field.arrayConfig}`);
   return `${collectionGroup} (${queryScope}): ${fieldList.join(', ')}`;
 }
