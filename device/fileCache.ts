@@ -3,8 +3,15 @@ import { Image } from 'expo-image';
 
 const exportsDirectoryName = 'exports';
 
-// The last three are where the Expo modules of those names copy a user's files.
-const directoryNames = [exportsDirectoryName, 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+const directoryNames = [
+  exportsDirectoryName,
+  // The Expo modules of these names copy a user's files here.
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  // react-native-create-thumbnail writes video frames here.
+  'thumbnails',
+];
 
 /** A subdirectory keeps user-supplied names apart from other libraries' cache entries. */
 export function getCacheFile(name: string): File {
@@ -13,7 +20,7 @@ export function getCacheFile(name: string): File {
   return new File(directory, name);
 }
 
-/** Deletes downloaded images, exports and picked files from the cache directory. */
+/** Deletes downloaded images, exports, picked files and video frames from the cache directory. */
 export async function clearFileCache(): Promise<void> {
   for (const name of directoryNames) {
     const directory = new Directory(Paths.cache, name);
