@@ -3,6 +3,10 @@ import type { ExpoConfig } from 'expo/config';
 const ink = '#123B32';
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
+// Phones verify only https links. Without one, links use the `scheme`.
+const linkBase = process.env.EXPO_PUBLIC_LINK_BASE;
+const linkUrl = linkBase?.startsWith('https://') ? new URL(linkBase) : undefined;
+
 const config: ExpoConfig = {
   name: 'Pinnie',
   slug: 'pinnie',
@@ -11,14 +15,32 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.pinnie', config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'app.pinnie',
+    config: { usesNonExemptEncryption: false },
+    associatedDomains: linkUrl && [`applinks:${linkUrl.hostname}`],
+    infoPlist: {
+      // The share sheet's Save Image and Save Video actions require this key.
+      NSPhotoLibraryAddUsageDescription:
+        'Pinnie saves the photos and videos you choose to your library.',
+    },
+  },
   android: {
     package: 'app.pinnie',
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: ink },
+    intentFilters: linkUrl && [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host: linkUrl.hostname, pathPrefix: linkUrl.pathname }],
+      },
+    ],
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: ink },
   extra: { hasMapsKey: Boolean(mapsKey) },
+  // The motion and reminders texts are never shown. Their modules link those APIs, so the keys stay.
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: ink }],
     [
@@ -35,15 +57,20 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Pinnie uses your location to show what is nearest to you.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        motionUsagePermission: 'Pinnie doesn’t use your motion activity.',
       },
     ],
     [
       'expo-calendar',
-      { calendarPermission: 'Pinnie keeps your games and sessions in a calendar of its own.' },
+      {
+        calendarPermission: 'Pinnie keeps your games and sessions in a calendar of its own.',
+        remindersPermission: 'Pinnie doesn’t use your reminders.',
+      },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
     'expo-video',
-    ...(process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
+    // The plugin uploads source maps, which fails a release build that has no token.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
 };
 
