@@ -7,6 +7,10 @@ Object.assign(process.env, offlineEnv, {
   FIRESTORE_EMULATOR_HOST: `${host}:${ports.firestore}`,
   FIREBASE_AUTH_EMULATOR_HOST: `${host}:${ports.auth}`,
   EXPO_PUBLIC_LINK_BASE: appUrl,
+  EXPO_PUBLIC_OPERATOR_NAME: 'Example Youth Sports LLC',
+  EXPO_PUBLIC_OPERATOR_ADDRESS: '100 Example Street, Austin, TX 78701',
+  EXPO_PUBLIC_OPERATOR_PHONE: '(512) 555-0100',
+  EXPO_PUBLIC_OPERATOR_EMAIL: 'privacy@example.com',
   // The dev server cannot serve a lazy chunk from outside dev/, such as the ZIP table.
   EXPO_NO_METRO_LAZY: '1',
 });

@@ -1,9 +1,15 @@
-import { Card, Screen, Section, Stack, Text } from '../../../components';
+import { Card, Facts, Screen, Section, Stack, Text } from '../../../components';
 import { privacySections, retentionPeriods } from '../../../data/account/privacy/notice';
 import { noticeVersion } from '../../../data/family/texts';
 import { formatDay } from '../../../domain/timeLabels';
 
-export function PrivacyNoticeScreen() {
+interface PrivacyNoticeScreenProps {
+  /** The contact details that COPPA requires, in 16 CFR 312.4(d)(1). */
+  operator: { name?: string; address?: string; phone?: string; email?: string };
+}
+
+export function PrivacyNoticeScreen({ operator }: PrivacyNoticeScreenProps) {
+  const { name, address, phone, email } = operator;
   return (
     <Screen title="Privacy notice" subtitle={`Updated ${formatDay(noticeVersion, 'withYear')}`}>
       <Card fill="wash">
@@ -31,6 +37,12 @@ export function PrivacyNoticeScreen() {
           ))}
         </Card>
       </Section>
+      {Object.values(operator).some(Boolean) && (
+        <Section title="Who runs Pinnie">
+          <Text>Contact us with any question about your data or your child’s.</Text>
+          <Facts rows={{ Name: name, Address: address, Phone: phone, Email: email }} />
+        </Section>
+      )}
     </Screen>
   );
 }
