@@ -8,9 +8,10 @@ import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { Text } from './Text';
+import { useHardwareBack } from './useHardwareBack';
 
 export interface ScreenProps extends ScreenHeaderProps {
-  /** Pinned under the header: a search box, a TabStrip. */
+  /** Pinned under the header: a search box, ScrollingTabs. */
   toolbar?: ReactNode;
   /** Pinned above the keyboard and the home bar: the screen's main action. */
   footer?: ReactNode;
@@ -24,6 +25,7 @@ export function Screen({ toolbar, footer, fixed, children, ...header }: ScreenPr
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { online, goBack, aboveTabs } = use(FrameContext);
+  useHardwareBack(header.onBack);
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -3,6 +3,8 @@ import { createContext } from 'react';
 /** What a screen needs to know of where it is shown. Navigation provides it for every route. */
 export interface Frame {
   online: boolean;
+  /** False while another route covers this one. */
+  isFocused: () => boolean;
   /** Absent on a tab or a flow's first screen. */
   goBack?: () => void;
   /** The tab bar keeps clear of the home bar, so the screen need not. */
@@ -11,4 +13,4 @@ export interface Frame {
   guardUnsaved?: (hasUnsaved: () => boolean) => () => void;
 }
 
-export const FrameContext = createContext<Frame>({ online: true });
+export const FrameContext = createContext<Frame>({ online: true, isFocused: () => true });

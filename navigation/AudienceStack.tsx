@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType } from 'react';
 import { useTheme } from '../theme';
-import { linkingFor } from './linking';
+import { linkingFor, type LaunchUrlConsumer } from './linking';
 import { RouteFrame } from './RouteFrame';
 import { routes } from './routes';
 import type { Audience, RootParams } from './types';
@@ -15,8 +15,13 @@ const firstRoutes: Partial<Record<Audience, keyof RootParams>> = {
   newPro: 'FirstVerification',
 };
 
+interface AudienceStackProps {
+  audience: Audience;
+  consumeLaunchUrl: LaunchUrlConsumer;
+}
+
 /** The stack of routes that one audience may open. */
-export function AudienceStack({ audience }: { audience: Audience }) {
+export function AudienceStack({ audience, consumeLaunchUrl }: AudienceStackProps) {
   const { dark, colors } = useTheme();
   const first = firstRoutes[audience] ?? 'Tabs';
 
@@ -24,8 +29,8 @@ export function AudienceStack({ audience }: { audience: Audience }) {
     const open = (Object.keys(routes) as (keyof RootParams)[]).filter((name) =>
       routes[name].audience.includes(audience),
     );
-    return [open, linkingFor(first, open, first === 'Tabs')];
-  }, [audience, first]);
+    return [open, linkingFor(first, open, first === 'Tabs', consumeLaunchUrl)];
+  }, [audience, first, consumeLaunchUrl]);
 
   const base = dark ? DarkTheme : DefaultTheme;
   return (

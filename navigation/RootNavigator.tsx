@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { signOut, type Identity } from '../api/account/signIn';
 import { Column } from '../components';
 import {
@@ -17,6 +17,7 @@ import { SuspendedRoute } from './account/privacy/SuspendedRoute';
 import { pruneTeamCopies } from '../stores/teams/pruneTeamCopies';
 import { AudienceStack } from './AudienceStack';
 import { CalendarSync } from './calendar/CalendarSync';
+import { createLaunchUrlConsumer, type LaunchUrlConsumer } from './linking';
 import { TeamCachePruner } from './teams/TeamCachePruner';
 import type { Audience } from './types';
 
@@ -24,16 +25,19 @@ import type { Audience } from './types';
 export function RootNavigator() {
   const { network } = useDevice();
   const identity = useIdentity((state) => state.identity);
+  const [consumeLaunchUrl] = useState(createLaunchUrlConsumer);
   useDiscardSyncOnSignOut();
   useClearFilesOnSignOut();
   useEffect(() => followIdentity(), []);
   useEffect(() => network.watch(setOnline), [network]);
 
-  if (identity) return <SignedIn key={identity.uid} identity={identity} />;
+  if (identity) {
+    return <SignedIn key={identity.uid} identity={identity} consumeLaunchUrl={consumeLaunchUrl} />;
+  }
   return (
     <Column>
       {identity === null ? (
-        <AudienceStack audience="signedOut" />
+        <AudienceStack audience="signedOut" consumeLaunchUrl={consumeLaunchUrl} />
       ) : (
         <LaunchScreen onSignOut={signOut} />
       )}
@@ -46,7 +50,12 @@ function audienceOf(account: Account | null): Audience {
   return account.pro?.onboarded === false ? 'newPro' : account.user.role;
 }
 
-function SignedIn({ identity }: { identity: Identity }) {
+interface SignedInProps {
+  identity: Identity;
+  consumeLaunchUrl: LaunchUrlConsumer;
+}
+
+function SignedIn({ identity, consumeLaunchUrl }: SignedInProps) {
   const state = useAccountOf(identity);
   const account = state.data;
 
@@ -71,7 +80,7 @@ function SignedIn({ identity }: { identity: Identity }) {
       ) : (
         <AccountContext value={account}>
           <ReloadAccountContext value={state.retry}>
-            <AudienceStack audience={audienceOf(account)} />
+            <AudienceStack audience={audienceOf(account)} consumeLaunchUrl={consumeLaunchUrl} />
           </ReloadAccountContext>
           {account && <CalendarSync />}
           {account && account.user.role !== 'admin' && <TeamCachePruner />}

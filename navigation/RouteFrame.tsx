@@ -35,7 +35,7 @@ export function RouteFrame({ aboveTabs, children }: { aboveTabs?: boolean; child
 
   const frame = useMemo(() => {
     const goBack = aboveTabs || isFirst ? undefined : () => navigation.goBack();
-    return { online, aboveTabs, guardUnsaved, goBack };
+    return { online, aboveTabs, guardUnsaved, goBack, isFocused: () => navigation.isFocused() };
   }, [online, aboveTabs, guardUnsaved, isFirst, navigation]);
 
   return (

@@ -6,13 +6,19 @@ import type { RootParams } from './types';
 
 type RouteName = keyof RootParams;
 
-let isLaunchUrlConsumed = false;
+export type LaunchUrlConsumer = () => Promise<string | null>;
 
-/** The navigator remounts at each sign-in and sign-out, and a phone reports its launch URL every time. */
-async function consumeLaunchUrl(): Promise<string | null> {
-  if (isLaunchUrlConsumed) return null;
-  isLaunchUrlConsumed = true;
-  return getInitialURL();
+/**
+ * Returns the launch URL once, because the navigator remounts at each sign-in and sign-out.
+ * Create one for each React root: Android starts new activities in the same JavaScript runtime.
+ */
+export function createLaunchUrlConsumer(): LaunchUrlConsumer {
+  let isConsumed = false;
+  return async () => {
+    if (isConsumed) return null;
+    isConsumed = true;
+    return getInitialURL();
+  };
 }
 
 export function canOpenPath(path: string, routeNames: readonly string[]): boolean {
@@ -28,6 +34,7 @@ export function linkingFor(
   first: RouteName,
   names: RouteName[],
   arrived: boolean,
+  consumeLaunchUrl: LaunchUrlConsumer,
 ): LinkingOptions<RootParams> {
   return {
     prefixes: [createURL('/'), 'pinnie://', `${linkBase}/`],

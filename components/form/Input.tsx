@@ -28,11 +28,15 @@ export function Input({ label, icon, trailing, invalid, onFocus, onBlur, ...inpu
   // The sheet's own input lifts it clear of the keyboard, but throws on blur in a browser.
   const Control = use(InSheetContext) && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
   const borderColor = colors[invalid ? 'error' : focused ? 'link' : 'lineStrong'];
+  // iOS lifts a multiline input above the keyboard only if it does not scroll (react-native#16826).
+  // Without `numberOfLines`, the input grows with its text and never needs to.
+  const canOverflow = input.numberOfLines !== undefined && Boolean(input.value);
   return (
     <Row style={[inputBox, { borderColor }, focused && { backgroundColor: colors.tint }]}>
       {icon && <Icon glyph={icon} color="secondary" />}
       <Control
         {...input}
+        scrollEnabled={input.multiline ? canOverflow : undefined}
         aria-label={label}
         aria-invalid={invalid}
         placeholderTextColor={colors.secondary}

@@ -1,18 +1,33 @@
 import { usePreferences } from '../../stores/preferences';
-import { canOpenPath, linkingFor } from '../linking';
+import { canOpenPath, createLaunchUrlConsumer, linkingFor } from '../linking';
 
 jest.mock('expo-linking', () => ({
   createURL: () => 'pinnie://',
   getInitialURL: async () => 'pinnie://join/abc',
 }));
 
-test('only the first navigator receives the launch URL', async () => {
-  expect(await linkingFor('Tabs', ['Tabs'], true).getInitialURL()).toBe('pinnie://join/abc');
-  expect(await linkingFor('Welcome', ['Welcome'], false).getInitialURL()).toBeNull();
+test('only the first navigator of a root receives the launch URL', async () => {
+  const consumeLaunchUrl = createLaunchUrlConsumer();
+  const firstLinking = linkingFor('Tabs', ['Tabs'], true, consumeLaunchUrl);
+  const secondLinking = linkingFor('Welcome', ['Welcome'], false, consumeLaunchUrl);
+  expect(await firstLinking.getInitialURL()).toBe('pinnie://join/abc');
+  expect(await secondLinking.getInitialURL()).toBeNull();
+});
+
+test('a new root in the same runtime receives its launch URL', async () => {
+  const consumeInFirstRoot = createLaunchUrlConsumer();
+  await consumeInFirstRoot();
+  const consumeInSecondRoot = createLaunchUrlConsumer();
+  expect(await consumeInSecondRoot()).toBe('pinnie://join/abc');
 });
 
 test('a link opened while signed out is saved for after sign-in', () => {
-  const { getStateFromPath, config } = linkingFor('Welcome', ['Welcome'], false);
+  const { getStateFromPath, config } = linkingFor(
+    'Welcome',
+    ['Welcome'],
+    false,
+    createLaunchUrlConsumer(),
+  );
   getStateFromPath('join/abc', config);
   expect(usePreferences.getState().pendingPath).toBe('/join/abc');
 });

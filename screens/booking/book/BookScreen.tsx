@@ -1,6 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState } from 'react';
 import { z } from 'zod';
 import {
   Banner,
@@ -58,15 +57,6 @@ export function BookScreen(props: BookScreenProps) {
   const form = useForm(noteFields, { note: '' }, ({ note }) =>
     onSubmit({ slots, note, quotedCents }),
   );
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || stepIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
 
   const footer = (
     <>
