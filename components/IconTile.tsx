@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-import { useTheme } from '../theme';
 import { Icon, type Glyph } from './Icon';
+import { Tile } from './Tile';
 
 interface IconTileProps {
   icon: Glyph;
@@ -9,19 +8,9 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, size = 44, accent }: IconTileProps) {
-  const { colors } = useTheme();
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size * 0.3,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: accent ? colors.accent : colors.tintStrong,
-      }}
-    >
+    <Tile size={size} accent={accent}>
       <Icon glyph={icon} size={size * 0.46} color={accent ? 'onAccent' : 'text'} />
-    </View>
+    </Tile>
   );
 }

@@ -96,7 +96,7 @@ export function Segmented<Value>(props: ChoiceProps<Value>) {
 }
 
 /** A screen's own tabs or filters, in one line that scrolls to the screen's edges. */
-export function TabStrip<Value>(props: ChoiceProps<Value>) {
+export function ScrollingTabs<Value>(props: ChoiceProps<Value>) {
   const scrollView = useRef<ScrollView>(null);
   const [tabOffsets, setTabOffsets] = useState<Record<number, number>>({});
   const selectedOffset = tabOffsets[props.options.findIndex(({ value }) => value === props.value)];

@@ -6,7 +6,7 @@ export { Button, type Action } from './Button';
 export { Card } from './Card';
 export { Checklist } from './Checklist';
 export { ChoiceCard } from './ChoiceCard';
-export { ChipChoice, optionsOf, Segmented, TabStrip, type Option } from './choices';
+export { ChipChoice, optionsOf, Segmented, ScrollingTabs, type Option } from './choices';
 export { Column } from './Column';
 export { EmptyState, type EmptyStateProps } from './EmptyState';
 export { Facts } from './Facts';

@@ -8,7 +8,7 @@ import {
   Row,
   Section,
   StatTiles,
-  TabStrip,
+  ScrollingTabs,
   type Action,
 } from '..';
 import type { Loadable, Paged } from '../../data/loadable';
@@ -88,7 +88,7 @@ export function FinancesList(props: FinancesListProps) {
               invoices.data?.length ? { label: 'Export CSV', onPress: props.onExport } : undefined
             }
           >
-            <TabStrip
+            <ScrollingTabs
               label="Invoices to show"
               options={optionsOf(invoiceFilterLabels)}
               value={filter}

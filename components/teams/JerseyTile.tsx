@@ -1,9 +1,8 @@
 import Shirt from 'lucide-react-native/icons/shirt';
-import { View } from 'react-native';
 import type { RosterEntry } from '../../data/teams/records';
-import { useTheme } from '../../theme';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
+import { Tile } from '../Tile';
 
 interface JerseyTileProps {
   player: Pick<RosterEntry, 'jersey' | 'status'>;
@@ -12,22 +11,10 @@ interface JerseyTileProps {
 
 /** Shows `player.jersey`, on the accent color once the player is active. */
 export function JerseyTile({ player, size = 44 }: JerseyTileProps) {
-  const { colors } = useTheme();
   const isActive = player.status === 'active';
   if (!player.jersey) return <IconTile icon={Shirt} size={size} accent={isActive} />;
   return (
-    <View
-      role="img"
-      aria-label={`Jersey ${player.jersey}`}
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size * 0.3,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: isActive ? colors.accent : colors.tintStrong,
-      }}
-    >
+    <Tile role="img" aria-label={`Jersey ${player.jersey}`} size={size} accent={isActive}>
       <Text
         variant={size > 50 ? 'title' : 'heading'}
         color={isActive ? 'onAccent' : 'text'}
@@ -35,6 +22,6 @@ export function JerseyTile({ player, size = 44 }: JerseyTileProps) {
       >
         {player.jersey}
       </Text>
-    </View>
+    </Tile>
   );
 }

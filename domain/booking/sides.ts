@@ -11,7 +11,7 @@ export const roleByKind = { training: 'trainer', media: 'media' } as const satis
 
 export const bookableRoles: readonly Role[] = Object.values(roleByKind);
 
-export const isBookable = (role: Role): boolean => bookableRoles.includes(role);
+export const isBookableRole = (role: Role): boolean => bookableRoles.includes(role);
 
 export const getBookingSide = (booking: Booking, uid: string): BookingSide =>
   booking.proId === uid ? 'pro' : 'family';

@@ -2,7 +2,7 @@ import { watchBookings } from '../../api/booking/bookings';
 import { known } from '../../api/source';
 import type { Booking } from '../../data/booking/records';
 import { allLoaded, mapLoadable, type Loadable } from '../../data/loadable';
-import { isBookable } from '../../domain/booking/sides';
+import { isBookableRole } from '../../domain/booking/sides';
 import { groupRequests } from '../../domain/booking/series';
 import { isOpenAt } from '../../domain/booking/status';
 import { useAccount } from '../account/useAccount';
@@ -17,7 +17,9 @@ export function useOpenRequests(): Loadable<Booking[]> {
   const { id, role } = useAccount().user;
   const now = useNow();
   const state = allLoaded({
-    toMe: useLive(isBookable(role) ? watchBookings('pro', id, 'requested', limitPerSide) : none),
+    toMe: useLive(
+      isBookableRole(role) ? watchBookings('pro', id, 'requested', limitPerSide) : none,
+    ),
     ours: useLive(role === 'child' ? none : watchBookings('family', id, 'requested', limitPerSide)),
   });
   return mapLoadable(state, ({ toMe, ours }) =>

@@ -13,7 +13,7 @@ import { useAccount } from '../account/useAccount';
 import { useLivePages } from '../useLivePages';
 import { useNow } from '../useNow';
 import { useBlockedIds } from './useBlockedIds';
-import { useInbox } from './useInbox';
+import { useMessageInbox } from './useMessageInbox';
 
 export function useConversationList(): Paged<ConversationSummary> {
   const { user } = useAccount();
@@ -24,7 +24,7 @@ export function useConversationList(): Paged<ConversationSummary> {
   );
   const context = {
     viewerId: user.id,
-    inbox: useInbox(),
+    inbox: useMessageInbox(),
     blockedIds: useBlockedIds(),
     outbox: useOutbox((outbox) => outbox.entries),
     now: useNow(),

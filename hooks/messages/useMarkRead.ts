@@ -9,7 +9,7 @@ import { useVisibleThread } from '../../stores/messages/visibleThread';
 import { useNetwork } from '../../stores/network';
 import { useAccount } from '../account/useAccount';
 import { useLive } from '../useLive';
-import { useInbox } from './useInbox';
+import { useMessageInbox } from './useMessageInbox';
 
 function subscribeToAppState(onChange: () => void) {
   const subscription = AppState.addEventListener('change', onChange);
@@ -39,7 +39,7 @@ export function useMarkRead({
   const isReading = isFocused && isActive && online && messages !== undefined;
   const path = pathTo('Thread', conversationId);
 
-  const unreadIds = listUnreadMessageIds(useInbox(), conversationId);
+  const unreadIds = listUnreadMessageIds(useMessageInbox(), conversationId);
   const markRead = useEffectEvent(() => {
     markConversationRead(uid, conversationId, unreadIds).catch(onError);
   });

@@ -7,7 +7,7 @@ import { localZone } from '../../domain/timeLabels';
 import { useAccount } from '../account/useAccount';
 import { useLive } from '../useLive';
 import { useNow } from '../useNow';
-import { useInboxState } from './useInbox';
+import { useMessageInboxState } from './useMessageInbox';
 
 const maxConversationCount = 2;
 
@@ -20,7 +20,7 @@ interface UnreadOverview {
 /** Home's unread messages, in at most 5 reads. Offline, `count` comes from the stored inbox. */
 export function useUnread(): Loadable<UnreadOverview> {
   const { user } = useAccount();
-  const inboxState = useInboxState();
+  const inboxState = useMessageInboxState();
   const inbox = inboxState.data;
   const now = useNow();
   const ids = listUnreadConversationIds(inbox).slice(0, maxConversationCount);

@@ -19,8 +19,8 @@ export function BookableTrainer({ proId, children }: BookableTrainerProps) {
   const now = useNow();
   const state = useLive(watchListing(proId));
   const listing = state.data;
-  const isBookable = listing?.type === 'trainer' && isOpenToFamilies(listing, now);
-  if (listing !== undefined && !isBookable) {
+  const acceptsBookings = listing?.type === 'trainer' && isOpenToFamilies(listing, now);
+  if (listing !== undefined && !acceptsBookings) {
     return <NotBookableScreen onDiscover={() => navigation.replace('Explore')} />;
   }
   return (

@@ -119,7 +119,7 @@ function Proposal({ eventId, ...screenProps }: ProposalProps) {
   return (
     <ProposeGigScreen
       {...screenProps}
-      isBookable={isOpenToFamilies(listing, now) && listing.ownerId !== user.id}
+      acceptsBookings={isOpenToFamilies(listing, now) && listing.ownerId !== user.id}
       now={now}
       getConflictMessage={getConflictMessage}
       onDayChange={setDay}

@@ -16,7 +16,7 @@ import { isMuted } from '../../domain/messages/unread';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useBlockedIds } from '../../hooks/messages/useBlockedIds';
 import { useConversation } from '../../hooks/messages/useConversation';
-import { useInbox } from '../../hooks/messages/useInbox';
+import { useMessageInbox } from '../../hooks/messages/useMessageInbox';
 import { ConversationDetailsScreen } from '../../screens/messages/ConversationDetailsScreen';
 import type { RouteProps } from '../types';
 import { useMemberActions } from './useMemberActions';
@@ -26,7 +26,7 @@ export function ConversationDetailsRoute({ navigation, route }: RouteProps<'Conv
   const { user } = useAccount();
   const { confirm } = useFeedback();
   const state = useConversation(conversationId);
-  const inbox = useInbox();
+  const inbox = useMessageInbox();
   const blockedIds = useBlockedIds();
   const getMemberActions = useMemberActions(conversationId);
   const [isRenaming, setIsRenaming] = useState(false);

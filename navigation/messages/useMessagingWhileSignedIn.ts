@@ -1,6 +1,6 @@
 import { useFeedback } from '../../components';
 import { countUnreadMessages } from '../../domain/messages/unread';
-import { useInbox } from '../../hooks/messages/useInbox';
+import { useMessageInbox } from '../../hooks/messages/useMessageInbox';
 import { useMessagingSession } from '../../hooks/messages/useMessagingSession';
 import { usePushMessages } from '../../hooks/messages/usePushMessages';
 
@@ -9,5 +9,5 @@ export function useMessagingWhileSignedIn(): { unreadCount: number } {
   const { toast } = useFeedback();
   useMessagingSession();
   usePushMessages(({ title, body }) => toast(`${title}\n${body}`));
-  return { unreadCount: countUnreadMessages(useInbox()) };
+  return { unreadCount: countUnreadMessages(useMessageInbox()) };
 }

@@ -6,7 +6,7 @@ import { useLive } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
 import { RosterList } from '../../screens/teams/RosterList';
 import { useAppNavigation } from '../useAppNavigation';
-import { StandingBanner } from './StandingBanner';
+import { StandingBanner } from '../account/StandingBanner';
 import { useRosterMenu } from './useRosterMenu';
 
 export function StaffRoster({ membership }: { membership: TeamMembership }) {

@@ -16,7 +16,7 @@ import { FamilyInvitationScreen } from '../../screens/teams/FamilyInvitationScre
 import { SignedOutInvitationScreen } from '../../screens/teams/SignedOutInvitationScreen';
 import { useIdentity } from '../../stores/identity';
 import type { RouteProps } from '../types';
-import { StandingBanner } from './StandingBanner';
+import { StandingBanner } from '../account/StandingBanner';
 
 export function TeamInvitationRoute({ navigation, route }: RouteProps<'TeamInvitation'>) {
   const { token } = route.params;

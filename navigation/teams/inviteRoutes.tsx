@@ -12,7 +12,7 @@ import { InviteScreen } from '../../screens/teams/InviteScreen';
 import { PendingInvitationsScreen } from '../../screens/teams/PendingInvitationsScreen';
 import type { RouteProps } from '../types';
 import { useAppNavigation } from '../useAppNavigation';
-import { StandingBanner } from './StandingBanner';
+import { StandingBanner } from '../account/StandingBanner';
 import { useInvitationActions } from './useInvitationActions';
 
 export function InviteToTeamRoute({ navigation, route }: RouteProps<'InviteToTeam'>) {

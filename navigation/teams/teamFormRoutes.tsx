@@ -10,7 +10,7 @@ import { useNow } from '../../hooks/useNow';
 import { NewSeasonScreen } from '../../screens/teams/NewSeasonScreen';
 import { TeamFormScreen } from '../../screens/teams/TeamFormScreen';
 import type { RouteProps } from '../types';
-import { StandingBanner } from './StandingBanner';
+import { StandingBanner } from '../account/StandingBanner';
 
 export function NewTeamRoute({ navigation }: RouteProps<'NewTeam'>) {
   const teamId = useDraftId();

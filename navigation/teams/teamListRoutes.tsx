@@ -10,7 +10,7 @@ import { PastSeasonsScreen } from '../../screens/teams/PastSeasonsScreen';
 import { TeamsScreen } from '../../screens/teams/TeamsScreen';
 import type { RouteProps } from '../types';
 import { useAppNavigation } from '../useAppNavigation';
-import { StandingBanner } from './StandingBanner';
+import { StandingBanner } from '../account/StandingBanner';
 
 export function TeamsRoute() {
   const { navigate } = useAppNavigation();

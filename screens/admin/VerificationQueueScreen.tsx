@@ -1,5 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { Avatar, Badge, List, ListRow, Screen, TabStrip } from '../../components';
+import { Avatar, Badge, List, ListRow } from '../../components';
+import { QueueScreen } from '../../components/admin/QueueScreen';
 import { verifyBadges } from '../../components/account/verifyBadges';
 import type { ProProfile, VerifyStatus } from '../../data/account/records';
 import type { Paged } from '../../data/loadable';
@@ -24,12 +25,7 @@ export function VerificationQueueScreen({
   onOpen,
 }: VerificationQueueScreenProps) {
   return (
-    <Screen
-      fixed
-      subtitle="Pinnie admin"
-      title="Verification"
-      toolbar={<TabStrip label="Status" options={statuses} value={status} onChange={onStatus} />}
-    >
+    <QueueScreen title="Verification" statuses={statuses} status={status} onStatus={onStatus}>
       <List
         state={pros}
         empty={{
@@ -52,6 +48,6 @@ export function VerificationQueueScreen({
           )
         }
       />
-    </Screen>
+    </QueueScreen>
   );
 }

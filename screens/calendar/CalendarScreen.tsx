@@ -12,7 +12,7 @@ import {
   Section,
   Segmented,
   Stack,
-  TabStrip,
+  ScrollingTabs,
   Text,
 } from '../../components';
 import { AgendaRow } from '../../components/calendar/AgendaRow';
@@ -74,7 +74,7 @@ export function CalendarScreen(props: CalendarScreenProps) {
             onChange={(view) => onChoose({ view })}
           />
           {children.length > 0 && (
-            <TabStrip
+            <ScrollingTabs
               label="Whose calendar"
               options={[{ value: '', label: 'Everyone' }, ...children]}
               value={choices.childId}

@@ -16,7 +16,7 @@ import {
   Row,
   Screen,
   Stack,
-  TabStrip,
+  ScrollingTabs,
   Text,
   type Action,
   type EmptyStateProps,
@@ -119,7 +119,7 @@ export function DiscoverScreen(props: DiscoverScreenProps) {
               onPress={() => setIsFilterSheetOpen(true)}
             />
           </Row>
-          <TabStrip
+          <ScrollingTabs
             label="Listing type"
             options={typeTabs}
             value={filters.type}

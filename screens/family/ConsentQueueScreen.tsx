@@ -1,5 +1,6 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
-import { Avatar, Badge, List, ListRow, Screen, TabStrip } from '../../components';
+import { Avatar, Badge, List, ListRow } from '../../components';
+import { QueueScreen } from '../../components/admin/QueueScreen';
 import { consentBadges } from '../../components/family/consentBadges';
 import type { ConsentCheck } from '../../data/family/records';
 import type { Paged } from '../../data/loadable';
@@ -19,12 +20,7 @@ const statuses = (['pending', 'confirmed', 'rejected'] as const).map((value) => 
 
 export function ConsentQueueScreen({ status, forms, onStatus, onOpen }: ConsentQueueScreenProps) {
   return (
-    <Screen
-      fixed
-      subtitle="Pinnie admin"
-      title="Consents"
-      toolbar={<TabStrip label="Status" options={statuses} value={status} onChange={onStatus} />}
-    >
+    <QueueScreen title="Consents" statuses={statuses} status={status} onStatus={onStatus}>
       <List
         state={forms}
         empty={{
@@ -42,6 +38,6 @@ export function ConsentQueueScreen({ status, forms, onStatus, onOpen }: ConsentQ
           />
         )}
       />
-    </Screen>
+    </QueueScreen>
   );
 }

@@ -38,7 +38,7 @@ export const proposeGigTitle = 'Propose a shoot';
 
 interface ProposeGigScreenProps {
   listing: Listing;
-  isBookable: boolean;
+  acceptsBookings: boolean;
   familyChildren: Child[];
   initialValues: GigFields;
   /** The time zone of the `day` and `time` fields. */
@@ -52,7 +52,7 @@ interface ProposeGigScreenProps {
 }
 
 export function ProposeGigScreen(props: ProposeGigScreenProps) {
-  if (!props.isBookable) {
+  if (!props.acceptsBookings) {
     return (
       <Screen title={proposeGigTitle}>
         <Outcome

@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { Banner, IconButton, Screen, TabStrip } from '../../components';
+import { Banner, IconButton, Screen, ScrollingTabs } from '../../components';
 import type { Team } from '../../data/teams/records';
 import { teamTabLabels, type TeamTab } from '../../data/teams/tabs';
 import { formatTeamSubtitle } from '../../domain/teams/labels';
@@ -35,7 +35,7 @@ export function TeamScreen(props: TeamScreenProps) {
       toolbar={
         <>
           {tabs.length > 1 && (
-            <TabStrip
+            <ScrollingTabs
               label="Team sections"
               options={tabs.map((tab) => ({ value: tab, label: labels[tab] }))}
               value={selectedTab}

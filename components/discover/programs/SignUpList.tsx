@@ -1,7 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Share from 'lucide-react-native/icons/share';
 import type { ComponentProps } from 'react';
-import { Button, List, optionsOf, Row, TabStrip, type PressHandler } from '../..';
+import { Button, List, optionsOf, Row, ScrollingTabs, type PressHandler } from '../..';
 import type { Registration, RegistrationStatus } from '../../../data/discover/programs/records';
 import type { RegistrationTerms } from '../../../data/discover/records';
 import type { Paged } from '../../../data/loadable';
@@ -67,7 +67,7 @@ export function SignUpList(props: SignUpListProps) {
               />
             )}
           </Row>
-          <TabStrip
+          <ScrollingTabs
             label="Sign-ups"
             options={statusTabs}
             value={status}

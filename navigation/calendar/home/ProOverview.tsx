@@ -17,7 +17,7 @@ import { useHasAvailability } from '../../../hooks/booking/useHasAvailability';
 import { useMyTeams } from '../../../hooks/teams/useMyTeams';
 import { useLive } from '../../../hooks/useLive';
 import { useNow } from '../../../hooks/useNow';
-import { StandingBanner } from '../../teams/StandingBanner';
+import { StandingBanner } from '../../account/StandingBanner';
 import { useAppNavigation } from '../../useAppNavigation';
 
 /** The top of a pro's Home: their standing, then the remaining setup steps or their totals. */

@@ -1,12 +1,11 @@
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
-import { Button, Loaded, Outcome, Screen } from '../../../components';
-import { Menu, type MenuItem } from '../../../components/Menu';
-import type { ChildSummary } from '../../../data/account/privacy/calls';
-import type { Loadable } from '../../../data/loadable';
+import { Button, Outcome, Screen } from '../../../components';
+import {
+  ChildDataMenus,
+  type ChildDataMenusProps,
+} from '../../../components/account/ChildDataMenus';
 
-interface SuspendedScreenProps {
-  family: Loadable<ChildSummary[]>;
-  buildChildMenu: (child: ChildSummary) => MenuItem[];
+interface SuspendedScreenProps extends ChildDataMenusProps {
   onSignOut: () => Promise<void>;
 }
 
@@ -20,13 +19,7 @@ export function SuspendedScreen({ family, buildChildMenu, onSignOut }: Suspended
         title="This account is suspended"
         message="Pinnie’s safety team suspended it after reviewing a report."
       />
-      <Loaded state={family}>
-        {(children) =>
-          children.map((child) => (
-            <Menu key={child.id} title={child.firstName} items={buildChildMenu(child)} />
-          ))
-        }
-      </Loaded>
+      <ChildDataMenus family={family} buildChildMenu={buildChildMenu} />
     </Screen>
   );
 }

@@ -1,12 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
-import { Button, Card, Loaded, Screen, Text } from '../../../components';
-import { Menu, type MenuItem } from '../../../components/Menu';
-import type { Child } from '../../../data/family/records';
-import type { Loadable } from '../../../data/loadable';
+import { Button, Card, Screen, Text } from '../../../components';
+import {
+  ChildDataMenus,
+  type ChildDataMenusProps,
+} from '../../../components/account/ChildDataMenus';
 
-interface YourDataScreenProps {
-  family: Loadable<Child[]>;
-  buildChildMenu: (child: Child) => MenuItem[];
+interface YourDataScreenProps extends ChildDataMenusProps {
   onExport: () => Promise<void>;
 }
 
@@ -23,13 +22,7 @@ export function YourDataScreen({ family, buildChildMenu, onExport }: YourDataScr
         </Text>
         <Button label="Export everything" icon={Download} onPress={onExport} />
       </Card>
-      <Loaded state={family}>
-        {(children) =>
-          children.map((child) => (
-            <Menu key={child.id} title={child.firstName} items={buildChildMenu(child)} />
-          ))
-        }
-      </Loaded>
+      <ChildDataMenus family={family} buildChildMenu={buildChildMenu} />
     </Screen>
   );
 }

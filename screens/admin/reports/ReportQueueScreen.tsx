@@ -1,5 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { Badge, IconTile, List, ListRow, optionsOf, Screen, TabStrip } from '../../../components';
+import { Badge, IconTile, List, ListRow, optionsOf } from '../../../components';
+import { QueueScreen } from '../../../components/admin/QueueScreen';
 import {
   reportKindLabels,
   reportReasonLabels,
@@ -18,18 +19,11 @@ interface ReportQueueScreenProps {
 
 export function ReportQueueScreen({ status, reports, onStatus, onOpen }: ReportQueueScreenProps) {
   return (
-    <Screen
-      fixed
-      subtitle="Pinnie admin"
+    <QueueScreen
       title="Reports"
-      toolbar={
-        <TabStrip
-          label="Status"
-          options={optionsOf(reportStatusLabels)}
-          value={status}
-          onChange={onStatus}
-        />
-      }
+      statuses={optionsOf(reportStatusLabels)}
+      status={status}
+      onStatus={onStatus}
     >
       <List
         state={reports}
@@ -52,6 +46,6 @@ export function ReportQueueScreen({ status, reports, onStatus, onOpen }: ReportQ
           </ListRow>
         )}
       />
-    </Screen>
+    </QueueScreen>
   );
 }

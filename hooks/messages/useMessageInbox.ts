@@ -7,7 +7,7 @@ import { useAccount } from '../account/useAccount';
 import { useLive } from '../useLive';
 
 /** The signed-in user's inbox. `data` is empty while it loads, and for users without messaging. */
-export function useInboxState(): Loadable<Inbox> & { data: Inbox } {
+export function useMessageInboxState(): Loadable<Inbox> & { data: Inbox } {
   const { user } = useAccount();
   const hasInbox = user.role !== 'admin' && canUseMessages(user);
   const state = useLive(hasInbox ? watchInbox(user) : null);
@@ -15,4 +15,4 @@ export function useInboxState(): Loadable<Inbox> & { data: Inbox } {
   return { ...state, data };
 }
 
-export const useInbox = (): Inbox => useInboxState().data;
+export const useMessageInbox = (): Inbox => useMessageInboxState().data;
