@@ -21,9 +21,15 @@ export const addChild = handler(
     // `maxChildren` is a soft limit, so this query stays outside the transaction and takes no locks.
     const managedChildren = await readAll(queryManagedChildren(caller.id));
     await db.runTransaction(async (tx) => {
-      const existing = await read(ref('children', childId), tx);
+      // A notice's `aboutIds` mixes child, user and team ids, and erasure deletes notices by it.
+      const [existing, ...conflicts] = await Promise.all([
+        read(ref('children', childId), tx),
+        read(ref('erasedChildren', childId), tx),
+        read(ref('users', childId), tx),
+        read(ref('teams', childId), tx),
+      ]);
       if (existing?.parentId === caller.id) return;
-      if (existing) throw notFound('child');
+      if (existing || conflicts.some(Boolean)) throw notFound('child');
       if (managedChildren.length >= maxChildren) {
         throw new Refusal('too-many-children', `An account holds up to ${maxChildren} children.`);
       }

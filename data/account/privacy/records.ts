@@ -9,4 +9,6 @@ export interface ChildErasure {
 
 export interface PrivacyCollections {
   childErasures: ChildErasure;
+  /** Tombstones. Other families' conversations keep an erased child's id, so it is never reused. */
+  erasedChildren: { id: string };
 }

@@ -18,6 +18,7 @@ import { deleteUserResources, eraseNoticesAbout } from './cleanup';
 export function startChildErasure(tx: Transaction, child: Child, now: Date): void {
   deleteLoginUser(tx, child);
   tx.delete(ref('children', child.id));
+  tx.set(ref('erasedChildren', child.id), { id: child.id });
   tx.set(ref('childErasures', child.id), { id: child.id, child, startedAt: now });
 }
 

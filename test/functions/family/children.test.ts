@@ -1,5 +1,6 @@
 import { expectRefusal, readStored } from '../../support/backend';
-import { freshId, newParent, newPro } from '../../support/people';
+import { addChild, freshId, newParent, newPro } from '../../support/people';
+import { newTeam } from '../../support/teams';
 
 const year = new Date().getUTCFullYear();
 const robin = { firstName: 'Robin', birthYear: year - 7, sports: ['soccer'] };
@@ -35,4 +36,25 @@ test('only the family changes a child, and an id in use cannot be taken', async 
     firstName: 'Robyn',
     parentId: pat.uid,
   });
+});
+
+describe('addChild refuses the id of', () => {
+  let parent, stranger;
+
+  beforeAll(async () => {
+    [parent, stranger] = await Promise.all([newParent(), newParent()]);
+  });
+
+  const expectIdRefused = (childId) =>
+    expectRefusal('not-found', stranger.call('addChild', { ...robin, childId }));
+
+  test('an erased child', async () => {
+    const childId = await addChild(parent);
+    await parent.call('eraseChild', { childId });
+    await expectIdRefused(childId);
+  });
+
+  test('a user', () => expectIdRefused(parent.uid));
+
+  test('a team', async () => expectIdRefused((await newTeam()).id));
 });

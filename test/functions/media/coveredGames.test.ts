@@ -102,3 +102,16 @@ test('a declined gig gets no notice', async () => {
   await runTrigger(await changeGame(game, 'cancelEvent'));
   expect(await readGameNotices(game, pro)).toEqual([]);
 });
+
+test('another team’s event with a deleted game’s id sends no notice', async () => {
+  const game = await createCoveredGame();
+  await changeGame(game, 'cancelEvent');
+  await changeGame(game, 'deleteEvent');
+  const otherTeam = await newTeam({ coach: team.coach });
+  await changeGame(game, 'createEvent', { teamId: otherTeam.id, event: buildGameFields() });
+  // The first revision has the same notice key as the cancellation.
+  await updateGame(game, { location: 'Elm Park' });
+  await runTrigger(await updateGame(game, { location: 'Pine Park' }));
+  const titles = (await readGameNotices(game, family)).map(({ title }) => title);
+  expect(titles).not.toContain('A covered game has moved');
+});
