@@ -3,7 +3,7 @@ rules_version = '2';
 // Everything is denied unless it is allowed here. What people share is written only by functions.
 service cloud.firestore {
   match /databases/{database}/documents {
-    // A token outlives revocation by up to an hour, so every rule consults the user document.
+    // A token outlives revocation by up to an hour, so the role comes from the user document.
     function recordAt(name, id) {
       return get(/databases/$(database)/documents/$(name)/$(id)).data;
     }
@@ -53,8 +53,9 @@ service cloud.firestore {
     function isTimeOfDay(value) {
       return value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
     }
+    // Phones fetch these automatically. Without `settings/media`, the lookup fails and denies.
     function isMediaUrl(value) {
-      return isText(value, 1, 2000) && value.matches('(https?|file)://.*');
+      return isText(value, 1, 2000) && value.matches(recordAt('settings', 'media').urlPattern);
     }
     function isSports(value) {
       return value is list && value.size() >= 1 && value.size() <= 16 && value.hasOnly([
@@ -69,7 +70,7 @@ service cloud.firestore {
     match /users/{uid} {
       function isValid(user) {
         return isText(user.name, 1, 80)
-          && (user.photoUrl == null || isMediaUrl(user.photoUrl))
+          && (user.photoUrl in [null, resource.data.photoUrl] || isMediaUrl(user.photoUrl))
           && user.zip is string && user.zip.matches('[0-9]{5}')
           && isSports(user.sports)
           && user.mutedTopics is list && user.mutedTopics.size() <= 5
@@ -242,10 +243,13 @@ service cloud.firestore {
             && isText(message.body, message.mediaUrl == null ? 1 : 0, 4000)
             && (message.mediaUrl == null || isMediaUrl(message.mediaUrl));
         }
+        function isSenderPaused() {
+          return request.time < me().get('messagingPausedUntil', request.time);
+        }
         allow read: if canReadMessages(recordAt('conversations', conversationId));
         allow get: if isSelf(resource.data.senderId) && (isAdult() || isChild());
         allow create: if isSelf(request.resource.data.senderId) && isValid(request.resource.data)
-          && canSendMessage(recordAt('conversations', conversationId));
+          && canSendMessage(recordAt('conversations', conversationId)) && !isSenderPaused();
       }
 
       // A member writes their own read mark. Staff read the marks on their announcements.

@@ -62,8 +62,10 @@ export const typedCents = z
   .transform((typed) => parseCents(typed) ?? NaN)
   .pipe(z.number(amountHint).pipe(cents));
 
-/** Where the MediaStore keeps a file. */
+export const unusableFileMessage = 'That file could not be used.';
+
+/** Where the MediaStore keeps a file. A handler must also pass it to `requireMediaUrls`. */
 export const mediaUrl = z
   .string()
   .max(2000)
-  .regex(/^(https?|file):\/\//, 'That file could not be used.');
+  .regex(/^(https?|file):\/\//, unusableFileMessage);

@@ -3,6 +3,7 @@ import { getMessagesPath } from '../../data/messages/ids';
 import type { Message } from '../../data/messages/records';
 import { isRefusal } from '../../data/refusal';
 import type { Viewer } from '../../domain/messages/access';
+import { createRateLimitRefusal } from '../../domain/rateLimit';
 import { requireOnline } from '../network';
 import { explained } from '../refusals';
 import { liveList, type Source } from '../source';
@@ -22,15 +23,25 @@ export function watchMessages(
   return liveList(getMessagingKey(viewer, `${path}?limit=${count}`), newest, { stored: true });
 }
 
+async function requireNotPaused(senderId: string): Promise<void> {
+  const pausedUntil = (await fetchOne(record('users', senderId)))?.messagingPausedUntil;
+  const now = new Date();
+  if (pausedUntil && now < pausedUntil) throw createRateLimitRefusal(pausedUntil, now);
+}
+
 /** Resolves once the server has the message. Idempotent for one `message.id`. */
-export async function sendMessage(message: Omit<Message, 'sentAt'>): Promise<void> {
+export async function sendMessage(
+  message: Omit<Message, 'sentAt'> & { senderId: string },
+): Promise<void> {
   requireOnline();
   const document = record(getMessagesPath(message.conversationId), message.id);
   try {
     await explained(setDoc(document, { ...message, sentAt: serverTimestamp() }));
   } catch (error) {
+    if (!isRefusal(error, 'not-allowed')) throw error;
     // The rules deny a resend and a forbidden send alike; only after a resend does the document exist.
-    const isResend = isRefusal(error, 'not-allowed') && (await fetchOne(document)) !== null;
-    if (!isResend) throw error;
+    if (await fetchOne(document)) return;
+    await requireNotPaused(message.senderId);
+    throw error;
   }
 }

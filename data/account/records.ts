@@ -45,6 +45,10 @@ export interface User {
   mutedTopics: NoticeTopic[];
   /** Set on a child's login only. */
   child: { childId: string; permissions: ChildPermissions } | null;
+  /** Set when the user exceeds the hourly message limit. The rules deny their messages until then. */
+  messagingPausedUntil?: Date;
+  /** The addresses of the guardian invitations that the user accepted. */
+  invitedEmails?: string[];
   createdAt: Date;
   suspendedAt: Date | null;
   deletedAt: Date | null;

@@ -47,7 +47,15 @@ export interface Delivery extends GigSummary {
   coverUrl: string | null;
 }
 
+/** The server-only document `settings/media`. Without it, every media URL is refused. */
+interface MediaSettings {
+  id: string;
+  /** From `buildUrlPattern`. */
+  urlPattern: string;
+}
+
 export interface MediaCollections {
+  settings: MediaSettings;
   mediaItems: MediaItem;
   deliveries: Delivery;
 }

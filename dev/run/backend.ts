@@ -4,6 +4,7 @@ import { rmSync } from 'node:fs';
 import { context } from 'esbuild';
 import which from 'which';
 import { prepareFunctionsBundle } from '../../scripts/functionsBundle';
+import { allowDevMediaUrls } from '../allowDevMediaUrls';
 import { ports, projectId } from '../project';
 import { requireFreePorts, startServer, type Server } from './servers';
 
@@ -35,7 +36,7 @@ export async function startBackend({ dataFolder, watch }: BackendOptions = {}): 
   await bundler.rebuild();
   await (watch ? bundler.watch() : bundler.dispose());
 
-  return startServer({
+  const emulators = await startServer({
     name: 'emulators',
     command: 'firebase',
     args: [
@@ -54,4 +55,6 @@ export async function startBackend({ dataFolder, watch }: BackendOptions = {}): 
     ],
     readyWhen: /All emulators ready/,
   });
+  await allowDevMediaUrls();
+  return emulators;
 }

@@ -1,8 +1,8 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { RecordAt } from '../../data/collections';
-import { Refusal } from '../../data/refusal';
-import { hourMs, later, minuteMs } from '../../domain/time';
-import { counted } from '../../domain/words';
+import { isRefusal } from '../../data/refusal';
+import { createRateLimitRefusal } from '../../domain/rateLimit';
+import { hourMs, later } from '../../domain/time';
 import type { Context } from './context';
 import { digest } from './digest';
 import { retryOnConflict } from './retryOnConflict';
@@ -31,11 +31,23 @@ export const spendAllowance = (
     const stored = snapshot.data();
     const { count, expiresAt } =
       stored && now < stored.expiresAt ? stored : { count: 0, expiresAt: later(now, hourMs) };
-    if (count + cost > perHour) {
-      const wait = counted(Math.ceil((+expiresAt - +now) / minuteMs), 'minute');
-      throw new Refusal('rate-limited', `That’s too many for now. Try again in ${wait}.`);
-    }
+    if (count + cost > perHour) throw createRateLimitRefusal(expiresAt, now);
     const fields = { count: count + cost, expiresAt };
     if (stored) await counterRef.update(fields, { lastUpdateTime: snapshot.updateTime });
     else await counterRef.create({ ...fields, id: counterRef.id });
   });
+
+/** Like `spendAllowance`, but returns false instead of refusing. */
+export async function trySpendAllowance(
+  context: Context,
+  key: string,
+  limit: RateLimit,
+): Promise<boolean> {
+  try {
+    await spendAllowance(context, key, limit);
+    return true;
+  } catch (error) {
+    if (isRefusal(error, 'rate-limited')) return false;
+    throw error;
+  }
+}

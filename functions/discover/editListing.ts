@@ -19,6 +19,7 @@ import { requireNotBarred } from '../account/standing';
 import type { CallContext } from '../core/context';
 import { handler } from '../core/handler';
 import { notFound, read, ref } from '../core/store';
+import { requireMediaUrls } from '../media/mediaUrls';
 import { requireCoach, requireRunning } from '../teams/access';
 import { requireOwnListing, updateListing } from './listingStore';
 import { syncProgramCopies } from './programs/copies';
@@ -61,7 +62,8 @@ function publishListing({ now }: CallContext, listing: ListingCore, { pro }: Own
 export const saveListing = handler('saveListing', ownerOptions, async (context, input) => {
   const { caller, now } = context;
   const { listingId: id, teamId: requestedTeamId, publish, ...content } = input;
-  const { type, zip } = content;
+  const { type, zip, photoUrl } = content;
+  await requireMediaUrls({ photoUrl });
   const teamId = (type === 'tryout' && requestedTeamId) || null;
   if (teamId) requireRunning(await requireCoach(context, teamId));
   const dates = { ...getProgramDates(content), timeZone: (await placeOfZip(zip)).timeZone };

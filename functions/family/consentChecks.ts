@@ -8,6 +8,7 @@ import type { CallContext, Context } from '../core/context';
 import { handler } from '../core/handler';
 import { notify } from '../core/notify';
 import { db, notFound, read, readAll, ref } from '../core/store';
+import { requireMediaUrls } from '../media/mediaUrls';
 import { requireCardCheck } from '../money/cardCheck';
 import { queryManagedChildren } from './guardianship';
 
@@ -23,7 +24,10 @@ async function saveSubmission(context: CallContext, submission: Submission): Pro
   const { caller, now } = context;
   const status = await db.runTransaction(async (tx) => {
     const checkRef = ref('consentChecks', caller.id);
-    const existing = await read(checkRef, tx);
+    const [existing] = await Promise.all([
+      read(checkRef, tx),
+      requireMediaUrls({ formUrl: submission.formUrl }, tx),
+    ]);
     if (existing?.status === 'confirmed') return existing.status;
     if (existing?.formUrl && existing.formUrl === submission.formUrl) return existing.status;
     tx.set(checkRef, {

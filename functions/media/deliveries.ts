@@ -12,6 +12,7 @@ import { handler } from '../core/handler';
 import { notify } from '../core/notify';
 import { db, notFound, read, ref } from '../core/store';
 import { getGigSummary, adjustCounts, removeItem } from './albums';
+import { requireMediaUrls } from './mediaUrls';
 
 /** Idempotent by `itemId`. A lapsed pro may call it, so that a family still gets its files. */
 export const deliverFile = handler(
@@ -26,6 +27,7 @@ export const deliverFile = handler(
         read(ref('bookings', bookingId), tx),
         read(ref('mediaItems', itemId), tx),
         read(ref('deliveries', bookingId), tx),
+        requireMediaUrls({ url: file.url, thumbnailUrl: file.thumbnailUrl }, tx),
       ]);
       if (booking?.proId !== caller.id) throw notFound('gig');
       if (getBookingStatus(booking, now) !== 'completed') {

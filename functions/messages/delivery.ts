@@ -3,13 +3,12 @@ import { pathTo } from '../../data/links';
 import { getMessagesPath, getReadMarksPath } from '../../data/messages/ids';
 import type { Notice } from '../../data/messages/notice';
 import type { Conversation, Message } from '../../data/messages/records';
-import { isRefusal } from '../../data/refusal';
 import { grouped } from '../../domain/lists';
 import { formatPreview, formatTitle } from '../../domain/messages/labels';
 import { isMuted } from '../../domain/messages/unread';
 import type { Context } from '../core/context';
 import { notify } from '../core/notify';
-import { spendAllowance } from '../core/rateLimit';
+import { trySpendAllowance } from '../core/rateLimit';
 import { collection, read, readAll, ref } from '../core/store';
 import { onWrite } from '../core/trigger';
 import { readBlocks } from './blocks';
@@ -21,6 +20,7 @@ import {
   removeUnread,
 } from './inboxes';
 import { refreshPreview } from './preview';
+import { countSentMessage } from './sendLimit';
 
 /** Beyond this limit a sender's messages are still delivered, but create no notices. */
 const noticeRateLimit = { perHour: 300 };
@@ -52,12 +52,8 @@ async function notifyRecipients(context: Context, conversation: Conversation, us
   const { id, kind, lastMessage, referencedIds } = conversation;
   // The event behind a system message sends its own notice.
   if (!lastMessage?.senderId || userIds.length === 0) return;
-  try {
-    await spendAllowance(context, `messageNotices/${lastMessage.senderId}`, noticeRateLimit);
-  } catch (error) {
-    if (isRefusal(error, 'rate-limited')) return;
-    throw error;
-  }
+  const counterKey = `messageNotices/${lastMessage.senderId}`;
+  if (!(await trySpendAllowance(context, counterKey, noticeRateLimit))) return;
   const isAnnouncement = kind === 'announcement';
   const titleHasNames = kind === 'direct' || kind === 'booking';
   for (const [title, recipientIds] of grouped(userIds, (userId) =>
@@ -104,6 +100,10 @@ export async function deliverMessage(context: Context, message: Message): Promis
 export const onMessageWritten = onWrite(
   getMessagesPath('{conversationId}'),
   async (context, { before, after }) => {
-    if (after && !before) await deliverMessage(context, after);
+    if (before || !after) return;
+    await Promise.all([
+      deliverMessage(context, after),
+      after.senderId && countSentMessage(context, after.senderId),
+    ]);
   },
 );

@@ -6,7 +6,7 @@ import type { LocalFile } from '../../data/localFile';
 import { getMessagePhotoPath } from '../../data/messages/ids';
 import type { MessageDraft, OutboxEntry } from '../../data/messages/outbox';
 import type { Conversation } from '../../data/messages/records';
-import { available, isRefusal } from '../../data/refusal';
+import { available, isRefusal, sentenceFor } from '../../data/refusal';
 import type { MediaStore } from '../../services/MediaStore';
 import { useNetwork } from '../network';
 import { readCopy, writeCopy } from '../storedCopies';
@@ -53,6 +53,12 @@ async function uploadPhoto(session: Session, id: string, photo: LocalFile) {
   }
 }
 
+function describeSendError(error: unknown): string {
+  if (isRefusal(error, 'rate-limited')) return sentenceFor(error);
+  if (isRefusal(error, 'not-allowed')) return 'You can’t send to this conversation right now.';
+  return 'This could not be sent.';
+}
+
 async function sendEntry(session: Session, { id, conversationId, body, mediaUrl }: OutboxEntry) {
   try {
     await sendMessage({ id, conversationId, body, mediaUrl, senderId: session.uid });
@@ -62,10 +68,7 @@ async function sendEntry(session: Session, { id, conversationId, body, mediaUrl 
       await new Promise((resolve) => setTimeout(resolve, retryDelayMs));
       return;
     }
-    const errorMessage = isRefusal(error, 'not-allowed')
-      ? 'You can’t send to this conversation right now.'
-      : 'This could not be sent.';
-    await patchEntry(session, id, { errorMessage });
+    await patchEntry(session, id, { errorMessage: describeSendError(error) });
   }
 }
 

@@ -1,10 +1,12 @@
 /** Who can do what: every row in rows/ against every actor in actors.ts. */
 import { startWriteLog } from '../../dev/writeLog';
 import { grouped } from '../../domain/lists';
+import { ref } from '../../functions/core/store';
 import { actors } from './actors';
 import { attemptCall, attemptOperation, loadCollectionRow, operations } from './attempts';
 import { clearDatabase, loadRules, readRules, saveCheckpoint } from './database';
 import { createPrunedFixture } from './fixture';
+import { fileFields } from './fixture/bookings';
 import { callAs } from './fixture/context';
 import { restoreAuthUsers } from './fixture/people';
 import { callRows, collectionRows, formatRowTitle } from './rows';
@@ -106,6 +108,22 @@ test('a rejection ends the pro’s access to every conversation', async () => {
     rows.map((row) => attemptOperation('get', row, getScope('rejectedPro', row))),
   );
   expect(new Set(results)).toEqual(new Set([false]));
+});
+
+describe('with no media store configured', () => {
+  beforeEach(() => ref('settings', 'media').delete());
+
+  test('the rules deny only the writes that contain a media URL', async () => {
+    expect(await findRuleMismatches('clearPro')).toEqual([
+      'create mediaItems/portfolio: denied, expected allowed',
+      'update mediaItems/portfolio: denied, expected allowed',
+    ]);
+  });
+
+  test('a call with a media URL is refused', async () => {
+    const request = callAs('owner', 'submitConsentForm', { formUrl: fileFields.url });
+    await expect(request).rejects.toMatchObject({ reason: 'service-unavailable' });
+  });
 });
 
 describe('with a loosened rule', () => {

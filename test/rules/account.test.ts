@@ -1,5 +1,6 @@
 import { sportLabels } from '../../data/sports';
 import { timeZoneLabels } from '../../data/timeZones';
+import { getDevMediaUrl } from '../../dev/mediaUrl';
 import { ref } from '../../functions/core/store';
 import { addChild, freshId, newAdmin, newChildLogin, newParent, newPro } from '../support/people';
 import { assertFails, assertSucceeds, getFirestoreAs } from '../support/rules';
@@ -48,9 +49,18 @@ test.each([
   { name: 'x'.repeat(81) },
   { zip: 2134 },
   { photoUrl: 'javascript:1' },
+  { photoUrl: 'https://example.com/photo.jpg' },
+  { invitedEmails: [] },
 ])('an owner cannot write %j to their user', (change) =>
   assertFails(getFirestoreAs(pat).doc(`users/${pat.uid}`).update(change)),
 );
+
+test('an owner sets a photo from the media store', () =>
+  assertSucceeds(
+    getFirestoreAs(pat)
+      .doc(`users/${pat.uid}`)
+      .update({ photoUrl: getDevMediaUrl('photo.jpg') }),
+  ));
 
 test('a pro edits what they offer, in any US zone', async () => {
   const profile = getFirestoreAs(jo).doc(`proProfiles/${jo.uid}`);

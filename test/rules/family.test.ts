@@ -1,3 +1,4 @@
+import { getDevMediaUrl } from '../../dev/mediaUrl';
 import { digest } from '../../functions/core/digest';
 import {
   addGuardian,
@@ -20,7 +21,7 @@ beforeAll(async () => {
   const login = { uid: await createChildLogin(parent, childId) };
   const token = await inviteGuardian(parent, stranger.email, [childId]);
   await requestSignInCode(parent, childId);
-  await parent.call('submitConsentForm', { formUrl: 'file:///consent/form.jpg' });
+  await parent.call('submitConsentForm', { formUrl: getDevMediaUrl('consent/form.jpg') });
 
   Object.assign(people, { parent, guardian, stranger, admin, login });
   Object.assign(paths, {

@@ -66,6 +66,8 @@ describe('a portfolio', () => {
     ['an unknown type', { type: 'audio' }],
     ['an unknown field', { featured: true }],
     ['a malformed URL', { url: 'goal.jpg' }],
+    ['a url on another host', { url: 'https://example.com/goal.jpg' }],
+    ['a thumbnailUrl on another host', { thumbnailUrl: 'https://example.com/goal.jpg' }],
     ['a client-side timestamp', { createdAt: new Date('2099-01-01') }],
   ])('rejects %s', (_, overrides) => assertFails(createItem(pro, overrides)));
 

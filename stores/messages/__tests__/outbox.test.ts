@@ -85,6 +85,12 @@ test('a refused message fails with its text and does not block the next', async 
   expect(getEntries()).toMatchObject([{ body: 'one', errorMessage: expect.any(String) }]);
 });
 
+test('a rate-limited message keeps its text and shows the wait', async () => {
+  sendMessage.mockRejectedValueOnce(new Refusal('rate-limited', 'Try again in 20 minutes.'));
+  await enqueueText('one');
+  expect(getEntries()).toMatchObject([{ body: 'one', errorMessage: 'Try again in 20 minutes.' }]);
+});
+
 test('a failed upload is sent after a retry', async () => {
   mediaStore.upload.mockRejectedValueOnce(new Error('Upload failed.'));
   await enqueueMessage(conversation, { body: '', photo });

@@ -12,6 +12,7 @@ const proProfile = { path: 'proProfiles/trainer', read: [...proInEveryState, 'ad
 export const collectionRows = [
   { ...user, changes: { name: 'Pat Leigh' }, update: ['owner'] },
   { ...user, variant: 'role', changes: { role: 'admin' } },
+  { ...user, variant: 'messagingPausedUntil', changes: { messagingPausedUntil: new Date(0) } },
   { ...proProfile, changes: { bio: 'Updated.' }, update: activePros },
   { ...proProfile, variant: 'subStatus', changes: { subStatus: 'active' } },
   { ...proProfile, variant: 'planEndsAt', changes: { planEndsAt: new Date('2099-01-01') } },
@@ -24,6 +25,7 @@ export const collectionRows = [
   { ...proProfile, variant: 'ratingAvg', changes: { ratingAvg: 5 } },
   { path: 'rateLimits/owner' },
   { path: 'childErasures/erased' },
+  { path: 'erasedChildren/erased', changes: { isErased: false } },
   { path: 'reports/{report}', read: ['admin'] },
   { path: 'adminDecisions/{adminDecision}', read: ['admin'] },
 ];

@@ -1,4 +1,5 @@
 import { noPermissions } from '../../../data/family/records';
+import { getDevMediaUrl } from '../../../dev/mediaUrl';
 import { adults, everyone, guardians, ownChild } from '../actors';
 import { getToken } from '../fixture/context';
 import { childFields } from '../fixture/people';
@@ -48,7 +49,7 @@ export const callRows = [
     input: ({ ids }) => ({ cardCheckId: ids.cardCheck }),
     allowed: ['owner'],
   },
-  { name: 'submitConsentForm', input: { formUrl: 'https://example.com/new.jpg' }, allowed: adults },
+  { name: 'submitConsentForm', input: { formUrl: getDevMediaUrl('new.jpg') }, allowed: adults },
   {
     name: 'decideConsentForm',
     input: { parentId: 'owner', decision: 'approve' },

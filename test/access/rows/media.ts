@@ -22,6 +22,7 @@ export const collectionRows = [
     read: deliveryReaders,
   },
   { path: 'deliveries/gig', read: deliveryReaders },
+  { path: 'settings/media', changes: { urlPattern: '.*' } },
 ];
 
 export const callRows = [

@@ -1,10 +1,11 @@
 import { moneyDevActions } from '../../../dev/functions/money';
+import { getDevMediaUrl } from '../../../dev/mediaUrl';
 import { collection, readAll } from '../../../functions/core/store';
 import { callAt, expectRefusal, readStored } from '../../support/backend';
 import { confirmConsent, createChildLogin } from '../../support/family';
 import { addChild, freshId, newAdmin, newParent } from '../../support/people';
 
-const formUrl = 'file:///consent/form.jpg';
+const formUrl = getDevMediaUrl('consent/form.jpg');
 
 let admin, parent, childId, loginUserId;
 
