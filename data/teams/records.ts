@@ -42,6 +42,8 @@ export interface RosterEntry {
   guardianIds: string[];
   /** Names, by uid. */
   guardianNames: Record<string, string>;
+  /** Set when the family leaves, and cleared when they rejoin any team of `coachId`. */
+  departure?: { coachId: string; leftAt: Date } | null;
 }
 
 export const invitedRoles = ['family', 'assistant'] as const;

@@ -80,18 +80,23 @@ async function addInvitedChildren(
   team: Team,
   invitation: Invitation,
   chosen: { child: Child; playerId?: string }[],
+  requestedAt: Date,
 ) {
   if (chosen.length === 0) throw new Refusal('invalid-input', 'Pick who is joining.', 'children');
   const named = await readByIds('rosters', invitation.playerIds, tx);
   const unclaimed = named.filter(({ status }) => status === 'invited');
   const joiningChildren = chosen.map(({ child, playerId }) => {
     if (!playerId)
-      return { child, claimed: findUniqueMatch(unclaimed, { ...child, lastInitial: '' }) };
+      return {
+        child,
+        requestedAt,
+        claimed: findUniqueMatch(unclaimed, { ...child, lastInitial: '' }),
+      };
     const claimed = unclaimed.find(({ id }) => id === playerId);
     if (!claimed) {
       throw new Refusal('player-taken', 'The roster has changed. Open the link again to see how.');
     }
-    return { child, claimed };
+    return { child, requestedAt, claimed };
   });
   await activateChildren(tx, team, joiningChildren);
 }
@@ -137,7 +142,7 @@ export const acceptInvitation = handler(
       requireOpen(invitation, now);
       await requireOpenPro(context, requireRunning(team).coachId);
       if (forFamily) {
-        await addInvitedChildren(tx, team, invitation, chosen);
+        await addInvitedChildren(tx, team, invitation, chosen, now);
       } else {
         await requireClearCoach(context);
         joinStaff(tx, team, caller);

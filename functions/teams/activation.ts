@@ -1,6 +1,7 @@
 /** Puts children on a roster inside a transaction, so that a team's lists change with its entries. */
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Child } from '../../data/family/records';
+import { Refusal } from '../../data/refusal';
 import { medicalNotesPath, type RosterEntry, type Team } from '../../data/teams/records';
 import { unique } from '../../domain/lists';
 import { getInitial, findUniqueMatch } from '../../domain/teams/roster';
@@ -9,7 +10,7 @@ import { requireRunning } from './access';
 import { requireRosterCapacity } from './players';
 import { queryInvitations, queryChildEntries, queryPlayers } from './queries';
 
-interface JoiningChild {
+export interface JoiningChild {
   child: Child;
   /** The player, added by name, whom the parent says this child is. */
   claimed?: RosterEntry;
@@ -17,6 +18,8 @@ interface JoiningChild {
   previousSeasonEntry?: RosterEntry;
   /** True if the family did not ask to join this team. */
   isAddedByCoach?: boolean;
+  /** When the family last signed up with the coach or accepted an invitation, if known. */
+  requestedAt?: Date;
 }
 
 /** What a roster keeps of a child's profile. */
@@ -54,14 +57,34 @@ async function findMedicalNote(tx: Transaction, team: Team, joining: JoiningChil
   return undefined;
 }
 
+/**
+ * Refuses if the family left a team of this coach after `requestedAt`. Otherwise returns the ids
+ * of the `entries` on other teams whose `departure` the request supersedes.
+ */
+function checkDepartures(team: Team, entries: RosterEntry[], { child, requestedAt }: JoiningChild) {
+  const supersededIds: string[] = [];
+  for (const { id, teamId, departure } of entries) {
+    if (departure?.coachId !== team.coachId) continue;
+    if (!requestedAt || requestedAt < departure.leftAt) {
+      const sentence = `${child.firstName}’s family left one of your teams, so only they can rejoin. Send them an invitation.`;
+      throw new Refusal('family-left', sentence);
+    }
+    if (teamId !== team.id) supersededIds.push(id);
+  }
+  return supersededIds;
+}
+
 async function planActivation(tx: Transaction, team: Team, joining: JoiningChild) {
   const { child, claimed, previousSeasonEntry } = joining;
   const teamId = team.id;
-  const [[earlier], copy, note] = await Promise.all([
-    readAll(queryChildEntries(child.id).where('teamId', '==', teamId), tx),
+  const [entries, copy, note] = await Promise.all([
+    readAll(queryChildEntries(child.id), tx),
     buildRosterCopy(tx, child),
     findMedicalNote(tx, team, joining),
   ]);
+  const earlier = entries.find((entry) => entry.teamId === teamId);
+  const isOnTeam = earlier?.status === 'active';
+  const supersededIds = isOnTeam ? [] : checkDepartures(team, entries, joining);
   // A child's profile has no last name. The parent's stands in until the coach corrects it.
   const [, ...parentLastNames] = (copy.guardianNames[child.parentId] ?? '').split(/\s+/);
   const own: RosterEntry = {
@@ -73,10 +96,10 @@ async function planActivation(tx: Transaction, team: Team, joining: JoiningChild
     teamId,
     childId: child.id,
     status: 'active',
+    departure: null,
   };
-  const isOnTeam = earlier?.status === 'active';
   const named = claimed ?? (isOnTeam ? undefined : await findMatchingEntry(tx, own));
-  return { own, named, note, isOnTeam };
+  return { own, named, note, isOnTeam, supersededIds };
 }
 
 /** Reads, then writes: the transaction's own reads must come before this. */
@@ -93,7 +116,8 @@ export async function activateChildren(
   await requireRosterCapacity(tx, team.id, addedCount);
 
   const claimedIds = new Set<string>();
-  for (const { own, named, note, isOnTeam } of plans) {
+  for (const { own, named, note, isOnTeam, supersededIds } of plans) {
+    for (const id of supersededIds) tx.update(ref('rosters', id), { departure: null });
     if (named && !claimedIds.has(named.id)) {
       claimedIds.add(named.id);
       const [id, duplicateId] = isOnTeam ? [own.id, named.id] : [named.id, own.id];

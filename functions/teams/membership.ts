@@ -10,7 +10,7 @@ import { db, notFound, read, readAll, ref } from '../core/store';
 import { syncTeamConversations } from '../messages/teamConversations';
 import { recordClient } from '../money/clients';
 import { readTeam } from './access';
-import { activateChildren, buildRosterCopy } from './activation';
+import { activateChildren, buildRosterCopy, type JoiningChild } from './activation';
 import { emptyFamilyFields } from './players';
 import { queryChildEntries, queryPlayers } from './queries';
 import { pruneSchedule } from './schedule/prune';
@@ -56,14 +56,14 @@ export async function joinRoster(
   context: Context,
   teamId: string,
   { id: childId }: Pick<Child, 'id'>,
-  { isAddedByCoach = false } = {},
+  request: Pick<JoiningChild, 'isAddedByCoach' | 'requestedAt'>,
 ): Promise<void> {
   const joined = await db.runTransaction(async (tx) => {
     const team = await readTeam(teamId, tx);
     // Read again, so that a guardian who was just removed is not let in.
     const child = await read(ref('children', childId), tx);
     if (!child) throw notFound('child');
-    await activateChildren(tx, team, [{ child, isAddedByCoach }]);
+    await activateChildren(tx, team, [{ ...request, child }]);
     return { team, child };
   });
   await syncJoinedChildren(context, joined.team, [joined.child]);
@@ -96,6 +96,7 @@ export async function leaveRoster(
   context: Context,
   teamId: string,
   childId: string,
+  { isRequestedByFamily = false } = {},
 ): Promise<void> {
   const departedIds = await db.runTransaction(async (tx) => {
     const team = await readTeam(teamId, tx);
@@ -104,7 +105,8 @@ export async function leaveRoster(
     const guardianIds = await getRemainingGuardianIds(tx, team, entry);
     const childIds = team.childIds.filter((id) => id !== childId);
     tx.update(ref('teams', teamId), { guardianIds, childIds, needsSync: true });
-    tx.update(ref('rosters', entry.id), { ...emptyFamilyFields, status: 'removed' });
+    const departure = isRequestedByFamily ? { coachId: team.coachId, leftAt: context.now } : null;
+    tx.update(ref('rosters', entry.id), { ...emptyFamilyFields, status: 'removed', departure });
     tx.delete(ref(medicalNotesPath(teamId), childId));
     return getDepartingIds(team, guardianIds);
   });

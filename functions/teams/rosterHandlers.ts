@@ -1,5 +1,5 @@
+import { max } from 'date-fns/max';
 import { adultRoles } from '../../data/account/records';
-import type { Child } from '../../data/family/records';
 import { pathTo } from '../../data/links';
 import { Refusal } from '../../data/refusal';
 import { unansweredStatuses } from '../../domain/teams/invitations';
@@ -28,24 +28,25 @@ export const savePlayer = handler(
 );
 
 /** A child whose family signed up with this coach, or who is the coach's own. */
-async function readRegistrant({ caller }: CallContext, childId: string): Promise<Child> {
+async function readRegistrant({ caller, now }: CallContext, childId: string) {
   const signUps = collection('registrations')
     .where('organizerId', '==', caller.id)
     .where('childId', '==', childId)
     .where('status', 'in', registrantStatuses);
-  const [child, [signUp]] = await Promise.all([
+  const [child, registrations] = await Promise.all([
     read(ref('children', childId)),
-    readAll(signUps.limit(1)),
+    readAll(signUps),
   ]);
-  if (!child || !(signUp || child.guardianIds.includes(caller.id))) throw notFound('child');
-  return child;
+  if (child?.guardianIds.includes(caller.id)) return { child, requestedAt: now };
+  if (!child || registrations.length === 0) throw notFound('child');
+  return { child, requestedAt: max(registrations.map(({ submittedAt }) => submittedAt)) };
 }
 
 export const addChildToTeam = handler('addChildToTeam', coaches, async (context, input) => {
   const team = requireRunning(await requireCoach(context, input.teamId));
   await requireGoodStanding(context);
-  const child = await readRegistrant(context, input.childId);
-  await joinRoster(context, team.id, child, { isAddedByCoach: true });
+  const { child, requestedAt } = await readRegistrant(context, input.childId);
+  await joinRoster(context, team.id, child, { isAddedByCoach: true, requestedAt });
   await notifyPlayerAdded(context, team, child);
 });
 
@@ -92,7 +93,7 @@ export const leaveTeam = handler(
     const child = await readChildAsParent(context, childId);
     const [entry] = await readAll(queryChildEntries(childId).where('teamId', '==', teamId));
     if (!entry) throw notFound('team');
-    await leaveRoster(context, teamId, childId);
+    await leaveRoster(context, teamId, childId, { isRequestedByFamily: true });
     await endTeamRegistrations(context, teamId, childId);
     const team = await readTeam(teamId);
     await notifyOthers(context, team, [team.coachId], {
@@ -114,8 +115,11 @@ export const removeAssistant = handler(
     if (userId === team.coachId) {
       throw new Refusal('not-allowed', 'The head coach can’t leave. Archive the season instead.');
     }
+    const isOnStaff = team.staffIds.includes(userId);
+    // A retry of stepping down succeeds, but only staff may write to the team.
+    if (stepsDown && !isOnStaff) return;
     await leaveStaff(context, teamId, userId);
-    if (!team.staffIds.includes(userId)) return;
+    if (!isOnStaff) return;
     await notifyOthers(context, team, [team.coachId, userId], {
       key: `assistant-left/${userId}`,
       title: `The coaches of ${team.name} have changed`,

@@ -7,18 +7,20 @@ import { joinRoster, leaveRoster } from '../../teams/membership';
 import { transitionRegistration } from './enrollment';
 import { queryTeamRegistrations } from './queries';
 
-/** If the roster is full or archived, returns the registration to `submitted` and rethrows. */
+const rosterRefusalReasons = ['roster-full', 'team-archived', 'family-left'];
+
+/** If the roster refuses the child, returns the registration to `submitted` and rethrows. */
 export async function addToRoster(context: Context, registration: Registration): Promise<void> {
-  const { id, teamId, childId } = registration;
+  const { id, teamId, childId, submittedAt } = registration;
   const team = teamId && (await read(ref('teams', teamId)));
   if (!team) return;
   if (!team.childIds.includes(childId)) {
     await ref('registrations', id).update({ joinedRoster: true });
   }
   try {
-    await joinRoster(context, team.id, { id: childId });
+    await joinRoster(context, team.id, { id: childId }, { requestedAt: submittedAt });
   } catch (error) {
-    if (isRefusal(error, 'roster-full') || isRefusal(error, 'team-archived')) {
+    if (rosterRefusalReasons.some((reason) => isRefusal(error, reason))) {
       await transitionRegistration(context, id, ({ status }) =>
         status === 'accepted'
           ? { status: 'submitted', cause: 'organizer', invoiceId: null, joinedRoster: false }
@@ -32,7 +34,7 @@ export async function addToRoster(context: Context, registration: Registration):
 /** Undoes `addToRoster`, unless another accepted registration keeps the child on the same team. */
 export async function removeFromRoster(
   context: Context,
-  { id, teamId, childId, joinedRoster }: Registration,
+  { id, teamId, childId, joinedRoster, status, cause }: Registration,
 ): Promise<void> {
   if (!teamId || !joinedRoster) return;
   const [team, registrations] = await Promise.all([
@@ -42,7 +44,8 @@ export async function removeFromRoster(
   const otherAccepted = registrations.find(
     (other) => other.id !== id && other.status === 'accepted',
   );
+  const isRequestedByFamily = status === 'withdrawn' && cause === 'family';
   if (otherAccepted) await ref('registrations', otherAccepted.id).update({ joinedRoster: true });
-  else if (team) await leaveRoster(context, teamId, childId);
+  else if (team) await leaveRoster(context, teamId, childId, { isRequestedByFamily });
   await ref('registrations', id).update({ joinedRoster: false });
 }
