@@ -1,3 +1,4 @@
+import { accountLifecycle } from './account/lifecycle';
 import { reportsLifecycle } from './admin/reports/lifecycle';
 import { bookingLifecycle } from './booking/lifecycle';
 import { reviewsLifecycle } from './booking/reviews/lifecycle';
@@ -24,4 +25,6 @@ export const lifecycles = (): Lifecycle[] => [
   messagesLifecycle,
   reportsLifecycle,
   familyLifecycle,
+  // Last, because the areas above send notices.
+  accountLifecycle,
 ];
