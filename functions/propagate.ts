@@ -1,25 +1,33 @@
 /** Carries a change in a person's record to every area that keeps a copy of it. */
+import { attemptEach } from './core/attemptEach';
 import type { Context } from './core/context';
+import { repeatWhileChanged } from './core/repeatWhileChanged';
 import { read, ref } from './core/store';
 import { lifecycles } from './lifecycles';
 
-export async function propagateUser(context: Context, userId: string): Promise<void> {
-  const user = await read(ref('users', userId));
-  if (!user || user.deletedAt) return;
-  for (const area of lifecycles()) await area.userChanged?.(context, user);
+export function propagateUser(context: Context, userId: string): Promise<void> {
+  return repeatWhileChanged(async (readSource) => {
+    const user = await readSource(ref('users', userId));
+    if (!user || user.deletedAt) return;
+    await attemptEach(lifecycles(), (area) => area.userChanged?.(context, user));
+  });
 }
 
-export async function propagatePro(context: Context, proId: string): Promise<void> {
-  const [pro, user] = await Promise.all([
-    read(ref('proProfiles', proId)),
-    read(ref('users', proId)),
-  ]);
-  if (!pro || !user || user.deletedAt) return;
-  for (const area of lifecycles()) await area.proChanged?.(context, pro, user);
+export function propagatePro(context: Context, proId: string): Promise<void> {
+  return repeatWhileChanged(async (readSource) => {
+    const [pro, user] = await Promise.all([
+      readSource(ref('proProfiles', proId)),
+      read(ref('users', proId)),
+    ]);
+    if (!pro || !user || user.deletedAt) return;
+    await attemptEach(lifecycles(), (area) => area.proChanged?.(context, pro, user));
+  });
 }
 
-export async function propagateChild(context: Context, childId: string): Promise<void> {
-  const child = await read(ref('children', childId));
-  if (!child) return;
-  for (const area of lifecycles()) await area.childChanged?.(context, child);
+export function propagateChild(context: Context, childId: string): Promise<void> {
+  return repeatWhileChanged(async (readSource) => {
+    const child = await readSource(ref('children', childId));
+    if (!child) return;
+    await attemptEach(lifecycles(), (area) => area.childChanged?.(context, child));
+  });
 }

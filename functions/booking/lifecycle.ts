@@ -11,9 +11,11 @@ import {
 import { applyToSeries, getThreadBookingId } from '../../domain/booking/series';
 import { openStatuses } from '../../domain/booking/status';
 import { grouped, unique } from '../../domain/lists';
+import { attemptEach } from '../core/attemptEach';
 import type { Context } from '../core/context';
 import type { Lifecycle } from '../core/lifecycle';
-import { collection, deleteByQuery, readAll, readByIds, ref } from '../core/store';
+import { repeatWhileChanged } from '../core/repeatWhileChanged';
+import { collection, deleteByQuery, readAll, ref } from '../core/store';
 import { updateBookings } from './bookingStore';
 
 const queryByPro = (proId: string) => collection('bookings').where('proId', '==', proId);
@@ -38,10 +40,10 @@ async function updateAll(
   transition: (booking: Booking) => Booking,
 ) {
   const stale = bookings.filter((booking) => !isDeepStrictEqual(transition(booking), booking));
-  for (const weeks of grouped(stale, getThreadBookingId).values()) {
+  await attemptEach(grouped(stale, getThreadBookingId).values(), async (weeks) => {
     const ids = unique(weeks.map(({ id }) => id));
     await updateBookings(context, { ids, plan: (current) => applyToSeries(current, transition) });
-  }
+  });
 }
 
 async function updateName(bookings: Query<Booking>, field: 'proName' | 'parentName', name: string) {
@@ -61,14 +63,15 @@ export const bookingLifecycle: Lifecycle = {
     await updateAll(context, open, (booking) => cancelIfOpen(booking, 'pinnie', context.now));
   },
 
-  async childChanged(context, child) {
-    const bookings = await readAll(queryByChild(child.id));
-    const children = await readByIds(
-      'children',
-      unique(bookings.flatMap(({ childIds }) => childIds)),
-    );
-    await updateAll(context, bookings, (booking) => syncChildren(booking, children, context.now));
-  },
+  // A shared booking also copies its other children, who can change during this run.
+  childChanged: (context, child) =>
+    repeatWhileChanged(async (readSource) => {
+      const bookings = await readAll(queryByChild(child.id));
+      const childIds = unique(bookings.flatMap((booking) => booking.childIds));
+      const records = await Promise.all(childIds.map((id) => readSource(ref('children', id))));
+      const children = records.filter((record) => record !== undefined);
+      await updateAll(context, bookings, (booking) => syncChildren(booking, children, context.now));
+    }),
 
   async eraseChild(context, child) {
     const bookings = await readAll(queryByChild(child.id));

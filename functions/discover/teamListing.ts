@@ -15,6 +15,8 @@ const applyArchiveState = (team: Team, listing: ListingCore): ListingCore =>
 export async function saveTeamListing(context: Context, team: Team): Promise<void> {
   const key = { id: team.listingId, ownerId: team.coachId };
   const listing = await updateListing(context, key, (stored, { user }) => {
+    // A team whose listing was never created must still be archivable.
+    if (team.archivedAt && stored?.teamId !== team.id) return undefined;
     if (stored && stored.teamId !== team.id) throw notFound('listing');
     const fresh = buildEmptyListing({
       ...key,

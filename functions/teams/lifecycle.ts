@@ -4,6 +4,7 @@ import { medicalNotesPath, type RosterEntry, type Team } from '../../data/teams/
 import { standingOf } from '../../domain/account/standing';
 import { formatPlayerName } from '../../domain/teams/roster';
 import { readAuthEmail } from '../account/privacy/authAccounts';
+import { attemptEach } from '../core/attemptEach';
 import type { Context } from '../core/context';
 import type { Lifecycle } from '../core/lifecycle';
 import { collection, db, deleteByQuery, read, readAll, ref } from '../core/store';
@@ -63,18 +64,14 @@ export const teamsLifecycle: Lifecycle = {
   /** Archives the teams of a barred head coach, and removes a barred assistant from the staff. */
   async proChanged(context, pro) {
     if (standingOf(pro, context.now) !== 'barred') return;
-    for (const team of await readAll(queryStaffedTeams(pro.id))) {
-      if (team.coachId === pro.id) await archiveSeason(context, team);
-      else await leaveStaff(context, team.id, pro.id);
-    }
+    await attemptEach(await readAll(queryStaffedTeams(pro.id)), (team) =>
+      team.coachId === pro.id ? archiveSeason(context, team) : leaveStaff(context, team.id, pro.id),
+    );
   },
 
   async childChanged(context, child) {
-    for (const { teamId } of await readAll(
-      queryChildEntries(child.id).where('status', '==', 'active'),
-    )) {
-      await refreshRosterEntry(context, teamId, child.id);
-    }
+    const entries = await readAll(queryChildEntries(child.id).where('status', '==', 'active'));
+    await attemptEach(entries, ({ teamId }) => refreshRosterEntry(context, teamId, child.id));
   },
 
   async eraseChild(context, child) {

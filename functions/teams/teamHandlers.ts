@@ -1,6 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { Refusal } from '../../data/refusal';
 import type { TeamFields } from '../../data/teams/calls';
+import { findZipPlace } from '../../domain/zips';
 import { requireGoodStanding, requireNotBarred } from '../account/standing';
 import type { CallContext } from '../core/context';
 import { handler } from '../core/handler';
@@ -24,6 +25,11 @@ async function requireTeamQuota(tx: Transaction, coachId: string): Promise<void>
 /** Creates `teamId`, with its listing and conversations, unless the caller already has. */
 async function insertTeam(context: CallContext, teamId: string, fields: TeamFields) {
   const { caller, now } = context;
+  // The team's listing needs a known ZIP code, and the rules accept any five digits.
+  if (!(await findZipPlace(caller.zip))) {
+    const sentence = `We can’t find your ZIP code, ${caller.zip}. Correct it in your profile first.`;
+    throw new Refusal('unknown-zip', sentence);
+  }
   await db.runTransaction(async (tx) => {
     const existing = await read(ref('teams', teamId), tx);
     if (existing?.coachId === caller.id) return;

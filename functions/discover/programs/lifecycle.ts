@@ -1,5 +1,6 @@
 import type { Registration } from '../../../data/discover/programs/records';
 import { standingOf } from '../../../domain/account/standing';
+import { attemptEach } from '../../core/attemptEach';
 import type { Context } from '../../core/context';
 import type { Lifecycle } from '../../core/lifecycle';
 import { read, readAll, ref } from '../../core/store';
@@ -48,8 +49,8 @@ export const programsLifecycle: Lifecycle = {
 
   async proChanged(context, pro) {
     if (standingOf(pro, context.now) !== 'barred') return;
-    for (const { id } of await readAll(queryOwnerListings(pro.id)))
-      await cancelProgram(context, id);
+    const listings = await readAll(queryOwnerListings(pro.id));
+    await attemptEach(listings, ({ id }) => cancelProgram(context, id));
   },
 
   async childChanged(_, { id, firstName, birthYear, guardianIds, parentId }) {
