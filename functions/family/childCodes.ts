@@ -7,6 +7,7 @@ import { later, minuteMs } from '../../domain/time';
 import type { Mail } from '../core/context';
 import { digest } from '../core/digest';
 import { handler, openHandler } from '../core/handler';
+import { buildMail } from '../core/mail';
 import { spendAllowance } from '../core/rateLimit';
 import { auth, collection, db, read, readAll, ref } from '../core/store';
 import { readChildAsParent, requireLogin } from './guardianship';
@@ -14,15 +15,16 @@ import { readChildAsParent, requireLogin } from './guardianship';
 /** Per IP address. High enough for a whole team that signs in on one Wi-Fi network. */
 const attemptLimit = { perHour: 30 };
 
-const buildCodeMail = (to: string, firstName: string, code: string): Mail => ({
-  to,
-  subject: 'Your child’s Pinnie sign-in code',
-  text: [
-    `${firstName}’s code is ${formatCode(code)}`,
-    `Open Pinnie on ${firstName}’s phone or tablet, tap “I’m a kid with a code” and type it in. It works once, for the next ${codeLifetimeMinutes} minutes.`,
-    'If you didn’t ask for this code, change your Pinnie password.',
-  ].join('\n\n'),
-});
+const buildCodeMail = (to: string, firstName: string, code: string): Mail =>
+  buildMail({
+    to,
+    subject: 'Your child’s Pinnie sign-in code',
+    paragraphs: [
+      `${firstName}’s code is ${formatCode(code)}`,
+      `Open Pinnie on ${firstName}’s phone or tablet, tap “I’m a kid with a code” and type it in. It works once, for the next ${codeLifetimeMinutes} minutes.`,
+      'If you didn’t ask for this code, change your Pinnie password.',
+    ],
+  });
 
 export const mailChildCode = handler(
   'mailChildCode',

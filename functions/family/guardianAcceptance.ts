@@ -1,5 +1,5 @@
 /** Previewing and accepting a guardian invitation. Whoever holds the link can accept it, once. */
-import type { Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { adultRoles } from '../../data/account/records';
 import type { GuardianInvitationPreview } from '../../data/family/calls';
 import type { Child } from '../../data/family/records';
@@ -75,6 +75,7 @@ export const acceptGuardianInvitation = handler(
         tx.update(ref('children', child.id), includeGuardian(child, caller.id, caller.name));
       }
       tx.update(ref('guardianInvitations', invitationId), { acceptedBy: caller.id, email: '' });
+      tx.update(ref('users', caller.id), { invitedEmails: FieldValue.arrayUnion(preview.email) });
       return children;
     });
 

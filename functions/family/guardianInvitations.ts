@@ -11,6 +11,7 @@ import { listed } from '../../domain/words';
 import type { Mail } from '../core/context';
 import { digest } from '../core/digest';
 import { handler } from '../core/handler';
+import { buildMail } from '../core/mail';
 import { collection, db, notFound, read, readAll, ref } from '../core/store';
 import { readChildAsParent, requireGuardianCapacity } from './guardianship';
 
@@ -21,15 +22,15 @@ function buildInvitationMail(
   token: string,
 ): Mail {
   const childNames = listed(children.map(({ firstName }) => firstName));
-  return {
+  return buildMail({
     to,
     subject: 'You’re invited to be a guardian on Pinnie',
-    text: [
+    paragraphs: [
       `${parentName} invited you to be a guardian of ${childNames} on Pinnie. You’ll get their calendar, team conversations, bookings and invoices, with a free login of your own.`,
       `This link is only for you. It works once, for ${guardianInvitationDays} days:`,
       linkTo('GuardianInvitation', token),
-    ].join('\n\n'),
-  };
+    ],
+  });
 }
 
 export const inviteGuardian = handler(
@@ -87,13 +88,16 @@ export const revokeGuardianInvitation = handler(
 );
 
 /**
- * Removes `childId` from the invitations sent to `email`, or from all of them if `email` is
+ * Removes `childId` from the invitations sent to `emails`, or from all of them if `emails` is
  * omitted. An invitation with no other child is deleted.
  */
-export async function removeChildFromInvitations(childId: string, email?: string): Promise<void> {
+export async function removeChildFromInvitations(
+  childId: string,
+  emails?: string[],
+): Promise<void> {
   const query = collection('guardianInvitations').where('childIds', 'array-contains', childId);
   for (const invitation of await readAll(query)) {
-    if (email && invitation.email !== email) continue;
+    if (emails && !emails.includes(invitation.email)) continue;
     const invitationRef = ref('guardianInvitations', invitation.id);
     if (invitation.childIds.length === 1) await invitationRef.delete();
     else await invitationRef.update({ childIds: FieldValue.arrayRemove(childId) });

@@ -8,6 +8,13 @@ import { propagateChild } from '../propagate';
 import { removeChildFromInvitations } from './guardianInvitations';
 import { readChildAsParent } from './guardianship';
 
+/** The address of the account `uid`, and those of the invitations that it accepted. */
+async function readKnownEmails(uid: string): Promise<string[]> {
+  const [accountEmail, user] = await Promise.all([readAuthEmail(uid), read(ref('users', uid))]);
+  const invitedEmails = user?.invitedEmails ?? [];
+  return accountEmail ? [accountEmail, ...invitedEmails] : invitedEmails;
+}
+
 export const removeGuardian = handler(
   'removeGuardian',
   { roles: adultRoles, limit: { perHour: 100 } },
@@ -20,8 +27,7 @@ export const removeGuardian = handler(
     if (!child?.guardianIds.includes(guardianId)) return;
 
     // Otherwise a second, unused link would restore their access.
-    const email = await readAuthEmail(guardianId);
-    if (email) await removeChildFromInvitations(childId, email);
+    await removeChildFromInvitations(childId, await readKnownEmails(guardianId));
 
     await db.runTransaction(async (tx) => {
       const current = await read(ref('children', childId), tx);

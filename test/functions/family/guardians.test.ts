@@ -113,6 +113,15 @@ describe('removeGuardian', () => {
     await expectRefusal('invitation-used', acceptAs(invitee));
   });
 
+  test('revokes unused links to an invited address that is not the account’s', async () => {
+    const workEmail = freshEmail();
+    token = await inviteGuardian(parent, workEmail, [childId]);
+    await acceptAs(stranger);
+    token = await inviteGuardian(parent, workEmail, [childId]);
+    await removeAs(parent, stranger);
+    await expectRefusal('invitation-withdrawn', acceptAs(stranger));
+  });
+
   test('revokes the guardian’s unused links', async () => {
     token = await inviteGuardian(parent, invitee.email, [childId]);
     await removeAs(parent, invitee);
