@@ -1,11 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { CallName } from '../../../data/calls';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { getInvolvedIds, type Involvement } from '../../../domain/teams/schedule/involvement';
+import { digest } from '../../core/digest';
 import { retryOnConflict } from '../../core/retryOnConflict';
 import { collection, db, notFound, readByIds, ref } from '../../core/store';
 
 export const queryTeamEvents = (teamId: string) =>
   collection('events').where('teamId', '==', teamId);
+
+type EventTransition = (event: TeamEvent, index: number, currentEvents: TeamEvent[]) => TeamEvent;
 
 /**
  * Rereads `events` in a transaction and applies `transition` to each. Writes and returns only
@@ -13,7 +17,7 @@ export const queryTeamEvents = (teamId: string) =>
  */
 export const transitionEvents = (
   events: readonly TeamEvent[],
-  transition: (event: TeamEvent, index: number, currentEvents: TeamEvent[]) => TeamEvent,
+  transition: EventTransition,
 ): Promise<TeamEvent[]> =>
   db.runTransaction(async (tx) => {
     const eventIds = events.map(({ id }) => id);
@@ -24,6 +28,24 @@ export const transitionEvents = (
     for (const event of changedEvents) tx.set(ref('events', event.id), event);
     return changedEvents;
   });
+
+/**
+ * `transitionEvents` for a call. A retry of the same `request` changes nothing, and returns the
+ * events that the first attempt changed, so that the caller can finish their follow-up work.
+ */
+export async function reviseEvents(
+  request: { name: CallName; input: object },
+  events: readonly TeamEvent[],
+  transition: EventTransition,
+): Promise<TeamEvent[]> {
+  const getRevisionKey = ({ sequence }: TeamEvent) => digest(JSON.stringify([request, sequence]));
+  const changedEvents = await transitionEvents(events, (event, index, currentEvents) => {
+    const revised = transition(event, index, currentEvents);
+    return revised === event ? event : { ...revised, revisionKey: getRevisionKey(revised) };
+  });
+  if (changedEvents.length > 0) return changedEvents;
+  return events.filter((event) => event.revisionKey === getRevisionKey(event));
+}
 
 /**
  * Updates answers, rides or duties with one conditional write, so that a race for the last seat

@@ -21,7 +21,7 @@ import { requireStaff } from '../access';
 import { clearAttendance, refreshAttendanceCopies } from './attendance';
 import { requireCanEditSchedule, requireStaffEvent, staffRoles } from './eventAccess';
 import { formatEventSummary, notifyEventRevision, notifyTeam } from './eventNotices';
-import { queryTeamEvents, transitionEvents } from './eventStore';
+import { queryTeamEvents, reviseEvents } from './eventStore';
 import { recountSeasonRecord, syncSeasonRecord } from './seasonRecord';
 
 const callOptions = { roles: staffRoles, limit: { perHour: 200 } };
@@ -38,7 +38,8 @@ export const updateEvent = handler('updateEvent', callOptions, async (context, i
   const { event: targetEvent, team } = await requireStaffEvent(context, input.eventId);
   await requireCanEditSchedule(context, team);
   const events = await readEventsInScope(targetEvent, input.scope);
-  const changedEvents = await transitionEvents(events, (event, _, [selectedEvent]) => {
+  const request = { name: 'updateEvent', input } as const;
+  const changedEvents = await reviseEvents(request, events, (event, _, [selectedEvent]) => {
     if (selectedEvent?.id !== input.eventId) throw notFound('event');
     const editedFields = toEventFields(toEventDetails(input.event, selectedEvent.timeZone));
     const fields = applySeriesEdit(
@@ -58,7 +59,8 @@ export const updateEvent = handler('updateEvent', callOptions, async (context, i
 export const cancelEvent = handler('cancelEvent', callOptions, async (context, input) => {
   const { event: targetEvent, team } = await requireStaffEvent(context, input.eventId);
   const events = await readEventsInScope(targetEvent, input.scope);
-  const changedEvents = await transitionEvents(events, (event) =>
+  const request = { name: 'cancelEvent', input } as const;
+  const changedEvents = await reviseEvents(request, events, (event) =>
     applyCancellation(event, input.reason),
   );
   await syncSeasonRecord(team.id, events);
@@ -69,7 +71,8 @@ export const restoreEvent = handler('restoreEvent', callOptions, async (context,
   const { event: targetEvent, team } = await requireStaffEvent(context, input.eventId);
   await requireCanEditSchedule(context, team);
   const events = await readEventsInScope(targetEvent, input.scope);
-  const changedEvents = await transitionEvents(events, applyRestoration);
+  const request = { name: 'restoreEvent', input } as const;
+  const changedEvents = await reviseEvents(request, events, applyRestoration);
   await syncSeasonRecord(team.id, events);
   await notifyEventRevision(context, team, 'back on', changedEvents);
 });
