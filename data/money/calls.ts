@@ -41,6 +41,9 @@ export const invoiceForm = terms
 export type TypedInvoice = z.input<typeof invoiceForm>;
 export type InvoiceDraft = z.output<typeof invoiceForm>;
 
+/** The server derives the ids of booking and registration invoices, so their prefixes are reserved. */
+const unreservedId = id.refine((value) => !/^(booking|fee)-/.test(value));
+
 const oneInvoice = z.object({ invoiceId: id });
 
 /** The paid period as the plan's vendor has it. */
@@ -53,7 +56,7 @@ export const moneyCalls = {
   /** Without `childIds`, it is for all of the family's children that the issuer works with. */
   createInvoice: takes(
     terms.extend({
-      invoiceId: id,
+      invoiceId: unreservedId,
       payerId: id,
       childIds: z.array(id).max(15).optional(),
       teamId: id.optional(),
@@ -61,7 +64,11 @@ export const moneyCalls = {
   ),
   /** One invoice for each active player, or each of `childIds`. A retry bills nobody twice. */
   billRoster: replies<{ invoiceCount: number }>().takes(
-    terms.extend({ billingId: id, teamId: id, childIds: z.array(id).max(500).optional() }),
+    terms.extend({
+      billingId: unreservedId,
+      teamId: id,
+      childIds: z.array(id).max(500).optional(),
+    }),
   ),
   reportInvoicePaid: takes(
     oneInvoice.extend({ method: keyOf(manualMethodLabels, 'Pick how you paid.') }),

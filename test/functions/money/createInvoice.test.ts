@@ -21,6 +21,10 @@ beforeAll(async () => {
 const expectCreateRefusal = (reason, input) =>
   expectRefusalWithoutChange(pro, reason, () => callAs(pro, 'createInvoice', input));
 
+test.each(['booking-abc', 'fee-abc-0'])('the reserved id %s is refused', (invoiceId) =>
+  expectCreateRefusal('invalid-input', buildInvoiceInput(parent, { invoiceId })),
+);
+
 test('the total is the sum of the items, with no fee', async () => {
   const items = [
     { label: 'Dues', amountCents: 1999 },
