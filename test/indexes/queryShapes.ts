@@ -7,7 +7,7 @@
  */
 const equalityOnlyFields = [
   /Id$/,
-  /^(status|verifyStatus|subStatus|kind|type|role|sport|skill|zip|cell|email|waitingOn|settled)$/,
+  /^(status|verifyStatus|subStatus|kind|type|role|sport|skill|zip|cell|email|waitingOn|settled|topic)$/,
   /^tags\./,
 ];
 
@@ -46,9 +46,27 @@ function listDeclaredShapes({ indexes, fieldOverrides }) {
   return [...indexes, ...singleFieldShapes];
 }
 
+/** A field override replaces the field's automatic indexes. */
+const usesOverriddenField = ({ collectionGroup, fields }, { fieldOverrides }) =>
+  fieldOverrides.some(
+    (override) =>
+      override.collectionGroup === collectionGroup &&
+      fields.some(({ fieldPath }) => fieldPath === override.fieldPath),
+  );
+
+/** The emulator does not report single-field queries, so these are found in `sourceText`. */
+export function queriesField(sourceText, { collectionGroup, fieldPath }) {
+  const fieldUses = [`where('${fieldPath}'`, `orderBy('${fieldPath}'`];
+  return (
+    sourceText.includes(`'${collectionGroup}'`) && fieldUses.some((use) => sourceText.includes(use))
+  );
+}
+
 export function findUncoveredShapes(usedShapes, indexConfig) {
   const declaredShapes = new Set(listDeclaredShapes(indexConfig).map(formatShape));
   return usedShapes.filter(
-    (shape) => requiresIndex(shape) && !declaredShapes.has(formatShape(shape)),
+    (shape) =>
+      (requiresIndex(shape) || usesOverriddenField(shape, indexConfig)) &&
+      !declaredShapes.has(formatShape(shape)),
   );
 }
