@@ -9,7 +9,7 @@ import { permissionLabels } from './records';
 
 export const childFields = z.object({
   firstName: requiredText(40, 'Enter a first name.'),
-  birthYear: z.int('Pick a birth year.'),
+  birthYear: z.int('Pick a birth year.').max(9999, 'Pick a birth year.'),
   sports,
 });
 

@@ -17,7 +17,7 @@ type Body<Name extends CallName, Given> = (
   input: ParsedInput<Name>,
 ) => Promise<CallReply<Name>>;
 
-function parseInput<Name extends CallName>(name: Name, data: unknown): ParsedInput<Name> {
+export function parseInput<Name extends CallName>(name: Name, data: unknown): ParsedInput<Name> {
   const result = calls[name].input.safeParse(data, {
     error: () => 'Some details are missing or not valid.',
   });

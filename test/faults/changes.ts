@@ -2,6 +2,18 @@
 
 export const isInCollection = ({ path }, collectionName) => path.startsWith(`${collectionName}/`);
 
+export const hasRateCounter = (changes) =>
+  changes.some((change) => isInCollection(change, 'rateLimits'));
+
+/** Returns the mails, and the notices to users other than `senderId`. */
+export function listMailsAndNotices(changes, senderId) {
+  const mails = changes.filter((change) => isInCollection(change, 'devMail'));
+  const notices = changes
+    .filter((change) => isInCollection(change, 'notices'))
+    .filter(({ fields }) => fields && fields.userId.stringValue !== senderId);
+  return [...mails, ...notices];
+}
+
 /** A duplicate request counts against its rate limit, so counters are not compared. */
 export const omitRateCounters = (changes) =>
   changes.filter((change) => !isInCollection(change, 'rateLimits'));

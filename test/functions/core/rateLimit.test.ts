@@ -1,8 +1,11 @@
+import { readMail } from '../../../dev/functions/mailbox';
 import { range } from '../../../domain/lists';
 import { hourMs, later } from '../../../domain/time';
 import { getCounterRef, spendAllowance } from '../../../functions/core/rateLimit';
 import { expectRefusal } from '../../support/backend';
-import { freshId } from '../../support/people';
+import { inviteGuardian } from '../../support/family';
+import { addChild, freshEmail, freshId, newParent } from '../../support/people';
+import { setUseCount } from '../../support/rateLimits';
 
 const windowStart = new Date();
 const recordUse = (key, now = windowStart) =>
@@ -39,4 +42,14 @@ test('a stale prefetched counter does not bypass the limit', async () => {
     'rate-limited',
     spendAllowance(context, key, { perHour: 1 }, 1, staleCounter),
   );
+});
+
+test('a handler refuses the call past its limit, before its body runs', async () => {
+  const parent = await newParent();
+  const childIds = [await addChild(parent)];
+  const email = freshEmail();
+  await setUseCount(`inviteGuardian/${parent.uid}`, 19);
+  await inviteGuardian(parent, email, childIds);
+  await expectRefusal('rate-limited', inviteGuardian(parent, email, childIds));
+  expect(await readMail(email)).toHaveLength(1);
 });
