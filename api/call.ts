@@ -4,6 +4,7 @@ import type { CallInput, CallName, CallReply } from '../data/calls';
 import { isRefusal } from '../data/refusal';
 import { connection } from './connection';
 import { requireOnline } from './network';
+import { recordCallReply } from './pendingTasks';
 import { asRefusal } from './refusals';
 
 /** Makes a server call. It rejects with a Refusal, and one of "signed out" returns to Welcome. */
@@ -16,7 +17,9 @@ export async function call<Name extends CallName>(
   // The SDK would send an undefined field as null; JSON leaves it out.
   const data: unknown = JSON.parse(JSON.stringify(input));
   try {
-    return (await httpsCallable<unknown, CallReply<Name>>(functions, name)(data)).data;
+    const reply = await httpsCallable<unknown, CallReply<Name>>(functions, name)(data);
+    recordCallReply();
+    return reply.data;
   } catch (error) {
     const refusal = asRefusal(error);
     if (isRefusal(refusal, 'signed-out')) await signOut(auth);

@@ -1,15 +1,16 @@
-import type { AccountCollections } from './account/records';
 import type { PrivacyCollections } from './account/privacy/records';
+import type { AccountCollections } from './account/records';
 import type { AdminCollections } from './admin/records';
 import type { ReportsCollections } from './admin/reports/records';
 import type { BookingCollections } from './booking/records';
 import type { ReviewsCollections } from './booking/reviews/records';
-import type { DiscoverCollections } from './discover/records';
 import type { ProgramsCollections } from './discover/programs/records';
+import type { DiscoverCollections } from './discover/records';
 import type { FamilyCollections } from './family/records';
 import type { MediaCollections } from './media/records';
 import type { MessagesCollections } from './messages/records';
 import type { MoneyCollections } from './money/records';
+import type { TaskCollections } from './tasks';
 import type { TeamsCollections } from './teams/records';
 import type { ScheduleCollections } from './teams/schedule/records';
 
@@ -26,6 +27,7 @@ type Collections = AccountCollections &
   MediaCollections &
   MessagesCollections &
   MoneyCollections &
+  TaskCollections &
   TeamsCollections &
   ScheduleCollections;
 

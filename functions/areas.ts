@@ -5,16 +5,17 @@ import { adminArea } from './admin/area';
 import { reportsArea } from './admin/reports/area';
 import { bookingArea } from './booking/area';
 import { reviewsArea } from './booking/reviews/area';
+import type { Area } from './core/area';
 import { discoverArea } from './discover/area';
 import { programsArea } from './discover/programs/area';
 import { familyArea } from './family/area';
 import { mediaArea } from './media/area';
 import { messagesArea } from './messages/area';
 import { moneyArea } from './money/area';
+import { tasksArea } from './tasksArea';
 import { teamsArea } from './teams/area';
 import { importArea } from './teams/import/area';
 import { scheduleArea } from './teams/schedule/area';
-import type { Area } from './core/area';
 
 type Backend = Area<typeof calls>;
 
@@ -34,6 +35,7 @@ const areas: Area<object>[] = [
   teamsArea,
   importArea,
   scheduleArea,
+  tasksArea,
 ];
 
 // Spread by name, so that a call without a handler does not compile.

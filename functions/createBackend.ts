@@ -1,5 +1,5 @@
 /** Turns every area's handlers, triggers and jobs into Cloud Functions, given their services. */
-import { onDocumentWritten } from 'firebase-functions/firestore';
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import {
   HttpsError,
   onCall,
@@ -54,17 +54,21 @@ export function createBackend(services: ServerServices) {
       onCall<unknown>({ region }, async (request) => {
         const from = { signIn: signInOf(request), address: addressOf(request) };
         try {
-          return await handle({ ...context(), ...from }, request.data);
+          return await handle({ ...context(), ...from, defersTasks: true }, request.data);
         } catch (error) {
           throw asHttpsError(error);
         }
       }),
     ),
-    ...mapValues(triggers, ({ document, run }) =>
-      onDocumentWritten({ region, document, retry: true }, async ({ data, params }) => {
-        if (data) await run(context(), data, params);
-      }),
-    ),
+    ...mapValues(triggers, ({ document, event, run }) => {
+      const options = { region, document, retry: true };
+      return event === 'created'
+        ? onDocumentCreated(
+            options,
+            ({ data, params }) => data && run(context(), { after: data }, params),
+          )
+        : onDocumentWritten(options, ({ data, params }) => data && run(context(), data, params));
+    }),
     ...mapValues(jobs, ({ schedule, run }) =>
       onSchedule({ region, schedule, timeoutSeconds: 540 }, () => run(context())),
     ),

@@ -1,5 +1,6 @@
 /** Runs the named suites on one set of emulators: `tsx test/run.ts backend browser [-- ARGS]`. */
 import { startBackend } from '../dev/run/backend';
+import { clearDatabase } from '../dev/run/clearDatabase';
 import { withServers } from '../dev/run/servers';
 import { devWebApp, exportWebApp, productionWebApp } from '../dev/run/webApps';
 import { runCommand, runScript } from '../scripts/runCommand';
@@ -10,6 +11,9 @@ const separatorIndex = argv.includes('--') ? argv.indexOf('--') : argv.length;
 const suites = argv.slice(0, separatorIndex);
 const runnerArgs = argv.slice(separatorIndex + 1);
 
+// In a test run, the JVM's optimizing compiler costs the Firestore emulator more CPU than it saves.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 async function exportWebApps() {
   await exportWebApp(devWebApp);
   await exportWebApp(productionWebApp);
@@ -19,10 +23,21 @@ runScript(() =>
   withServers(async () => {
     const hasBrowserSuite = suites.includes('browser');
     await Promise.all([startBackend(), hasBrowserSuite && exportWebApps()]);
-    // Browser tests run first, before the backend tests fill the admin queues and Discover.
-    if (hasBrowserSuite) await runCommand('playwright', ['test', ...runnerArgs]);
-    if (suites.includes('backend'))
-      await runCommand('jest', [...runnerArgs, '--selectProjects', 'backend', 'access']);
-    await checkIndexes();
+    // Browser tests run first, so that they wait for no backlog of the backend tests' triggers.
+    if (hasBrowserSuite) {
+      await runCommand('playwright', ['test', ...runnerArgs]);
+      await checkIndexes();
+      await clearDatabase();
+    }
+    if (suites.includes('backend')) {
+      await runCommand('jest', [
+        ...runnerArgs,
+        '--maxWorkers=4',
+        '--selectProjects',
+        'backend',
+        'access',
+      ]);
+      await checkIndexes();
+    }
   }),
 );

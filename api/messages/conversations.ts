@@ -3,6 +3,7 @@ import type { Contact } from '../../data/messages/calls';
 import type { Conversation } from '../../data/messages/records';
 import { getGrantedPermissions, type Viewer } from '../../domain/messages/access';
 import { call } from '../call';
+import { waitForPendingTask } from '../pendingTasks';
 import { fetched, known, liveList, liveRecord, type Source } from '../source';
 import { record, records } from '../store';
 import { getConversationListKey, getMessagingKey } from './cacheKeys';
@@ -27,7 +28,7 @@ export function watchConversationsById(viewer: Viewer, ids: string[]): Source<Co
 }
 
 export const watchConversation = (viewer: Viewer, id: string): Source<Conversation | null> => ({
-  ...liveRecord(record('conversations', id), { stored: true }),
+  ...waitForPendingTask(liveRecord(record('conversations', id), { stored: true })),
   key: getMessagingKey(viewer, `conversations/${id}`),
 });
 

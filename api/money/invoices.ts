@@ -1,6 +1,7 @@
 import { limit, orderBy, query, where, type QueryConstraint } from 'firebase/firestore';
 import type { InvoiceFilter } from '../../data/money/filters';
 import { getTallyPath } from '../../data/money/records';
+import { waitForPendingTask } from '../pendingTasks';
 import { liveList, liveRecord, watchOptionalRecord } from '../source';
 import { fetchAll, record, records } from '../store';
 
@@ -9,7 +10,8 @@ export const invoicePageSize = 20;
 const newestFirst = orderBy('issuedAt', 'desc');
 const soonestFirst = orderBy('dueDate');
 
-export const watchInvoice = (invoiceId: string) => liveRecord(record('invoices', invoiceId));
+export const watchInvoice = (invoiceId: string) =>
+  waitForPendingTask(liveRecord(record('invoices', invoiceId)));
 
 /** Null until the first invoice is issued. */
 export const watchTally = (proId: string, teamId?: string) =>

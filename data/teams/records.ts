@@ -20,8 +20,6 @@ export interface Team {
   childIds: string[];
   /** Null while no game has a result. */
   seasonRecord: SeasonRecord | null;
-  /** Set with each membership or season change, and cleared by the `syncChangedTeams` job. */
-  needsSync: boolean;
   createdAt: Date;
   archivedAt: Date | null;
 }

@@ -1,5 +1,6 @@
 import { newUser } from '../../functions/account/newUser';
 import { auth, ref } from '../../functions/core/store';
+import { propagatePro } from '../../functions/propagate';
 import { actAs } from '../actAs';
 import { admin, adults, emailOf, kids, testPassword, type Adult } from './cast';
 
@@ -26,6 +27,8 @@ async function seedAdult(uid: string, { awaitingCheck, ...profile }: Adult) {
     checkResult: 'clear',
     decision: 'approve',
   });
+  // Later steps need the listing, so they cannot wait for `onProWritten`.
+  await propagatePro({ now: new Date(), services: {} }, uid);
 }
 
 export async function seedPeople(): Promise<void> {

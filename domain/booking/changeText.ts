@@ -2,7 +2,7 @@
 import type { Booking, BookingSide, ChangeKind } from '../../data/booking/records';
 import { formatWhen } from '../timeLabels';
 
-interface ChangeText {
+export interface ChangeText {
   title: string;
   text: string;
   /** The sides that get a notice. Both sides see `text` in the thread. */

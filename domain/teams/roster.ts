@@ -1,5 +1,6 @@
 import type { RegistrationStatus } from '../../data/discover/programs/records';
-import type { RosterEntry } from '../../data/teams/records';
+import type { RosterEntry, Team } from '../../data/teams/records';
+import { unique } from '../lists';
 import { folded } from '../words';
 
 export const maxPlayers = 250;
@@ -48,3 +49,10 @@ export function searchPlayers(players: RosterEntry[], searchText: string): Roste
     return player.jersey === term || names.some((name) => folded(name).includes(term));
   });
 }
+
+export const listAdultIds = ({ staffIds, guardianIds }: Team): string[] =>
+  unique([...staffIds, ...guardianIds]);
+
+/** Returns the adults who have access to the team as `before`, but not as `after`. */
+export const listDepartingAdultIds = (before: Team, after: Team): string[] =>
+  listAdultIds(before).filter((id) => !listAdultIds(after).includes(id));

@@ -1,6 +1,6 @@
 /**
- * Calls that take access away also propagate before they reply. These triggers cover owners'
- * direct edits, and finish the work of a call that was interrupted.
+ * Calls that take access away also propagate before they reply. These triggers cover every other
+ * change, and finish the work of a call that was interrupted.
  */
 import { onWrite } from '../core/trigger';
 import { propagateChild, propagatePro, propagateUser } from '../propagate';

@@ -47,7 +47,7 @@ export const decideVerification = handler(
       });
     });
 
-    await propagatePro(context, proId);
+    if (!approved) await propagatePro(context, proId);
     await notify(context, [proId], {
       key: `verification/${recorded.decidedAt.toISOString()}`,
       topic: 'account',

@@ -33,18 +33,19 @@ async function syncInvoice(context: Context, booking: Booking): Promise<void> {
     await issueInvoice(context, order, { shouldNotify: !isLaterWeek });
   }
   // A concurrent cancellation may have run before the invoice existed.
-  const latest = (await read(ref('bookings', bookingId))) ?? booking;
+  const [latest = booking, invoice] = await Promise.all([
+    read(ref('bookings', bookingId)),
+    read(ref('invoices', invoiceId)),
+  ]);
   if (!isBillable(latest)) return withdrawInvoice(context, invoiceId);
 
-  const kind = booking.lastChange?.kind;
-  if (kind === 'moved' || kind === 'autoMoved') {
-    await updateInvoice(invoiceId, (invoice) => ({
-      ...invoice,
-      ...getInvoiceTerms(latest),
-      lastReminder:
-        invoice.dueDate === getInvoiceTerms(latest).dueDate ? invoice.lastReminder : null,
-    }));
-  }
+  const hasMoved = invoice && invoice.dueDate !== getInvoiceTerms(latest).dueDate;
+  if (!hasMoved) return;
+  await updateInvoice(invoiceId, async (stored, tx) => ({
+    ...stored,
+    ...getInvoiceTerms((await read(ref('bookings', bookingId), tx)) ?? latest),
+    lastReminder: null,
+  }));
 }
 
 async function syncInvoices(context: Context, bookings: Booking[]): Promise<void> {

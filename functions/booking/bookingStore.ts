@@ -4,16 +4,16 @@
  */
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Booking, Hold } from '../../data/booking/records';
-import { buildExpiredRefusal } from '../../domain/booking/transitions';
 import { getBookingHolds, isHoldActive, isSameHold } from '../../domain/booking/holds';
 import { getNextDueTime } from '../../domain/booking/status';
-import { hourMs, later } from '../../domain/time';
+import { buildExpiredRefusal } from '../../domain/booking/transitions';
 import type { Context } from '../core/context';
 import { retryOnConflict } from '../core/retryOnConflict';
 import { collection, db, readAll, ref } from '../core/store';
-import { runSideEffects } from './sideEffects';
+import { stageTask, startTask } from '../core/tasks';
 import { getOwnerHolds, readBuckets, stageBuckets, type LoadedBucket } from './holdBuckets';
 import { createConcurrencyLimiter } from './limitConcurrency';
+import { listFollowUpSteps } from './sideEffects';
 
 /** Holds that belong to other bookings. */
 export interface OtherHolds {
@@ -60,24 +60,22 @@ function hasLostHold(
   );
 }
 
-/** At most an hour from `now`, so that the job retries the side effects of an interrupted call. */
-function getDueTimeAfterChange(booking: Booking, now: Date): Date {
+/** Keeps a `dueAt` that has passed, so that a change does not skip a reminder that is due. */
+function getDueTimeAfterChange(booking: Booking, now: Date): Date | null {
   const nextDueTime = getNextDueTime(booking, now);
-  const retryTime = later(now, hourMs);
-  return nextDueTime && nextDueTime < retryTime ? nextDueTime : retryTime;
+  const isDue = booking.dueAt !== null && booking.dueAt <= now;
+  return nextDueTime && isDue ? booking.dueAt : nextDueTime;
 }
 
-async function attemptCommit(
-  { ids, plan, validate }: BookingUpdate,
-  now: Date,
-): Promise<Booking[]> {
+async function attemptCommit(context: Context, { ids, plan, validate }: BookingUpdate) {
+  const { now } = context;
   const snapshots = (await db.getAll(
     ...ids.map((id) => ref('bookings', id)),
   )) as DocumentSnapshot<Booking>[];
   const current = snapshots.flatMap((snapshot) => snapshot.data() ?? []);
   const planned = plan(current);
   const changed = planned.filter((booking) => !current.includes(booking));
-  if (changed.length === 0) return planned;
+  if (changed.length === 0) return { bookings: planned, task: null };
 
   const replaced = current.filter((booking) => changed.some(({ id }) => id === booking.id));
   const buckets = await readBuckets([...replaced, ...changed]);
@@ -93,8 +91,9 @@ async function attemptCommit(
     if (lastUpdateTime) batch.update(ref('bookings', id), fields, { lastUpdateTime });
     else batch.create(ref('bookings', id), { id, ...fields });
   }
+  const task = stageTask(context, batch, listFollowUpSteps(context, replaced, changed));
   await batch.commit();
-  return planned;
+  return { bookings: planned, task };
 }
 
 // Of the concurrent commits to one bucket, all but one fail. An attempt that waits reads newer
@@ -102,13 +101,12 @@ async function attemptCommit(
 const maxConcurrentAttempts = 4;
 const runLimited = createConcurrencyLimiter(maxConcurrentAttempts);
 
-const commitWithRetry = (update: BookingUpdate, now: Date): Promise<Booking[]> =>
-  retryOnConflict(() => runLimited(() => attemptCommit(update, now)));
-
-/** Atomically updates bookings of one pro, then runs their side effects. */
+/** Atomically updates bookings of one pro. Invoices, thread messages and notices follow in a task. */
 export async function updateBookings(context: Context, update: BookingUpdate): Promise<Booking[]> {
-  const bookings = await commitWithRetry(update, context.now);
-  await runSideEffects(context, bookings);
+  const { bookings, task } = await retryOnConflict(() =>
+    runLimited(() => attemptCommit(context, update)),
+  );
+  await startTask(context, task);
   return bookings;
 }
 

@@ -28,7 +28,6 @@ const scheduleNextRun = ({ now }: Context, booking: Booking) =>
     const latest = await read(ref('bookings', booking.id), tx);
     if (latest?.sequence !== booking.sequence) return;
     tx.update(ref('bookings', booking.id), {
-      lastChange: null,
       dueAt: getNextDueTime(booking, now),
     });
   });

@@ -1,11 +1,14 @@
-/** Invoices, thread messages and notices after a change. Derived from the bookings, so idempotent. */
+/** Invoices, thread messages and notices after a change. */
 import type { Booking, BookingSide } from '../../data/booking/records';
 import { pathTo } from '../../data/links';
-import { canFreeSeats, describeChange } from '../../domain/booking/changeText';
+import type { TaskStep } from '../../data/tasks';
+import { canFreeSeats, describeChange, type ChangeText } from '../../domain/booking/changeText';
 import { getThreadBookingId } from '../../domain/booking/series';
 import { formatBookedChildren } from '../../domain/booking/sides';
-import type { Context } from '../core/context';
+import type { CallContext, Context } from '../core/context';
 import { notify, type NoticeDraft } from '../core/notify';
+import { read, readByIds, ref } from '../core/store';
+import { defineStep } from '../core/tasks';
 import { postBookingUpdate } from '../messages/bookingThread';
 import { syncBilling } from './billing';
 import { announceOpenSeats } from './seatAlerts';
@@ -34,25 +37,62 @@ export async function notifySides(
   );
 }
 
-async function publishLastChange(context: Context, booking: Booking): Promise<void> {
-  if (!booking.lastChange) return;
-  const { title, text, recipients } = describeChange(booking, booking.lastChange);
-  const key = `${booking.id}-${booking.sequence}`;
-  await Promise.all([
-    postBookingUpdate(context, { ...booking, id: getThreadBookingId(booking) }, key, text),
-    notifySides(context, booking, recipients, {
+/** The text is computed at the commit, because the booking may change again before the step runs. */
+interface BookingChange extends ChangeText {
+  bookingId: string;
+  sequence: number;
+  actorId: string | null;
+}
+
+const publishChangeStep = defineStep(
+  'publishBookingChange',
+  async (context, { bookingId, sequence, actorId, title, text, recipients }: BookingChange) => {
+    const booking = await read(ref('bookings', bookingId));
+    if (!booking) return;
+    const key = `${bookingId}-${sequence}`;
+    const threadBooking = { ...booking, id: getThreadBookingId(booking) };
+    await postBookingUpdate(context, threadBooking, key, text, actorId);
+    await notifySides(context, booking, recipients, {
       key: `booking/${key}`,
       topic: 'bookings',
       title,
       body: text,
-    }),
-    canFreeSeats(booking.lastChange.kind) && announceOpenSeats(context, booking.proId),
-  ]);
+    });
+  },
+);
+
+const syncBillingStep = defineStep('syncBilling', async (context, bookingIds: string[]) =>
+  syncBilling(context, await readByIds('bookings', bookingIds)),
+);
+
+const announceOpenSeatsStep = defineStep('announceOpenSeats', announceOpenSeats);
+
+function listChangeSteps(context: Context | CallContext, booking: Booking): TaskStep[] {
+  const { id: bookingId, sequence, lastChange, proId } = booking;
+  if (!lastChange) return [];
+  const actorId = 'caller' in context ? context.caller.id : null;
+  const change = { ...describeChange(booking, lastChange), bookingId, sequence, actorId };
+  return canFreeSeats(lastChange.kind)
+    ? [publishChangeStep(change), announceOpenSeatsStep(proId)]
+    : [publishChangeStep(change)];
 }
 
-export async function runSideEffects(context: Context, bookings: Booking[]): Promise<void> {
-  await Promise.all([
-    syncBilling(context, bookings),
-    ...bookings.map((booking) => publishLastChange(context, booking)),
-  ]);
+/** Returns the steps that follow a commit which replaces `before` with `after`. */
+export function listFollowUpSteps(
+  context: Context,
+  before: Booking[],
+  after: Booking[],
+): TaskStep[] {
+  // An edit of names or guardians keeps `sequence`, and needs no step.
+  const advanced = after.filter(
+    ({ id, sequence }) =>
+      !before.some((stored) => stored.id === id && stored.sequence === sequence),
+  );
+  const billedIds = advanced
+    .filter(({ status, invoiceId }) => status === 'confirmed' || invoiceId)
+    .map(({ id }) => id);
+  return [
+    ...(billedIds.length > 0 ? [syncBillingStep(billedIds)] : []),
+    ...advanced.flatMap((booking) => listChangeSteps(context, booking)),
+  ];
 }

@@ -22,6 +22,8 @@ export interface ServerServices extends MediaServerServices, MoneyServerServices
 export interface Context {
   now: Date;
   services: ServerServices;
+  /** If true, a task runs in `onTaskCreated`, after the reply. Otherwise, right after its commit. */
+  defersTasks?: boolean;
 }
 
 export interface SignIn {

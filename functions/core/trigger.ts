@@ -15,12 +15,16 @@ export interface Change<Stored> {
 
 export interface Trigger {
   document: string;
+  event: 'created' | 'written';
   run(
     context: Context,
-    snapshots: { before: DocumentSnapshot; after: DocumentSnapshot },
+    snapshots: { before?: DocumentSnapshot; after: DocumentSnapshot },
     params: Record<string, string>,
   ): Promise<void>;
 }
+
+const toRecord = <Stored>(snapshot?: DocumentSnapshot) =>
+  snapshot?.exists ? recordConverter<Stored>().fromFirestore(snapshot) : undefined;
 
 /**
  * Reacts to every write in a collection. Triggers run at least once and in any order, so a
@@ -30,11 +34,19 @@ export function onWrite<Path extends CollectionPath>(
   path: Path,
   react: (context: Context, change: Change<RecordAt<Path>>) => Promise<void>,
 ): Trigger {
-  const recordOf = (snapshot: DocumentSnapshot) =>
-    snapshot.exists ? recordConverter<RecordAt<Path>>().fromFirestore(snapshot) : undefined;
   return {
     document: `${path}/{id}`,
+    event: 'written',
     run: (context, { before, after }, params) =>
-      react(context, { before: recordOf(before), after: recordOf(after), id: after.id, params }),
+      react(context, { before: toRecord(before), after: toRecord(after), id: after.id, params }),
   };
+}
+
+/** Like `onWrite`, but is not invoked for updates and deletions. */
+export function onCreate<Path extends CollectionPath>(
+  path: Path,
+  react: (context: Context, record: RecordAt<Path>) => Promise<void>,
+): Trigger {
+  const trigger = onWrite(path, async (context, { after }) => after && react(context, after));
+  return { ...trigger, event: 'created' };
 }

@@ -2,6 +2,7 @@
 import { proRoles } from '../../data/account/records';
 import type { Listing, ListingCore } from '../../data/discover/records';
 import { Refusal } from '../../data/refusal';
+import type { Task } from '../../data/tasks';
 import { standingExplanations, standingOf } from '../../domain/account/standing';
 import type { Owner } from '../../domain/discover/compose';
 import {
@@ -11,20 +12,21 @@ import {
   isProgramType,
   isTeamListing,
 } from '../../domain/discover/content';
-import { hasFinished } from '../../domain/discover/visibility';
 import { hiddenExplanations } from '../../domain/discover/format';
+import { hasFinished } from '../../domain/discover/visibility';
 import { counted } from '../../domain/words';
 import { placeOfZip } from '../../domain/zips';
 import { requireNotBarred } from '../account/standing';
 import type { CallContext } from '../core/context';
 import { handler } from '../core/handler';
 import { notFound, read, ref } from '../core/store';
+import { stageTask, startTask } from '../core/tasks';
 import { requireMediaUrls } from '../media/mediaUrls';
 import { requireCoach, requireRunning } from '../teams/access';
 import { requireOwnListing, updateListing } from './listingStore';
-import { syncProgramCopies } from './programs/copies';
+import { syncProgramCopiesStep } from './programs/copies';
 import { promoteWaitlist } from './programs/enrollment';
-import { settleProgram } from './programs/settle';
+import { settleProgramStep } from './programs/settle';
 import { removeListing } from './removeListing';
 
 const ownerOptions = { roles: proRoles, limit: { perHour: 200 } };
@@ -37,18 +39,19 @@ async function editOwnListing(
 ): Promise<void> {
   await requireNotBarred(context);
   const key = { id: listingId, ownerId: context.caller.id };
-  const listing = await updateListing(context, key, async (stored, owner, tx) => {
+  let task: Task | null = null;
+  await updateListing(context, key, async (stored, owner, tx) => {
     const changed = change(stored, owner);
     if (changed.capacity !== null && changed.capacity < changed.enrolledCount) {
       const taken = counted(changed.enrolledCount, 'spot');
       const sentence = `${taken} are already taken. Waitlist or decline some sign-ups first.`;
       throw new Refusal('capacity-below-enrolled', sentence, 'capacity');
     }
-    return stored ? promoteWaitlist(context, tx, stored, changed) : changed;
+    if (!stored || !isProgramType(changed.type)) return changed;
+    task = stageTask(context, tx, [syncProgramCopiesStep(listingId), settleProgramStep(listingId)]);
+    return promoteWaitlist(context, tx, stored, changed);
   });
-  if (!listing || !isProgramType(listing.type)) return;
-  await syncProgramCopies(context, listing);
-  await settleProgram(context, listingId);
+  await startTask(context, task);
 }
 
 function publishListing({ now }: CallContext, listing: ListingCore, { pro }: Owner): ListingCore {

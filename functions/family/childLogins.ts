@@ -4,7 +4,7 @@
  */
 import type { Transaction } from 'firebase-admin/firestore';
 import { adultRoles } from '../../data/account/records';
-import type { Child } from '../../data/family/records';
+import type { Child, ChildPermission } from '../../data/family/records';
 import { noticeVersion } from '../../data/family/texts';
 import { available, Refusal } from '../../data/refusal';
 import {
@@ -19,6 +19,7 @@ import { deleteSignIn } from '../account/privacy/cleanup';
 import type { Context } from '../core/context';
 import { handler } from '../core/handler';
 import { db, newId, read, ref } from '../core/store';
+import { defineStep, runTransactionWithTask } from '../core/tasks';
 import { syncChildLogin, syncChildPermission } from '../messages/childChanges';
 import { readChildAsParent, requireLogin } from './guardianship';
 
@@ -51,6 +52,14 @@ export async function finishLoginRemoval(context: Context, childId: string): Pro
   if (removedLoginId) await deleteSignIn(removedLoginId);
 }
 
+const finishLoginRemovalStep = defineStep('finishLoginRemoval', finishLoginRemoval);
+
+const syncPermissionStep = defineStep(
+  'syncChildPermission',
+  (context, { childId, permission }: { childId: string; permission: ChildPermission }) =>
+    syncChildPermission(context, childId, permission),
+);
+
 export const createChildLogin = handler(
   'createChildLogin',
   rateLimitedOptions,
@@ -73,7 +82,7 @@ export const setChildPermission = handler(
   'setChildPermission',
   { roles: adultRoles },
   async (context, { childId, permission, allowed }) => {
-    await db.runTransaction(async (tx) => {
+    await runTransactionWithTask(context, async (tx) => {
       const [child, consentCheck] = await Promise.all([
         readChildAsParent(context, childId, tx),
         read(ref('consentChecks', context.caller.id), tx),
@@ -85,8 +94,8 @@ export const setChildPermission = handler(
       const permissions = { ...child.permissions, [permission]: allowed };
       tx.update(ref('children', childId), { permissions });
       tx.update(ref('users', loginUserId), { child: { childId, permissions } });
+      return [syncPermissionStep({ childId, permission })];
     });
-    await syncChildPermission(context, childId, permission);
   },
 );
 
@@ -95,16 +104,16 @@ export const signOutChild = handler(
   'signOutChild',
   rateLimitedOptions,
   async (context, { childId, loginUserId }) => {
-    await db.runTransaction(async (tx) => {
+    await runTransactionWithTask(context, async (tx) => {
       const child = await readChildAsParent(context, childId, tx);
-      if (child.loginUserId !== loginUserId) return;
+      if (child.loginUserId !== loginUserId) return [];
       deleteLoginUser(tx, child);
       tx.update(ref('children', childId), {
         pastLoginIds: getLoginIds(child),
         loginUserId: createLoginUser(tx, child, context.now),
       });
+      return [finishLoginRemovalStep(childId)];
     });
-    await finishLoginRemoval(context, childId);
   },
 );
 
@@ -113,11 +122,11 @@ export const removeChildLogin = handler(
   'removeChildLogin',
   { roles: adultRoles },
   async (context, { childId }) => {
-    await db.runTransaction(async (tx) => {
+    await runTransactionWithTask(context, async (tx) => {
       const child = await readChildAsParent(context, childId, tx);
       deleteLoginUser(tx, child);
       tx.update(ref('children', childId), buildLoginReset(child));
+      return [finishLoginRemovalStep(childId)];
     });
-    await finishLoginRemoval(context, childId);
   },
 );

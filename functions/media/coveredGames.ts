@@ -1,6 +1,7 @@
 import { pathTo } from '../../data/links';
 import { isOpenAt } from '../../domain/booking/status';
 import { buildGameChangeNotice, getScheduleKey } from '../../domain/media/coverage';
+import { listAdultIds } from '../../domain/teams/roster';
 import { notify } from '../core/notify';
 import { collection, read, readAll, ref } from '../core/store';
 import { onWrite } from '../core/trigger';
@@ -19,7 +20,7 @@ export const onCoveredGameChanged = onWrite('events', async (context, { before, 
   if (getScheduleKey(currentGame) !== getScheduleKey(after)) return;
 
   // A gig outlives its deleted game, whose id another team could reuse.
-  const memberIds = [...team.guardianIds, ...team.staffIds];
+  const memberIds = listAdultIds(team);
   const teamGigs = openGigs.filter((gig) => gig.guardianIds.some((uid) => memberIds.includes(uid)));
   const notice = buildGameChangeNotice(before, after);
   for (const gig of teamGigs) {

@@ -3,7 +3,7 @@ import type { Booking } from '../../data/booking/records';
 import { getBookingThreadId, getMessagesPath, getReadMarksPath } from '../../data/messages/ids';
 import { dayIn, timeIn } from '../../domain/time';
 import { formatDay, formatTimeOfDay } from '../../domain/timeLabels';
-import type { CallContext, Context } from '../core/context';
+import type { Context } from '../core/context';
 import { digest } from '../core/digest';
 import { db, failedWith, read, ref } from '../core/store';
 import { buildParticipants, saveConversation, type ConversationSpec } from './saveConversation';
@@ -25,10 +25,11 @@ export function buildBookingSpec(booking: Booking): ConversationSpec {
 
 /** Adds the system message `text` to the booking's thread, creating the thread. Idempotent per `key`. */
 export async function postBookingUpdate(
-  context: Context | CallContext,
+  context: Context,
   booking: Booking,
   key: string,
   text: string,
+  actorId: string | null = null,
 ): Promise<void> {
   const conversationId = getBookingThreadId(booking.id);
   if (!(await read(ref('conversations', conversationId)))) {
@@ -46,9 +47,9 @@ export async function postBookingUpdate(
     sentAt: context.now,
   };
   const batch = db.batch().create(ref(getMessagesPath(conversationId), id), message);
-  if ('caller' in context) {
-    // The caller's own action must not count as unread for them.
-    const readMark = { id: context.caller.id, readAt: context.now };
+  if (actorId) {
+    // A user's own action must not count as unread for them.
+    const readMark = { id: actorId, readAt: context.now };
     batch.set(ref(getReadMarksPath(conversationId), readMark.id), readMark);
   }
   try {

@@ -3,7 +3,6 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Child } from '../../data/family/records';
 import type { MessagingPermission } from '../../data/messages/records';
 import type { Team } from '../../data/teams/records';
-import { unique } from '../../domain/lists';
 import { collection, readAll, readByIds } from '../core/store';
 import { buildParticipants, type ConversationSpec, type Participant } from './saveConversation';
 
@@ -17,6 +16,14 @@ export async function readActiveTeams(
   return teams.filter((team) => !team.archivedAt);
 }
 
+/** True if one of `teams` has all of `childIds` as players, and `staffId`, if any, on its staff. */
+export const hasSharedTeam = (teams: Team[], childIds: string[], staffId: string | null): boolean =>
+  teams.some(
+    (team) =>
+      childIds.every((id) => team.childIds.includes(id)) &&
+      (!staffId || team.staffIds.includes(staffId)),
+  );
+
 /** Returns a participant for each of `children` who has a login and `permission`. */
 export function buildChildParticipants(
   children: Child[],
@@ -26,14 +33,6 @@ export function buildChildParticipants(
     .filter((child) => child.permissions[permission])
     .flatMap((child) => child.loginUserId ?? []);
   return buildParticipants('child', loginIds);
-}
-
-/** A suspended guardian cannot read a conversation, and so cannot supervise it. */
-async function areSupervised(children: Child[], tx?: Transaction) {
-  const guardianIds = unique(children.flatMap((child) => child.guardianIds));
-  const guardians = await readByIds('users', guardianIds, tx);
-  const activeIds = guardians.filter(({ suspendedAt }) => !suspendedAt).map(({ id }) => id);
-  return children.every((child) => child.guardianIds.some((id) => activeIds.includes(id)));
 }
 
 /**
@@ -46,16 +45,11 @@ export async function loadChildSpec(
   staffId: string | null,
 ): Promise<ConversationSpec> {
   const permission = staffId ? 'msgCoaches' : 'msgTeammates';
-  const children = await readByIds('children', childIds, tx);
-  const [teams, isSupervised] = await Promise.all([
-    children[0] ? readActiveTeams('childIds', children[0].id, tx) : [],
-    areSupervised(children, tx),
+  const [children, teams] = await Promise.all([
+    readByIds('children', childIds, tx),
+    childIds[0] ? readActiveTeams('childIds', childIds[0], tx) : [],
   ]);
-  const sharesTeam = teams.some(
-    (team) =>
-      childIds.every((id) => team.childIds.includes(id)) &&
-      (!staffId || team.staffIds.includes(staffId)),
-  );
+  const sharesTeam = hasSharedTeam(teams, childIds, staffId);
   const childParticipants = buildChildParticipants(children, permission);
   const guardianIds = children.flatMap((child) => child.guardianIds);
   return {
@@ -63,7 +57,8 @@ export async function loadChildSpec(
     refId: staffId,
     permission,
     childIds,
-    isEnded: !sharesTeam || !isSupervised || childParticipants.length < childIds.length,
+    guardianIdsByChild: children.map((child) => child.guardianIds),
+    isEnded: !sharesTeam || childParticipants.length < childIds.length,
     participants: [
       ...childParticipants,
       ...buildParticipants('guardian', guardianIds),

@@ -1,4 +1,5 @@
 import { adultRoles } from '../../data/account/records';
+import { getBlockId } from '../../data/messages/ids';
 import { Refusal } from '../../data/refusal';
 import { standingOf } from '../../domain/account/standing';
 import { requireGoodStanding, requireOpenPro } from '../account/standing';
@@ -22,15 +23,18 @@ export async function requireReachable(
   context: CallContext,
   relationships: Relationship[],
 ): Promise<void> {
-  if (relationships.some(({ ownRole }) => ownRole === 'pro')) await requireGoodStanding(context);
+  const callerId = context.caller.id;
+  const blockIds = relationships.flatMap(({ userId }) => [
+    getBlockId(callerId, userId),
+    getBlockId(userId, callerId),
+  ]);
   const pros = relationships.filter(({ role }) => role === 'pro');
-  const [unreachableIds] = await Promise.all([
-    readUnreachableIds(context.caller.id),
+  const [blocks] = await Promise.all([
+    readByIds('blocks', blockIds),
+    relationships.some(({ ownRole }) => ownRole === 'pro') && requireGoodStanding(context),
     ...pros.map(({ userId }) => requireOpenPro(context, userId)),
   ]);
-  if (relationships.some(({ userId }) => unreachableIds.includes(userId))) {
-    throw new Refusal('blocked', 'You can’t message this person.');
-  }
+  if (blocks.length > 0) throw new Refusal('blocked', 'You can’t message this person.');
 }
 
 export const listContacts = handler(

@@ -1,9 +1,12 @@
 /** The users whom a user already deals with. There is no directory: nobody else is discoverable. */
+import { Filter } from 'firebase-admin/firestore';
 import type { User } from '../../data/account/records';
 import type { MemberRole } from '../../data/messages/records';
+import { getClientId } from '../../data/money/records';
 import type { Team } from '../../data/teams/records';
 import { grouped } from '../../domain/lists';
 import { collection, readAll, readByIds } from '../core/store';
+import { queryGuardedChildren } from '../family/guardianship';
 import { buildChildParticipants, readActiveTeams } from './childConversations';
 import { buildParticipants, type Participant } from './saveConversation';
 
@@ -33,11 +36,15 @@ const listParents = (ownRole: MemberRole, team: Team) =>
 
 async function readPlayers(ownRole: MemberRole, teams: Team[], target?: User) {
   const permission = ownRole === 'child' ? 'msgTeammates' : 'msgCoaches';
-  const playersByTeam = teams.map(async (team) => {
-    const childIds = team.childIds.filter((id) => !target || id === target.child?.childId);
-    const participants = buildChildParticipants(await readByIds('children', childIds), permission);
-    return buildRelationships(ownRole, participants, `Player, ${team.name}`);
-  });
+  async function readParticipants({ childIds }: Team): Promise<Participant[]> {
+    if (!target) return buildChildParticipants(await readByIds('children', childIds), permission);
+    const { id, child } = target;
+    const isPermittedPlayer = child?.permissions[permission] && childIds.includes(child.childId);
+    return buildParticipants('child', isPermittedPlayer ? [id] : []);
+  }
+  const playersByTeam = teams.map(async (team) =>
+    buildRelationships(ownRole, await readParticipants(team), `Player, ${team.name}`),
+  );
   return (await Promise.all(playersByTeam)).flat();
 }
 
@@ -55,33 +62,51 @@ async function readChildRelationships(
 /** Returns the other party's id from each client record whose `ownField` is `userId`. */
 async function readClientPartyIds(ownField: 'proId' | 'parentId', userId: string, target?: User) {
   const otherField = ownField === 'proId' ? 'parentId' : 'proId';
-  const query = collection('clients').where(ownField, '==', userId).limit(maxClientCount);
-  const clients = await readAll(target ? query.where(otherField, '==', target.id) : query);
+  const getId = (otherId: string) =>
+    ownField === 'proId' ? getClientId(userId, otherId) : getClientId(otherId, userId);
+  const clients = target
+    ? await readByIds('clients', [getId(target.id)])
+    : await readAll(collection('clients').where(ownField, '==', userId).limit(maxClientCount));
   return clients.map((client) => client[otherField]);
 }
 
-/** Returns `[target.id]` if they signed up for a program of `organizerId`, even if not accepted. */
-async function readRegistrantIds(organizerId: string, target?: User) {
-  if (!target) return [];
+/** A user who signed up for a program of `organizerId` is related, even if not accepted. */
+async function readRegistrantRelationships(organizerId: string, target: User) {
   const query = collection('registrations')
     .where('organizerId', '==', organizerId)
     .where('parentId', '==', target.id);
-  return (await readAll(query.limit(1))).map(({ parentId }) => parentId);
+  const parentIds = (await readAll(query.limit(1))).map(({ parentId }) => parentId);
+  return buildRelationships('pro', buildParticipants('family', parentIds), 'Signed up');
 }
 
-async function readAdultRelationships(userId: string, target?: User) {
-  const [joinedTeams, coachedTeams, children, proIds, clientIds, registrantIds] = await Promise.all(
-    [
-      readActiveTeams('guardianIds', userId),
-      readActiveTeams('staffIds', userId),
-      readAll(collection('children').where('guardianIds', 'array-contains', userId)),
-      readClientPartyIds('parentId', userId, target),
-      readClientPartyIds('proId', userId, target),
-      readRegistrantIds(userId, target),
-    ],
+async function readAdultTeams(userId: string): Promise<Team[]> {
+  const isMember = Filter.or(
+    Filter.where('guardianIds', 'array-contains', userId),
+    Filter.where('staffIds', 'array-contains', userId),
   );
-  const guardianIds = children.flatMap((child) => child.guardianIds);
-  return [
+  return (await readAll(collection('teams').where(isMember))).filter((team) => !team.archivedAt);
+}
+
+/** The adults whom `userId` knows other than through a team. */
+async function readRelativesAndClients(userId: string, target?: User) {
+  const [children, proIds, clientIds] = await Promise.all([
+    readAll(queryGuardedChildren(userId)),
+    readClientPartyIds('parentId', userId, target),
+    readClientPartyIds('proId', userId, target),
+  ]);
+  return { guardianIds: children.flatMap((child) => child.guardianIds), proIds, clientIds };
+}
+
+async function readAdultRelationships({ id, role }: User, target?: User) {
+  const [teams, { guardianIds, proIds, clientIds }] = await Promise.all([
+    readAdultTeams(id),
+    target?.child
+      ? { guardianIds: [], proIds: [], clientIds: [] }
+      : readRelativesAndClients(id, target),
+  ]);
+  const joinedTeams = teams.filter((team) => team.guardianIds.includes(id));
+  const coachedTeams = teams.filter((team) => team.staffIds.includes(id));
+  const relationships = [
     ...buildRelationships('family', buildParticipants('family', guardianIds), 'Your family'),
     ...joinedTeams.flatMap((team) => [
       ...listStaff('family', team),
@@ -90,9 +115,11 @@ async function readAdultRelationships(userId: string, target?: User) {
     ...buildRelationships('family', buildParticipants('pro', proIds), 'Works with your family'),
     ...coachedTeams.flatMap((team) => [...listStaff('pro', team), ...listParents('pro', team)]),
     ...buildRelationships('pro', buildParticipants('family', clientIds), 'Client'),
-    ...buildRelationships('pro', buildParticipants('family', registrantIds), 'Signed up'),
     ...(await readPlayers('pro', coachedTeams, target)),
   ];
+  const mayBeRegistrant =
+    target && role === 'coach' && !relationships.some(({ userId }) => userId === target.id);
+  return mayBeRegistrant ? readRegistrantRelationships(id, target) : relationships;
 }
 
 /** Merges the relationships with one user. On each side the `family` role takes precedence. */
@@ -107,7 +134,7 @@ function mergeRelationships([first, ...others]: Relationship[]): Relationship[] 
 export async function readRelationships(user: User, target?: User): Promise<Relationship[]> {
   const relationships = user.child
     ? await readChildRelationships(user.child, target)
-    : await readAdultRelationships(user.id, target);
+    : await readAdultRelationships(user, target);
   const matches = relationships.filter(
     ({ userId }) => userId !== user.id && (!target || userId === target.id),
   );

@@ -1,7 +1,7 @@
 /** Computes and writes a conversation's membership from a spec. */
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
-import type { Conversation, Member, MemberRole } from '../../data/messages/records';
+import type { Block, Conversation, Member, MemberRole } from '../../data/messages/records';
 import { standingOf } from '../../domain/account/standing';
 import { chunked, unique } from '../../domain/lists';
 import type { Context } from '../core/context';
@@ -20,6 +20,8 @@ export interface ConversationSpec
     Partial<Pick<Conversation, 'refId' | 'title' | 'permission' | 'childIds'>> {
   /** A user listed more than once gets the first role that their standing allows. */
   participants: Participant[];
+  /** The conversation is closed while every guardian in one of these lists is suspended. */
+  guardianIdsByChild?: string[][];
   isEnded?: boolean;
 }
 
@@ -65,34 +67,39 @@ async function loadActiveMembers({ now }: Context, participants: Participant[], 
     if (!role || deletedAt) continue;
     activeMembers.set(id, { name, photoUrl, role, childId: child?.childId ?? null });
   }
-  return { activeMembers, barredIds };
+  const suspendedIds = users.filter(({ suspendedAt }) => suspendedAt).map(({ id }) => id);
+  return { activeMembers, barredIds, suspendedIds };
+}
+
+/** Blocks close only direct conversations and booking threads. */
+const isBlockable = ({ kind }: ConversationSpec) => kind === 'direct' || kind === 'booking';
+
+async function readParticipantBlocks(spec: ConversationSpec, tx?: Transaction): Promise<Block[]> {
+  const userIds = listUserIds(spec.participants);
+  if (!isBlockable(spec) || spec.isEnded || userIds.length < 2) return [];
+  return readAll(collection('blocks').where('ownerId', 'in', userIds), tx);
 }
 
 /** Ignores a block between two guardians, which must not close their child's conversation. */
-async function hasBlockBetween(members: Map<string, Member>, tx?: Transaction) {
-  const blocks = await readAll(
-    collection('blocks').where('ownerId', 'in', [...members.keys()]),
-    tx,
-  );
+function hasBlockBetween(members: Map<string, Member>, blocks: Block[]): boolean {
   const isGuardian = (userId: string) => members.get(userId)?.role === 'guardian';
-  return blocks.some(
-    ({ ownerId, blockedId }) =>
-      members.has(blockedId) && !(isGuardian(ownerId) && isGuardian(blockedId)),
-  );
+  return blocks
+    .filter(({ ownerId, blockedId }) => members.has(ownerId) && members.has(blockedId))
+    .some(({ ownerId, blockedId }) => !(isGuardian(ownerId) && isGuardian(blockedId)));
 }
 
-async function getClosedReason(
-  spec: ConversationSpec,
-  members: Map<string, Member>,
-  tx?: Transaction,
-) {
+/** A suspended guardian cannot read a conversation, and so cannot supervise it. */
+const isSupervised = ({ guardianIdsByChild = [] }: ConversationSpec, suspendedIds: string[]) =>
+  guardianIdsByChild.every((guardianIds) => guardianIds.some((id) => !suspendedIds.includes(id)));
+
+function getClosedReason(spec: ConversationSpec, members: Map<string, Member>, blocks: Block[]) {
   if (spec.isEnded) return 'ended';
-  if (spec.kind === 'group' || spec.kind === 'announcement') return null;
+  if (!isBlockable(spec)) return null;
   const isProMissing = spec.participants.some(
     ({ userId, role }) => role === 'pro' && !members.has(userId),
   );
   if (isProMissing || members.size < 2) return 'ended';
-  return (await hasBlockBetween(members, tx)) ? 'blocked' : null;
+  return hasBlockBetween(members, blocks) ? 'blocked' : null;
 }
 
 /** Returns the stored conversation and its replacement, or null if no write is needed. */
@@ -105,7 +112,10 @@ async function computeChange(
   const spec = await loadSpec(tx, existing);
   if (!spec) return null;
   const { kind, refId = null, title = '', permission = null, childIds = [] } = spec;
-  const { activeMembers, barredIds } = await loadActiveMembers(context, spec.participants, tx);
+  const [{ activeMembers, barredIds, suspendedIds }, blocks] = await Promise.all([
+    loadActiveMembers(context, spec.participants, tx),
+    readParticipantBlocks(spec, tx),
+  ]);
   const namedMembers = [...activeMembers].filter(
     ([, { role }]) => kind !== 'announcement' || role !== 'child',
   );
@@ -121,7 +131,9 @@ async function computeChange(
     barredIds,
     memberIds: [...activeMembers.keys()],
     referencedIds: unique([...Object.keys(members), ...childIds]).sort(),
-    closedReason: await getClosedReason(spec, activeMembers, tx),
+    closedReason: isSupervised(spec, suspendedIds)
+      ? getClosedReason(spec, activeMembers, blocks)
+      : 'ended',
     lastMessage: existing?.lastMessage ?? null,
     activeAt: existing?.activeAt ?? context.now,
   };

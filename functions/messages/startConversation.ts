@@ -3,7 +3,8 @@ import { Refusal } from '../../data/refusal';
 import { hasPermission } from '../../domain/messages/access';
 import { digest } from '../core/digest';
 import { handler } from '../core/handler';
-import { collection, notFound, read, readAll, ref } from '../core/store';
+import { notFound, read, readAll, ref } from '../core/store';
+import { queryGuardedChildren } from '../family/guardianship';
 import { loadChildSpec } from './childConversations';
 import { requireReachable } from './contacts';
 import { readRelationships, type Relationship } from './relationships';
@@ -21,7 +22,7 @@ async function readListingRelationship(
   recipient: User,
 ): Promise<Relationship | undefined> {
   if (caller.child || caller.id === recipient.id || !isProRole(recipient.role)) return undefined;
-  const children = collection('children').where('guardianIds', 'array-contains', caller.id);
+  const children = queryGuardedChildren(caller.id);
   const isParent = caller.role === 'parent' || (await readAll(children.limit(1))).length > 0;
   return {
     userId: recipient.id,
@@ -73,12 +74,14 @@ export const startConversation = handler(
       knownRelationship ??
       (existing ? undefined : await readListingRelationship(caller, recipient));
     if (!relationship) throw unrelatedError;
-    await requireReachable(context, [relationship]);
-    await saveConversation(
-      context,
-      conversationId,
-      createSpecLoader(caller, recipient, relationship),
-    );
+    const loadSpec = createSpecLoader(caller, recipient, relationship);
+    await saveConversation(context, conversationId, async (tx, stored) => {
+      const [spec] = await Promise.all([
+        loadSpec(tx, stored),
+        requireReachable(context, [relationship]),
+      ]);
+      return spec;
+    });
     return { conversationId };
   },
 );

@@ -59,7 +59,7 @@ export async function syncPlan(context: Context, proId: string): Promise<PaidPla
       aboutIds: [],
     });
   }
-  if (changed) await propagatePro(context, proId);
+  if (changed && pro.subStatus === 'lapsed') await propagatePro(context, proId);
   return plan;
 }
 

@@ -3,25 +3,24 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { adultRoles } from '../../data/account/records';
 import type { ParsedInput } from '../../data/calls';
 import type { Child } from '../../data/family/records';
-import { pathTo } from '../../data/links';
 import { Refusal } from '../../data/refusal';
-import type { Invitation, Team } from '../../data/teams/records';
+import type { TaskStep } from '../../data/tasks';
+import type { Invitation, RosterEntry, Team } from '../../data/teams/records';
 import { unique } from '../../domain/lists';
 import { getInvitationStatus } from '../../domain/teams/invitations';
 import { findUniqueMatch } from '../../domain/teams/roster';
-import { listed } from '../../domain/words';
 import { requireGoodStanding, requireOpenPro } from '../account/standing';
 import type { CallContext } from '../core/context';
 import { digest } from '../core/digest';
 import { handler, openHandler } from '../core/handler';
-import { notify } from '../core/notify';
 import { spendAllowance } from '../core/rateLimit';
 import { collection, db, readAll, readByIds, ref } from '../core/store';
+import { stageTask, startTask } from '../core/tasks';
 import { readOwnChild } from '../family/guardianship';
 import { readTeam, requireRunning } from './access';
-import { syncJoinedChildren, syncMembership } from './membership';
 import { activateChildren } from './activation';
-import { joinStaff } from './staff';
+import { addToStaff } from './staff';
+import { notifyInvitationAcceptedStep } from './teamNotices';
 
 type Choices = ParsedInput<'acceptInvitation'>['children'];
 
@@ -75,15 +74,14 @@ export const previewInvitation = openHandler('previewInvitation', async (context
   };
 });
 
-async function addInvitedChildren(
+function addInvitedChildren(
   tx: Transaction,
   team: Team,
-  invitation: Invitation,
+  named: RosterEntry[],
   chosen: { child: Child; playerId?: string }[],
   requestedAt: Date,
-) {
+): Promise<TaskStep[]> {
   if (chosen.length === 0) throw new Refusal('invalid-input', 'Pick who is joining.', 'children');
-  const named = await readByIds('rosters', invitation.playerIds, tx);
   const unclaimed = named.filter(({ status }) => status === 'invited');
   const joiningChildren = chosen.map(({ child, playerId }) => {
     if (!playerId)
@@ -98,10 +96,10 @@ async function addInvitedChildren(
     }
     return { child, requestedAt, claimed };
   });
-  await activateChildren(tx, team, joiningChildren);
+  return activateChildren(tx, team, joiningChildren);
 }
 
-function readSelectedChildren(context: CallContext, choices: Choices, tx: Transaction) {
+async function readSelectedChildren(context: CallContext, choices: Choices, tx: Transaction) {
   if (unique(choices.map(({ childId }) => childId)).length < choices.length) {
     throw new Refusal('invalid-input', 'Pick a different child for each player.', 'children');
   }
@@ -125,43 +123,35 @@ export const acceptInvitation = handler(
   { roles: adultRoles, limit: { perHour: 60 } },
   async (context, { token, children: choices }) => {
     const { caller, now } = context;
-    const { invitation, team, children } = await db.runTransaction(async (tx) => {
+    const { teamId, task } = await db.runTransaction(async (tx) => {
       const invitation = await readInvitation(token, tx);
-      const team = await readTeam(invitation.teamId, tx);
+      const { teamId } = invitation;
       const forFamily = invitation.role === 'family';
-      const chosen = forFamily ? await readSelectedChildren(context, choices, tx) : [];
-      const accepted = { invitation, team, children: chosen.map(({ child }) => child) };
+      const [team, named, chosen] = await Promise.all([
+        readTeam(teamId, tx),
+        readByIds('rosters', invitation.playerIds, tx),
+        forFamily ? readSelectedChildren(context, choices, tx) : [],
+      ]);
+      const childIds = chosen.map(({ child }) => child.id);
 
       // A retry adds nobody, so a used link never brings back a family that was removed.
       const isRetry =
         invitation.acceptedBy === caller.id &&
         (forFamily ? team.guardianIds : team.staffIds).includes(caller.id) &&
-        chosen.every(({ child }) => team.childIds.includes(child.id));
-      if (isRetry) return accepted;
+        childIds.every((id) => team.childIds.includes(id));
+      if (isRetry) return { teamId, task: null };
 
       requireOpen(invitation, now);
       await requireOpenPro(context, requireRunning(team).coachId);
-      if (forFamily) {
-        await addInvitedChildren(tx, team, invitation, chosen, now);
-      } else {
-        await requireClearCoach(context);
-        joinStaff(tx, team, caller);
-      }
+      if (!forFamily) await requireClearCoach(context);
+      const steps = forFamily
+        ? await addInvitedChildren(tx, team, named, chosen, now)
+        : addToStaff(tx, team, caller);
+      steps.push(notifyInvitationAcceptedStep({ teamId, actorId: caller.id, childIds }));
       tx.update(ref('invitations', invitation.id), { status: 'accepted', acceptedBy: caller.id });
-      return accepted;
+      return { teamId, task: stageTask(context, tx, steps) };
     });
-
-    if (invitation.role === 'family') await syncJoinedChildren(context, team, children);
-    else await syncMembership(context, team.id);
-    const players = listed(children.map((child) => child.firstName));
-    await notify(context, [team.coachId], {
-      key: `invitation-accepted/${invitation.tokenHash}`,
-      topic: 'teams',
-      title: `${players || caller.name} joined ${team.name}`,
-      body: `${caller.name} accepted your invitation${players ? '' : ' to assist'}.`,
-      path: pathTo('Team', team.id),
-      aboutIds: [caller.id, ...children.map((child) => child.id)],
-    });
-    return { teamId: team.id };
+    await startTask(context, task);
+    return { teamId };
   },
 );

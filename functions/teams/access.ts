@@ -11,17 +11,33 @@ export async function readTeam(teamId: string, tx?: Transaction): Promise<Team> 
   return team;
 }
 
+export async function readTeamAndChild(teamId: string, childId: string, tx?: Transaction) {
+  const [team, child] = await Promise.all([
+    readTeam(teamId, tx),
+    read(ref('children', childId), tx),
+  ]);
+  return { team, child };
+}
+
 /** The coach or an assistant, unless barred. Reaching out to families also needs good standing. */
-export async function requireStaff(context: CallContext, teamId: string): Promise<Team> {
-  const team = await readTeam(teamId);
+export async function requireStaff(
+  context: CallContext,
+  teamId: string,
+  tx?: Transaction,
+): Promise<Team> {
+  const team = await readTeam(teamId, tx);
   if (!team.staffIds.includes(context.caller.id)) throw notFound('team');
   await requireNotBarred(context);
   return team;
 }
 
 /** For the roster, sign-ups and money, which assistants do not manage. */
-export async function requireCoach(context: CallContext, teamId: string): Promise<Team> {
-  const team = await requireStaff(context, teamId);
+export async function requireCoach(
+  context: CallContext,
+  teamId: string,
+  tx?: Transaction,
+): Promise<Team> {
+  const team = await requireStaff(context, teamId, tx);
   if (team.coachId !== context.caller.id) {
     throw new Refusal('not-allowed', 'Only the head coach can do that.');
   }

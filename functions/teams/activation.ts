@@ -2,13 +2,15 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Child } from '../../data/family/records';
 import { Refusal } from '../../data/refusal';
+import type { TaskStep } from '../../data/tasks';
 import { medicalNotesPath, type RosterEntry, type Team } from '../../data/teams/records';
 import { unique } from '../../domain/lists';
-import { getInitial, findUniqueMatch } from '../../domain/teams/roster';
-import { collection, read, readAll, readByIds, ref } from '../core/store';
-import { requireRunning } from './access';
+import { findUniqueMatch, getInitial } from '../../domain/teams/roster';
+import { read, readAll, readByIds, ref } from '../core/store';
+import { readTeam, requireRunning } from './access';
 import { requireRosterCapacity } from './players';
-import { queryInvitations, queryChildEntries, queryPlayers } from './queries';
+import { queryChildEntries, queryInvitations, queryPlayers } from './queries';
+import { syncMembershipStep } from './syncMembership';
 
 export interface JoiningChild {
   child: Child;
@@ -23,7 +25,7 @@ export interface JoiningChild {
 }
 
 /** What a roster keeps of a child's profile. */
-export async function buildRosterCopy(tx: Transaction, child: Child) {
+export async function buildRosterCopy(child: Child, tx?: Transaction) {
   const { firstName, birthYear, parentId, guardianIds } = child;
   const guardians = await readByIds('users', guardianIds, tx);
   const guardianNames = Object.fromEntries(guardians.map(({ id, name }) => [id, name]));
@@ -31,8 +33,12 @@ export async function buildRosterCopy(tx: Transaction, child: Child) {
 }
 
 /** A player added by name who is plainly this child, and whom no other family was invited for. */
-async function findMatchingEntry(tx: Transaction, entry: RosterEntry) {
-  const match = findUniqueMatch(await readAll(queryPlayers(entry.teamId, 'invited'), tx), entry);
+async function findMatchingEntry(
+  namedPlayers: RosterEntry[],
+  entry: RosterEntry,
+  tx?: Transaction,
+) {
+  const match = findUniqueMatch(namedPlayers, entry);
   if (!match) return undefined;
   const openInvitations = queryInvitations(entry.teamId)
     .where('playerIds', 'array-contains', match.id)
@@ -44,17 +50,21 @@ async function findMatchingEntry(tx: Transaction, entry: RosterEntry) {
  * Returns the child's note from another team, so that the parent writes it only once. A coach who
  * adds the child gets only a note that they can already read.
  */
-async function findMedicalNote(tx: Transaction, team: Team, joining: JoiningChild) {
-  const { child, isAddedByCoach } = joining;
-  const running = collection('teams')
-    .where('childIds', 'array-contains', child.id)
-    .where('archivedAt', '==', null);
-  for (const otherTeam of await readAll(running)) {
-    if (isAddedByCoach && !otherTeam.staffIds.includes(team.coachId)) continue;
-    const note = await read(ref(medicalNotesPath(otherTeam.id), child.id), tx);
-    if (note) return note;
-  }
-  return undefined;
+async function findMedicalNote(
+  team: Team,
+  { child, isAddedByCoach }: JoiningChild,
+  entries: RosterEntry[],
+  tx?: Transaction,
+) {
+  const readNote = async ({ teamId }: RosterEntry) => {
+    const note = await read(ref(medicalNotesPath(teamId), child.id), tx);
+    if (!note || !isAddedByCoach) return note;
+    return (await readTeam(teamId)).staffIds.includes(team.coachId) ? note : undefined;
+  };
+  const notes = await Promise.all(
+    entries.filter(({ status }) => status === 'active').map(readNote),
+  );
+  return notes.find((note) => note !== undefined);
 }
 
 /**
@@ -74,13 +84,18 @@ function checkDepartures(team: Team, entries: RosterEntry[], { child, requestedA
   return supersededIds;
 }
 
-async function planActivation(tx: Transaction, team: Team, joining: JoiningChild) {
+/** `entries` are the child's on every team, and `namedPlayers` are the team's unclaimed players. */
+async function planActivation(
+  team: Team,
+  joining: JoiningChild,
+  { entries, namedPlayers }: Record<'entries' | 'namedPlayers', RosterEntry[]>,
+  tx?: Transaction,
+) {
   const { child, claimed, previousSeasonEntry } = joining;
   const teamId = team.id;
-  const [entries, copy, note] = await Promise.all([
-    readAll(queryChildEntries(child.id), tx),
-    buildRosterCopy(tx, child),
-    findMedicalNote(tx, team, joining),
+  const [copy, note] = await Promise.all([
+    buildRosterCopy(child, tx),
+    findMedicalNote(team, joining, entries, tx),
   ]);
   const earlier = entries.find((entry) => entry.teamId === teamId);
   const isOnTeam = earlier?.status === 'active';
@@ -98,23 +113,41 @@ async function planActivation(tx: Transaction, team: Team, joining: JoiningChild
     status: 'active',
     departure: null,
   };
-  const named = claimed ?? (isOnTeam ? undefined : await findMatchingEntry(tx, own));
+  const named = claimed ?? (isOnTeam ? undefined : await findMatchingEntry(namedPlayers, own, tx));
   return { own, named, note, isOnTeam, supersededIds };
 }
 
-/** Reads, then writes: the transaction's own reads must come before this. */
+/** Refuses unless the roster can take all of `joiningChildren`. Writes nothing. */
+export async function planActivations(
+  team: Team,
+  joiningChildren: readonly JoiningChild[],
+  tx?: Transaction,
+) {
+  requireRunning(team);
+  const [namedPlayers, ...entriesByChild] = await Promise.all([
+    readAll(queryPlayers(team.id, 'invited'), tx),
+    ...joiningChildren.map(({ child }) => readAll(queryChildEntries(child.id), tx)),
+  ]);
+  const plans = await Promise.all(
+    joiningChildren.map((joining, index) =>
+      planActivation(team, joining, { entries: entriesByChild[index] ?? [], namedPlayers }, tx),
+    ),
+  );
+  const addedCount = plans.filter((plan) => !plan.isOnTeam && !plan.named).length;
+  requireRosterCapacity(team.childIds.length + namedPlayers.length, addedCount);
+  return plans;
+}
+
+/**
+ * Returns the steps that must follow the commit.
+ * Reads, then writes: the transaction's own reads must come before this.
+ */
 export async function activateChildren(
   tx: Transaction,
   team: Team,
   joiningChildren: readonly JoiningChild[],
-): Promise<void> {
-  requireRunning(team);
-  const plans = await Promise.all(
-    joiningChildren.map((joining) => planActivation(tx, team, joining)),
-  );
-  const addedCount = plans.filter((plan) => !plan.isOnTeam && !plan.named).length;
-  await requireRosterCapacity(tx, team.id, addedCount);
-
+): Promise<TaskStep[]> {
+  const plans = await planActivations(team, joiningChildren, tx);
   const claimedIds = new Set<string>();
   for (const { own, named, note, isOnTeam, supersededIds } of plans) {
     for (const id of supersededIds) tx.update(ref('rosters', id), { departure: null });
@@ -130,9 +163,10 @@ export async function activateChildren(
     if (note && !isOnTeam) tx.set(ref(medicalNotesPath(team.id), note.id), note);
   }
   const children = joiningChildren.map((joining) => joining.child);
+  const childIds = children.map((child) => child.id);
   tx.update(ref('teams', team.id), {
-    childIds: unique([...team.childIds, ...children.map((child) => child.id)]),
+    childIds: unique([...team.childIds, ...childIds]),
     guardianIds: unique([...team.guardianIds, ...children.flatMap((child) => child.guardianIds)]),
-    needsSync: true,
   });
+  return [syncMembershipStep({ teamId: team.id, childIds })];
 }

@@ -14,7 +14,6 @@ import {
   removePlayer,
   savePlayer,
 } from './rosterHandlers';
-import { syncChangedTeams } from './syncChangedTeams';
 import { archiveTeam, createTeam, reopenTeam, startSeason, updateTeam } from './teamHandlers';
 
 export const teamsArea = {
@@ -36,5 +35,5 @@ export const teamsArea = {
     acceptInvitation,
   },
   triggers: {},
-  jobs: { expireInvitations, syncChangedTeams },
+  jobs: { expireInvitations },
 } satisfies Area<typeof teamsCalls>;

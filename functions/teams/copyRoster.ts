@@ -4,19 +4,19 @@ import { chunked } from '../../domain/lists';
 import { getJoinedPlayers, type JoinedPlayer } from '../../domain/teams/schedule/eventView';
 import type { CallContext } from '../core/context';
 import { digest } from '../core/digest';
-import { db, readAll, readByIds } from '../core/store';
+import { readAll, readByIds } from '../core/store';
+import { runTransactionWithTask } from '../core/tasks';
 import { readTeam } from './access';
 import { activateChildren } from './activation';
-import { syncJoinedChildren } from './membership';
 import { savePlayers } from './players';
 import { queryPlayers } from './queries';
-import { notifyPlayerAdded } from './teamNotices';
+import { notifyPlayerChangeStep } from './teamNotices';
 
 const playersPerTransaction = 25;
 
 async function copyJoinedPlayers(context: CallContext, team: Team, players: JoinedPlayer[]) {
   const playersByChildId = new Map(players.map((player) => [player.childId, player]));
-  const children = await db.runTransaction(async (tx) => {
+  await runTransactionWithTask(context, async (tx) => {
     const currentTeam = await readTeam(team.id, tx);
     const currentChildren = await readByIds('children', [...playersByChildId.keys()], tx);
     const joiningChildren = currentChildren.map((child) => ({
@@ -24,11 +24,13 @@ async function copyJoinedPlayers(context: CallContext, team: Team, players: Join
       previousSeasonEntry: playersByChildId.get(child.id),
       isAddedByCoach: true,
     }));
-    await activateChildren(tx, currentTeam, joiningChildren);
-    return currentChildren;
+    const action = { teamId: team.id, actorId: context.caller.id, change: 'added' } as const;
+    const addedChildren = currentChildren.filter(({ id }) => !currentTeam.childIds.includes(id));
+    return [
+      ...(await activateChildren(tx, currentTeam, joiningChildren)),
+      ...addedChildren.map(({ id }) => notifyPlayerChangeStep({ ...action, childId: id })),
+    ];
   });
-  await syncJoinedChildren(context, team, children);
-  await Promise.all(children.map((child) => notifyPlayerAdded(context, team, child)));
 }
 
 function copyNamedPlayers(team: Team, players: RosterEntry[]): Promise<void> {

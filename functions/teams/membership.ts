@@ -1,73 +1,24 @@
-/** Every way that a child comes onto a team, changes on it or leaves it. */
+/**
+ * Every way that a child changes on a team or leaves it. A function that takes `tx`
+ * reads and then writes, and returns the steps that must follow the commit.
+ */
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Child } from '../../data/family/records';
+import type { TaskStep } from '../../data/tasks';
 import { medicalNotesPath, type RosterEntry, type Team } from '../../data/teams/records';
 import { unique } from '../../domain/lists';
+import { listDepartingAdultIds } from '../../domain/teams/roster';
 import { folded } from '../../domain/words';
 import type { Context } from '../core/context';
-import { db, notFound, read, readAll, ref } from '../core/store';
-import { syncTeamConversations } from '../messages/teamConversations';
-import { recordClient } from '../money/clients';
-import { readTeam } from './access';
-import { activateChildren, buildRosterCopy, type JoiningChild } from './activation';
+import { read, readAll, ref } from '../core/store';
+import { runTransactionWithTask } from '../core/tasks';
+import { revokeTeamMessaging } from '../messages/teamAccess';
+import { readTeam, readTeamAndChild } from './access';
+import { buildRosterCopy } from './activation';
 import { emptyFamilyFields } from './players';
 import { queryChildEntries, queryPlayers } from './queries';
-import { pruneSchedule } from './schedule/prune';
-import { deleteTeamNotices } from './teamNotices';
-
-/**
- * Updates the conversations and future events of `teamId` to its current members. Idempotent.
- * Omit `changedChildIds` after a staff change, which affects every player's conversations.
- */
-export async function syncMembership(
-  context: Context,
-  teamId: string,
-  changedChildIds?: string[],
-): Promise<void> {
-  await Promise.all([
-    syncTeamConversations(context, teamId, changedChildIds),
-    pruneSchedule(context, teamId),
-  ]);
-}
-
-/** Records the families of `children` as the head coach's clients, who can be invoiced. */
-export async function recordFamilies(
-  context: Context,
-  team: Team,
-  children: readonly Child[],
-): Promise<void> {
-  const recordFamily = ({ id, parentId }: Child) =>
-    recordClient(context, { proId: team.coachId, parentId, childIds: [id] });
-  if (!team.archivedAt) await Promise.all(children.map(recordFamily));
-}
-
-export async function syncJoinedChildren(
-  context: Context,
-  team: Team,
-  children: readonly Child[],
-): Promise<void> {
-  await recordFamilies(context, team, children);
-  const childIds = children.map(({ id }) => id);
-  await syncMembership(context, team.id, childIds);
-}
-
-export async function joinRoster(
-  context: Context,
-  teamId: string,
-  { id: childId }: Pick<Child, 'id'>,
-  request: Pick<JoiningChild, 'isAddedByCoach' | 'requestedAt'>,
-): Promise<void> {
-  const joined = await db.runTransaction(async (tx) => {
-    const team = await readTeam(teamId, tx);
-    // Read again, so that a guardian who was just removed is not let in.
-    const child = await read(ref('children', childId), tx);
-    if (!child) throw notFound('child');
-    await activateChildren(tx, team, [{ ...request, child }]);
-    return { team, child };
-  });
-  await syncJoinedChildren(context, joined.team, [joined.child]);
-}
+import { syncMembershipStep } from './syncMembership';
 
 /** The team's guardians without this player's, except those who have a sibling on it. */
 async function getRemainingGuardianIds(tx: Transaction, team: Team, entry: RosterEntry) {
@@ -83,37 +34,49 @@ async function getRemainingGuardianIds(tx: Transaction, team: Team, entry: Roste
   );
 }
 
-/** Returns the users who lose access to `team` when its guardians become `guardianIds`. */
-const getDepartingIds = (team: Team, guardianIds: string[]): string[] =>
-  team.guardianIds.filter((id) => !guardianIds.includes(id) && !team.staffIds.includes(id));
-
-async function readActiveEntry(tx: Transaction, teamId: string, childId: string) {
+/** Returns the entry of `childId` on `teamId`, whether active or removed. */
+export async function readChildEntry(tx: Transaction, teamId: string, childId: string) {
   const [entry] = await readAll(queryChildEntries(childId).where('teamId', '==', teamId), tx);
-  return entry?.status === 'active' ? entry : undefined;
+  return entry;
 }
 
-export async function leaveRoster(
+/** Ends the family's access to `team` and its conversations. Does nothing unless `entry` is active. */
+export async function deactivateEntry(
+  tx: Transaction,
+  team: Team,
+  entry: RosterEntry,
+  familyLeftAt: Date | null,
+): Promise<TaskStep[]> {
+  const { childId } = entry;
+  if (entry.status !== 'active' || !childId) return [];
+  const members = {
+    guardianIds: await getRemainingGuardianIds(tx, team, entry),
+    childIds: team.childIds.filter((id) => id !== childId),
+  };
+  const updatedTeam = { ...team, ...members };
+  const messagingSteps = await revokeTeamMessaging(tx, team, updatedTeam);
+  const departure = familyLeftAt && { coachId: team.coachId, leftAt: familyLeftAt };
+  tx.update(ref('teams', team.id), members);
+  tx.update(ref('rosters', entry.id), { ...emptyFamilyFields, status: 'removed', departure });
+  tx.delete(ref(medicalNotesPath(team.id), childId));
+  const departedIds = listDepartingAdultIds(team, updatedTeam);
+  return [
+    syncMembershipStep({ teamId: team.id, childIds: [childId], departedIds }),
+    ...messagingSteps,
+  ];
+}
+
+export function leaveRoster(
   context: Context,
   teamId: string,
   childId: string,
   { isRequestedByFamily = false } = {},
 ): Promise<void> {
-  const departedIds = await db.runTransaction(async (tx) => {
+  return runTransactionWithTask(context, async (tx) => {
     const team = await readTeam(teamId, tx);
-    const entry = await readActiveEntry(tx, teamId, childId);
-    if (!entry) return [];
-    const guardianIds = await getRemainingGuardianIds(tx, team, entry);
-    const childIds = team.childIds.filter((id) => id !== childId);
-    tx.update(ref('teams', teamId), { guardianIds, childIds, needsSync: true });
-    const departure = isRequestedByFamily ? { coachId: team.coachId, leftAt: context.now } : null;
-    tx.update(ref('rosters', entry.id), { ...emptyFamilyFields, status: 'removed', departure });
-    tx.delete(ref(medicalNotesPath(teamId), childId));
-    return getDepartingIds(team, guardianIds);
+    const entry = await readChildEntry(tx, teamId, childId);
+    return entry ? deactivateEntry(tx, team, entry, isRequestedByFamily ? context.now : null) : [];
   });
-  await Promise.all([
-    syncMembership(context, teamId, [childId]),
-    deleteTeamNotices(teamId, departedIds),
-  ]);
 }
 
 /** True if the owning parent changed, or `contactName` contains a removed guardian's name. */
@@ -124,32 +87,29 @@ const isContactRemoved = (contactName: string, before: RosterEntry, after: Child
   );
 
 /** Copies a child's current name and guardians to one team. */
-export async function refreshRosterEntry(
+export function refreshRosterEntry(
   context: Context,
   teamId: string,
   childId: string,
 ): Promise<void> {
   const noteRef = ref(medicalNotesPath(teamId), childId);
-  const current = await db.runTransaction(async (tx) => {
-    const team = await readTeam(teamId, tx);
-    const [entry, child, note] = await Promise.all([
-      readActiveEntry(tx, teamId, childId),
-      read(ref('children', childId), tx),
+  return runTransactionWithTask(context, async (tx) => {
+    const [{ team, child }, note] = await Promise.all([
+      readTeamAndChild(teamId, childId, tx),
       read(noteRef, tx),
     ]);
-    if (!entry || !child) return undefined;
-    const copy = await buildRosterCopy(tx, child);
-    if (isDeepStrictEqual(entry, { ...entry, ...copy })) return { team, child, departedIds: [] };
+    const entry = await readChildEntry(tx, teamId, childId);
+    if (entry?.status !== 'active' || !child) return [];
+    const copy = await buildRosterCopy(child, tx);
+    if (isDeepStrictEqual(entry, { ...entry, ...copy })) return [];
     const others = await getRemainingGuardianIds(tx, team, entry);
     const guardianIds = unique([...others, ...child.guardianIds]);
-    tx.update(ref('teams', teamId), { guardianIds, needsSync: true });
+    tx.update(ref('teams', teamId), { guardianIds });
     tx.update(ref('rosters', entry.id), copy);
     if (note && isContactRemoved(note.contactName, entry, child)) {
       tx.update(noteRef, { contactName: '', contactPhone: '' });
     }
-    return { team, child, departedIds: getDepartingIds(team, guardianIds) };
+    const departedIds = listDepartingAdultIds(team, { ...team, guardianIds });
+    return [syncMembershipStep({ teamId, childIds: [childId], departedIds })];
   });
-  if (!current) return;
-  await deleteTeamNotices(teamId, current.departedIds);
-  await syncJoinedChildren(context, current.team, [current.child]);
 }

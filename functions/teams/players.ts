@@ -1,4 +1,3 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { Refusal } from '../../data/refusal';
 import type { PlayerFields } from '../../data/teams/calls';
 import type { RosterEntry, Team } from '../../data/teams/records';
@@ -14,14 +13,8 @@ export interface NamedPlayer extends PlayerFields {
 
 export const emptyFamilyFields = { parentId: null, guardianIds: [], guardianNames: {} };
 
-export async function requireRosterCapacity(
-  tx: Transaction,
-  teamId: string,
-  added: number,
-): Promise<void> {
-  if (added === 0) return;
-  const { count } = (await tx.get(queryPlayers(teamId, 'invited', 'active').count())).data();
-  if (count + added > maxPlayers) {
+export function requireRosterCapacity(playerCount: number, addedCount: number): void {
+  if (addedCount > 0 && playerCount + addedCount > maxPlayers) {
     throw new Refusal('roster-full', `A roster holds up to ${maxPlayers} players.`);
   }
 }
@@ -52,7 +45,8 @@ export async function savePlayers(team: Team, players: readonly NamedPlayer[]): 
     if (stored.some((entry) => entry.teamId !== team.id || entry.status === 'removed')) {
       throw notFound('player');
     }
-    await requireRosterCapacity(tx, team.id, ids.length - stored.length);
+    const { count } = (await tx.get(queryPlayers(team.id, 'invited', 'active').count())).data();
+    requireRosterCapacity(count, ids.length - stored.length);
     const storedById = new Map(stored.map((entry) => [entry.id, entry]));
     for (const player of players) {
       const entry = buildEntry(team.id, player, storedById.get(player.playerId));

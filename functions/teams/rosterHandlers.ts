@@ -1,21 +1,25 @@
 import { max } from 'date-fns/max';
+import type { Transaction } from 'firebase-admin/firestore';
 import { adultRoles } from '../../data/account/records';
-import { pathTo } from '../../data/links';
 import { Refusal } from '../../data/refusal';
+import type { TaskStep } from '../../data/tasks';
+import type { Invitation, RosterEntry, Team } from '../../data/teams/records';
 import { unansweredStatuses } from '../../domain/teams/invitations';
 import { registrantStatuses } from '../../domain/teams/roster';
 import { requireGoodStanding } from '../account/standing';
 import type { CallContext } from '../core/context';
 import { handler } from '../core/handler';
-import { collection, db, notFound, read, readAll, ref } from '../core/store';
-import { endTeamRegistrations } from '../discover/programs/rosterRemoval';
+import { collection, notFound, read, readAll, readByIds, ref } from '../core/store';
+import { runTransactionWithTask } from '../core/tasks';
+import { endTeamRegistrationsStep } from '../discover/programs/rosterRemoval';
 import { readChildAsParent } from '../family/guardianship';
-import { readTeam, requireCoach, requireRunning } from './access';
-import { joinRoster, leaveRoster } from './membership';
+import { readTeam, requireCoach } from './access';
+import { activateChildren } from './activation';
+import { deactivateEntry, readChildEntry } from './membership';
 import { savePlayers } from './players';
-import { queryInvitations, queryChildEntries } from './queries';
-import { leaveStaff } from './staff';
-import { notifyOthers, notifyPlayerAdded } from './teamNotices';
+import { queryInvitations } from './queries';
+import { removeFromStaff } from './staff';
+import { notifyAssistantLeftStep, notifyPlayerChangeStep } from './teamNotices';
 
 const limit = { perHour: 600 };
 const coaches = { roles: ['coach'], limit } as const;
@@ -28,13 +32,13 @@ export const savePlayer = handler(
 );
 
 /** A child whose family signed up with this coach, or who is the coach's own. */
-async function readRegistrant({ caller, now }: CallContext, childId: string) {
+async function readRegistrant({ caller, now }: CallContext, childId: string, tx: Transaction) {
   const signUps = collection('registrations')
     .where('organizerId', '==', caller.id)
     .where('childId', '==', childId)
     .where('status', 'in', registrantStatuses);
   const [child, registrations] = await Promise.all([
-    read(ref('children', childId)),
+    read(ref('children', childId), tx),
     readAll(signUps),
   ]);
   if (child?.guardianIds.includes(caller.id)) return { child, requestedAt: now };
@@ -42,90 +46,88 @@ async function readRegistrant({ caller, now }: CallContext, childId: string) {
   return { child, requestedAt: max(registrations.map(({ submittedAt }) => submittedAt)) };
 }
 
-export const addChildToTeam = handler('addChildToTeam', coaches, async (context, input) => {
-  const team = requireRunning(await requireCoach(context, input.teamId));
-  await requireGoodStanding(context);
-  const { child, requestedAt } = await readRegistrant(context, input.childId);
-  await joinRoster(context, team.id, child, { isAddedByCoach: true, requestedAt });
-  await notifyPlayerAdded(context, team, child);
-});
+export const addChildToTeam = handler('addChildToTeam', coaches, (context, { teamId, childId }) =>
+  runTransactionWithTask(context, async (tx) => {
+    const [team, registrant] = await Promise.all([
+      requireCoach(context, teamId, tx),
+      readRegistrant(context, childId, tx),
+    ]);
+    await requireGoodStanding(context);
+    if (team.childIds.includes(childId)) return [];
+    return [
+      ...(await activateChildren(tx, team, [{ ...registrant, isAddedByCoach: true }])),
+      notifyPlayerChangeStep({ teamId, childId, actorId: context.caller.id, change: 'added' }),
+    ];
+  }),
+);
 
-/**
- * Takes `playerId` off its invitations, revoking those left without a player, and deletes the entry
- * if no child is linked to it. Returns the linked child's id, or null.
- */
-const detachPlayer = (teamId: string, playerId: string) =>
-  db.runTransaction(async (tx) => {
-    const entry = await read(ref('rosters', playerId), tx);
-    if (entry?.teamId !== teamId) return null;
-    const forPlayer = queryInvitations(teamId).where('playerIds', 'array-contains', playerId);
-    for (const invitation of await readAll(forPlayer, tx)) {
-      const playerIds = invitation.playerIds.filter((id) => id !== playerId);
-      const isObsolete = playerIds.length === 0 && unansweredStatuses.includes(invitation.status);
-      const status = isObsolete ? 'revoked' : invitation.status;
-      tx.update(ref('invitations', invitation.id), { playerIds, status });
-    }
+/** Takes `playerId` off `invitation`, and revokes an open one that is left without a player. */
+function detachPlayer(tx: Transaction, invitation: Invitation, playerId: string): void {
+  const playerIds = invitation.playerIds.filter((id) => id !== playerId);
+  const isObsolete = playerIds.length === 0 && unansweredStatuses.includes(invitation.status);
+  const status = isObsolete ? 'revoked' : invitation.status;
+  tx.update(ref('invitations', invitation.id), { playerIds, status });
+}
+
+/** Takes a joined player off `team`, and returns the steps that must follow the commit. */
+async function removeJoinedPlayer(
+  { caller, now }: CallContext,
+  tx: Transaction,
+  { team, entry, change }: { team: Team; entry: RosterEntry; change: 'removed' | 'left' },
+): Promise<TaskStep[]> {
+  const { teamId, childId, status } = entry;
+  if (status !== 'active' || !childId) return [];
+  return [
+    ...(await deactivateEntry(tx, team, entry, change === 'left' ? now : null)),
+    endTeamRegistrationsStep({ teamId, childId }),
+    notifyPlayerChangeStep({ teamId, childId, actorId: caller.id, change }),
+  ];
+}
+
+export const removePlayer = handler('removePlayer', coaches, (context, { teamId, playerId }) =>
+  runTransactionWithTask(context, async (tx) => {
+    const [team, entry, invitations] = await Promise.all([
+      requireCoach(context, teamId, tx),
+      read(ref('rosters', playerId), tx),
+      readAll(queryInvitations(teamId).where('playerIds', 'array-contains', playerId)),
+    ]);
+    if (entry?.teamId !== teamId) return [];
+    const invitationIds = invitations.map(({ id }) => id);
+    const lockedInvitations = await readByIds('invitations', invitationIds, tx);
+    const steps = await removeJoinedPlayer(context, tx, { team, entry, change: 'removed' });
+    for (const invitation of lockedInvitations) detachPlayer(tx, invitation, playerId);
     if (!entry.childId) tx.delete(ref('rosters', playerId));
-    return entry.childId;
-  });
-
-export const removePlayer = handler('removePlayer', coaches, async (context, input) => {
-  const team = await requireCoach(context, input.teamId);
-  const childId = await detachPlayer(team.id, input.playerId);
-  if (!childId) return;
-  await leaveRoster(context, team.id, childId);
-  await endTeamRegistrations(context, team.id, childId);
-  const child = await read(ref('children', childId));
-  if (!child) return;
-  await notifyOthers(context, team, child.guardianIds, {
-    key: `player-removed/${childId}`,
-    title: `${child.firstName} is no longer on ${team.name}`,
-    body: 'The coach has changed the roster.',
-    path: pathTo('Child', childId),
-    aboutIds: [childId],
-  });
-});
+    return steps;
+  }),
+);
 
 export const leaveTeam = handler(
   'leaveTeam',
   { roles: adultRoles, limit },
-  async (context, { teamId, childId }) => {
-    const child = await readChildAsParent(context, childId);
-    const [entry] = await readAll(queryChildEntries(childId).where('teamId', '==', teamId));
-    if (!entry) throw notFound('team');
-    await leaveRoster(context, teamId, childId, { isRequestedByFamily: true });
-    await endTeamRegistrations(context, teamId, childId);
-    const team = await readTeam(teamId);
-    await notifyOthers(context, team, [team.coachId], {
-      key: `player-left/${childId}`,
-      title: `${child.firstName} has left ${team.name}`,
-      body: `${context.caller.name} took ${child.firstName} off the roster.`,
-      path: pathTo('Team', teamId),
-      aboutIds: [childId, context.caller.id],
-    });
-  },
+  (context, { teamId, childId }) =>
+    runTransactionWithTask(context, async (tx) => {
+      const [team] = await Promise.all([
+        readTeam(teamId, tx),
+        readChildAsParent(context, childId, tx),
+      ]);
+      const entry = await readChildEntry(tx, teamId, childId);
+      if (!entry) throw notFound('team');
+      return removeJoinedPlayer(context, tx, { team, entry, change: 'left' });
+    }),
 );
 
-export const removeAssistant = handler(
-  'removeAssistant',
-  coaches,
-  async (context, { teamId, userId }) => {
-    const stepsDown = userId === context.caller.id;
-    const team = await (stepsDown ? readTeam(teamId) : requireCoach(context, teamId));
+export const removeAssistant = handler('removeAssistant', coaches, (context, { teamId, userId }) =>
+  runTransactionWithTask(context, async (tx) => {
+    const actorId = context.caller.id;
+    const stepsDown = userId === actorId;
+    const team = await (stepsDown ? readTeam(teamId, tx) : requireCoach(context, teamId, tx));
     if (userId === team.coachId) {
       throw new Refusal('not-allowed', 'The head coach can’t leave. Archive the season instead.');
     }
-    const isOnStaff = team.staffIds.includes(userId);
-    // A retry of stepping down succeeds, but only staff may write to the team.
-    if (stepsDown && !isOnStaff) return;
-    await leaveStaff(context, teamId, userId);
-    if (!isOnStaff) return;
-    await notifyOthers(context, team, [team.coachId, userId], {
-      key: `assistant-left/${userId}`,
-      title: `The coaches of ${team.name} have changed`,
-      body: `${stepsDown ? `${context.caller.name} is` : 'You are'} no longer an assistant coach.`,
-      path: pathTo('Team', teamId),
-      aboutIds: [userId],
-    });
-  },
+    if (!team.staffIds.includes(userId)) return [];
+    return [
+      ...(await removeFromStaff(tx, team, userId)),
+      notifyAssistantLeftStep({ teamId, actorId, assistantId: userId }),
+    ];
+  }),
 );

@@ -1,16 +1,20 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { User } from '../../data/account/records';
 import { Refusal } from '../../data/refusal';
+import type { TaskStep } from '../../data/tasks';
 import type { Team } from '../../data/teams/records';
+import { listDepartingAdultIds } from '../../domain/teams/roster';
 import type { Context } from '../core/context';
-import { db, ref } from '../core/store';
+import { ref } from '../core/store';
+import { runTransactionWithTask } from '../core/tasks';
+import { revokeTeamMessaging } from '../messages/teamAccess';
 import { readTeam } from './access';
-import { syncMembership } from './membership';
-import { deleteTeamNotices } from './teamNotices';
+import { syncMembershipStep } from './syncMembership';
 
 const maxAssistants = 10;
 
-export function joinStaff(tx: Transaction, team: Team, assistant: User): void {
+/** Returns the steps that must follow the commit. */
+export function addToStaff(tx: Transaction, team: Team, assistant: User): TaskStep[] {
   if (team.staffIds.includes(assistant.id)) {
     throw new Refusal('already-staff', 'You already coach this team.');
   }
@@ -20,19 +24,28 @@ export function joinStaff(tx: Transaction, team: Team, assistant: User): void {
   tx.update(ref('teams', team.id), {
     staffIds: [...team.staffIds, assistant.id],
     staffNames: { ...team.staffNames, [assistant.id]: assistant.name },
-    needsSync: true,
   });
+  return [syncMembershipStep({ teamId: team.id })];
 }
 
-export async function leaveStaff(context: Context, teamId: string, userId: string): Promise<void> {
-  const departedIds = await db.runTransaction(async (tx) => {
-    const { staffIds, staffNames, guardianIds } = await readTeam(teamId, tx);
-    tx.update(ref('teams', teamId), {
-      staffIds: staffIds.filter((id) => id !== userId),
-      staffNames: Object.fromEntries(Object.entries(staffNames).filter(([id]) => id !== userId)),
-      needsSync: true,
-    });
-    return guardianIds.includes(userId) ? [] : [userId];
-  });
-  await Promise.all([syncMembership(context, teamId), deleteTeamNotices(teamId, departedIds)]);
+/** Reads, then writes. Returns the steps that must follow the commit. */
+export async function removeFromStaff(
+  tx: Transaction,
+  team: Team,
+  userId: string,
+): Promise<TaskStep[]> {
+  const staff = {
+    staffIds: team.staffIds.filter((id) => id !== userId),
+    staffNames: Object.fromEntries(Object.entries(team.staffNames).filter(([id]) => id !== userId)),
+  };
+  const updatedTeam = { ...team, ...staff };
+  const messagingSteps = await revokeTeamMessaging(tx, team, updatedTeam);
+  tx.update(ref('teams', team.id), staff);
+  const departedIds = listDepartingAdultIds(team, updatedTeam);
+  return [syncMembershipStep({ teamId: team.id, departedIds }), ...messagingSteps];
 }
+
+export const leaveStaff = (context: Context, teamId: string, userId: string): Promise<void> =>
+  runTransactionWithTask(context, async (tx) =>
+    removeFromStaff(tx, await readTeam(teamId, tx), userId),
+  );

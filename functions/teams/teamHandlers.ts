@@ -6,10 +6,11 @@ import { requireGoodStanding, requireNotBarred } from '../account/standing';
 import type { CallContext } from '../core/context';
 import { handler } from '../core/handler';
 import { db, notFound, read, ref } from '../core/store';
+import { commitWithTask, runTransactionWithTask } from '../core/tasks';
 import { readTeam, requireCoach, requireRunning } from './access';
 import { copyRoster } from './copyRoster';
 import { queryStaffedTeams } from './queries';
-import { syncTeamCopies, archiveSeason } from './seasons';
+import { archiveSeason, syncTeamCopiesStep } from './seasons';
 
 const maxRunningTeams = 30;
 const coaches = { roles: ['coach'], limit: { perHour: 120 } } as const;
@@ -30,9 +31,9 @@ async function insertTeam(context: CallContext, teamId: string, fields: TeamFiel
     const sentence = `We can’t find your ZIP code, ${caller.zip}. Correct it in your profile first.`;
     throw new Refusal('unknown-zip', sentence);
   }
-  await db.runTransaction(async (tx) => {
+  await runTransactionWithTask(context, async (tx) => {
     const existing = await read(ref('teams', teamId), tx);
-    if (existing?.coachId === caller.id) return;
+    if (existing?.coachId === caller.id) return [];
     if (existing) throw notFound('team');
     await requireTeamQuota(tx, caller.id);
     tx.create(ref('teams', teamId), {
@@ -45,12 +46,11 @@ async function insertTeam(context: CallContext, teamId: string, fields: TeamFiel
       guardianIds: [],
       childIds: [],
       seasonRecord: null,
-      needsSync: false,
       createdAt: now,
       archivedAt: null,
     });
+    return [syncTeamCopiesStep(teamId)];
   });
-  await syncTeamCopies(context, teamId, { changedChildIds: [] });
 }
 
 /** A coach may set a team up while their check is pending; inviting waits until it is clear. */
@@ -72,21 +72,20 @@ export const startSeason = handler(
 
 export const updateTeam = handler('updateTeam', coaches, async (context, { teamId, ...fields }) => {
   requireRunning(await requireCoach(context, teamId));
-  await ref('teams', teamId).update(fields);
-  await syncTeamCopies(context, teamId, { changedChildIds: [] });
+  const batch = db.batch().update(ref('teams', teamId), fields);
+  await commitWithTask(context, batch, [syncTeamCopiesStep(teamId)]);
 });
 
 export const archiveTeam = handler('archiveTeam', coaches, async (context, { teamId }) =>
   archiveSeason(context, await requireCoach(context, teamId)),
 );
 
-export const reopenTeam = handler('reopenTeam', coaches, async (context, { teamId }) => {
-  const team = await requireCoach(context, teamId);
-  if (team.archivedAt) {
-    await db.runTransaction(async (tx) => {
-      await requireTeamQuota(tx, team.coachId);
-      tx.update(ref('teams', teamId), { archivedAt: null, needsSync: true });
-    });
-  }
-  await syncTeamCopies(context, teamId);
-});
+export const reopenTeam = handler('reopenTeam', coaches, (context, { teamId }) =>
+  runTransactionWithTask(context, async (tx) => {
+    const team = await requireCoach(context, teamId, tx);
+    if (!team.archivedAt) return [];
+    await requireTeamQuota(tx, team.coachId);
+    tx.update(ref('teams', teamId), { archivedAt: null });
+    return [syncTeamCopiesStep(teamId)];
+  }),
+);

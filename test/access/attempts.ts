@@ -79,8 +79,9 @@ export async function attemptOperation(operation, row, scope) {
  */
 export async function attemptCall(row, scope) {
   const { uid } = scope;
+  const input = resolveField(row.input, scope);
   try {
-    return (await callAs(uid, row.name, resolveField(row.input, scope))) !== undefined;
+    return (await callAs(uid, row.name, input, { defersTasks: true })) !== undefined;
   } catch (error) {
     if (error instanceof Refusal) return error.reason === row.refusalAfterAccessCheck;
     throw new Error(`${row.name} threw an unexpected error for uid ${uid}.`, { cause: error });

@@ -6,6 +6,7 @@ import { later, minuteMs } from '../../domain/time';
 import { jobs, triggers } from '../../functions/areas';
 import { notify } from '../../functions/core/notify';
 import { collection, db, readAll, ref } from '../../functions/core/store';
+import { runTask } from '../../functions/core/tasks';
 import { discoverLifecycle } from '../../functions/discover/lifecycle';
 import { programsLifecycle } from '../../functions/discover/programs/lifecycle';
 import { propagateChild, propagatePro } from '../../functions/propagate';
@@ -13,6 +14,7 @@ import { callCases } from '../access/callCases';
 import { clearDatabase } from '../access/database';
 import { createPrunedFixture } from '../access/fixture';
 import { callAs, services } from '../access/fixture/context';
+import { teamFields } from '../access/fixture/team';
 import { readStored } from '../support/backend';
 import {
   hasRateCounter,
@@ -25,6 +27,7 @@ import { listForeignUrlInputs, listInvalidInputs } from './invalidInputs';
 import { jobCases } from './jobCases';
 import { notifyingRequests } from './notifyingRequests';
 import { deleteSandboxes, runInSandbox } from './sandbox';
+import { taskSequences } from './taskSequences';
 import { writesByTriggerName } from './triggerCases';
 
 let ids, startTime;
@@ -46,13 +49,20 @@ function memoize(compute) {
   return () => (result ??= compute());
 }
 
+const readPendingTasks = async () =>
+  (await readAll(collection('tasks').orderBy('createdAt'))).filter(({ steps }) => steps.length > 0);
+
+async function runTasks(tasks) {
+  for (const task of tasks) await runTask({ services }, task);
+}
+
 describe.each(callCases)('call $title', ({ name, arrange, refusalOnRepeat, refreshedOnRepeat }) => {
   const expectedOutcomes = ['accepted', refusalOnRepeat ?? 'accepted'];
 
   /** Returns `accepted`, or the refusal's reason. */
-  async function sendRequest({ uid, input }, now) {
+  async function sendRequest({ uid, input }, now, { defersTasks = false } = {}) {
     try {
-      await callAs(uid, name, input, now);
+      await callAs(uid, name, input, { now, defersTasks });
       return 'accepted';
     } catch (error) {
       if (error instanceof Refusal) return error.reason;
@@ -63,8 +73,11 @@ describe.each(callCases)('call $title', ({ name, arrange, refusalOnRepeat, refre
   const runSequentially = memoize(() =>
     runInSandbox(async (readChanges) => {
       const request = await arrange(ids);
-      const firstOutcome = await sendRequest(request, startTime);
+      const firstOutcome = await sendRequest(request, startTime, { defersTasks: true });
+      const tasks = await readPendingTasks();
+      await runTasks(tasks);
       const afterFirst = await readChanges();
+      await runTasks(tasks);
       const secondOutcome = await sendRequest(request, later(startTime, minuteMs));
       const afterSecond = await readChanges();
       return { uid: request.uid, outcomes: [firstOutcome, secondOutcome], afterFirst, afterSecond };
@@ -84,7 +97,7 @@ describe.each(callCases)('call $title', ({ name, arrange, refusalOnRepeat, refre
     });
   });
 
-  test('repeated, takes effect once', async () => {
+  test('repeated with its tasks, takes effect once', async () => {
     const { outcomes, afterFirst, afterSecond } = await runSequentially();
     expect(outcomes).toEqual(expectedOutcomes);
     const getEffects = (changes) => omitField(omitRateCounters(changes), refreshedOnRepeat);
@@ -210,6 +223,76 @@ describe.each(Object.keys(triggers))('trigger %s', (name) => {
   test.concurrent('gives the same result when events are delivered in reverse', async () => {
     expect(await deliverEvents((events) => events.toReversed())).toEqual(await deliverInOrder());
   });
+});
+
+describe('before its task has run', () => {
+  const teamId = 'team';
+  const callDeferred = (uid, name, input) => callAs(uid, name, input, { defersTasks: true });
+
+  /** The open conversations of `userId` that exist because of the team. */
+  async function readOpenTeamConversations(userId) {
+    const query = collection('conversations').where('memberIds', 'array-contains', userId);
+    return (await readAll(query)).filter(
+      ({ refId, permission, closedReason }) => (refId === teamId || permission) && !closedReason,
+    );
+  }
+
+  test.each([
+    ['coach', 'removePlayer', { teamId, playerId: 'team_child' }],
+    ['owner', 'leaveTeam', { teamId, childId: 'child' }],
+  ])('%s’s %s has ended the family’s messaging', (uid, name, input) =>
+    runInSandbox(async () => {
+      const readFamilyConversations = () =>
+        Promise.all(['owner', 'guardian', ids.childLogin].map(readOpenTeamConversations));
+      expect(await readFamilyConversations()).not.toContainEqual([]);
+      await callDeferred(uid, name, input);
+      expect(await readFamilyConversations()).toEqual([[], [], []]);
+    }),
+  );
+
+  test('removeAssistant has ended the assistant’s messaging', () =>
+    runInSandbox(async () => {
+      await callAs('assistant', 'startConversation', { userId: ids.childLogin });
+      await callDeferred('coach', 'removeAssistant', { teamId, userId: 'assistant' });
+      const query = collection('conversations').where('memberIds', 'array-contains', 'assistant');
+      expect(await readAll(query)).toEqual([]);
+    }));
+
+  test('removePlayer has kept a child’s conversation with a coach who shares another team', () =>
+    runInSandbox(async () => {
+      const season = {
+        ...teamFields,
+        teamId: 'new',
+        sourceTeamId: teamId,
+        playerIds: ['team_child'],
+      };
+      await callAs('coach', 'startSeason', season);
+      await callDeferred('coach', 'removePlayer', { teamId, playerId: 'team_child' });
+      expect(await readOpenTeamConversations(ids.childLogin)).toContainEqual(
+        expect.objectContaining({ kind: 'direct', refId: 'coach' }),
+      );
+    }));
+
+  test('eraseChild has completed, and leaves no task', () =>
+    runInSandbox(async () => {
+      await callDeferred('owner', 'eraseChild', { childId: 'child' });
+      expect(await readPendingTasks()).toEqual([]);
+    }));
+});
+
+describe.each(taskSequences)('tasks of $title', ({ listRequests, readResult, expected }) => {
+  test.concurrent.each([
+    ['in order', (tasks) => tasks],
+    ['in reverse', (tasks) => tasks.toReversed()],
+  ])('run late and %s, give the right result', (_, orderTasks) =>
+    runInSandbox(async () => {
+      for (const [index, [uid, name, input]] of listRequests(ids).entries()) {
+        await callAs(uid, name, input, { now: later(startTime, index), defersTasks: true });
+      }
+      await runTasks(orderTasks(await readPendingTasks()));
+      expect(await readResult(ids)).toEqual(expected);
+    }),
+  );
 });
 
 describe('propagation', () => {

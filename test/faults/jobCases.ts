@@ -13,8 +13,14 @@ const overridesByName = {
   renewPlans: { arrange: () => callAs('trainer', 'confirmPlan', {}) },
   // 23 hours before the event `game`.
   sendEventReminders: { now: getInstant(5, '15:00') },
-  settleRegistrations: {
-    arrange: (ids) => ref('registrations', ids.registration).update({ settled: false }),
+  retryTasks: {
+    arrange: () =>
+      callAs(
+        'owner',
+        'leaveTeam',
+        { teamId: 'team', childId: 'child' },
+        { now: getInstant(1), defersTasks: true },
+      ),
   },
 };
 

@@ -18,7 +18,21 @@ const buildGameMove = (dayOffset, sequence) => ({
   sequence,
 });
 
+function buildTaskWrite(taskId, name, payload) {
+  const task = { steps: [{ name, payload }], isDeferred: true, createdAt: getInstant(0) };
+  return [`tasks/${taskId}`, task];
+}
+
 export const writesByTriggerName = {
+  onTaskCreated: () =>
+    ['added', 'removed'].map((change) =>
+      buildTaskWrite(change, 'notifyPlayerChange', {
+        teamId: 'team',
+        childId: 'child',
+        actorId: 'coach',
+        change,
+      }),
+    ),
   onUserWritten: () => [
     ['users/owner', { name: 'Pat First' }],
     ['users/owner', { name: 'Pat Second' }],

@@ -1,5 +1,6 @@
 /** Finds the invoices that must be settled, voided or refunded before an account is deleted. */
 import type { DeletionBlocker } from '../../../data/account/privacy/calls';
+import { isProRole } from '../../../data/account/records';
 import type { Invoice } from '../../../data/money/records';
 import { formatCents } from '../../../domain/cents';
 import { hasFinished } from '../../../domain/discover/visibility';
@@ -42,8 +43,8 @@ function describeRemedy(invoice: Invoice, isIssuer: boolean): string {
 export async function readDeletionBlockers(context: CallContext): Promise<DeletionBlocker[]> {
   const uid = context.caller.id;
   const [unsettled, prepaid] = await Promise.all([
-    readUnsettledInvoices(uid),
-    readPrepaidInvoices(context),
+    readUnsettledInvoices(context.caller),
+    isProRole(context.caller.role) ? readPrepaidInvoices(context) : [],
   ]);
   return [...unsettled, ...prepaid].map((invoice) => {
     const isIssuer = invoice.issuerId === uid;

@@ -8,6 +8,7 @@ import { buildLoginReset } from '../../../domain/family/login';
 import type { Context } from '../../core/context';
 import { notify } from '../../core/notify';
 import { collection, db, read, readAll, readByIds, ref } from '../../core/store';
+import { disableDeferral } from '../../core/tasks';
 import { deleteLoginUser, finishLoginRemoval } from '../../family/childLogins';
 import { queryGuardedChildren } from '../../family/guardianship';
 import { lifecycles } from '../../lifecycles';
@@ -70,7 +71,7 @@ export async function eraseAccount(context: Context, user: User): Promise<void> 
   const pendingErasures = collection('childErasures').where('child.parentId', '==', user.id);
   for (const erasure of await readAll(pendingErasures)) await finishChildErasure(context, erasure);
 
-  for (const area of lifecycles()) await area.eraseUser?.(context, user);
+  for (const area of lifecycles()) await area.eraseUser?.(disableDeferral(context), user);
   await deleteUserResources(context, { ...user, erasureStartedAt: user.deletedAt ?? context.now });
   await db.batch().delete(ref('proProfiles', user.id)).delete(ref('users', user.id)).commit();
 }

@@ -10,6 +10,7 @@ import { getLoginIds } from '../../../domain/family/login';
 import type { Context } from '../../core/context';
 import { handler } from '../../core/handler';
 import { db, read, ref } from '../../core/store';
+import { disableDeferral } from '../../core/tasks';
 import { deleteLoginUser } from '../../family/childLogins';
 import { readChildAsParent } from '../../family/guardianship';
 import { lifecycles } from '../../lifecycles';
@@ -26,7 +27,7 @@ export async function finishChildErasure(
   context: Context,
   { child, startedAt }: ChildErasure,
 ): Promise<void> {
-  for (const area of lifecycles()) await area.eraseChild?.(context, child);
+  for (const area of lifecycles()) await area.eraseChild?.(disableDeferral(context), child);
   const subject = { id: child.id, name: child.firstName, erasureStartedAt: startedAt };
   await eraseNoticesAbout(subject);
   for (const id of getLoginIds(child)) await deleteUserResources(context, { ...subject, id });

@@ -1,8 +1,9 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { adultRoles } from '../../../data/account/records';
 import { Refusal } from '../../../data/refusal';
 import { unique } from '../../../domain/lists';
 import { handler } from '../../core/handler';
-import { db, notFound, read, ref } from '../../core/store';
+import { failedWith, notFound, read, ref } from '../../core/store';
 import { readPerson } from './people';
 import { reportables } from './reportables';
 
@@ -27,11 +28,8 @@ export const submitReport = handler(
       ...people.flatMap((person) => [person?.userId, person?.childId]),
     ].filter((id) => typeof id === 'string');
 
-    await db.runTransaction(async (tx) => {
-      const existing = await read(ref('reports', reportId), tx);
-      if (existing?.reporterId === caller.id) return;
-      if (existing) throw notFound('report');
-      tx.create(ref('reports', reportId), {
+    try {
+      await ref('reports', reportId).create({
         ...report,
         ...target,
         id: reportId,
@@ -45,6 +43,10 @@ export const submitReport = handler(
         status: 'open',
         createdAt: now,
       });
-    });
+    } catch (error) {
+      if (!failedWith(error, GrpcStatus.ALREADY_EXISTS)) throw error;
+      const existing = await read(ref('reports', reportId));
+      if (existing?.reporterId !== caller.id) throw notFound('report');
+    }
   },
 );

@@ -39,6 +39,5 @@ export const liftSuspension = handler(
         note: '',
       });
     });
-    await propagateSuspension(context, userId);
   },
 );

@@ -1,77 +1,82 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { adultRoles, proRoles } from '../../../data/account/records';
-import type { Review } from '../../../data/booking/reviews/records';
+import type { ParsedInput } from '../../../data/calls';
 import { pathTo } from '../../../data/links';
 import { Refusal } from '../../../data/refusal';
+import type { Task } from '../../../data/tasks';
 import { formatByline } from '../../../domain/booking/reviews/byline';
 import {
-  isReviewer,
   getReviewRefusalReason,
+  isReviewer,
   reviewRefusalMessages,
 } from '../../../domain/booking/reviews/eligibility';
 import { counted } from '../../../domain/words';
 import { requireGoodStanding } from '../../account/standing';
-import type { Context } from '../../core/context';
+import type { CallContext } from '../../core/context';
 import { handler } from '../../core/handler';
 import { notify } from '../../core/notify';
-import { db, failedWith, notFound, read, ref } from '../../core/store';
-import { recalculateRating } from './rating';
+import { retryOnConflict } from '../../core/retryOnConflict';
+import { db, notFound, read, ref } from '../../core/store';
+import { defineStep, stageTask, startTask } from '../../core/tasks';
+import { aggregateRating, recalculateRating } from './rating';
 
 const limit = { perHour: 60 };
 
-const createAlreadyReviewedRefusal = () =>
-  new Refusal('already-reviewed', 'This booking already has a review.');
+const publishReviewStep = defineStep('publishReview', async (context, reviewId: string) => {
+  const review = await read(ref('reviews', reviewId));
+  if (!review) return;
+  await recalculateRating(context, review.proId);
+  await notify(context, [review.proId], {
+    key: `review/${review.id}`,
+    topic: 'bookings',
+    title: 'You have a new review',
+    body: `${review.authorName} gave you ${counted(review.stars, 'star')}.`,
+    path: pathTo('Reviews', review.proId),
+    aboutIds: [review.authorId],
+  });
+});
 
-async function publishReview(context: Context, review: Review): Promise<void> {
-  await Promise.all([
-    recalculateRating(context, review.proId),
-    notify(context, [review.proId], {
-      key: `review/${review.id}`,
-      topic: 'bookings',
-      title: 'You have a new review',
-      body: `${review.authorName} gave you ${counted(review.stars, 'star')}.`,
-      path: pathTo('Reviews', review.proId),
-      aboutIds: [review.authorId],
-    }),
+/** Stores the review with the pro's new rating. Fails if the profile has changed since it was read. */
+async function attemptReview(
+  context: CallContext,
+  { bookingId, ...fields }: ParsedInput<'submitReview'>,
+): Promise<Task | null> {
+  const { caller, now } = context;
+  const [booking, existingReview] = await Promise.all([
+    read(ref('bookings', bookingId)),
+    read(ref('reviews', bookingId)),
   ]);
+  if (!booking || !isReviewer(booking, caller.id)) throw notFound('booking');
+  if (existingReview) throw new Refusal('already-reviewed', 'This booking already has a review.');
+  const refusalReason = getReviewRefusalReason(booking, now);
+  if (refusalReason) throw new Refusal(refusalReason, reviewRefusalMessages[refusalReason]);
+
+  const { ref: profileRef, updateTime: lastUpdateTime } = await ref(
+    'proProfiles',
+    booking.proId,
+  ).get();
+  const rating = await aggregateRating(booking.proId, [fields.stars]);
+  const batch = db.batch().create(ref('reviews', bookingId), {
+    ...fields,
+    id: bookingId,
+    bookingId,
+    proId: booking.proId,
+    authorId: caller.id,
+    authorName: formatByline(caller.name),
+    reply: null,
+    removed: false,
+    createdAt: now,
+  });
+  if (lastUpdateTime) batch.update(profileRef, rating, { lastUpdateTime });
+  const task = stageTask(context, batch, [publishReviewStep(bookingId)]);
+  await batch.commit();
+  return task;
 }
 
 export const submitReview = handler(
   'submitReview',
   { roles: adultRoles, limit },
-  async (context, { bookingId, ...fields }) => {
-    const { caller, now } = context;
-    const [booking, existingReview] = await Promise.all([
-      read(ref('bookings', bookingId)),
-      read(ref('reviews', bookingId)),
-    ]);
-    if (!booking || !isReviewer(booking, caller.id)) throw notFound('booking');
-    if (existingReview) {
-      // The call that created `existingReview` may have failed before it updated the rating.
-      await publishReview(context, existingReview);
-      throw createAlreadyReviewedRefusal();
-    }
-    const refusalReason = getReviewRefusalReason(booking, now);
-    if (refusalReason) throw new Refusal(refusalReason, reviewRefusalMessages[refusalReason]);
-
-    const review: Review = {
-      ...fields,
-      id: bookingId,
-      bookingId,
-      proId: booking.proId,
-      authorId: caller.id,
-      authorName: formatByline(caller.name),
-      reply: null,
-      removed: false,
-      createdAt: now,
-    };
-    try {
-      await ref('reviews', bookingId).create(review);
-    } catch (error) {
-      throw failedWith(error, GrpcStatus.ALREADY_EXISTS) ? createAlreadyReviewedRefusal() : error;
-    }
-    await publishReview(context, review);
-  },
+  async (context, input) =>
+    startTask(context, await retryOnConflict(() => attemptReview(context, input))),
 );
 
 export const replyToReview = handler(

@@ -1,17 +1,20 @@
 import { AggregateField } from 'firebase-admin/firestore';
 import type { Rating } from '../../../domain/booking/reviews/rating';
+import { sum } from '../../../domain/lists';
 import type { Context } from '../../core/context';
 import { retryOnConflict } from '../../core/retryOnConflict';
 import { collection, ref } from '../../core/store';
 import { updateListing } from '../../discover/listingStore';
 
-async function aggregateRating(proId: string): Promise<Rating> {
+/** Returns the rating from the stored reviews of `proId` and the `newStars` about to be stored. */
+export async function aggregateRating(proId: string, newStars: number[] = []): Promise<Rating> {
   const snapshot = await collection('reviews')
     .where('proId', '==', proId)
     .where('removed', '==', false)
     .aggregate({ ratingCount: AggregateField.count(), starSum: AggregateField.sum('stars') })
     .get();
-  const { ratingCount, starSum } = snapshot.data();
+  const ratingCount = snapshot.data().ratingCount + newStars.length;
+  const starSum = snapshot.data().starSum + sum(newStars);
   return { ratingAvg: ratingCount === 0 ? 0 : starSum / ratingCount, ratingCount };
 }
 

@@ -3,9 +3,9 @@ import { isActive } from '../../../domain/discover/programs/enrollment';
 import { hasFinished } from '../../../domain/discover/visibility';
 import type { Context } from '../../core/context';
 import { pagesOf } from '../../core/store';
+import { disableDeferral } from '../../core/tasks';
 import { transitionRegistration } from './enrollment';
 import { queryRegistrations } from './queries';
-import { settleProgram } from './settle';
 
 /** Calls off what lies ahead of a program: its families are told, and their invoices withdrawn. */
 export async function cancelProgram(context: Context, listingId: string): Promise<void> {
@@ -15,10 +15,9 @@ export async function cancelProgram(context: Context, listingId: string): Promis
 
   for await (const page of pagesOf(queryRegistrations('listingId', listingId))) {
     for (const { id } of page.filter(isCancellable)) {
-      await transitionRegistration(context, id, (current) =>
+      await transitionRegistration(disableDeferral(context), id, (current) =>
         isCancellable(current) ? { status: 'declined', cause: 'cancellation' } : null,
       );
     }
   }
-  await settleProgram(context, listingId);
 }

@@ -3,11 +3,13 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { ProgramCopy, Registration } from '../../../data/discover/programs/records';
 import type { Listing } from '../../../data/discover/records';
 import { getProgramDates, isProgramType } from '../../../domain/discover/content';
+import { formatAddress, formatDays, formatHours } from '../../../domain/discover/format';
 import { isActive } from '../../../domain/discover/programs/enrollment';
-import { formatDays, formatHours, formatAddress } from '../../../domain/discover/format';
 import { hasFinished } from '../../../domain/discover/visibility';
 import type { Context } from '../../core/context';
+import { repeatWhileChanged } from '../../core/repeatWhileChanged';
 import { notFound, pagesOf, ref } from '../../core/store';
+import { defineStep } from '../../core/tasks';
 import { notifyFamily } from './notices';
 import { queryRegistrations } from './queries';
 
@@ -48,3 +50,10 @@ export async function syncProgramCopies(context: Context, listing: Listing): Pro
     await Promise.all(page.map((registration) => replaceCopy(context, registration, program)));
   }
 }
+
+export const syncProgramCopiesStep = defineStep('syncProgramCopies', (context, listingId: string) =>
+  repeatWhileChanged(async (readSource) => {
+    const listing = await readSource(ref('listings', listingId));
+    if (listing) await syncProgramCopies(context, listing);
+  }),
+);

@@ -2,6 +2,7 @@
 import type { DocumentReference, Timestamp, WriteBatch } from 'firebase-admin/firestore';
 import type { Registration } from '../../../data/discover/programs/records';
 import type { Listing, ListingCore } from '../../../data/discover/records';
+import type { Task } from '../../../data/tasks';
 import { standingOf } from '../../../domain/account/standing';
 import { applyStatusChange, getPromotedIds } from '../../../domain/discover/programs/enrollment';
 import { isSelective } from '../../../domain/discover/programs/signUp';
@@ -10,13 +11,15 @@ import { readPro } from '../../account/standing';
 import type { Context } from '../../core/context';
 import { retryOnConflict } from '../../core/retryOnConflict';
 import { db, readByIds, ref } from '../../core/store';
+import { stageTask, startTask } from '../../core/tasks';
+import { settleProgramStep } from './settle';
 
 type Transition = Pick<Registration, 'status' | 'cause'> & Partial<Registration>;
 
 type TransitionSelector = (
   registration: Registration,
   listing: Listing | undefined,
-) => Transition | null;
+) => Transition | null | Promise<Transition | null>;
 
 /** A transaction or a write batch. */
 interface RegistrationWriter {
@@ -81,16 +84,16 @@ async function attemptTransition(
   context: Context,
   registrationId: string,
   getTransition: TransitionSelector,
-): Promise<Registration | undefined> {
+): Promise<{ registration?: Registration; task: Task | null }> {
   const snapshot = await ref('registrations', registrationId).get();
   const registration = snapshot.data();
-  if (!registration) return undefined;
+  if (!registration) return { task: null };
   const listingSnapshot = await ref('listings', registration.listingId).get();
   const storedListing = listingSnapshot.data();
   // A registration outlives its deleted listing, whose id another organizer could reuse.
   const listing = storedListing?.ownerId === registration.organizerId ? storedListing : undefined;
-  const transition = getTransition(registration, listing);
-  if (!transition) return registration;
+  const transition = await getTransition(registration, listing);
+  if (!transition) return { registration, task: null };
 
   const batch = db.batch();
   const update = buildUpdate(registration, transition, context.now);
@@ -103,16 +106,23 @@ async function attemptTransition(
     }
     writeEnrollment(batch, enrollment, listingSnapshot.updateTime);
   }
+  const task = stageTask(context, batch, [settleProgramStep(registration.listingId)]);
   await batch.commit();
-  return registration;
+  return { registration, task };
 }
 
 /**
  * Applies the result of `getTransition`, unless it is null, and promotes the waitlist. Returns the
- * registration as it was before, or undefined if it does not exist. Call `settleProgram` afterwards.
+ * registration as it was before, or undefined if it does not exist.
  */
-export const transitionRegistration = (
+export async function transitionRegistration(
   context: Context,
   registrationId: string,
   getTransition: TransitionSelector,
-) => retryOnConflict(() => attemptTransition(context, registrationId, getTransition));
+): Promise<Registration | undefined> {
+  const { registration, task } = await retryOnConflict(() =>
+    attemptTransition(context, registrationId, getTransition),
+  );
+  await startTask(context, task);
+  return registration;
+}

@@ -9,13 +9,15 @@ import { cancelProgram } from './cancel';
 import { transitionRegistration } from './enrollment';
 import { queryRegistrations } from './queries';
 import { buildWithdrawal } from './respond';
-import { settleProgram } from './settle';
+import { settleRegistration } from './settle';
 
 /** Gives the place to the next in line, and tells the organizer without naming the child. */
-async function erase(context: Context, { id, listingId }: Registration) {
-  await transitionRegistration(context, id, (current) => buildWithdrawal(context, current));
+async function erase(context: Context, { id }: Registration) {
   await ref('registrations', id).update({ childName: 'A player' });
-  await settleProgram(context, listingId);
+  await transitionRegistration(context, id, (current) => buildWithdrawal(context, current));
+  // An earlier change may still have a pending task, which needs the registration.
+  const registration = await read(ref('registrations', id));
+  if (registration && !registration.settled) await settleRegistration(context, registration);
   await ref('registrations', id).delete();
 }
 

@@ -21,6 +21,27 @@ export const notifyFamily = (
     path: pathTo('Registration', registration.id),
   });
 
+const notifyOrganizer = (
+  context: Context,
+  registration: Registration,
+  content: { title: string; body: string },
+) =>
+  notify(context, [registration.organizerId], {
+    ...buildNoticeBase(registration),
+    ...content,
+    path: pathTo('SignUps', registration.listingId),
+  });
+
+export const notifyAcceptanceFailed = (
+  context: Context,
+  registration: Registration,
+  body: string,
+) =>
+  notifyOrganizer(context, registration, {
+    title: `${registration.childName} could not join the roster`,
+    body,
+  });
+
 function formatOrganizerTitle({ childName, status, cause }: Registration): string {
   if (cause === 'waitlist') return `${childName} moved up from the waitlist`;
   if (status === 'withdrawn') return `${childName} withdrew`;
@@ -40,11 +61,7 @@ export async function notifyStatusChange(
     await notifyFamily(context, registration, { title, body: program.title });
   }
   if (cause === 'family' || cause === 'waitlist') {
-    await notify(context, [registration.organizerId], {
-      ...buildNoticeBase(registration),
-      title: formatOrganizerTitle(registration),
-      body: program.title,
-      path: pathTo('SignUps', registration.listingId),
-    });
+    const title = formatOrganizerTitle(registration);
+    await notifyOrganizer(context, registration, { title, body: program.title });
   }
 }

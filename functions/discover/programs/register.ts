@@ -3,10 +3,11 @@ import type { Registration } from '../../../data/discover/programs/records';
 import type { Listing } from '../../../data/discover/records';
 import type { Child } from '../../../data/family/records';
 import { Refusal } from '../../../data/refusal';
+import type { Task } from '../../../data/tasks';
 import {
   applyStatusChange,
-  isActive,
   countOpenSpots,
+  isActive,
 } from '../../../domain/discover/programs/enrollment';
 import {
   acceptsSignUps,
@@ -19,10 +20,11 @@ import { digest } from '../../core/digest';
 import { handler } from '../../core/handler';
 import { retryOnConflict } from '../../core/retryOnConflict';
 import { db, notFound, read, readByIds, ref } from '../../core/store';
+import { stageTask, startTask } from '../../core/tasks';
 import { readOwnChild } from '../../family/guardianship';
 import { buildProgramCopy } from './copies';
 import { writeEnrollment } from './enrollment';
-import { settleRegistration } from './settle';
+import { settleProgramStep } from './settle';
 
 const maxWaitlistLength = 400;
 
@@ -77,20 +79,20 @@ function getRetainedFields(earlier: Registration): Partial<Registration> {
   };
 }
 
-/** Stores the new registrations with the enrollment, and returns one registration for each child. */
+/** Stores the new registrations with the enrollment, and returns the task that follows. */
 async function attemptSignUp(
   context: CallContext,
   listingId: string,
   children: Child[],
   note: string,
-): Promise<Registration[]> {
+): Promise<Task | null> {
   // The listing is read first, so its precondition also covers the registrations read after it.
   const snapshot = await ref('listings', listingId).get();
   const ids = children.map((child) => getRegistrationId(listingId, child));
   const stored = await readByIds('registrations', ids);
   const active = stored.filter(({ status }) => isActive(status));
   const newChildren = children.filter(({ id }) => !active.some(({ childId }) => childId === id));
-  if (newChildren.length === 0) return active;
+  if (newChildren.length === 0) return null;
 
   let listing = snapshot.data();
   if (!listing || !acceptsSignUps(listing, context.now)) {
@@ -106,14 +108,14 @@ async function attemptSignUp(
     const { id, status } = registration;
     listing = applyStatusChange(listing, { id, from: earlier?.status, to: status });
     batch.set(ref('registrations', id), registration);
-    active.push(registration);
   }
   if (listing.waitlist.length > maxWaitlistLength) {
     throw new Refusal('waitlist-full', 'This program and its waitlist are both full.');
   }
   writeEnrollment(batch, listing, snapshot.updateTime);
+  const task = stageTask(context, batch, [settleProgramStep(listingId)]);
   await batch.commit();
-  return active;
+  return task;
 }
 
 export const registerChildren = handler(
@@ -127,12 +129,8 @@ export const registerChildren = handler(
     if (!listing || listing.status === 'draft') throw notFound('program');
     await requireOpenPro(context, listing.ownerId);
 
-    const registrations = await retryOnConflict(() =>
-      attemptSignUp(context, listingId, children, note),
-    );
-    for (const registration of registrations) {
-      if (!registration.settled) await settleRegistration(context, registration);
-    }
+    const task = await retryOnConflict(() => attemptSignUp(context, listingId, children, note));
+    await startTask(context, task);
     return { registrationIds: children.map((child) => getRegistrationId(listingId, child)) };
   },
 );

@@ -2,7 +2,8 @@
 import { adultRoles } from '../../../data/account/records';
 import type { Registration } from '../../../data/discover/programs/records';
 import { Refusal } from '../../../data/refusal';
-import { isActive, countOpenSpots } from '../../../domain/discover/programs/enrollment';
+import { hiddenExplanations } from '../../../domain/discover/format';
+import { countOpenSpots, isActive } from '../../../domain/discover/programs/enrollment';
 import {
   canDecide,
   canWithdraw,
@@ -10,22 +11,20 @@ import {
   isProgramOver,
   statusByDecision,
 } from '../../../domain/discover/programs/signUp';
-import { hiddenExplanations } from '../../../domain/discover/format';
 import { requireGoodStanding, requireNotBarred } from '../../account/standing';
 import type { Context } from '../../core/context';
 import { handler } from '../../core/handler';
 import { notFound } from '../../core/store';
 import { transitionRegistration } from './enrollment';
-import { settleProgram } from './settle';
+import { requireRosterSpot } from './roster';
 
 const createFinishedRefusal = () => new Refusal('finished', 'This program has already finished.');
 
-async function transitionAndSettle(
+async function transitionExisting(
   ...[context, ...transition]: Parameters<typeof transitionRegistration>
 ) {
   const registration = await transitionRegistration(context, ...transition);
   if (!registration) throw notFound('registration');
-  await settleProgram(context, registration.listingId);
 }
 
 export const decideRegistration = handler(
@@ -35,7 +34,7 @@ export const decideRegistration = handler(
     await (decision === 'accept' ? requireGoodStanding : requireNotBarred)(context);
     const transition = { status: statusByDecision[decision], cause: 'organizer' } as const;
 
-    await transitionAndSettle(context, registrationId, (registration, listing) => {
+    await transitionExisting(context, registrationId, async (registration, listing) => {
       const { organizerId, status, childName } = registration;
       if (organizerId !== context.caller.id || !listing) throw notFound('registration');
       if (status === transition.status) return null;
@@ -55,6 +54,7 @@ export const decideRegistration = handler(
           'Every spot is taken. Raise the capacity or free a spot.',
         );
       }
+      if (decision === 'accept') await requireRosterSpot(registration);
       return transition;
     });
   },
@@ -74,7 +74,7 @@ export const withdrawRegistration = handler(
   'withdrawRegistration',
   { roles: adultRoles, limit: { perHour: 60 } },
   (context, { registrationId }) =>
-    transitionAndSettle(context, registrationId, (registration, listing) => {
+    transitionExisting(context, registrationId, (registration, listing) => {
       if (!registration.guardianIds.includes(context.caller.id)) throw notFound('registration');
       const transition = buildWithdrawal(context, registration);
       const seasonIsOver = listing?.takenDown === 'archived' && registration.status === 'accepted';

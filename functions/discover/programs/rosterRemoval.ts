@@ -1,24 +1,25 @@
-import type { Context } from '../../core/context';
+import type { Registration } from '../../../data/discover/programs/records';
 import { readAll } from '../../core/store';
+import { defineStep } from '../../core/tasks';
 import { transitionRegistration } from './enrollment';
 import { queryTeamRegistrations } from './queries';
-import { settleProgram } from './settle';
 
 /**
  * Ends the accepted registrations of a child who was removed from the team's roster, which frees
- * their spot for the waitlist. Their invoices stay, for the coach to collect or void. Idempotent.
+ * their spot for the waitlist. Their invoices stay, for the coach to collect or void.
  */
-export async function endTeamRegistrations(
-  context: Context,
-  teamId: string,
-  childId: string,
-): Promise<void> {
-  for (const { id, listingId } of await readAll(queryTeamRegistrations(teamId, childId))) {
-    await transitionRegistration(context, id, ({ status }) =>
-      status === 'accepted'
-        ? { status: 'withdrawn', cause: 'roster', invoiceId: null, joinedRoster: false }
-        : null,
-    );
-    await settleProgram(context, listingId);
-  }
-}
+export const endTeamRegistrationsStep = defineStep(
+  'endTeamRegistrations',
+  async (context, { teamId, childId }: { teamId: string; childId: string }) => {
+    // `context.now` is the time of the removal, so a later acceptance stands.
+    const isEnded = ({ status, acceptedAt }: Registration) =>
+      status === 'accepted' && acceptedAt !== null && acceptedAt <= context.now;
+    for (const { id } of await readAll(queryTeamRegistrations(teamId, childId))) {
+      await transitionRegistration(context, id, (registration) =>
+        isEnded(registration)
+          ? { status: 'withdrawn', cause: 'roster', invoiceId: null, joinedRoster: false }
+          : null,
+      );
+    }
+  },
+);

@@ -1,22 +1,24 @@
 /** Makes the invoice, the roster and the notices follow a registration's status. Safe to repeat. */
 import type { Registration } from '../../../data/discover/programs/records';
 import { getFeeDueDate } from '../../../domain/discover/programs/signUp';
+import { attemptEach } from '../../core/attemptEach';
 import type { Context } from '../../core/context';
-import { sweep } from '../../core/job';
 import { retryOnConflict } from '../../core/retryOnConflict';
-import { collection, readAll, ref } from '../../core/store';
+import { readAll, ref } from '../../core/store';
+import { defineStep } from '../../core/tasks';
 import { recordClient } from '../../money/clients';
 import { issueInvoice, withdrawInvoice } from '../../money/issue';
 import { notifyStatusChange } from './notices';
 import { queryRegistrations } from './queries';
-import { addToRoster, removeFromRoster } from './roster';
+import { removeFromRoster, tryAddToRoster } from './roster';
 
+/** Returns false if the roster refused the child, which has undone the acceptance. */
 async function applyAcceptance(context: Context, registration: Registration) {
   const { id, organizerId, parentId, childId, teamId, invoiceId, program } = registration;
   const childIds = [childId];
-  await addToRoster(context, registration);
+  if (!(await tryAddToRoster(context, registration))) return false;
   await recordClient(context, { proId: organizerId, parentId, childIds });
-  if (!invoiceId) return;
+  if (!invoiceId) return true;
   await issueInvoice(context, {
     invoiceId,
     issuerId: organizerId,
@@ -27,6 +29,7 @@ async function applyAcceptance(context: Context, registration: Registration) {
     teamId,
     registrationId: id,
   });
+  return true;
 }
 
 async function revertAcceptance(context: Context, registration: Registration) {
@@ -52,8 +55,8 @@ export async function settleRegistration(
 ): Promise<void> {
   for (const invoiceId of registration.replacedInvoiceIds)
     await withdrawInvoice(context, invoiceId);
-  if (registration.status === 'accepted') await applyAcceptance(context, registration);
-  else await revertAcceptance(context, registration);
+  if (registration.status !== 'accepted') await revertAcceptance(context, registration);
+  else if (!(await applyAcceptance(context, registration))) return;
   await notifyStatusChange(context, registration);
 
   // After a concurrent transition, the effects above may have overwritten the newer ones.
@@ -61,15 +64,9 @@ export async function settleRegistration(
   if (newer) await settleRegistration(context, newer);
 }
 
-export async function settleProgram(context: Context, listingId: string): Promise<void> {
+export const settleProgramStep = defineStep('settleProgram', async (context, listingId: string) => {
   const unsettled = queryRegistrations('listingId', listingId).where('settled', '==', false);
-  for (const registration of await readAll(unsettled))
-    await settleRegistration(context, registration);
-}
-
-/** Finishes what an interrupted call left, if nobody tried it again. */
-export const settleRegistrations = sweep({
-  schedule: 'every 15 minutes',
-  due: () => collection('registrations').where('settled', '==', false),
-  settle: settleRegistration,
+  await attemptEach(await readAll(unsettled), (registration) =>
+    settleRegistration(context, registration),
+  );
 });

@@ -1,15 +1,33 @@
 import { pathTo } from '../../../data/links';
 import { Refusal } from '../../../data/refusal';
 import { formatArrival } from '../../../domain/teams/schedule/eventLabels';
-import { isOpen, getUnansweredChildIds } from '../../../domain/teams/schedule/involvement';
 import { getRecentNudgeTime } from '../../../domain/teams/schedule/headcount';
+import { getUnansweredChildIds, isOpen } from '../../../domain/teams/schedule/involvement';
 import { dayMs, hourMs, later } from '../../../domain/time';
 import { handler } from '../../core/handler';
 import { sweep } from '../../core/job';
 import { notify } from '../../core/notify';
-import { collection, db, read, readByIds, ref } from '../../core/store';
+import { collection, read, readByIds, ref } from '../../core/store';
+import { defineStep, runTransactionWithTask } from '../../core/tasks';
+import { readTeam } from '../access';
 import { requireCanEditSchedule, requireStaffEvent, staffRoles } from './eventAccess';
 import { formatEventSummary } from './eventNotices';
+
+const notifyUnansweredStep = defineStep('notifyUnanswered', async (context, eventId: string) => {
+  const event = await read(ref('events', eventId));
+  if (!event?.nudgedAt) return;
+  const team = await readTeam(event.teamId);
+  const children = await readByIds('children', getUnansweredChildIds(event, team.childIds));
+  const guardianIds = children.flatMap((child) => child.guardianIds);
+  await notify(context, guardianIds, {
+    key: `event-nudge/${eventId}/${+event.nudgedAt}`,
+    topic: 'teams',
+    title: `${team.name}: is your player going?`,
+    body: `${formatEventSummary(event)}. Your coach is waiting for an answer.`,
+    path: pathTo('Event', eventId),
+    aboutIds: [team.id],
+  });
+});
 
 export const nudgeUnanswered = handler(
   'nudgeUnanswered',
@@ -20,21 +38,11 @@ export const nudgeUnanswered = handler(
     if (!isOpen(event, context.now)) {
       throw new Refusal('event-closed', 'This event no longer takes answers.');
     }
-    const nudgedAt = await db.runTransaction(async (tx) => {
+    await runTransactionWithTask(context, async (tx) => {
       const current = (await read(ref('events', eventId), tx)) ?? event;
-      const at = getRecentNudgeTime(current, context.now) ?? context.now;
-      tx.update(ref('events', eventId), { nudgedAt: at });
-      return at;
-    });
-    const children = await readByIds('children', getUnansweredChildIds(event, team.childIds));
-    const guardianIds = children.flatMap((child) => child.guardianIds);
-    await notify(context, guardianIds, {
-      key: `event-nudge/${eventId}/${+nudgedAt}`,
-      topic: 'teams',
-      title: `${team.name}: is your player going?`,
-      body: `${formatEventSummary(event)}. Your coach is waiting for an answer.`,
-      path: pathTo('Event', eventId),
-      aboutIds: [team.id],
+      const nudgedAt = getRecentNudgeTime(current, context.now) ?? context.now;
+      tx.update(ref('events', eventId), { nudgedAt });
+      return [notifyUnansweredStep(eventId)];
     });
   },
 );

@@ -1,9 +1,8 @@
-import { pathTo } from '../../../data/links';
 import { Refusal } from '../../../data/refusal';
 import type { Scope } from '../../../data/teams/schedule/calls';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { canDeleteEvent } from '../../../domain/teams/schedule/involvement';
-import { canRecordResult, formatResult } from '../../../domain/teams/schedule/results';
+import { canRecordResult } from '../../../domain/teams/schedule/results';
 import {
   applyCancellation,
   applyEdit,
@@ -14,18 +13,17 @@ import {
   toEventDetails,
   toEventFields,
 } from '../../../domain/teams/schedule/wallClock';
-import { dayMs, later } from '../../../domain/time';
 import { handler } from '../../core/handler';
 import { collection, db, notFound, read, readAll, ref } from '../../core/store';
+import { commitWithTask } from '../../core/tasks';
 import { requireStaff } from '../access';
 import { clearAttendance, refreshAttendanceCopies } from './attendance';
 import { requireCanEditSchedule, requireStaffEvent, staffRoles } from './eventAccess';
-import { formatEventSummary, notifyEventRevision, notifyTeam } from './eventNotices';
+import { notifyEventRevision, notifyResultStep } from './eventNotices';
 import { queryTeamEvents, reviseEvents } from './eventStore';
-import { recountSeasonRecord, syncSeasonRecord } from './seasonRecord';
+import { recountSeasonRecordStep, syncSeasonRecord } from './seasonRecord';
 
 const callOptions = { roles: staffRoles, limit: { perHour: 200 } };
-const resultNoticeWindowMs = 2 * dayMs;
 
 /** Returns `event`, then the later events of its series when `scope` is `following`. */
 async function readEventsInScope(event: TeamEvent, scope: Scope) {
@@ -102,14 +100,9 @@ export const recordResult = handler('recordResult', callOptions, async (context,
   if (!canRecordResult(event, context.now)) {
     throw new Refusal('no-result-yet', 'A result can be recorded once a game has started.');
   }
-  const { result } = input;
-  await ref('events', event.id).update({ result });
-  await recountSeasonRecord(team.id);
-  if (!result || context.now > later(event.end, resultNoticeWindowMs)) return;
-  await notifyTeam(context, team, {
-    key: `event-result/${event.id}/${result.us}-${result.them}`,
-    title: formatResult(result).toLowerCase(),
-    body: formatEventSummary(event),
-    path: pathTo('Event', event.id),
-  });
+  const { eventId, result } = input;
+  await commitWithTask(context, db.batch().update(ref('events', eventId), { result }), [
+    recountSeasonRecordStep(team.id),
+    notifyResultStep({ eventId, actorId: context.caller.id }),
+  ]);
 });

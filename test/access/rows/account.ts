@@ -24,6 +24,7 @@ export const collectionRows = [
   },
   { ...proProfile, variant: 'ratingAvg', changes: { ratingAvg: 5 } },
   { path: 'rateLimits/owner' },
+  { path: 'tasks/empty' },
   { path: 'childErasures/erased' },
   { path: 'erasedChildren/erased', changes: { isErased: false } },
   { path: 'reports/{report}', read: ['admin'] },
@@ -67,6 +68,18 @@ export const callRows = [
   },
   {
     name: 'decideVerification',
+    variant: 'reject',
+    input: {
+      proId: 'media',
+      checkResult: 'records',
+      decision: 'reject',
+      reason: 'See the report.',
+    },
+    allowed: ['admin'],
+  },
+  {
+    name: 'decideVerification',
+    variant: 'approve',
     input: { proId: 'applicant', checkResult: 'clear', decision: 'approve' },
     allowed: ['admin'],
   },

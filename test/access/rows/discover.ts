@@ -45,6 +45,12 @@ export const callRows = [
   },
   {
     name: 'decideRegistration',
+    variant: 'accept onto a roster',
+    input: ({ ids }) => ({ registrationId: ids.teamRegistration, decision: 'accept' }),
+    allowed: ['clearPro'],
+  },
+  {
+    name: 'decideRegistration',
     variant: 'decline',
     input: buildDecision('decline'),
     allowed: unbarredPros,

@@ -1,5 +1,5 @@
 import { collection, readAll } from '../../../functions/core/store';
-import { expectRefusal, readStored } from '../../support/backend';
+import { expectRefusal, readStored, waitUntil } from '../../support/backend';
 import { newProgram } from '../../support/discover';
 import { freshId, newAdmin, newParent, newPro } from '../../support/people';
 
@@ -90,6 +90,8 @@ test('lifting a suspension restores only the listings that were not reported', a
 
   await admin.call('liftSuspension', { userId: coach.uid });
 
-  expect(await readStored('listings', otherListingId)).toMatchObject({ status: 'published' });
+  await waitUntil(async () =>
+    expect(await readStored('listings', otherListingId)).toMatchObject({ status: 'published' }),
+  );
   expect(await readStored('listings', listingId)).toMatchObject({ status: 'hidden' });
 });

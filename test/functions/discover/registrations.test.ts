@@ -131,9 +131,9 @@ describe('decideRegistration', () => {
     expect((await readInvoice(registrationId)).status).toBe('void');
   });
 
-  test('accepting again after an interrupted decline leaves one open invoice', async () => {
+  test('accepting again before the task of a decline has run leaves one open invoice', async () => {
     const { registrationId } = await createAcceptedRegistration();
-    const context = { now: new Date(), services: {} };
+    const context = { now: new Date(), services: {}, defersTasks: true };
     await transitionRegistration(context, registrationId, () => ({
       status: 'declined',
       cause: 'organizer',

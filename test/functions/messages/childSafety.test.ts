@@ -105,5 +105,5 @@ test('a child’s conversation is closed while their only guardian is suspended'
   await suspendAccused(await submitReport('person', sender.parent.uid));
   expect(await readClosedReason()).toBe('ended');
   await admin.call('liftSuspension', { userId: sender.parent.uid });
-  expect(await readClosedReason()).toBeNull();
+  await waitUntil(async () => expect(await readClosedReason()).toBeNull());
 });

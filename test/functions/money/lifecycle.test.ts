@@ -75,7 +75,9 @@ test('erasing a child removes their name from an invoice that stays open', async
 test('an invoice is unsettled for both parties until it is paid', async () => {
   const invoiceId = await sendInvoice(pro, parent);
   const isUnsettledFor = async ({ uid }) =>
-    (await readUnsettledInvoices(uid)).some(({ id }) => id === invoiceId);
+    (await readUnsettledInvoices(await readStored('users', uid))).some(
+      ({ id }) => id === invoiceId,
+    );
   expect(await Promise.all([pro, parent].map(isUnsettledFor))).toEqual([true, true]);
 
   await callAs(pro, 'markInvoicePaid', { invoiceId, method: 'other' });

@@ -1,7 +1,7 @@
 import { moneyDevActions } from '../../../dev/functions/money';
 import { dayMs, hourMs, later } from '../../../domain/time';
 import { renewPlans } from '../../../functions/money/plans';
-import { callAt, expectRefusal, readStored, runJob } from '../../support/backend';
+import { callAt, expectRefusal, readStored, runJob, waitUntil } from '../../support/backend';
 import { createConfirmedBooking, createRequestedBooking } from '../../support/booking';
 import { makeClient, sendInvoice } from '../../support/money';
 import { addChild, endTrial, newParent, newPro } from '../../support/people';
@@ -67,7 +67,9 @@ test('subscribing after a lapse publishes the listing again', async () => {
   await moneyDevActions.setPlan(pro.uid, 'lapsed');
   await subscribePro(pro);
   expect((await readProfile(pro)).subStatus).toBe('active');
-  expect((await readStored('listings', pro.uid)).status).toBe('published');
+  await waitUntil(async () =>
+    expect((await readStored('listings', pro.uid)).status).toBe('published'),
+  );
 });
 
 test('the trial reminder is sent once, in the last three days', async () => {
