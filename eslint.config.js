@@ -93,7 +93,7 @@ module.exports = defineConfig([
   {
     // Tests are not type-checked, so ESLint reports their undefined identifiers.
     files: ['**/__tests__/**/*.{ts,tsx}', 'test/**/*.{ts,tsx}'],
-    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    languageOptions: { globals: { ...globals.node, ...globals.jest, ...globals.vitest } },
     rules: { 'no-undef': 'error' },
   },
   { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },

@@ -1,5 +1,3 @@
-const { availableParallelism } = require('node:os');
-
 const transform = { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] };
 const modulePathIgnorePatterns = ['<rootDir>/dist/', '<rootDir>/dev/.data/'];
 
@@ -28,27 +26,11 @@ const onPhone = (platform, testMatch) => {
 
 module.exports = {
   testTimeout: 90_000,
-  // Jest's default is one worker on two cores, which idles while it waits for the emulators.
-  maxWorkers: Math.min(3, availableParallelism()),
-  // The concurrent tests in test/faults mostly wait for the emulator's lock timeout.
-  maxConcurrency: 12,
   projects: [
     onNode('logic', ['<rootDir>/{domain,data,api,functions,scripts,test}/**/__tests__/*.test.ts']),
     onPhone('ios', [
       '<rootDir>/{navigation,screens,components,theme,hooks,stores,device}/**/__tests__/*.test.{ts,tsx}',
     ]),
     onPhone('android', ['<rootDir>/device/**/__tests__/*.test.{ts,tsx}']),
-    {
-      ...onNode('backend', ['<rootDir>/test/{rules,functions}/**/*.test.ts']),
-      setupFilesAfterEnv: ['<rootDir>/test/support/backendSetup.ts'],
-    },
-    {
-      ...onNode('access', ['<rootDir>/test/{access,faults}/*.test.ts']),
-      setupFilesAfterEnv: [
-        '<rootDir>/test/access/setup.ts',
-        '<rootDir>/test/faults/databaseRouting.ts',
-        '<rootDir>/test/support/backendSetup.ts',
-      ],
-    },
   ],
 };

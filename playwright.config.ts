@@ -5,10 +5,11 @@ import { findChromium } from './scripts/findChromium';
 // APP_URL points the tests at an app that is already being served, such as `npm run dev`.
 const runningApp = process.env.APP_URL;
 
-// The two omnibox pages cost 0.6 s of CPU per context. This flag replaces Playwright's own list.
+// The first three start a renderer for each context. This flag replaces Playwright's own list.
 const disabledChromiumFeatures = [
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
   'AimEnabled',
   'DestroyProfileOnBrowserClose',
   'HttpsUpgrades',
@@ -25,7 +26,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: 3,
   reporter: 'list',
   use: {
     baseURL: runningApp ?? getWebAppUrl(devWebApp),
@@ -37,7 +38,13 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-gpu', `--disable-features=${disabledChromiumFeatures.join()}`],
+      args: [
+        '--disable-gpu',
+        // Requests to any other host fail, without the cost of intercepting every request.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+        '--no-proxy-server',
+        `--disable-features=${disabledChromiumFeatures.join()}`,
+      ],
     },
   },
   webServer: runningApp

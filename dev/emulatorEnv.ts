@@ -6,6 +6,8 @@ Object.assign(process.env, offlineEnv, {
   GCLOUD_PROJECT: projectId,
   FIRESTORE_EMULATOR_HOST: `${host}:${ports.firestore}`,
   FIREBASE_AUTH_EMULATOR_HOST: `${host}:${ports.auth}`,
+  // In seconds. The default of 10 is too short while the app is being bundled on two cores.
+  FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   EXPO_PUBLIC_LINK_BASE: appUrl,
   EXPO_PUBLIC_OPERATOR_NAME: 'Example Youth Sports LLC',
   EXPO_PUBLIC_OPERATOR_ADDRESS: '100 Example Street, Austin, TX 78701',

@@ -14,15 +14,11 @@ const runnerArgs = argv.slice(separatorIndex + 1);
 // In a test run, the JVM's optimizing compiler costs the Firestore emulator more CPU than it saves.
 process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
-async function exportWebApps() {
-  await exportWebApp(devWebApp);
-  await exportWebApp(productionWebApp);
-}
-
 runScript(() =>
   withServers(async () => {
     const hasBrowserSuite = suites.includes('browser');
-    await Promise.all([startBackend(), hasBrowserSuite && exportWebApps()]);
+    const webApps = hasBrowserSuite ? [devWebApp, productionWebApp] : [];
+    await Promise.all([startBackend(), ...webApps.map(exportWebApp)]);
     // Browser tests run first, so that they wait for no backlog of the backend tests' triggers.
     if (hasBrowserSuite) {
       await runCommand('playwright', ['test', ...runnerArgs]);
@@ -30,13 +26,7 @@ runScript(() =>
       await clearDatabase();
     }
     if (suites.includes('backend')) {
-      await runCommand('jest', [
-        ...runnerArgs,
-        '--maxWorkers=4',
-        '--selectProjects',
-        'backend',
-        'access',
-      ]);
+      await runCommand('vitest', ['run', ...runnerArgs]);
       await checkIndexes();
     }
   }),

@@ -61,7 +61,8 @@ export function RosterList(props: RosterListProps) {
         <>
           {props.standingBanner}
           {roster.data && <RosterStats {...props} playerCount={playerCount} />}
-          {canManage && (
+          {/* Shown with the stats, so that the buttons do not move under a finger. */}
+          {roster.data && canManage && (
             <Row>
               <Button label="Invite families" icon={Mail} small grow onPress={props.onInvite} />
               <Button

@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { host, ports, projectId } from '../../dev/project';
 import { unique } from '../../domain/lists';
 
-/** One project for each process, because Jest runs test files in parallel. */
+/** One project for each process, because test files run in parallel. */
 export const accessProjectId = `${projectId}-access-${process.pid}`;
 
 const getDocumentsRoot = (project) => `projects/${project}/databases/(default)/documents`;

@@ -2,9 +2,7 @@ import { jobs, triggers } from '../../functions/areas';
 import { sweep } from '../../functions/core/job';
 import { writesByTriggerName } from './triggerCases';
 
-jest.mock('../../functions/core/job', () => ({
-  sweep: jest.fn(jest.requireActual('../../functions/core/job').sweep),
-}));
+vi.mock('../../functions/core/job', { spy: true });
 
 test.each(Object.keys(jobs))('%s pages through its records with `sweep`', (name) => {
   expect(sweep.mock.results.map(({ value }) => value)).toContain(jobs[name]);

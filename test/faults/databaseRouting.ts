@@ -1,6 +1,6 @@
 /**
  * Routes the server's `db` to another Firestore client within one async call tree.
- * This is a Jest setup file, so that dev/functions/retryClosedTransactions wraps the routed method.
+ * This is a setup file, so that dev/functions/retryClosedTransactions wraps the routed method.
  */
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { db } from '../../functions/core/store';

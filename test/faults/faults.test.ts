@@ -56,78 +56,85 @@ async function runTasks(tasks) {
   for (const task of tasks) await runTask({ services }, task);
 }
 
-describe.each(callCases)('call $title', ({ name, arrange, refusalOnRepeat, refreshedOnRepeat }) => {
-  const expectedOutcomes = ['accepted', refusalOnRepeat ?? 'accepted'];
+describe.concurrent.each(callCases)(
+  'call $title',
+  ({ name, arrange, refusalOnRepeat, refreshedOnRepeat }) => {
+    const expectedOutcomes = ['accepted', refusalOnRepeat ?? 'accepted'];
 
-  /** Returns `accepted`, or the refusal's reason. */
-  async function sendRequest({ uid, input }, now, { defersTasks = false } = {}) {
-    try {
-      await callAs(uid, name, input, { now, defersTasks });
-      return 'accepted';
-    } catch (error) {
-      if (error instanceof Refusal) return error.reason;
-      throw error;
-    }
-  }
-
-  const runSequentially = memoize(() =>
-    runInSandbox(async (readChanges) => {
-      const request = await arrange(ids);
-      const firstOutcome = await sendRequest(request, startTime, { defersTasks: true });
-      const tasks = await readPendingTasks();
-      await runTasks(tasks);
-      const afterFirst = await readChanges();
-      await runTasks(tasks);
-      const secondOutcome = await sendRequest(request, later(startTime, minuteMs));
-      const afterSecond = await readChanges();
-      return { uid: request.uid, outcomes: [firstOutcome, secondOutcome], afterFirst, afterSecond };
-    }),
-  );
-
-  test.concurrent('sent twice at once, takes effect once', async () => {
-    const { afterFirst } = await runSequentially();
-    await runInSandbox(async (readChanges) => {
-      const request = await arrange(ids);
-      const outcomes = await Promise.all([
-        sendRequest(request, startTime),
-        sendRequest(request, later(startTime, 1)),
-      ]);
-      expect(expectedOutcomes).toEqual(expect.arrayContaining(outcomes));
-      expect(normalizeChanges(await readChanges())).toEqual(normalizeChanges(afterFirst));
-    });
-  });
-
-  test('repeated with its tasks, takes effect once', async () => {
-    const { outcomes, afterFirst, afterSecond } = await runSequentially();
-    expect(outcomes).toEqual(expectedOutcomes);
-    const getEffects = (changes) => omitField(omitRateCounters(changes), refreshedOnRepeat);
-    expect(getEffects(afterSecond)).toEqual(getEffects(afterFirst));
-  });
-
-  test('mails or notifies nobody else without a rate limit', async () => {
-    const { uid, afterFirst } = await runSequentially();
-    expect(hasRateCounter(afterFirst) ? [] : listMailsAndNotices(afterFirst, uid)).toEqual([]);
-  });
-
-  // __tests__/invalidInputs.test.ts checks every field against the schema, with no emulator.
-  test.concurrent('refuses an invalid field or a foreign media URL, and writes nothing', () =>
-    runInSandbox(async (readChanges) => {
-      const { uid, input: validInput } = await arrange(ids);
-      const before = await readChanges();
-      const invalidInputs = [
-        listInvalidInputs(name, validInput).at(-1),
-        ...listForeignUrlInputs(name, validInput),
-      ];
-      for (const { field, input } of invalidInputs) {
-        await expect(callAs(uid, name, input)).rejects.toMatchObject({
-          reason: 'invalid-input',
-          field,
-        });
+    /** Returns `accepted`, or the refusal's reason. */
+    async function sendRequest({ uid, input }, now, { defersTasks = false } = {}) {
+      try {
+        await callAs(uid, name, input, { now, defersTasks });
+        return 'accepted';
+      } catch (error) {
+        if (error instanceof Refusal) return error.reason;
+        throw error;
       }
-      expect(omitRateCounters(await readChanges())).toEqual(before);
-    }),
-  );
-});
+    }
+
+    const runSequentially = memoize(() =>
+      runInSandbox(async (readChanges) => {
+        const request = await arrange(ids);
+        const firstOutcome = await sendRequest(request, startTime, { defersTasks: true });
+        const tasks = await readPendingTasks();
+        await runTasks(tasks);
+        const afterFirst = await readChanges();
+        await runTasks(tasks);
+        const secondOutcome = await sendRequest(request, later(startTime, minuteMs));
+        const afterSecond = await readChanges();
+        return {
+          uid: request.uid,
+          outcomes: [firstOutcome, secondOutcome],
+          afterFirst,
+          afterSecond,
+        };
+      }),
+    );
+
+    test('sent twice at once, takes effect once', async () => {
+      const { afterFirst } = await runSequentially();
+      await runInSandbox(async (readChanges) => {
+        const request = await arrange(ids);
+        const outcomes = await Promise.all([
+          sendRequest(request, startTime),
+          sendRequest(request, later(startTime, 1)),
+        ]);
+        expect(expectedOutcomes).toEqual(expect.arrayContaining(outcomes));
+        expect(normalizeChanges(await readChanges())).toEqual(normalizeChanges(afterFirst));
+      });
+    });
+
+    test('repeated with its tasks, takes effect once', async () => {
+      const { outcomes, afterFirst, afterSecond } = await runSequentially();
+      expect(outcomes).toEqual(expectedOutcomes);
+      const getEffects = (changes) => omitField(omitRateCounters(changes), refreshedOnRepeat);
+      expect(getEffects(afterSecond)).toEqual(getEffects(afterFirst));
+    });
+
+    test('mails or notifies nobody else without a rate limit', async () => {
+      const { uid, afterFirst } = await runSequentially();
+      expect(hasRateCounter(afterFirst) ? [] : listMailsAndNotices(afterFirst, uid)).toEqual([]);
+    });
+
+    // __tests__/invalidInputs.test.ts checks every field against the schema, with no emulator.
+    test('refuses an invalid field or a foreign media URL, and writes nothing', () =>
+      runInSandbox(async (readChanges) => {
+        const { uid, input: validInput } = await arrange(ids);
+        const before = await readChanges();
+        const invalidInputs = [
+          listInvalidInputs(name, validInput).at(-1),
+          ...listForeignUrlInputs(name, validInput),
+        ];
+        for (const { field, input } of invalidInputs) {
+          await expect(callAs(uid, name, input)).rejects.toMatchObject({
+            reason: 'invalid-input',
+            field,
+          });
+        }
+        expect(omitRateCounters(await readChanges())).toEqual(before);
+      }));
+  },
+);
 
 test.each(notifyingRequests)(
   'call $name has a rate limit when it mails or notifies',
@@ -140,7 +147,7 @@ test.each(notifyingRequests)(
     }),
 );
 
-describe.each(jobCases)('job $name', ({ name, now, arrange }) => {
+describe.concurrent.each(jobCases)('job $name', ({ name, now, arrange }) => {
   const runJob = (offsetMs) => jobs[name].run({ now: later(now, offsetMs), services });
 
   const runSequentially = memoize(() =>
@@ -156,7 +163,7 @@ describe.each(jobCases)('job $name', ({ name, now, arrange }) => {
     }),
   );
 
-  test.concurrent('run twice at once, takes effect once', async () => {
+  test('run twice at once, takes effect once', async () => {
     const { afterFirst } = await runSequentially();
     await runInSandbox(async (readChanges) => {
       await arrange?.(ids);
@@ -195,7 +202,7 @@ function getPathParams(pattern, path) {
   return path.match(expression).groups;
 }
 
-describe.each(Object.keys(triggers))('trigger %s', (name) => {
+describe.concurrent.each(Object.keys(triggers))('trigger %s', (name) => {
   const trigger = triggers[name];
 
   /** Applies the trigger's writes, then delivers their events in the order `orderEvents` returns. */
@@ -212,15 +219,15 @@ describe.each(Object.keys(triggers))('trigger %s', (name) => {
 
   const deliverInOrder = memoize(() => deliverEvents((events) => events));
 
-  test.concurrent('has work to do in its triggerCases.ts entry', async () => {
+  test('has work to do in its triggerCases.ts entry', async () => {
     expect(await deliverEvents(() => [])).not.toEqual(await deliverInOrder());
   });
 
-  test.concurrent('gives the same result when each event is delivered twice', async () => {
+  test('gives the same result when each event is delivered twice', async () => {
     expect(await deliverEvents((events) => [...events, ...events])).toEqual(await deliverInOrder());
   });
 
-  test.concurrent('gives the same result when events are delivered in reverse', async () => {
+  test('gives the same result when events are delivered in reverse', async () => {
     expect(await deliverEvents((events) => events.toReversed())).toEqual(await deliverInOrder());
   });
 });
@@ -280,20 +287,23 @@ describe('before its task has run', () => {
     }));
 });
 
-describe.each(taskSequences)('tasks of $title', ({ listRequests, readResult, expected }) => {
-  test.concurrent.each([
-    ['in order', (tasks) => tasks],
-    ['in reverse', (tasks) => tasks.toReversed()],
-  ])('run late and %s, give the right result', (_, orderTasks) =>
-    runInSandbox(async () => {
-      for (const [index, [uid, name, input]] of listRequests(ids).entries()) {
-        await callAs(uid, name, input, { now: later(startTime, index), defersTasks: true });
-      }
-      await runTasks(orderTasks(await readPendingTasks()));
-      expect(await readResult(ids)).toEqual(expected);
-    }),
-  );
-});
+describe.concurrent.each(taskSequences)(
+  'tasks of $title',
+  ({ listRequests, readResult, expected }) => {
+    test.each([
+      ['in order', (tasks) => tasks],
+      ['in reverse', (tasks) => tasks.toReversed()],
+    ])('run late and %s, give the right result', (_, orderTasks) =>
+      runInSandbox(async () => {
+        for (const [index, [uid, name, input]] of listRequests(ids).entries()) {
+          await callAs(uid, name, input, { now: later(startTime, index), defersTasks: true });
+        }
+        await runTasks(orderTasks(await readPendingTasks()));
+        expect(await readResult(ids)).toEqual(expected);
+      }),
+    );
+  },
+);
 
 describe('propagation', () => {
   const getContext = () => ({ now: startTime, services });
@@ -304,12 +314,12 @@ describe('propagation', () => {
     await propagatePro(getContext(), proId);
   }
 
-  afterEach(() => jest.restoreAllMocks());
+  afterEach(() => vi.restoreAllMocks());
 
   test('a failing hook does not stop the later hooks', () =>
     runInSandbox(async () => {
       const error = new Error('Hook failed');
-      jest.spyOn(discoverLifecycle, 'proChanged').mockRejectedValue(error);
+      vi.spyOn(discoverLifecycle, 'proChanged').mockRejectedValue(error);
       await expect(rejectPro('coach')).rejects.toMatchObject({ errors: [error] });
       expect(await readStored('teams', 'team')).toMatchObject({ archivedAt: startTime });
     }));
@@ -325,7 +335,7 @@ describe('propagation', () => {
   test('a slow run does not restore a guardian who was removed meanwhile', () =>
     runInSandbox(async () => {
       const { childChanged } = programsLifecycle;
-      jest.spyOn(programsLifecycle, 'childChanged').mockImplementationOnce(async (...args) => {
+      vi.spyOn(programsLifecycle, 'childChanged').mockImplementationOnce(async (...args) => {
         await callAs('owner', 'removeGuardian', { childId: 'child', guardianId: 'guardian' });
         await childChanged(...args);
       });

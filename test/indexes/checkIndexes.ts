@@ -1,14 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { host, ports, projectId } from '../../dev/project';
 import { db } from '../../functions/core/store';
+import { workerProjectIds } from '../support/workerProjects';
 import { findUncoveredShapes, parseUsageReport } from './queryShapes';
 
 const canaryCollection = 'indexCheckCanary';
 
-async function fetchUsedShapes() {
-  const database = `projects/${projectId}/databases/(default)`;
+async function fetchUsedShapes(project) {
+  const database = `projects/${project}/databases/(default)`;
   const response = await fetch(
-    `http://${host}:${ports.firestore}/emulator/v1/projects/${projectId}:indexUsage?database=${database}`,
+    `http://${host}:${ports.firestore}/emulator/v1/projects/${project}:indexUsage?database=${database}`,
   );
   const { reports = [] } = await response.json();
   // The stand-ins' collections, such as devMail, do not exist in production.
@@ -21,7 +22,10 @@ export async function checkIndexes() {
   await db.collection(canaryCollection).where('first', '==', 1).orderBy('second').get();
 
   const indexConfig = JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));
-  const usedShapes = await fetchUsedShapes();
+  const shapesByProject = await Promise.all([projectId, ...workerProjectIds].map(fetchUsedShapes));
+  const usedShapes = [
+    ...new Map(shapesByProject.flat().map((shape) => [JSON.stringify(shape), shape])).values(),
+  ];
   const uncoveredShapes = findUncoveredShapes(usedShapes, indexConfig);
   const missingIndexes = uncoveredShapes.filter(
     (shape) => shape.collectionGroup !== canaryCollection,

@@ -1,6 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { formatDay, formatTimeOfDay } from '../../domain/timeLabels';
+
+const axeSource = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 
 const startingWith = (name) =>
   typeof name === 'string'
@@ -114,10 +116,12 @@ export class Phone {
   }
 
   async expectAccessible(name) {
-    const axe = new AxeBuilder({ page: this.page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] });
-    const serious = (await axe.analyze()).violations
+    const isAxeLoaded = await this.page.evaluate(() => 'axe' in globalThis);
+    if (!isAxeLoaded) await this.page.evaluate(axeSource);
+    const violations = await this.page.evaluate(
+      async () => (await globalThis.axe.run({ resultTypes: ['violations'] })).violations,
+    );
+    const serious = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
     expect.soft(serious, `axe on ${name}`).toEqual([]);

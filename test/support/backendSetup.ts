@@ -1,4 +1,4 @@
 import '../../dev/emulatorEnv';
-import { db } from '../../functions/core/store';
+import { closeClients } from './rules';
 
-afterAll(() => db.terminate());
+afterAll(closeClients);

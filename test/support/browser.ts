@@ -7,7 +7,7 @@ import { Phone } from './Phone';
 export { expect };
 
 /** What Firebase Auth keeps in localStorage after a sign-in. */
-async function savedSignIn({ uid, email }) {
+async function buildStoredSignIn({ uid, email }) {
   const { idToken, refreshToken } = await signInWithoutPassword(uid);
   const stsTokenManager = {
     accessToken: idToken,
@@ -22,23 +22,26 @@ async function savedSignIn({ uid, email }) {
     providerData: [],
     stsTokenManager,
   };
-  return [{ name: 'firebase:authUser:emulator:[DEFAULT]', value: JSON.stringify(user) }];
+  return JSON.stringify(user);
+}
+
+/** Runs in the page. `window.name` outlives a reload, so a later sign-out is not undone. */
+function storeSignInOnce(storedSignIn) {
+  if (globalThis.name || globalThis.location.protocol !== 'http:') return;
+  globalThis.name = 'signed-in';
+  globalThis.localStorage.setItem('firebase:authUser:emulator:[DEFAULT]', storedSignIn);
 }
 
 export const test = base.extend({
-  open: async ({ browser, baseURL }, provide) => {
+  open: async ({ browser }, provide) => {
     const contexts = [];
     const crashes = [];
     const listenerRemovers = [];
 
     await provide(async (person = null, { path = '/', initScript, ...options } = {}) => {
-      const localStorage = person ? await savedSignIn(person) : [];
-      const storageState = { cookies: [], origins: [{ origin: baseURL, localStorage }] };
-      const context = await browser.newContext({ storageState, ...options });
+      const context = await browser.newContext(options);
       contexts.push(context);
-      await context.route(/^https?:\/\/(?!127\.0\.0\.1[:/]|localhost[:/])/, (route) =>
-        route.abort(),
-      );
+      if (person) await context.addInitScript(storeSignInOnce, await buildStoredSignIn(person));
       if (initScript) await context.addInitScript(initScript);
       const page = await context.newPage();
       listenerRemovers.push(trackFirestoreListeners(page));

@@ -5,18 +5,22 @@ import { projectId } from '../../dev/project';
 
 export { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
-let environment;
+setLogLevel('silent');
 
-beforeAll(async () => {
-  setLogLevel('silent');
-  environment = await initializeTestEnvironment({ projectId });
+const environment = await initializeTestEnvironment({
+  projectId: process.env.TEST_PROJECT_ID ?? projectId,
 });
-
-afterAll(() => environment.cleanup());
+const openClients = [];
 
 /** Returns a new Firestore client authenticated as `person`, or unauthenticated for null. */
-export const getFirestoreAs = (person) =>
-  (person
+export function getFirestoreAs(person) {
+  const context = person
     ? environment.authenticatedContext(person.uid)
-    : environment.unauthenticatedContext()
-  ).firestore();
+    : environment.unauthenticatedContext();
+  const client = context.firestore();
+  openClients.push(client);
+  return client;
+}
+
+export const closeClients = () =>
+  Promise.all(openClients.splice(0).map((client) => client.app.delete()));

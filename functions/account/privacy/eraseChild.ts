@@ -2,6 +2,7 @@
  * Erasure first replaces the child's document with a `childErasures` document, so that no new
  * record can refer to the child, and a job can resume an interrupted call.
  */
+import { max } from 'date-fns/max';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ChildErasure } from '../../../data/account/privacy/records';
 import { adultRoles } from '../../../data/account/records';
@@ -27,7 +28,9 @@ export async function finishChildErasure(
   context: Context,
   { child, startedAt }: ChildErasure,
 ): Promise<void> {
-  for (const area of lifecycles()) await area.eraseChild?.(disableDeferral(context), child);
+  // A concurrent call can have an earlier clock, and notices older than `startedAt` are deleted.
+  const hookContext = { ...disableDeferral(context), now: max([context.now, startedAt]) };
+  for (const area of lifecycles()) await area.eraseChild?.(hookContext, child);
   const subject = { id: child.id, name: child.firstName, erasureStartedAt: startedAt };
   await eraseNoticesAbout(subject);
   for (const id of getLoginIds(child)) await deleteUserResources(context, { ...subject, id });

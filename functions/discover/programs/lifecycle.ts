@@ -13,11 +13,15 @@ import { settleRegistration } from './settle';
 
 /** Gives the place to the next in line, and tells the organizer without naming the child. */
 async function erase(context: Context, { id }: Registration) {
-  await ref('registrations', id).update({ childName: 'A player' });
-  await transitionRegistration(context, id, (current) => buildWithdrawal(context, current));
-  // An earlier change may still have a pending task, which needs the registration.
+  const childName = 'A player';
+  await transitionRegistration(context, id, (current) => {
+    const withdrawal = buildWithdrawal(context, current);
+    return withdrawal && { ...withdrawal, childName };
+  });
+  // The task of an earlier change may still be pending, and would not find the registration.
   const registration = await read(ref('registrations', id));
-  if (registration && !registration.settled) await settleRegistration(context, registration);
+  if (registration?.settled === false)
+    await settleRegistration(context, { ...registration, childName });
   await ref('registrations', id).delete();
 }
 

@@ -10,13 +10,14 @@ export const firstMonday = '2027-02-01';
 
 export const callAs = (person) => callAt(now, person);
 
-let allocatedWeekCount = 0;
-
-/** Returns the first of `weekCount` Mondays that no other test in the file uses. */
-export function allocateMonday(weekCount = 1) {
-  const monday = shiftDay(firstMonday, allocatedWeekCount * 7);
-  allocatedWeekCount += weekCount;
-  return monday;
+/** Returns a function that gives the first of `weekCount` Mondays that it has not given before. */
+export function createMondayAllocator() {
+  let allocatedWeekCount = 0;
+  return (weekCount = 1) => {
+    const monday = shiftDay(firstMonday, allocatedWeekCount * 7);
+    allocatedWeekCount += weekCount;
+    return monday;
+  };
 }
 
 export async function requestSession(pro, family, start, { clock = now, ...fields } = {}) {

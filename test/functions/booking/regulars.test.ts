@@ -5,7 +5,7 @@ import { callAt, expectRefusal, runJob } from '../../support/backend';
 import { addWindow, createFamily, createPermanentPro, getSlotStart } from '../../support/booking';
 import { freshId } from '../../support/people';
 import {
-  allocateMonday,
+  createMondayAllocator,
   bookSession,
   callAs,
   firstMonday,
@@ -17,6 +17,8 @@ import {
   readWhere,
   requestSession,
 } from './helpers';
+
+const allocateMonday = createMondayAllocator();
 
 let trainer, pat, sam, regular;
 

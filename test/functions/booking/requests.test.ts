@@ -13,7 +13,7 @@ import {
 } from '../../support/booking';
 import { addChild, freshId, newPro } from '../../support/people';
 import {
-  allocateMonday,
+  createMondayAllocator,
   bookSession,
   callAs,
   firstMonday,
@@ -22,6 +22,8 @@ import {
   readNoticeTitles,
   requestSession,
 } from './helpers';
+
+const allocateMonday = createMondayAllocator();
 
 let trainer, groupTrainer, pat, sam;
 

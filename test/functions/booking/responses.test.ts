@@ -5,7 +5,7 @@ import { callAt, expectRefusal, readStored, runJob } from '../../support/backend
 import { addWindow, createFamily, createPermanentPro, getSlotStart } from '../../support/booking';
 import { getDayFromToday } from '../../support/dates';
 import {
-  allocateMonday,
+  createMondayAllocator,
   bookSession,
   callAs,
   firstMonday,
@@ -15,6 +15,8 @@ import {
   readNoticeTitles,
   requestSession,
 } from './helpers';
+
+const allocateMonday = createMondayAllocator();
 
 let trainer, easternTrainer, pat, sam;
 

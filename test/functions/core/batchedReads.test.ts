@@ -10,12 +10,12 @@ beforeAll(async () => {
   ]);
 });
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => vi.restoreAllMocks());
 
 const readUser = (uid) => read(ref('users', uid));
 
 test('reads that start together share one request', async () => {
-  const getAll = jest.spyOn(db, 'getAll');
+  const getAll = vi.spyOn(db, 'getAll');
   await Promise.all([readUser(first.uid), readByIds('users', [second.uid])]);
   expect(getAll).toHaveBeenCalledTimes(1);
 });

@@ -7,7 +7,7 @@ import { testTimeZone } from '../../support/dates';
 import { freshId, newPro } from '../../support/people';
 
 const context = { now: new Date(), services: {} };
-const runStep = jest.fn();
+const runStep = vi.fn();
 const buildStep = defineStep('test', runStep);
 
 const readTasks = (step) => readAll(collection('tasks').where('steps', 'array-contains', step));

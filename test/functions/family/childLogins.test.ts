@@ -116,7 +116,7 @@ describe('sign-in codes', () => {
   });
 
   test('a request whose mail failed sends it on retry', async () => {
-    const send = jest.fn().mockRejectedValueOnce(new Error('SMTP timeout'));
+    const send = vi.fn().mockRejectedValueOnce(new Error('SMTP timeout'));
     const call = callAt(Date.now(), parent, { mailer: { send } });
     const input = { childId, requestId: freshId() };
     await expect(call('mailChildCode', input)).rejects.toThrow('SMTP timeout');

@@ -62,7 +62,7 @@ test('a rejection notifies the parent of the reason', async () => {
 });
 
 test('a decision deletes the photo of the form', async () => {
-  const remove = jest.fn();
+  const remove = vi.fn();
   await submitAndDecideForm('reject', callAt(Date.now(), admin, { mediaStore: { remove } }));
   expect(remove).toHaveBeenCalledWith(`users/${parent.uid}/consent`);
   expect(await readStored('consentChecks', parent.uid)).toMatchObject({ formUrl: null });

@@ -1,10 +1,6 @@
-import { syncSeasonRecord } from '../../../functions/teams/schedule/seasonRecord';
+import * as seasonRecord from '../../../functions/teams/schedule/seasonRecord';
 import { addEvent, buildGameFields, readNoticesByPath } from '../../support/schedule';
 import { newFamilyOn, newTeam } from '../../support/teams';
-
-jest.mock('../../../functions/teams/schedule/seasonRecord', () => ({
-  syncSeasonRecord: jest.fn(),
-}));
 
 let team, parent, eventId;
 
@@ -17,12 +13,14 @@ beforeEach(async () => {
   eventId = await addEvent(team.coach, team.id);
 });
 
+afterEach(() => vi.restoreAllMocks());
+
 const readNoticeTitles = async () =>
   (await readNoticesByPath(parent, `/event/${eventId}`)).map(({ title }) => title);
 
 /** Fails the call `name` after its transaction has committed, then repeats it. */
 async function interruptAndRetry(name, input) {
-  syncSeasonRecord.mockRejectedValueOnce(new Error('Interrupted'));
+  vi.spyOn(seasonRecord, 'syncSeasonRecord').mockRejectedValueOnce(new Error('Interrupted'));
   await expect(team.coach.call(name, input)).rejects.toThrow('Interrupted');
   await team.coach.call(name, input);
 }

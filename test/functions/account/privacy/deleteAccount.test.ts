@@ -17,7 +17,7 @@ test('refuses a sign-in older than five minutes', async () => {
 
 test('deletes the user’s uploaded files', async () => {
   const parent = await newParent();
-  const remove = jest.fn();
+  const remove = vi.fn();
   await callAt(Date.now(), parent, { mediaStore: { remove } })('deleteAccount', {});
   expect(remove).toHaveBeenCalledWith(`users/${parent.uid}`);
 });

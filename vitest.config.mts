@@ -1,0 +1,48 @@
+/** The tests that use the emulators. Unit tests run under Jest, which jest-expo needs. */
+import { defineConfig } from 'vitest/config';
+import { workerCount } from './test/support/workerProjects';
+
+/** These need triggers or HTTP calls, so they share the Functions emulator's project. */
+const sharedProjectFiles = [
+  'account/**/*',
+  'admin/reports',
+  'core/tasks',
+  'discover/{listings,search}',
+  'family/{guardianAccess,guardians}',
+  'messages/{childSafety,children,conversations,delivery}',
+  'money/plans',
+  'teams/{invitations,lifecycle}',
+].map((pattern) => `test/functions/${pattern}.test.ts`);
+
+export default defineConfig({
+  test: {
+    globals: true,
+    testTimeout: 90_000,
+    hookTimeout: 90_000,
+    maxWorkers: workerCount,
+    // The concurrent tests in test/faults mostly wait for the emulator's lock timeout.
+    maxConcurrency: 12,
+    // Loading the Admin SDK for each file would cost as much as the file's tests.
+    isolate: false,
+    projects: [
+      {
+        name: 'access',
+        include: ['test/{access,faults}/*.test.ts'],
+        setupFiles: ['test/access/setup.ts', 'test/faults/databaseRouting.ts'],
+        isolate: true,
+      },
+      {
+        name: 'shared-project',
+        include: sharedProjectFiles,
+        setupFiles: ['test/support/backendSetup.ts'],
+      },
+      {
+        name: 'worker-project',
+        include: ['test/{rules,functions}/**/*.test.ts'],
+        exclude: sharedProjectFiles,
+        setupFiles: ['test/support/workerProjectSetup.ts', 'test/support/backendSetup.ts'],
+      },
+    ].map((test) => ({ extends: true, test })),
+    sequence: { setupFiles: 'list' },
+  },
+});
