@@ -4,7 +4,7 @@ import type { CallInput, CallName, CallReply } from '../data/calls';
 import { isRefusal } from '../data/refusal';
 import { connection } from './connection';
 import { requireOnline } from './network';
-import { recordCallReply } from './pendingTasks';
+import { expectPendingTask } from './pendingTasks';
 import { asRefusal } from './refusals';
 
 /** Makes a server call. It rejects with a Refusal, and one of "signed out" returns to Welcome. */
@@ -18,7 +18,7 @@ export async function call<Name extends CallName>(
   const data: unknown = JSON.parse(JSON.stringify(input));
   try {
     const reply = await httpsCallable<unknown, CallReply<Name>>(functions, name)(data);
-    recordCallReply();
+    expectPendingTask();
     return reply.data;
   } catch (error) {
     const refusal = asRefusal(error);

@@ -8,13 +8,14 @@ import type { Source } from './source';
 const maxTaskDelayMs = 10_000;
 const retryDelayMs = 400;
 
-let lastReplyTime = -Infinity;
+let lastChangeTime = -Infinity;
 
-export function recordCallReply(): void {
-  lastReplyTime = Date.now();
+/** Call after a change that may have a task: a call’s reply, or a record’s update by someone else. */
+export function expectPendingTask(): void {
+  lastChangeTime = Date.now();
 }
 
-/** Makes `source` retry, instead of failing, if it is denied before any data and soon after a call. */
+/** Makes `source` retry, instead of failing, if it is denied before any data and soon after a change. */
 export const waitForPendingTask = <Data>(source: Source<Data>): Source<Data> => ({
   ...source,
   subscribe(onData, onError) {
@@ -28,7 +29,7 @@ export const waitForPendingTask = <Data>(source: Source<Data>): Source<Data> => 
     }
 
     function handleError(error: unknown) {
-      const mayBePending = !hasData && Date.now() - lastReplyTime < maxTaskDelayMs;
+      const mayBePending = !hasData && Date.now() - lastChangeTime < maxTaskDelayMs;
       if (!mayBePending || !isRefusal(error, 'not-allowed')) return onError(error);
       retryTimer = setTimeout(() => {
         unsubscribe();

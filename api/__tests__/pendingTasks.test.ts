@@ -1,5 +1,5 @@
 import { Refusal } from '../../data/refusal';
-import { recordCallReply, waitForPendingTask } from '../pendingTasks';
+import { expectPendingTask, waitForPendingTask } from '../pendingTasks';
 
 const denial = new Refusal('not-allowed', 'Denied.');
 
@@ -19,7 +19,7 @@ function subscribe() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  recordCallReply();
+  expectPendingTask();
 });
 
 test('a denial right after a call is retried until the document exists', () => {

@@ -72,7 +72,7 @@ export interface Booking {
   move: Move | null;
   /** True while a request, a move or a late fee needs a response from the pro. */
   awaitsPro: boolean;
-  /** Kept until its notices are sent, so that a retry can send them. Set on one booking per series. */
+  /** What the latest transition announces. Set on one booking per series. */
   lastChange: { kind: ChangeKind; sessionCount: number } | null;
   /** When the `settleBookings` job next processes it. */
   dueAt: Date | null;

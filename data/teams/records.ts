@@ -42,6 +42,8 @@ export interface RosterEntry {
   guardianNames: Record<string, string>;
   /** Set when the family leaves, and cleared when they rejoin any team of `coachId`. */
   departure?: { coachId: string; leftAt: Date } | null;
+  /** When `removePlayer` or `leaveTeam` last took the child off the team. */
+  removedAt?: Date;
 }
 
 export const invitedRoles = ['family', 'assistant'] as const;

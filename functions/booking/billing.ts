@@ -15,14 +15,18 @@ function getInvoiceTerms({ kind, start, timeZone, priceCents }: Booking) {
   return { dueDate, items: [{ label, amountCents: priceCents }] };
 }
 
-/** False once `parentId` is erased or removed as a guardian; no new records are created for them. */
-const isPayerGuardian = ({ guardianIds, parentId }: Booking) => guardianIds.includes(parentId);
+/** If `parentId` has been removed as a guardian since the confirmation, a remaining guardian pays. */
+function getPayerId({ guardianIds, parentId, status }: Booking): string | undefined {
+  if (guardianIds.includes(parentId)) return parentId;
+  return status === 'cancelled' ? undefined : guardianIds[0];
+}
 
 async function syncInvoice(context: Context, booking: Booking): Promise<void> {
-  const { id: bookingId, invoiceId, proId: issuerId, parentId: payerId, childIds } = booking;
+  const { id: bookingId, invoiceId, proId: issuerId, childIds } = booking;
   if (!invoiceId) return;
   if (!isBillable(booking)) return withdrawInvoice(context, invoiceId);
-  if (!isPayerGuardian(booking)) return;
+  const payerId = getPayerId(booking);
+  if (!payerId) return;
 
   // A closed booking's invoice is issued only if missing: its pro may since have been erased.
   if (booking.status === 'confirmed' || !(await read(ref('invoices', invoiceId)))) {
@@ -54,11 +58,10 @@ async function syncInvoices(context: Context, bookings: Booking[]): Promise<void
 }
 
 export async function syncBilling(context: Context, bookings: Booking[]): Promise<void> {
-  const confirmedBooking = bookings.find(
-    (booking) => booking.status === 'confirmed' && isPayerGuardian(booking),
-  );
+  const confirmedBooking = bookings.find(({ status }) => status === 'confirmed');
+  const payerId = confirmedBooking && getPayerId(confirmedBooking);
   await Promise.all([
-    confirmedBooking && recordClient(context, confirmedBooking),
+    payerId && recordClient(context, { ...confirmedBooking, parentId: payerId }),
     syncInvoices(context, bookings),
   ]);
 }

@@ -2,11 +2,13 @@
  * Writes bookings and their holds in one batch with optimistic concurrency. Transactions would
  * lock the day's bucket, and concurrent callers would abort one another.
  */
+import { min } from 'date-fns/min';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Booking, Hold } from '../../data/booking/records';
 import { getBookingHolds, isHoldActive, isSameHold } from '../../domain/booking/holds';
-import { getNextDueTime } from '../../domain/booking/status';
+import { getNextDueTime, getReminderTime } from '../../domain/booking/status';
 import { buildExpiredRefusal } from '../../domain/booking/transitions';
+import { hourMs, later } from '../../domain/time';
 import type { Context } from '../core/context';
 import { retryOnConflict } from '../core/retryOnConflict';
 import { collection, db, readAll, ref } from '../core/store';
@@ -60,11 +62,11 @@ function hasLostHold(
   );
 }
 
-/** Keeps a `dueAt` that has passed, so that a change does not skip a reminder that is due. */
+/** A booking that changes after its reminder time gets the reminder within an hour. */
 function getDueTimeAfterChange(booking: Booking, now: Date): Date | null {
   const nextDueTime = getNextDueTime(booking, now);
-  const isDue = booking.dueAt !== null && booking.dueAt <= now;
-  return nextDueTime && isDue ? booking.dueAt : nextDueTime;
+  const isReminderOverdue = booking.status === 'confirmed' && getReminderTime(booking) <= now;
+  return nextDueTime && isReminderOverdue ? min([nextDueTime, later(now, hourMs)]) : nextDueTime;
 }
 
 async function attemptCommit(context: Context, { ids, plan, validate }: BookingUpdate) {
@@ -101,7 +103,7 @@ async function attemptCommit(context: Context, { ids, plan, validate }: BookingU
 const maxConcurrentAttempts = 4;
 const runLimited = createConcurrencyLimiter(maxConcurrentAttempts);
 
-/** Atomically updates bookings of one pro. Invoices, thread messages and notices follow in a task. */
+/** Atomically updates bookings. Invoices, thread messages and notices follow in a task. */
 export async function updateBookings(context: Context, update: BookingUpdate): Promise<Booking[]> {
   const { bookings, task } = await retryOnConflict(() =>
     runLimited(() => attemptCommit(context, update)),

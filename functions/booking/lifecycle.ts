@@ -4,13 +4,13 @@ import type { Booking } from '../../data/booking/records';
 import { standingOf } from '../../domain/account/standing';
 import {
   cancelIfOpen,
-  syncChildren,
   removeChild,
   removeUser,
+  syncChildren,
 } from '../../domain/booking/participants';
 import { applyToSeries, getThreadBookingId } from '../../domain/booking/series';
 import { openStatuses } from '../../domain/booking/status';
-import { grouped, unique } from '../../domain/lists';
+import { chunked, grouped, unique } from '../../domain/lists';
 import { attemptEach } from '../core/attemptEach';
 import type { Context } from '../core/context';
 import type { Lifecycle } from '../core/lifecycle';
@@ -33,15 +33,23 @@ const queryOwnRecords = (uid: string) => ({
   seatAlerts: collection('seatAlerts').where('userId', '==', uid),
 });
 
-/** Updates one series per batch, so that each series sends one notice. */
+const editsPerBatch = 50;
+
+/** Status changes commit one series at a time, so that each series sends one notice. */
 async function updateAll(
   context: Context,
   bookings: Booking[],
   transition: (booking: Booking) => Booking,
 ) {
   const stale = bookings.filter((booking) => !isDeepStrictEqual(transition(booking), booking));
-  await attemptEach(grouped(stale, getThreadBookingId).values(), async (weeks) => {
-    const ids = unique(weeks.map(({ id }) => id));
+  const advanced = stale.filter((booking) => transition(booking).sequence !== booking.sequence);
+  const edited = stale.filter((booking) => !advanced.includes(booking));
+  const batches = [
+    ...grouped(advanced, getThreadBookingId).values(),
+    ...chunked(edited, editsPerBatch),
+  ];
+  await attemptEach(batches, async (batch) => {
+    const ids = unique(batch.map(({ id }) => id));
     await updateBookings(context, { ids, plan: (current) => applyToSeries(current, transition) });
   });
 }

@@ -5,6 +5,7 @@ import type { TaskStep } from '../../data/tasks';
 import { canFreeSeats, describeChange, type ChangeText } from '../../domain/booking/changeText';
 import { getThreadBookingId } from '../../domain/booking/series';
 import { formatBookedChildren } from '../../domain/booking/sides';
+import { notifyPro } from '../account/notifyPro';
 import type { CallContext, Context } from '../core/context';
 import { notify, type NoticeDraft } from '../core/notify';
 import { read, readByIds, ref } from '../core/store';
@@ -21,20 +22,17 @@ export async function notifySides(
   notice: Omit<NoticeDraft, 'path' | 'aboutIds'>,
 ): Promise<void> {
   const childNames = formatBookedChildren(booking);
-  const audiences = {
-    pro: { userIds: [booking.proId], subject: `For ${childNames}` },
-    family: { userIds: booking.guardianIds, subject: `${childNames} with ${booking.proName}` },
-  };
-  await Promise.all(
-    sides.map((side) =>
-      notify(context, audiences[side].userIds, {
-        ...notice,
-        body: `${audiences[side].subject}. ${notice.body}`,
-        path: pathTo('Booking', booking.id),
-        aboutIds: [booking.proId, ...booking.childIds],
-      }),
-    ),
-  );
+  const buildNotice = (subject: string) => ({
+    ...notice,
+    body: `${subject}. ${notice.body}`,
+    path: pathTo('Booking', booking.id),
+    aboutIds: [booking.proId, ...booking.childIds],
+  });
+  await Promise.all([
+    sides.includes('pro') && notifyPro(context, booking.proId, buildNotice(`For ${childNames}`)),
+    sides.includes('family') &&
+      notify(context, booking.guardianIds, buildNotice(`${childNames} with ${booking.proName}`)),
+  ]);
 }
 
 /** The text is computed at the commit, because the booking may change again before the step runs. */

@@ -28,14 +28,19 @@ export function defineStep<Payload>(name: string, run: StepRunner<Payload>) {
   return (payload: Payload): TaskStep => ({ name, payload });
 }
 
+/** True if a record that the step needs was erased after the commit, so a retry cannot succeed. */
+const isSubjectErased = (error: unknown): boolean =>
+  error instanceof AggregateError
+    ? error.errors.every(isSubjectErased)
+    : isRefusal(error, 'not-found');
+
 async function runStep(context: Context, { name, payload }: TaskStep): Promise<void> {
   const run = runnersByName.get(name);
   if (!run) throw new Error(`The step "${name}" is not defined.`);
   try {
     await run(context, payload);
   } catch (error) {
-    // The step's subject was erased after the commit, so a retry cannot succeed.
-    if (!isRefusal(error, 'not-found')) throw error;
+    if (!isSubjectErased(error)) throw error;
   }
 }
 

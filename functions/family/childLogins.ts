@@ -48,8 +48,7 @@ export async function finishLoginRemoval(context: Context, childId: string): Pro
   const child = await read(ref('children', childId));
   if (!child) return;
   await syncChildLogin(context, child);
-  const removedLoginId = child.pastLoginIds.at(-1);
-  if (removedLoginId) await deleteSignIn(removedLoginId);
+  await Promise.all(child.pastLoginIds.map(deleteSignIn));
 }
 
 const finishLoginRemovalStep = defineStep('finishLoginRemoval', finishLoginRemoval);

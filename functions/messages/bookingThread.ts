@@ -23,6 +23,15 @@ export function buildBookingSpec(booking: Booking): ConversationSpec {
   };
 }
 
+/** False if `userId` has left the conversation or read it since `readAt`, which a late task may find. */
+async function canAdvanceReadMark(conversationId: string, userId: string, readAt: Date) {
+  const [conversation, readMark] = await Promise.all([
+    read(ref('conversations', conversationId)),
+    read(ref(getReadMarksPath(conversationId), userId)),
+  ]);
+  return conversation?.memberIds.includes(userId) && (!readMark || readMark.readAt < readAt);
+}
+
 /** Adds the system message `text` to the booking's thread, creating the thread. Idempotent per `key`. */
 export async function postBookingUpdate(
   context: Context,
@@ -47,7 +56,7 @@ export async function postBookingUpdate(
     sentAt: context.now,
   };
   const batch = db.batch().create(ref(getMessagesPath(conversationId), id), message);
-  if (actorId) {
+  if (actorId && (await canAdvanceReadMark(conversationId, actorId, context.now))) {
     // A user's own action must not count as unread for them.
     const readMark = { id: actorId, readAt: context.now };
     batch.set(ref(getReadMarksPath(conversationId), readMark.id), readMark);

@@ -89,5 +89,7 @@ export async function revokeTeamMessaging(
       isEnded: true,
     })),
   ];
-  return revocations.map((revocation) => stageRevocation(tx, revocation));
+  return revocations
+    .filter(({ userIds, isEnded }) => isEnded || userIds.length > 0)
+    .map((revocation) => stageRevocation(tx, revocation));
 }

@@ -104,12 +104,14 @@ export function refreshRosterEntry(
     if (isDeepStrictEqual(entry, { ...entry, ...copy })) return [];
     const others = await getRemainingGuardianIds(tx, team, entry);
     const guardianIds = unique([...others, ...child.guardianIds]);
+    const updatedTeam = { ...team, guardianIds };
+    const messagingSteps = await revokeTeamMessaging(tx, team, updatedTeam);
     tx.update(ref('teams', teamId), { guardianIds });
     tx.update(ref('rosters', entry.id), copy);
     if (note && isContactRemoved(note.contactName, entry, child)) {
       tx.update(noteRef, { contactName: '', contactPhone: '' });
     }
-    const departedIds = listDepartingAdultIds(team, { ...team, guardianIds });
-    return [syncMembershipStep({ teamId, childIds: [childId], departedIds })];
+    const departedIds = listDepartingAdultIds(team, updatedTeam);
+    return [syncMembershipStep({ teamId, childIds: [childId], departedIds }), ...messagingSteps];
   });
 }

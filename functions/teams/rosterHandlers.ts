@@ -77,8 +77,10 @@ async function removeJoinedPlayer(
 ): Promise<TaskStep[]> {
   const { teamId, childId, status } = entry;
   if (status !== 'active' || !childId) return [];
+  const steps = await deactivateEntry(tx, team, entry, change === 'left' ? now : null);
+  tx.update(ref('rosters', entry.id), { removedAt: now });
   return [
-    ...(await deactivateEntry(tx, team, entry, change === 'left' ? now : null)),
+    ...steps,
     endTeamRegistrationsStep({ teamId, childId }),
     notifyPlayerChangeStep({ teamId, childId, actorId: caller.id, change }),
   ];

@@ -3,6 +3,7 @@ import type { Child } from '../../data/family/records';
 import { pathTo } from '../../data/links';
 import type { Team } from '../../data/teams/records';
 import { listed } from '../../domain/words';
+import { notifyPro } from '../account/notifyPro';
 import type { Context } from '../core/context';
 import { notify, type NoticeDraft } from '../core/notify';
 import { collection, deleteByQuery, notFound, read, readByIds, ref } from '../core/store';
@@ -16,7 +17,8 @@ interface TeamAction {
 }
 
 interface TeamNotice extends Omit<NoticeDraft, 'topic'> {
-  userIds: string[];
+  guardianIds?: string[];
+  staffIds?: string[];
 }
 
 async function readTeamAndActor({ teamId, actorId }: TeamAction) {
@@ -25,10 +27,15 @@ async function readTeamAndActor({ teamId, actorId }: TeamAction) {
   return { team, actor };
 }
 
-function notifyOthers(context: Context, action: TeamAction, { userIds, ...notice }: TeamNotice) {
-  const key = `${notice.key}/${action.teamId}/${+context.now}`;
-  const otherIds = userIds.filter((id) => id !== action.actorId);
-  return notify(context, otherIds, { ...notice, key, topic: 'teams' });
+async function notifyOthers(
+  context: Context,
+  { teamId, actorId }: TeamAction,
+  { guardianIds = [], staffIds = [], key, ...content }: TeamNotice,
+): Promise<void> {
+  const notice = { ...content, key: `${key}/${teamId}/${+context.now}`, topic: 'teams' } as const;
+  const isOther = (id: string) => id !== actorId;
+  await notify(context, guardianIds.filter(isOther), notice);
+  await Promise.all(staffIds.filter(isOther).map((id) => notifyPro(context, id, notice)));
 }
 
 type PlayerChange = 'added' | 'removed' | 'left';
@@ -41,7 +48,6 @@ function buildPlayerNotice(
 ): TeamNotice {
   const base = {
     key: `player-${change}/${child.id}`,
-    userIds: child.guardianIds,
     path: pathTo('Team', team.id),
     aboutIds: [child.id, actor.id],
   };
@@ -49,12 +55,14 @@ function buildPlayerNotice(
     case 'added':
       return {
         ...base,
+        guardianIds: child.guardianIds,
         title: `${child.firstName} is on ${team.name}`,
         body: `${actor.name} added them for ${team.season}. Check their emergency details.`,
       };
     case 'removed':
       return {
         ...base,
+        guardianIds: child.guardianIds,
         title: `${child.firstName} is no longer on ${team.name}`,
         body: 'The coach has changed the roster.',
         path: pathTo('Child', child.id),
@@ -63,7 +71,7 @@ function buildPlayerNotice(
     case 'left':
       return {
         ...base,
-        userIds: [team.coachId],
+        staffIds: [team.coachId],
         title: `${child.firstName} has left ${team.name}`,
         body: `${actor.name} took ${child.firstName} off the roster.`,
       };
@@ -90,7 +98,7 @@ export const notifyAssistantLeftStep = defineStep(
     const subject = actor.id === assistantId ? `${actor.name} is` : 'You are';
     await notifyOthers(context, action, {
       key: `assistant-left/${assistantId}`,
-      userIds: [team.coachId, assistantId],
+      staffIds: [team.coachId, assistantId],
       title: `The coaches of ${team.name} have changed`,
       body: `${subject} no longer an assistant coach.`,
       path: pathTo('Team', team.id),
@@ -111,7 +119,7 @@ export const notifyInvitationAcceptedStep = defineStep(
     const isAssistant = action.childIds.length === 0;
     await notifyOthers(context, action, {
       key: `invitation-accepted/${actor.id}`,
-      userIds: [team.coachId],
+      staffIds: [team.coachId],
       title: `${players || actor.name} joined ${team.name}`,
       body: `${actor.name} accepted your invitation${isAssistant ? ' to assist' : ''}.`,
       path: pathTo('Team', team.id),

@@ -3,6 +3,8 @@ import Images from 'lucide-react-native/icons/images';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Navigation from 'lucide-react-native/icons/navigation';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useEffect } from 'react';
+import { expectPendingTask } from '../../api/pendingTasks';
 import type { MenuItem } from '../../components/Menu';
 import type { Booking, BookingSide } from '../../data/booking/records';
 import { getBookingThreadId } from '../../data/messages/ids';
@@ -16,6 +18,8 @@ export function useBookingLinks(booking: Booking, side: BookingSide): MenuItem[]
   const { otherApps } = useDevice();
   const { id: bookingId, kind, status, proId, place, invoiceId } = booking;
   const conversationId = getBookingThreadId(getThreadBookingId(booking));
+  useEffect(() => expectPendingTask(), [conversationId, invoiceId]);
+
   const items: MenuItem[] = [
     {
       icon: MessageCircle,

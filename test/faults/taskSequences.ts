@@ -4,6 +4,7 @@
  */
 import { getBookingThreadId, getMessagesPath } from '../../data/messages/ids';
 import { collection, readAll } from '../../functions/core/store';
+import { sessionFields } from '../access/fixture/bookings';
 import { getDay, getStart } from '../access/fixture/context';
 import { teamFields } from '../access/fixture/team';
 import { readStored } from '../support/backend';
@@ -61,6 +62,45 @@ export const taskSequences = [
     ],
     readResult: async (ids) => (await readStored('conversations', ids.teamChat)).memberIds,
     expected: expect.arrayContaining(['owner', 'guardian']),
+  },
+  {
+    title: 'an acceptance and a removal from the roster',
+    listRequests: (ids) => [
+      ['coach', 'addChildToTeam', { teamId, childId: 'sibling' }],
+      ['coach', 'decideRegistration', { registrationId: ids.teamRegistration, decision: 'accept' }],
+      ['coach', 'removePlayer', { teamId, playerId: 'team_sibling' }],
+    ],
+    readResult: async (ids) => ({
+      childIds: (await readStored('teams', teamId)).childIds,
+      status: (await readStored('registrations', ids.teamRegistration)).status,
+    }),
+    expected: { childIds: ['child', 'teammate'], status: 'withdrawn' },
+  },
+  {
+    title: 'a confirmation and the removal of the guardian who booked',
+    listRequests: () => [
+      ['guardian', 'createBooking', { ...sessionFields, bookingId: 'new', start: getStart(9) }],
+      ['trainer', 'respondBooking', { bookingId: 'new', decision: 'confirm' }],
+      ['owner', 'removeGuardian', { childId: 'child', guardianId: 'guardian' }],
+    ],
+    readResult: async () => (await readStored('invoices', 'booking-new')).payerId,
+    expected: 'owner',
+  },
+  {
+    title: 'a request and the rejection of its pro',
+    listRequests: () => [
+      ['owner', 'createBooking', { ...sessionFields, bookingId: 'new', start: getStart(9) }],
+      [
+        'moderator',
+        'decideVerification',
+        { proId: 'trainer', checkResult: 'records', decision: 'reject', reason: 'See the report.' },
+      ],
+    ],
+    readResult: async () =>
+      (await readAll(collection('notices').where('userId', '==', 'trainer'))).map(
+        ({ topic }) => topic,
+      ),
+    expected: ['account'],
   },
   {
     title: 'two renames of a team',

@@ -1,6 +1,7 @@
 import type { Registration } from '../../../data/discover/programs/records';
 import { pathTo } from '../../../data/links';
 import { describeStatus } from '../../../domain/discover/programs/format';
+import { notifyPro } from '../../account/notifyPro';
 import type { Context } from '../../core/context';
 import { notify } from '../../core/notify';
 
@@ -26,7 +27,7 @@ const notifyOrganizer = (
   registration: Registration,
   content: { title: string; body: string },
 ) =>
-  notify(context, [registration.organizerId], {
+  notifyPro(context, registration.organizerId, {
     ...buildNoticeBase(registration),
     ...content,
     path: pathTo('SignUps', registration.listingId),

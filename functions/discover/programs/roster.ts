@@ -6,7 +6,7 @@ import { read, readAll, ref } from '../../core/store';
 import { runTransactionWithTask } from '../../core/tasks';
 import { readTeamAndChild } from '../../teams/access';
 import { activateChildren, planActivations } from '../../teams/activation';
-import { leaveRoster } from '../../teams/membership';
+import { leaveRoster, readChildEntry } from '../../teams/membership';
 import { transitionRegistration } from './enrollment';
 import { notifyAcceptanceFailed } from './notices';
 import { queryTeamRegistrations } from './queries';
@@ -31,12 +31,15 @@ async function revertToSubmitted(context: Context, registration: Registration, r
 
 /** If the roster refuses the child, returns the registration to `submitted` and resolves to false. */
 export async function tryAddToRoster(context: Context, registration: Registration) {
-  const { id, teamId, childId, submittedAt } = registration;
+  const { id, teamId, childId, submittedAt, acceptedAt } = registration;
   if (!teamId) return true;
   try {
     await runTransactionWithTask(context, async (tx) => {
       const { team, child } = await readTeamAndChild(teamId, childId, tx);
       if (!child || team.childIds.includes(childId)) return [];
+      const removedAt = (await readChildEntry(tx, teamId, childId))?.removedAt;
+      const isRemovedSinceAcceptance = removedAt && acceptedAt && removedAt >= acceptedAt;
+      if (isRemovedSinceAcceptance) return [];
       const steps = await activateChildren(tx, team, [{ child, requestedAt: submittedAt }]);
       tx.update(ref('registrations', id), { joinedRoster: true });
       return steps;

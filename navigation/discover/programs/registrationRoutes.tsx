@@ -71,7 +71,7 @@ function useRegistrationLinks(registration: Registration, listing?: Listing | nu
   const startConversation = useStartConversation();
   const { status, teamId, listingId, organizerId, program } = registration;
   const links: MenuItem[] = [];
-  if (teamId && status === 'accepted') {
+  if (teamId && status === 'accepted' && registration.settled) {
     links.push({ icon: Users, title: 'Team page', onPress: () => navigate('Team', { teamId }) });
   }
   if (listing) {

@@ -38,9 +38,12 @@ test('a failing step does not stop the later steps', async () => {
   expect(runStep).toHaveBeenLastCalledWith(context, 'second');
 });
 
-test('a step whose subject was erased is not retried', async () => {
+test.each([
+  ['subject was', notFound('child')],
+  ['subjects were', new AggregateError([notFound('child'), notFound('pro')])],
+])('a step whose %s erased is not retried', async (_, error) => {
   const step = buildStep(freshId());
-  runStep.mockRejectedValueOnce(notFound('child'));
+  runStep.mockRejectedValueOnce(error);
   await commitWithTask(context, db.batch(), [step]);
   expect(await readTasks(step)).toEqual([]);
 });
