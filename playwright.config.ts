@@ -40,6 +40,8 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         '--disable-gpu',
+        // A page lives for seconds, so optimizing its code costs more CPU than it saves.
+        '--js-flags=--no-turbofan --no-maglev --no-flush-bytecode --min-semi-space-size=32',
         // Requests to any other host fail, without the cost of intercepting every request.
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
         '--no-proxy-server',

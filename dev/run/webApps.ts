@@ -31,6 +31,7 @@ export const getServeArgs = ({ outputDirectory, port }: WebApp): string[] => [
   outputDirectory,
   '--single',
   '--no-logs',
+  '--etag',
   '--host',
   host,
   '--port',

@@ -88,13 +88,12 @@ export async function saveCheckpoint(project = accessProjectId) {
     return paths.filter((path) => expectedTimes.get(path) !== documents.get(path)?.updateTime);
   }
 
-  /** Returns `{ path, fields }` for each document whose content changed. Deleted: null `fields`. */
-  async function readChanges() {
-    const paths = await listChangedPaths();
+  /** Returns `{ path, fields }` for each of `paths` whose content changed. Deleted: null `fields`. */
+  async function readChanges(paths) {
     const documents = await readDocuments(project, paths);
     return paths
       .map((path) => ({ path, fields: documents.get(path)?.fields ?? null }))
-      .filter(({ path, fields }) => !isDeepStrictEqual(fields, saved.get(path)?.fields));
+      .filter(({ path, fields }) => !isDeepStrictEqual(fields, saved.get(path)?.fields ?? null));
   }
 
   /**

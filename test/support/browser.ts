@@ -1,6 +1,7 @@
 /** For browser tests: `open(person)` gives that person a phone of their own. */
 import { test as base, expect } from '@playwright/test';
 import { trackFirestoreListeners } from './firestoreListeners';
+import { PagePool } from './PagePool';
 import { signInWithoutPassword } from './people';
 import { Phone } from './Phone';
 
@@ -25,37 +26,34 @@ async function buildStoredSignIn({ uid, email }) {
   return JSON.stringify(user);
 }
 
-/** Runs in the page. `window.name` outlives a reload, so a later sign-out is not undone. */
-function storeSignInOnce(storedSignIn) {
-  if (globalThis.name || globalThis.location.protocol !== 'http:') return;
-  globalThis.name = 'signed-in';
-  globalThis.localStorage.setItem('firebase:authUser:emulator:[DEFAULT]', storedSignIn);
-}
+/** Runs in the page. */
+const storeSignIn = (storedSignIn) =>
+  localStorage.setItem('firebase:authUser:emulator:[DEFAULT]', storedSignIn);
 
 export const test = base.extend({
-  open: async ({ browser }, provide) => {
-    const contexts = [];
-    const crashes = [];
-    const listenerRemovers = [];
+  pagePool: [({ browser }, provide) => provide(new PagePool(browser)), { scope: 'worker' }],
 
-    await provide(async (person = null, { path = '/', initScript, ...options } = {}) => {
-      const context = await browser.newContext(options);
-      contexts.push(context);
-      if (person) await context.addInitScript(storeSignInOnce, await buildStoredSignIn(person));
-      if (initScript) await context.addInitScript(initScript);
-      const page = await context.newPage();
-      listenerRemovers.push(trackFirestoreListeners(page));
+  open: async ({ pagePool }, provide) => {
+    const crashes = [];
+    const openedPages = [];
+
+    await provide(async (person = null, { path = '/', ...options } = {}) => {
+      const page = await pagePool.acquire(options);
+      openedPages.push({ page, removeListeners: trackFirestoreListeners(page) });
       page.on('pageerror', (error) => crashes.push(error.stack));
       page.on(
         'console',
         (line) => line.text().startsWith('Crash report:') && crashes.push(line.text()),
       );
+      if (person) await page.evaluate(storeSignIn, await buildStoredSignIn(person));
       await page.goto(path);
       return new Phone(page);
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
-    await Promise.all(listenerRemovers.map((removeListeners) => removeListeners()));
+    for (const { page, removeListeners } of openedPages) {
+      await pagePool.release(page);
+      await removeListeners();
+    }
     expect(crashes).toEqual([]);
   },
 });
