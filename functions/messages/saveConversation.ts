@@ -102,15 +102,12 @@ function getClosedReason(spec: ConversationSpec, members: Map<string, Member>, b
   return hasBlockBetween(members, blocks) ? 'blocked' : null;
 }
 
-/** Returns the stored conversation and its replacement, or null if no write is needed. */
-async function computeChange(
+/** Returns the conversation `id` as `spec` describes it, keeping the history of `existing`. */
+export async function composeConversation(
   context: Context,
-  { id, loadSpec }: ConversationSource,
+  { id, spec, existing }: { id: string; spec: ConversationSpec; existing?: Conversation },
   tx?: Transaction,
-) {
-  const existing = await read(ref('conversations', id), tx);
-  const spec = await loadSpec(tx, existing);
-  if (!spec) return null;
+): Promise<Conversation> {
   const { kind, refId = null, title = '', permission = null, childIds = [] } = spec;
   const [{ activeMembers, barredIds, suspendedIds }, blocks] = await Promise.all([
     loadActiveMembers(context, spec.participants, tx),
@@ -120,7 +117,7 @@ async function computeChange(
     ([, { role }]) => kind !== 'announcement' || role !== 'child',
   );
   const members = { ...existing?.members, ...Object.fromEntries(namedMembers) };
-  const updated: Conversation = {
+  return {
     id,
     kind,
     refId,
@@ -137,6 +134,18 @@ async function computeChange(
     lastMessage: existing?.lastMessage ?? null,
     activeAt: existing?.activeAt ?? context.now,
   };
+}
+
+/** Returns the stored conversation and its replacement, or null if no write is needed. */
+async function computeChange(
+  context: Context,
+  { id, loadSpec }: ConversationSource,
+  tx?: Transaction,
+) {
+  const existing = await read(ref('conversations', id), tx);
+  const spec = await loadSpec(tx, existing);
+  if (!spec) return null;
+  const updated = await composeConversation(context, { id, spec, existing }, tx);
   return isDeepStrictEqual(existing, updated) ? null : { existing, updated };
 }
 

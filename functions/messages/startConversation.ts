@@ -1,14 +1,18 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import { adultRoles, isProRole, type User } from '../../data/account/records';
+import type { Conversation } from '../../data/messages/records';
 import { Refusal } from '../../data/refusal';
 import { hasPermission } from '../../domain/messages/access';
+import type { CallContext } from '../core/context';
 import { digest } from '../core/digest';
 import { handler } from '../core/handler';
-import { notFound, read, readAll, ref } from '../core/store';
+import { db, notFound, read, readAll, ref } from '../core/store';
+import { waitForAll } from '../core/waitForAll';
 import { queryGuardedChildren } from '../family/guardianship';
 import { loadChildSpec } from './childConversations';
 import { requireReachable } from './contacts';
 import { readRelationships, type Relationship } from './relationships';
-import { listParticipants, saveConversation, type SpecLoader } from './saveConversation';
+import { composeConversation, listParticipants, type ConversationSpec } from './saveConversation';
 
 /** A child is keyed by `childId`, so a new login continues the same conversation. */
 function getDirectConversationId(users: User[]) {
@@ -32,56 +36,75 @@ async function readListingRelationship(
   };
 }
 
-function createSpecLoader(caller: User, recipient: User, relationship: Relationship): SpecLoader {
+interface DirectConversation {
+  id: string;
+  recipient: User;
+  relationship: Relationship;
+  existing?: Conversation;
+}
+
+async function loadSpec(
+  tx: Transaction,
+  caller: User,
+  { recipient, relationship, existing }: DirectConversation,
+): Promise<ConversationSpec> {
   const users = [caller, recipient];
   const childIds = users.flatMap(({ child }) => child?.childId ?? []).sort();
   const adultId = users.find(({ child }) => !child)?.id ?? null;
-  if (childIds.length > 0) return (tx) => loadChildSpec(tx, childIds, adultId);
-  return async (_, existing) => {
-    const existingParents = existing
-      ? listParticipants(existing).filter(({ role }) => role === 'family')
-      : [];
-    const callerParticipant = { userId: caller.id, role: relationship.ownRole };
-    return { kind: 'direct', participants: [...existingParents, callerParticipant, relationship] };
-  };
+  if (childIds.length > 0) return loadChildSpec(tx, childIds, adultId);
+  const existingParents = existing
+    ? listParticipants(existing).filter(({ role }) => role === 'family')
+    : [];
+  const callerParticipant = { userId: caller.id, role: relationship.ownRole };
+  return { kind: 'direct', participants: [...existingParents, callerParticipant, relationship] };
 }
+
+async function composeDirectConversation(
+  context: CallContext,
+  tx: Transaction,
+  direct: DirectConversation,
+) {
+  const spec = await loadSpec(tx, context.caller, direct);
+  return composeConversation(context, { ...direct, spec }, tx);
+}
+
+const createUnrelatedRefusal = (caller: User) =>
+  caller.child ? new Refusal('not-allowed', 'Ask your parent') : notFound('person');
 
 export const startConversation = handler(
   'startConversation',
   { roles: [...adultRoles, 'child'], limit: { perHour: 200 } },
   async (context, { userId }) => {
     const { caller } = context;
-    const unrelatedError = caller.child
-      ? new Refusal('not-allowed', 'Ask your parent')
-      : notFound('person');
     const recipient = await read(ref('users', userId));
-    if (!recipient || recipient.deletedAt || recipient.suspendedAt) throw unrelatedError;
+    if (!recipient || recipient.deletedAt || recipient.suspendedAt)
+      throw createUnrelatedRefusal(caller);
 
-    const conversationId = getDirectConversationId([caller, recipient]);
-    const [[knownRelationship], existing] = await Promise.all([
-      readRelationships(caller, recipient),
-      read(ref('conversations', conversationId)),
-    ]);
-    if (existing && !hasPermission(caller, existing.permission)) throw unrelatedError;
+    const id = getDirectConversationId([caller, recipient]);
+    await db.runTransaction(async (tx) => {
+      const [[knownRelationship], existing] = await Promise.all([
+        readRelationships(caller, recipient),
+        read(ref('conversations', id), tx),
+      ]);
+      if (existing && !hasPermission(caller, existing.permission))
+        throw createUnrelatedRefusal(caller);
 
-    // An existing thread opens even if it is closed: the screen explains why.
-    const hasBecomeParent =
-      knownRelationship?.ownRole === 'family' && existing?.members[caller.id]?.role === 'pro';
-    if (existing?.memberIds.includes(caller.id) && !hasBecomeParent) return { conversationId };
+      // An existing thread opens even if it is closed: the screen explains why.
+      const hasBecomeParent =
+        knownRelationship?.ownRole === 'family' && existing?.members[caller.id]?.role === 'pro';
+      if (existing?.memberIds.includes(caller.id) && !hasBecomeParent) return;
 
-    // A listing must not readmit a barred pro to an existing thread.
-    const relationship =
-      knownRelationship ??
-      (existing ? undefined : await readListingRelationship(caller, recipient));
-    if (!relationship) throw unrelatedError;
-    const loadSpec = createSpecLoader(caller, recipient, relationship);
-    await saveConversation(context, conversationId, async (tx, stored) => {
-      const [spec] = await Promise.all([
-        loadSpec(tx, stored),
+      // A listing must not readmit a barred pro to an existing thread.
+      const relationship =
+        knownRelationship ??
+        (existing ? undefined : await readListingRelationship(caller, recipient));
+      if (!relationship) throw createUnrelatedRefusal(caller);
+      const [conversation] = await waitForAll([
+        composeDirectConversation(context, tx, { id, recipient, relationship, existing }),
         requireReachable(context, [relationship]),
       ]);
-      return spec;
+      tx.set(ref('conversations', id), conversation);
     });
-    return { conversationId };
+    return { conversationId: id };
   },
 );

@@ -4,7 +4,6 @@ import { getAnnouncementsId, getTeamChatId } from '../../data/messages/ids';
 import type { Conversation } from '../../data/messages/records';
 import type { TaskStep } from '../../data/tasks';
 import type { Team } from '../../data/teams/records';
-import { listDepartingAdultIds } from '../../domain/teams/roster';
 import { collection, read, readAll, readByIds, ref } from '../core/store';
 import { defineStep } from '../core/tasks';
 import { hasSharedTeam, readActiveTeams } from './childConversations';
@@ -57,39 +56,34 @@ function stageRevocation(tx: Transaction, { conversation, userIds, isEnded }: Re
 }
 
 /**
- * Revokes the access that `before` grants and `after` does not, and returns the follow-up steps.
- * Reads, then writes: the transaction's own reads must come before this.
+ * Reads what the removal of `childId` or `staffId` from `team` affects. The returned function writes
+ * the revocations, also for the adults in `departedIds`, and returns the follow-up steps.
  */
-export async function revokeTeamMessaging(
+export async function prepareMessagingRevocation(
   tx: Transaction,
-  before: Team,
-  after: Team,
-): Promise<TaskStep[]> {
-  const childIds = listRemovedIds(before.childIds, after.childIds);
-  const staffIds = listRemovedIds(before.staffIds, after.staffIds);
-  const [teamConversations, children, ...endedConversations] = await Promise.all([
-    readByIds('conversations', [getTeamChatId(after.id), getAnnouncementsId(after.id)], tx),
-    readByIds('children', childIds, tx),
-    ...childIds.map((id) => readEndedConversations(tx, after, 'childIds', id)),
-    ...staffIds.map((id) => readEndedConversations(tx, after, 'staffIds', id)),
+  team: Team,
+  { childId, staffId }: { childId?: string; staffId?: string } = {},
+): Promise<(departedIds: string[]) => TaskStep[]> {
+  const [teamConversations, child, ...endedConversations] = await Promise.all([
+    readByIds('conversations', [getTeamChatId(team.id), getAnnouncementsId(team.id)], tx),
+    childId ? read(ref('children', childId), tx) : undefined,
+    childId ? readEndedConversations(tx, team, 'childIds', childId) : [],
+    staffId ? readEndedConversations(tx, team, 'staffIds', staffId) : [],
   ]);
-  const departingIds = [
-    ...listDepartingAdultIds(before, after),
-    ...children.flatMap(({ loginUserId }) => loginUserId ?? []),
-  ];
-  const revocations: Revocation[] = [
-    ...teamConversations.map((conversation) => ({
+  const childRevocations = endedConversations.flat().map((conversation) => ({
+    conversation,
+    userIds: conversation.memberIds.filter((id) => conversation.members[id]?.role === 'pro'),
+    isEnded: true,
+  }));
+  return (departedIds) => {
+    const userIds = child?.loginUserId ? [...departedIds, child.loginUserId] : departedIds;
+    const teamRevocations = teamConversations.map((conversation) => ({
       conversation,
-      userIds: departingIds,
+      userIds,
       isEnded: false,
-    })),
-    ...endedConversations.flat().map((conversation) => ({
-      conversation,
-      userIds: conversation.memberIds.filter((id) => conversation.members[id]?.role === 'pro'),
-      isEnded: true,
-    })),
-  ];
-  return revocations
-    .filter(({ userIds, isEnded }) => isEnded || userIds.length > 0)
-    .map((revocation) => stageRevocation(tx, revocation));
+    }));
+    return [...(userIds.length > 0 ? teamRevocations : []), ...childRevocations].map((revocation) =>
+      stageRevocation(tx, revocation),
+    );
+  };
 }

@@ -16,6 +16,7 @@ import { handler, openHandler } from '../core/handler';
 import { spendAllowance } from '../core/rateLimit';
 import { collection, db, readAll, readByIds, ref } from '../core/store';
 import { stageTask, startTask } from '../core/tasks';
+import { waitForAll } from '../core/waitForAll';
 import { readOwnChild } from '../family/guardianship';
 import { readTeam, requireRunning } from './access';
 import { activateChildren } from './activation';
@@ -74,7 +75,7 @@ export const previewInvitation = openHandler('previewInvitation', async (context
   };
 });
 
-function addInvitedChildren(
+async function addInvitedChildren(
   tx: Transaction,
   team: Team,
   named: RosterEntry[],
@@ -111,11 +112,16 @@ async function readSelectedChildren(context: CallContext, choices: Choices, tx: 
   );
 }
 
-async function requireClearCoach(context: CallContext): Promise<void> {
+async function addInvitedAssistant(
+  context: CallContext,
+  tx: Transaction,
+  team: Team,
+): Promise<TaskStep[]> {
   if (context.caller.role !== 'coach') {
     throw new Refusal('not-a-coach', 'An assistant needs a coach account with a clear check.');
   }
   await requireGoodStanding(context);
+  return addToStaff(tx, team, context.caller);
 }
 
 export const acceptInvitation = handler(
@@ -142,11 +148,13 @@ export const acceptInvitation = handler(
       if (isRetry) return { teamId, task: null };
 
       requireOpen(invitation, now);
-      await requireOpenPro(context, requireRunning(team).coachId);
-      if (!forFamily) await requireClearCoach(context);
-      const steps = forFamily
-        ? await addInvitedChildren(tx, team, named, chosen, now)
-        : addToStaff(tx, team, caller);
+      requireRunning(team);
+      const [, steps] = await waitForAll([
+        requireOpenPro(context, team.coachId),
+        forFamily
+          ? addInvitedChildren(tx, team, named, chosen, now)
+          : addInvitedAssistant(context, tx, team),
+      ]);
       steps.push(notifyInvitationAcceptedStep({ teamId, actorId: caller.id, childIds }));
       tx.update(ref('invitations', invitation.id), { status: 'accepted', acceptedBy: caller.id });
       return { teamId, task: stageTask(context, tx, steps) };

@@ -7,6 +7,7 @@ import { medicalNotesPath, type RosterEntry, type Team } from '../../data/teams/
 import { unique } from '../../domain/lists';
 import { findUniqueMatch, getInitial } from '../../domain/teams/roster';
 import { read, readAll, readByIds, ref } from '../core/store';
+import { waitForAll } from '../core/waitForAll';
 import { readTeam, requireRunning } from './access';
 import { requireRosterCapacity } from './players';
 import { queryChildEntries, queryInvitations, queryPlayers } from './queries';
@@ -84,19 +85,24 @@ function checkDepartures(team: Team, entries: RosterEntry[], { child, requestedA
   return supersededIds;
 }
 
-/** `entries` are the child's on every team, and `namedPlayers` are the team's unclaimed players. */
+/** `entries` are the child's on every team. */
+async function readChildRecords(team: Team, joining: JoiningChild, tx?: Transaction) {
+  const [entries, copy] = await Promise.all([
+    readAll(queryChildEntries(joining.child.id), tx),
+    buildRosterCopy(joining.child, tx),
+  ]);
+  return { joining, entries, copy, note: await findMedicalNote(team, joining, entries, tx) };
+}
+
+/** `namedPlayers` are the team's players whom no family has claimed. */
 async function planActivation(
   team: Team,
-  joining: JoiningChild,
-  { entries, namedPlayers }: Record<'entries' | 'namedPlayers', RosterEntry[]>,
+  { joining, entries, copy, note }: Awaited<ReturnType<typeof readChildRecords>>,
+  namedPlayers: RosterEntry[],
   tx?: Transaction,
 ) {
   const { child, claimed, previousSeasonEntry } = joining;
   const teamId = team.id;
-  const [copy, note] = await Promise.all([
-    buildRosterCopy(child, tx),
-    findMedicalNote(team, joining, entries, tx),
-  ]);
   const earlier = entries.find((entry) => entry.teamId === teamId);
   const isOnTeam = earlier?.status === 'active';
   const supersededIds = isOnTeam ? [] : checkDepartures(team, entries, joining);
@@ -124,14 +130,12 @@ export async function planActivations(
   tx?: Transaction,
 ) {
   requireRunning(team);
-  const [namedPlayers, ...entriesByChild] = await Promise.all([
+  const [namedPlayers, ...recordsByChild] = await Promise.all([
     readAll(queryPlayers(team.id, 'invited'), tx),
-    ...joiningChildren.map(({ child }) => readAll(queryChildEntries(child.id), tx)),
+    ...joiningChildren.map((joining) => readChildRecords(team, joining, tx)),
   ]);
-  const plans = await Promise.all(
-    joiningChildren.map((joining, index) =>
-      planActivation(team, joining, { entries: entriesByChild[index] ?? [], namedPlayers }, tx),
-    ),
+  const plans = await waitForAll(
+    recordsByChild.map((records) => planActivation(team, records, namedPlayers, tx)),
   );
   const addedCount = plans.filter((plan) => !plan.isOnTeam && !plan.named).length;
   requireRosterCapacity(team.childIds.length + namedPlayers.length, addedCount);

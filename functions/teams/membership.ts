@@ -13,7 +13,7 @@ import { folded } from '../../domain/words';
 import type { Context } from '../core/context';
 import { read, readAll, ref } from '../core/store';
 import { runTransactionWithTask } from '../core/tasks';
-import { revokeTeamMessaging } from '../messages/teamAccess';
+import { prepareMessagingRevocation } from '../messages/teamAccess';
 import { readTeam, readTeamAndChild } from './access';
 import { buildRosterCopy } from './activation';
 import { emptyFamilyFields } from './players';
@@ -49,20 +49,19 @@ export async function deactivateEntry(
 ): Promise<TaskStep[]> {
   const { childId } = entry;
   if (entry.status !== 'active' || !childId) return [];
-  const members = {
-    guardianIds: await getRemainingGuardianIds(tx, team, entry),
-    childIds: team.childIds.filter((id) => id !== childId),
-  };
-  const updatedTeam = { ...team, ...members };
-  const messagingSteps = await revokeTeamMessaging(tx, team, updatedTeam);
+  const [guardianIds, revokeMessaging] = await Promise.all([
+    getRemainingGuardianIds(tx, team, entry),
+    prepareMessagingRevocation(tx, team, { childId }),
+  ]);
+  const members = { guardianIds, childIds: team.childIds.filter((id) => id !== childId) };
   const departure = familyLeftAt && { coachId: team.coachId, leftAt: familyLeftAt };
   tx.update(ref('teams', team.id), members);
   tx.update(ref('rosters', entry.id), { ...emptyFamilyFields, status: 'removed', departure });
   tx.delete(ref(medicalNotesPath(team.id), childId));
-  const departedIds = listDepartingAdultIds(team, updatedTeam);
+  const departedIds = listDepartingAdultIds(team, { ...team, ...members });
   return [
     syncMembershipStep({ teamId: team.id, childIds: [childId], departedIds }),
-    ...messagingSteps,
+    ...revokeMessaging(departedIds),
   ];
 }
 
@@ -104,14 +103,16 @@ export function refreshRosterEntry(
     if (isDeepStrictEqual(entry, { ...entry, ...copy })) return [];
     const others = await getRemainingGuardianIds(tx, team, entry);
     const guardianIds = unique([...others, ...child.guardianIds]);
-    const updatedTeam = { ...team, guardianIds };
-    const messagingSteps = await revokeTeamMessaging(tx, team, updatedTeam);
+    const revokeMessaging = await prepareMessagingRevocation(tx, team);
     tx.update(ref('teams', teamId), { guardianIds });
     tx.update(ref('rosters', entry.id), copy);
     if (note && isContactRemoved(note.contactName, entry, child)) {
       tx.update(noteRef, { contactName: '', contactPhone: '' });
     }
-    const departedIds = listDepartingAdultIds(team, updatedTeam);
-    return [syncMembershipStep({ teamId, childIds: [childId], departedIds }), ...messagingSteps];
+    const departedIds = listDepartingAdultIds(team, { ...team, guardianIds });
+    return [
+      syncMembershipStep({ teamId, childIds: [childId], departedIds }),
+      ...revokeMessaging(departedIds),
+    ];
   });
 }

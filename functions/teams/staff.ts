@@ -7,7 +7,7 @@ import { listDepartingAdultIds } from '../../domain/teams/roster';
 import type { Context } from '../core/context';
 import { ref } from '../core/store';
 import { runTransactionWithTask } from '../core/tasks';
-import { revokeTeamMessaging } from '../messages/teamAccess';
+import { prepareMessagingRevocation } from '../messages/teamAccess';
 import { readTeam } from './access';
 import { syncMembershipStep } from './syncMembership';
 
@@ -38,11 +38,10 @@ export async function removeFromStaff(
     staffIds: team.staffIds.filter((id) => id !== userId),
     staffNames: Object.fromEntries(Object.entries(team.staffNames).filter(([id]) => id !== userId)),
   };
-  const updatedTeam = { ...team, ...staff };
-  const messagingSteps = await revokeTeamMessaging(tx, team, updatedTeam);
+  const revokeMessaging = await prepareMessagingRevocation(tx, team, { staffId: userId });
   tx.update(ref('teams', team.id), staff);
-  const departedIds = listDepartingAdultIds(team, updatedTeam);
-  return [syncMembershipStep({ teamId: team.id, departedIds }), ...messagingSteps];
+  const departedIds = listDepartingAdultIds(team, { ...team, ...staff });
+  return [syncMembershipStep({ teamId: team.id, departedIds }), ...revokeMessaging(departedIds)];
 }
 
 export const leaveStaff = (context: Context, teamId: string, userId: string): Promise<void> =>

@@ -16,7 +16,7 @@ interface TeamAction {
   actorId: string;
 }
 
-interface TeamNotice extends Omit<NoticeDraft, 'topic'> {
+interface RosterNotice extends Omit<NoticeDraft, 'topic'> {
   guardianIds?: string[];
   staffIds?: string[];
 }
@@ -30,7 +30,7 @@ async function readTeamAndActor({ teamId, actorId }: TeamAction) {
 async function notifyOthers(
   context: Context,
   { teamId, actorId }: TeamAction,
-  { guardianIds = [], staffIds = [], key, ...content }: TeamNotice,
+  { guardianIds = [], staffIds = [], key, ...content }: RosterNotice,
 ): Promise<void> {
   const notice = { ...content, key: `${key}/${teamId}/${+context.now}`, topic: 'teams' } as const;
   const isOther = (id: string) => id !== actorId;
@@ -45,7 +45,7 @@ function buildPlayerNotice(
   team: Team,
   child: Child,
   actor: User,
-): TeamNotice {
+): RosterNotice {
   const base = {
     key: `player-${change}/${child.id}`,
     path: pathTo('Team', team.id),

@@ -60,8 +60,6 @@ export interface TeamEvent {
   sequence: number;
   /** What the latest edit changed, or why the event was cancelled. */
   lastChange: string;
-  /** Identifies the call that made revision `sequence`, so that its retry finds the event. */
-  revisionKey?: string;
   result: Score | null;
   /** By child. */
   answers: Record<string, Answer>;

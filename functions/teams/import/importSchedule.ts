@@ -9,30 +9,31 @@ import {
 import { counted } from '../../../domain/words';
 import type { CallContext } from '../../core/context';
 import { handler } from '../../core/handler';
-import { readAll } from '../../core/store';
+import { db, readAll } from '../../core/store';
+import { commitWithTask } from '../../core/tasks';
 import { requireStaff } from '../access';
-import { refreshAttendanceCopies } from '../schedule/attendance';
+import { listAttendanceSteps } from '../schedule/attendance';
 import { requireCanEditSchedule, staffRoles } from '../schedule/eventAccess';
-import { formatEventSummary, notifyTeam } from '../schedule/eventNotices';
+import { formatEventSummary, notifyTeamStep, type TeamNotice } from '../schedule/eventNotices';
 import { queryTeamEvents } from '../schedule/eventStore';
-import { syncSeasonRecord } from '../schedule/seasonRecord';
+import { listSeasonRecordSteps } from '../schedule/seasonRecord';
 import { createEvents, updateEvents } from './saveEvents';
 
 const maxChangesInNotice = 3;
 
-/** Sends one notice for the whole import. Past events are left out of it. */
-async function notifyImport(
+/** Returns one notice for the whole import, or none. Past events are left out of it. */
+function listImportNotices(
   context: CallContext,
   team: Team,
   addedEvents: TeamEvent[],
   changes: EventChange[],
-): Promise<void> {
+): TeamNotice[] {
   const upcomingAdded = addedEvents.filter(
     ({ end, status }) => end > context.now && status === 'scheduled',
   );
   const upcomingChanges = changes.filter(({ event }) => event.end > context.now);
   const firstEvent = upcomingAdded[0] ?? upcomingChanges[0]?.event;
-  if (!firstEvent) return;
+  if (!firstEvent) return [];
 
   const lines = upcomingChanges
     .slice(0, maxChangesInNotice)
@@ -40,12 +41,16 @@ async function notifyImport(
   const unlistedCount = upcomingChanges.length - lines.length;
   if (unlistedCount > 0) lines.push(`${counted(unlistedCount, 'more event')} changed.`);
   if (upcomingAdded.length > 0) lines.push(`${counted(upcomingAdded.length, 'event')} added.`);
-  await notifyTeam(context, team, {
-    key: `schedule-import/${firstEvent.id}/${firstEvent.sequence}`,
-    title: 'schedule updated',
-    body: lines.join('\n'),
-    path: `${pathTo('Team', team.id)}?tab=schedule`,
-  });
+  return [
+    {
+      teamId: team.id,
+      actorId: context.caller.id,
+      key: `schedule-import/${firstEvent.id}/${firstEvent.sequence}`,
+      title: 'schedule updated',
+      body: lines.join('\n'),
+      path: `${pathTo('Team', team.id)}?tab=schedule`,
+    },
+  ];
 }
 
 export const importSchedule = handler(
@@ -68,9 +73,12 @@ export const importSchedule = handler(
     const addedEvents = await createEvents(team, newRows);
 
     const changedEvents = changes.map(({ event }) => event);
-    await refreshAttendanceCopies(changedEvents);
-    await syncSeasonRecord(teamId, [...changedEvents, ...addedEvents]);
-    if (tellFamilies) await notifyImport(context, team, addedEvents, changes);
+    const notices = tellFamilies ? listImportNotices(context, team, addedEvents, changes) : [];
+    await commitWithTask(context, db.batch(), [
+      ...listAttendanceSteps(changedEvents),
+      ...listSeasonRecordSteps(teamId, [...changedEvents, ...addedEvents]),
+      ...notices.map(notifyTeamStep),
+    ]);
     return { addedCount: addedEvents.length, changedCount: changes.length };
   },
 );

@@ -1,10 +1,12 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { Refusal } from '../../../data/refusal';
+import type { TaskStep } from '../../../data/tasks';
 import type { Attendance, Mark, TeamEvent } from '../../../data/teams/schedule/records';
-import { sumMarkCounts, canTakeAttendance } from '../../../domain/teams/schedule/attendance';
+import { canTakeAttendance, sumMarkCounts } from '../../../domain/teams/schedule/attendance';
 import { formatEventTitle } from '../../../domain/teams/schedule/title';
 import { handler } from '../../core/handler';
 import { collection, db, notFound, read, readAll, readByIds, ref } from '../../core/store';
+import { defineStep } from '../../core/tasks';
 import { requireStaffEvent, staffRoles } from './eventAccess';
 
 const queryEventMarks = (event: TeamEvent) =>
@@ -92,13 +94,19 @@ export async function clearAttendance(event: TeamEvent): Promise<void> {
   );
 }
 
-/** Copies the title and start of each of `events` to its marks. */
-export async function refreshAttendanceCopies(events: readonly TeamEvent[]): Promise<void> {
-  for (const event of events.filter(({ attendanceTaken }) => attendanceTaken)) {
-    await db.runTransaction(async (tx) => {
-      for (const { id } of await readAll(queryEventMarks(event), tx)) {
-        tx.update(ref('attendance', id), getDenormalizedFields(event));
-      }
-    });
-  }
-}
+/** Copies the title and start of an event to its marks. */
+const refreshAttendanceStep = defineStep('refreshAttendance', (_, eventId: string) =>
+  db.runTransaction(async (tx) => {
+    const event = await read(ref('events', eventId), tx);
+    if (!event) return;
+    for (const { id } of await readAll(queryEventMarks(event), tx)) {
+      tx.update(ref('attendance', id), getDenormalizedFields(event));
+    }
+  }),
+);
+
+/** Returns the steps that follow editing `events`. */
+export const listAttendanceSteps = (events: readonly TeamEvent[]): TaskStep[] =>
+  events
+    .filter(({ attendanceTaken }) => attendanceTaken)
+    .map(({ id }) => refreshAttendanceStep(id));

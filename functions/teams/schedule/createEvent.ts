@@ -1,13 +1,13 @@
 import { Refusal } from '../../../data/refusal';
 import { maxRepeatDays } from '../../../data/teams/schedule/eventFields';
 import { buildEvent } from '../../../domain/teams/schedule/revisions';
-import { toEventDetails, expandOccurrences } from '../../../domain/teams/schedule/wallClock';
+import { expandOccurrences, toEventDetails } from '../../../domain/teams/schedule/wallClock';
 import { daysBetween } from '../../../domain/time';
 import { handler } from '../../core/handler';
 import { db, notFound, readByIds, ref } from '../../core/store';
 import { requireStaff } from '../access';
 import { requireCanEditSchedule, staffRoles } from './eventAccess';
-import { notifyEventRevision } from './eventNotices';
+import { listRevisionNotices, notifyTeam } from './eventNotices';
 
 export const createEvent = handler(
   'createEvent',
@@ -38,7 +38,8 @@ export const createEvent = handler(
       if (existing.length > 0) return;
       for (const one of events) tx.create(ref('events', one.id), one);
     });
-    if (tellFamilies) await notifyEventRevision(context, team, 'new on the schedule', events);
+    const [notice] = listRevisionNotices(context, 'new on the schedule', events);
+    if (tellFamilies && notice) await notifyTeam(context, team, notice);
     return { eventIds };
   },
 );

@@ -9,60 +9,74 @@ import { dayMs, later } from '../../../domain/time';
 import { counted } from '../../../domain/words';
 import type { CallContext, Context } from '../../core/context';
 import { notify, type NoticeDraft } from '../../core/notify';
-import { read, ref } from '../../core/store';
 import { defineStep } from '../../core/tasks';
 import { readTeam } from '../access';
 
 const resultNoticeWindowMs = 2 * dayMs;
 
+export interface TeamNotice extends Pick<NoticeDraft, 'key' | 'title' | 'body' | 'path'> {
+  teamId: string;
+  /** The user who made the change, and who is not notified of it. */
+  actorId: string;
+}
+
 /** `Game vs. Comets, Sat, Mar 13 at 9:00 AM Central`. */
 export const formatEventSummary = (event: TeamEvent): string =>
   `${formatEventTitle(event)}, ${formatEventStart(event)}`;
 
-/** Notifies the team's adults, except `actorId`, who made the change. */
-export const notifyTeam = (
-  context: Context & Partial<CallContext>,
+export async function notifyTeam(
+  context: Context,
   team: Team,
-  { title, ...notice }: Pick<NoticeDraft, 'key' | 'title' | 'body' | 'path'>,
-  actorId = context.caller?.id,
-): Promise<void> =>
-  notify(
-    context,
-    listAdultIds(team).filter((uid) => uid !== actorId),
-    { ...notice, topic: 'teams', title: `${team.name}: ${title}`, aboutIds: [team.id] },
-  );
+  { teamId, actorId, title, ...notice }: TeamNotice,
+): Promise<void> {
+  const userIds = listAdultIds(team).filter((uid) => uid !== actorId);
+  await notify(context, userIds, {
+    ...notice,
+    topic: 'teams',
+    title: `${team.name}: ${title}`,
+    aboutIds: [teamId],
+  });
+}
 
-export const notifyResultStep = defineStep(
-  'notifyResult',
-  async (context, { eventId, actorId }: { eventId: string; actorId: string }) => {
-    const event = await read(ref('events', eventId));
-    if (!event?.result || context.now > later(event.end, resultNoticeWindowMs)) return;
-    const notice = {
-      key: `event-result/${eventId}/${event.result.us}-${event.result.them}`,
-      title: formatResult(event.result).toLowerCase(),
-      body: formatEventSummary(event),
-      path: pathTo('Event', eventId),
-    };
-    await notifyTeam(context, await readTeam(event.teamId), notice, actorId);
-  },
+export const notifyTeamStep = defineStep('notifyTeam', async (context, notice: TeamNotice) =>
+  notifyTeam(context, await readTeam(notice.teamId), notice),
 );
 
-/** Sends one notice for all of `events` that have not ended. */
-export async function notifyEventRevision(
-  context: CallContext,
-  team: Team,
+/** Returns one notice for the result of a recent `event`, or none. */
+export function listResultNotices({ caller, now }: CallContext, event: TeamEvent): TeamNotice[] {
+  const { id, teamId, result, end } = event;
+  if (!result || now > later(end, resultNoticeWindowMs)) return [];
+  return [
+    {
+      teamId,
+      actorId: caller.id,
+      key: `event-result/${id}/${result.us}-${result.them}`,
+      title: formatResult(result).toLowerCase(),
+      body: formatEventSummary(event),
+      path: pathTo('Event', id),
+    },
+  ];
+}
+
+/** Returns one notice for all of `events` that have not ended, or none. */
+export function listRevisionNotices(
+  { caller, now }: CallContext,
   title: string,
   events: readonly TeamEvent[],
-): Promise<void> {
-  const [first, ...rest] = events.filter((event) => event.end > context.now);
-  if (!first) return;
+): TeamNotice[] {
+  const [first, ...rest] = events.filter((event) => event.end > now);
+  if (!first) return [];
   const others = rest.length > 0 ? `, and ${counted(rest.length, 'more event')} after it` : '';
-  await notifyTeam(context, team, {
-    key: `event/${first.id}/${first.sequence}`,
-    title,
-    body: `${formatEventSummary(first)}${others}. ${first.lastChange}`.trim(),
-    path: pathTo('Event', first.id),
-  });
+  return [
+    {
+      teamId: first.teamId,
+      actorId: caller.id,
+      key: `event/${first.id}/${first.sequence}`,
+      title,
+      body: `${formatEventSummary(first)}${others}. ${first.lastChange}`.trim(),
+      path: pathTo('Event', first.id),
+    },
+  ];
 }
 
 /** Notifies `userIds` of a ride or duty change. Call it only after a write that changed `event`. */

@@ -1,51 +1,40 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { CallName } from '../../../data/calls';
+import type { TaskStep } from '../../../data/tasks';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { getInvolvedIds, type Involvement } from '../../../domain/teams/schedule/involvement';
-import { digest } from '../../core/digest';
+import type { Context } from '../../core/context';
 import { retryOnConflict } from '../../core/retryOnConflict';
-import { collection, db, notFound, readByIds, ref } from '../../core/store';
+import { collection, notFound, readByIds, ref } from '../../core/store';
+import { runTransactionWithTask } from '../../core/tasks';
 
 export const queryTeamEvents = (teamId: string) =>
   collection('events').where('teamId', '==', teamId);
 
-type EventTransition = (event: TeamEvent, index: number, currentEvents: TeamEvent[]) => TeamEvent;
+export type EventTransition = (
+  event: TeamEvent,
+  index: number,
+  currentEvents: TeamEvent[],
+) => TeamEvent;
 
 /**
- * Rereads `events` in a transaction and applies `transition` to each. Writes and returns only
- * those that it changed.
+ * Rereads `events` in a transaction, applies `transition` to each, and writes those that it changed.
+ * The steps that `listSteps` returns for them follow the commit.
  */
 export const transitionEvents = (
+  context: Context,
   events: readonly TeamEvent[],
   transition: EventTransition,
-): Promise<TeamEvent[]> =>
-  db.runTransaction(async (tx) => {
+  listSteps: (changedEvents: TeamEvent[]) => TaskStep[] = () => [],
+): Promise<void> =>
+  runTransactionWithTask(context, async (tx) => {
     const eventIds = events.map(({ id }) => id);
     const currentEvents = await readByIds('events', eventIds, tx);
     const changedEvents = currentEvents
       .map(transition)
       .filter((event, index) => event !== currentEvents[index]);
     for (const event of changedEvents) tx.set(ref('events', event.id), event);
-    return changedEvents;
+    return changedEvents.length > 0 ? listSteps(changedEvents) : [];
   });
-
-/**
- * `transitionEvents` for a call. A retry of the same `request` changes nothing, and returns the
- * events that the first attempt changed, so that the caller can finish their follow-up work.
- */
-export async function reviseEvents(
-  request: { name: CallName; input: object },
-  events: readonly TeamEvent[],
-  transition: EventTransition,
-): Promise<TeamEvent[]> {
-  const getRevisionKey = ({ sequence }: TeamEvent) => digest(JSON.stringify([request, sequence]));
-  const changedEvents = await transitionEvents(events, (event, index, currentEvents) => {
-    const revised = transition(event, index, currentEvents);
-    return revised === event ? event : { ...revised, revisionKey: getRevisionKey(revised) };
-  });
-  if (changedEvents.length > 0) return changedEvents;
-  return events.filter((event) => event.revisionKey === getRevisionKey(event));
-}
 
 /**
  * Updates answers, rides or duties with one conditional write, so that a race for the last seat

@@ -58,9 +58,9 @@ export async function pruneSchedule(context: Context, teamId: string): Promise<v
  * Cancels the events that have not ended, and returns their count. A game with a result is over,
  * even before its scheduled `end`.
  */
-export async function cancelFutureEvents({ now }: Context, teamId: string): Promise<number> {
-  const events = await readAll(queryUpcomingEvents(teamId, now));
-  await transitionEvents(events, (event) =>
+export async function cancelFutureEvents(context: Context, teamId: string): Promise<number> {
+  const events = await readAll(queryUpcomingEvents(teamId, context.now));
+  await transitionEvents(context, events, (event) =>
     getResult(event) ? event : applyCancellation(event, ''),
   );
   // Events that were already cancelled count too, so that a repeat returns the same number.

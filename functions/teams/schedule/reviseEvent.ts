@@ -17,11 +17,11 @@ import { handler } from '../../core/handler';
 import { collection, db, notFound, read, readAll, ref } from '../../core/store';
 import { commitWithTask } from '../../core/tasks';
 import { requireStaff } from '../access';
-import { clearAttendance, refreshAttendanceCopies } from './attendance';
+import { clearAttendance, listAttendanceSteps } from './attendance';
 import { requireCanEditSchedule, requireStaffEvent, staffRoles } from './eventAccess';
-import { notifyEventRevision, notifyResultStep } from './eventNotices';
-import { queryTeamEvents, reviseEvents } from './eventStore';
-import { recountSeasonRecordStep, syncSeasonRecord } from './seasonRecord';
+import { listResultNotices, listRevisionNotices, notifyTeamStep } from './eventNotices';
+import { queryTeamEvents, transitionEvents, type EventTransition } from './eventStore';
+import { listSeasonRecordSteps, recountSeasonRecordStep } from './seasonRecord';
 
 const callOptions = { roles: staffRoles, limit: { perHour: 200 } };
 
@@ -36,8 +36,7 @@ export const updateEvent = handler('updateEvent', callOptions, async (context, i
   const { event: targetEvent, team } = await requireStaffEvent(context, input.eventId);
   await requireCanEditSchedule(context, team);
   const events = await readEventsInScope(targetEvent, input.scope);
-  const request = { name: 'updateEvent', input } as const;
-  const changedEvents = await reviseEvents(request, events, (event, _, [selectedEvent]) => {
+  const applyInput: EventTransition = (event, _, [selectedEvent]) => {
     if (selectedEvent?.id !== input.eventId) throw notFound('event');
     const editedFields = toEventFields(toEventDetails(input.event, selectedEvent.timeZone));
     const fields = applySeriesEdit(
@@ -46,33 +45,37 @@ export const updateEvent = handler('updateEvent', callOptions, async (context, i
       editedFields,
     );
     return applyEdit(event, toEventDetails(fields, event.timeZone));
+  };
+  await transitionEvents(context, events, applyInput, (changedEvents) => {
+    const announcedEvents = changedEvents.filter(
+      ({ status }) => input.tellFamilies && status === 'scheduled',
+    );
+    return [
+      ...listAttendanceSteps(changedEvents),
+      ...listSeasonRecordSteps(team.id, events),
+      ...listRevisionNotices(context, 'schedule change', announcedEvents).map(notifyTeamStep),
+    ];
   });
-  await refreshAttendanceCopies(changedEvents);
-  await syncSeasonRecord(team.id, events);
-  if (!input.tellFamilies) return;
-  const scheduledEvents = changedEvents.filter(({ status }) => status === 'scheduled');
-  await notifyEventRevision(context, team, 'schedule change', scheduledEvents);
 });
 
 export const cancelEvent = handler('cancelEvent', callOptions, async (context, input) => {
   const { event: targetEvent, team } = await requireStaffEvent(context, input.eventId);
   const events = await readEventsInScope(targetEvent, input.scope);
-  const request = { name: 'cancelEvent', input } as const;
-  const changedEvents = await reviseEvents(request, events, (event) =>
-    applyCancellation(event, input.reason),
-  );
-  await syncSeasonRecord(team.id, events);
-  await notifyEventRevision(context, team, 'cancelled', changedEvents);
+  const cancel = (event: TeamEvent) => applyCancellation(event, input.reason);
+  await transitionEvents(context, events, cancel, (changedEvents) => [
+    ...listSeasonRecordSteps(team.id, events),
+    ...listRevisionNotices(context, 'cancelled', changedEvents).map(notifyTeamStep),
+  ]);
 });
 
 export const restoreEvent = handler('restoreEvent', callOptions, async (context, input) => {
   const { event: targetEvent, team } = await requireStaffEvent(context, input.eventId);
   await requireCanEditSchedule(context, team);
   const events = await readEventsInScope(targetEvent, input.scope);
-  const request = { name: 'restoreEvent', input } as const;
-  const changedEvents = await reviseEvents(request, events, applyRestoration);
-  await syncSeasonRecord(team.id, events);
-  await notifyEventRevision(context, team, 'back on', changedEvents);
+  await transitionEvents(context, events, applyRestoration, (changedEvents) => [
+    ...listSeasonRecordSteps(team.id, events),
+    ...listRevisionNotices(context, 'back on', changedEvents).map(notifyTeamStep),
+  ]);
 });
 
 export const deleteEvent = handler('deleteEvent', callOptions, async (context, input) => {
@@ -89,9 +92,8 @@ export const deleteEvent = handler('deleteEvent', callOptions, async (context, i
     const batch = db.batch().delete(ref('events', event.id));
     const notes = await readAll(collection('answerNotes').where('eventId', '==', event.id));
     for (const note of notes) batch.delete(ref('answerNotes', note.id));
-    await batch.commit();
+    await commitWithTask(context, batch, listSeasonRecordSteps(team.id, [event]));
   }
-  await syncSeasonRecord(team.id, events);
 });
 
 export const recordResult = handler('recordResult', callOptions, async (context, input) => {
@@ -103,6 +105,6 @@ export const recordResult = handler('recordResult', callOptions, async (context,
   const { eventId, result } = input;
   await commitWithTask(context, db.batch().update(ref('events', eventId), { result }), [
     recountSeasonRecordStep(team.id),
-    notifyResultStep({ eventId, actorId: context.caller.id }),
+    ...listResultNotices(context, { ...event, result }).map(notifyTeamStep),
   ]);
 });

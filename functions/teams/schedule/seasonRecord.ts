@@ -1,4 +1,5 @@
 /** Stores the season's record on the team, so that the Schedule tab need not read every game. */
+import type { TaskStep } from '../../../data/tasks';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { getSeasonRecord } from '../../../domain/teams/schedule/results';
 import { db, readAll, ref } from '../../core/store';
@@ -17,10 +18,6 @@ export const recountSeasonRecordStep = defineStep('recountSeasonRecord', (_, tea
   recountSeasonRecord(teamId),
 );
 
-/** Call after `writtenEvents` were edited, cancelled, restored or deleted. */
-export async function syncSeasonRecord(
-  teamId: string,
-  writtenEvents: readonly TeamEvent[],
-): Promise<void> {
-  if (writtenEvents.some(({ result }) => result !== null)) await recountSeasonRecord(teamId);
-}
+/** Returns the steps that follow editing, cancelling, restoring or deleting `events`. */
+export const listSeasonRecordSteps = (teamId: string, events: readonly TeamEvent[]): TaskStep[] =>
+  events.some(({ result }) => result !== null) ? [recountSeasonRecordStep(teamId)] : [];

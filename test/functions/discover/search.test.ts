@@ -1,6 +1,7 @@
 /** The app's search API against the emulators, signed in as a parent. */
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+import NodeXMLHttpRequest from 'xhr2';
 import { connection } from '../../../api/connection';
 import { createListingFinder } from '../../../api/discover/search';
 import { noFilters } from '../../../data/discover/search';
@@ -9,6 +10,9 @@ import { placeOfZip } from '../../../domain/zips';
 import { ref } from '../../../functions/core/store';
 import { createUniqueWord, newProgram } from '../../support/discover';
 import { newParent, newPro, password } from '../../support/people';
+
+// The SDK's WebChannel build sends aggregate queries with XMLHttpRequest.
+globalThis.XMLHttpRequest = NodeXMLHttpRequest;
 
 const ownerName = createUniqueWord();
 let coach;

@@ -1,4 +1,5 @@
 /** The tests that use the emulators. Unit tests run under Jest, which jest-expo needs. */
+import { resolve } from 'node:path';
 import { defineConfig } from 'vitest/config';
 import { workerCount } from './test/support/workerProjects';
 
@@ -7,12 +8,14 @@ const sharedProjectFiles = [
   'account/**/*',
   'admin/reports',
   'core/tasks',
-  'discover/{listings,search}',
+  'discover/listings',
   'family/{guardianAccess,guardians}',
   'messages/{childSafety,children,conversations,delivery}',
   'money/plans',
   'teams/{invitations,lifecycle}',
 ].map((pattern) => `test/functions/${pattern}.test.ts`);
+
+const appApiFile = 'test/functions/discover/search.test.ts';
 
 export default defineConfig({
   test: {
@@ -37,9 +40,16 @@ export default defineConfig({
         setupFiles: ['test/support/backendSetup.ts'],
       },
       {
+        name: 'app-api',
+        include: [appApiFile],
+        // The transport that phones use. On gRPC, the emulator corrupts the stream of parallel queries.
+        alias: { 'firebase/firestore': resolve('node_modules/@firebase/firestore/dist/index.esm.js') },
+        server: { deps: { inline: ['@firebase/firestore'] } },
+      },
+      {
         name: 'worker-project',
         include: ['test/{rules,functions}/**/*.test.ts'],
-        exclude: sharedProjectFiles,
+        exclude: [...sharedProjectFiles, appApiFile],
         setupFiles: ['test/support/workerProjectSetup.ts', 'test/support/backendSetup.ts'],
       },
     ].map((test) => ({ extends: true, test })),

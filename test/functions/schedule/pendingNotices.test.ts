@@ -1,4 +1,6 @@
-import * as seasonRecord from '../../../functions/teams/schedule/seasonRecord';
+import { actAs } from '../../../dev/actAs';
+import { hourMs, later } from '../../../domain/time';
+import { jobs } from '../../../functions/areas';
 import { addEvent, buildGameFields, readNoticesByPath } from '../../support/schedule';
 import { newFamilyOn, newTeam } from '../../support/teams';
 
@@ -13,31 +15,28 @@ beforeEach(async () => {
   eventId = await addEvent(team.coach, team.id);
 });
 
-afterEach(() => vi.restoreAllMocks());
-
 const readNoticeTitles = async () =>
   (await readNoticesByPath(parent, `/event/${eventId}`)).map(({ title }) => title);
 
-/** Fails the call `name` after its transaction has committed, then repeats it. */
-async function interruptAndRetry(name, input) {
-  vi.spyOn(seasonRecord, 'syncSeasonRecord').mockRejectedValueOnce(new Error('Interrupted'));
-  await expect(team.coach.call(name, input)).rejects.toThrow('Interrupted');
-  await team.coach.call(name, input);
+/** Makes the call `name` with no trigger to run its task, then runs the retry job. */
+async function callAndRetryTasks(name, input) {
+  await actAs(team.coach.uid, { defersTasks: true })(name, input);
+  await jobs.retryTasks.run({ now: later(new Date(), hourMs), services: {} });
 }
 
-test('a retried updateEvent notifies families', async () => {
-  await interruptAndRetry('updateEvent', { eventId, event: buildGameFields({ location: 'Gym' }) });
+test('the retried task of updateEvent notifies families', async () => {
+  await callAndRetryTasks('updateEvent', { eventId, event: buildGameFields({ location: 'Gym' }) });
   expect(await readNoticeTitles()).toEqual(['Maple Foxes: schedule change']);
 });
 
-test('a retried cancelEvent notifies families', async () => {
-  await interruptAndRetry('cancelEvent', { eventId });
+test('the retried task of cancelEvent notifies families', async () => {
+  await callAndRetryTasks('cancelEvent', { eventId });
   expect(await readNoticeTitles()).toEqual(['Maple Foxes: cancelled']);
 });
 
-test('a retried restoreEvent notifies families', async () => {
+test('the retried task of restoreEvent notifies families', async () => {
   await team.coach.call('cancelEvent', { eventId });
-  await interruptAndRetry('restoreEvent', { eventId });
+  await callAndRetryTasks('restoreEvent', { eventId });
   expect(await readNoticeTitles()).toContain('Maple Foxes: back on');
 });
 
