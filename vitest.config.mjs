@@ -42,8 +42,11 @@ export default defineConfig({
       {
         name: 'app-api',
         include: [appApiFile],
+        setupFiles: ['dev/emulatorEnv.ts'],
         // The transport that phones use. On gRPC, the emulator corrupts the stream of parallel queries.
-        alias: { 'firebase/firestore': resolve('node_modules/@firebase/firestore/dist/index.esm.js') },
+        alias: {
+          'firebase/firestore': resolve('node_modules/@firebase/firestore/dist/index.esm.js'),
+        },
         server: { deps: { inline: ['@firebase/firestore'] } },
       },
       {

@@ -1,6 +1,6 @@
 /** Makes the `{ path, fields }` lists from `readChanges` comparable. Mail is in `devMail`. */
 
-export const isInCollection = ({ path }, collectionName) => path.startsWith(`${collectionName}/`);
+const isInCollection = ({ path }, collectionName) => path.startsWith(`${collectionName}/`);
 
 export const hasRateCounter = (changes) =>
   changes.some((change) => isInCollection(change, 'rateLimits'));
