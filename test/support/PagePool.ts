@@ -8,6 +8,16 @@ const testEventNames = ['console', 'download', 'pageerror', 'request', 'requestf
 /** Runs in the page. Playwright cannot remove a fake clock or an init script. */
 const hasNativeClockAndNetwork = () => navigator.onLine && String(Date.now).includes('native code');
 
+/** Stops the app, and clears the page's history and storage. */
+async function clearPage(page) {
+  await page.goto(blankPath);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.resetNavigationHistory');
+  await session.detach();
+  expect(await page.evaluate(() => location.pathname)).toBe(blankPath);
+  await page.evaluate(() => localStorage.clear());
+}
+
 /**
  * Lends pages with empty storage, each in its own browser context. Later tests reuse them, because
  * a renderer that has already compiled the bundle starts the app three times as fast.
@@ -37,9 +47,8 @@ export class PagePool {
     if (!this.reusablePages.has(page)) return page.context().close();
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     await page.context().setOffline(false);
-    // A pending `history.go` of the app aborts the navigation.
-    await expect(() => page.goto(blankPath)).toPass({ timeout: 20_000 });
-    await page.evaluate(() => localStorage.clear());
+    // A pending `history.go` of the app can abort the navigation, or undo it.
+    await expect(() => clearPage(page)).toPass({ timeout: 20_000 });
     for (const eventName of testEventNames) page.removeAllListeners(eventName);
     if (await page.evaluate(hasNativeClockAndNetwork)) this.idlePages.push(page);
     else await page.context().close();
