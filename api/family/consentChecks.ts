@@ -1,10 +1,10 @@
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import type { ConsentCheck } from '../../data/family/records';
-import { liveList, liveRecord } from '../source';
+import { liveList, watchOptionalRecord } from '../source';
 import { record, records } from '../store';
 
 export const watchConsentCheck = (parentId: string) =>
-  liveRecord(record('consentChecks', parentId));
+  watchOptionalRecord(record('consentChecks', parentId));
 
 /** Pending forms are ordered oldest first, and decided forms newest first. */
 export const watchConsentForms = (status: ConsentCheck['status'], count: number) =>
