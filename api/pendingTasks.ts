@@ -1,7 +1,4 @@
-/**
- * A call replies before its follow-up task has created a thread, an invoice or a listing, and the
- * rules deny a read of a missing document.
- */
+/** A call replies before its follow-up task has run. These keep a read from showing that gap. */
 import { isRefusal } from '../data/refusal';
 import type { Source } from './source';
 
@@ -10,12 +7,17 @@ const retryDelayMs = 400;
 
 let lastChangeTime = -Infinity;
 
-/** Call after a change that may have a task: a call’s reply, or a record’s update by someone else. */
+/** Call after a change that may have a task or a trigger: a call, a write, or someone else’s update. */
 export function expectPendingTask(): void {
   lastChangeTime = Date.now();
 }
 
-/** Makes `source` retry, instead of failing, if it is denied before any data and soon after a change. */
+const getRemainingDelayMs = () => lastChangeTime + maxTaskDelayMs - Date.now();
+
+/**
+ * Makes `source` retry if it is denied before any data and soon after a change. The rules deny a
+ * read of a document that the task has not created yet.
+ */
 export const waitForPendingTask = <Data>(source: Source<Data>): Source<Data> => ({
   ...source,
   subscribe(onData, onError) {
@@ -29,7 +31,7 @@ export const waitForPendingTask = <Data>(source: Source<Data>): Source<Data> => 
     }
 
     function handleError(error: unknown) {
-      const mayBePending = !hasData && Date.now() - lastChangeTime < maxTaskDelayMs;
+      const mayBePending = !hasData && getRemainingDelayMs() > 0;
       if (!mayBePending || !isRefusal(error, 'not-allowed')) return onError(error);
       retryTimer = setTimeout(() => {
         unsubscribe();
@@ -39,6 +41,25 @@ export const waitForPendingTask = <Data>(source: Source<Data>): Source<Data> => 
 
     return () => {
       clearTimeout(retryTimer);
+      unsubscribe();
+    };
+  },
+});
+
+/** Makes a `fetched` source that starts soon after a change fetch once more, after the task has run. */
+export const refetchAfterPendingTask = <Data>(source: Source<Data>): Source<Data> => ({
+  ...source,
+  subscribe(onData, onError) {
+    const delayMs = getRemainingDelayMs();
+    let unsubscribe = source.subscribe(onData, onError);
+    if (delayMs <= 0) return unsubscribe;
+
+    const refetchTimer = setTimeout(() => {
+      unsubscribe();
+      unsubscribe = source.subscribe(onData, onError);
+    }, delayMs);
+    return () => {
+      clearTimeout(refetchTimer);
       unsubscribe();
     };
   },

@@ -13,6 +13,7 @@ import { recordConverter } from '../data/recordConverter';
 import { Refusal } from '../data/refusal';
 import { connection } from './connection';
 import { requireOnline } from './network';
+import { expectPendingTask } from './pendingTasks';
 import { explained } from './refusals';
 
 const writeWaitMs = 20_000;
@@ -44,4 +45,5 @@ export async function write(send: () => Promise<void>): Promise<void> {
     timer = setTimeout(() => reject(new Refusal('offline', sentence)), writeWaitMs);
   });
   await Promise.race([explained(send()), tooSlow]).finally(() => clearTimeout(timer));
+  expectPendingTask();
 }

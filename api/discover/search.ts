@@ -20,6 +20,7 @@ import { buildSearchTags } from '../../domain/discover/tags';
 import { isListed } from '../../domain/discover/visibility';
 import { allZipPlaces } from '../../domain/zips';
 import { requireOnline } from '../network';
+import { refetchAfterPendingTask } from '../pendingTasks';
 import { fetched, type Source } from '../source';
 import { fetchAll, records } from '../store';
 
@@ -80,5 +81,5 @@ export function createSearchSources(
     return results;
   }
 
-  return (count) => fetched(`${key}/${count}`, () => fetchResults(count));
+  return (count) => refetchAfterPendingTask(fetched(`${key}/${count}`, () => fetchResults(count)));
 }

@@ -3,7 +3,7 @@ import type { Contact } from '../../data/messages/calls';
 import type { Conversation } from '../../data/messages/records';
 import { getGrantedPermissions, type Viewer } from '../../domain/messages/access';
 import { call } from '../call';
-import { waitForPendingTask } from '../pendingTasks';
+import { refetchAfterPendingTask, waitForPendingTask } from '../pendingTasks';
 import { fetched, known, liveList, liveRecord, type Source } from '../source';
 import { record, records } from '../store';
 import { getConversationListKey, getMessagingKey } from './cacheKeys';
@@ -33,4 +33,6 @@ export const watchConversation = (viewer: Viewer, id: string): Source<Conversati
 });
 
 export const getContactsSource = (viewer: Viewer): Source<Contact[]> =>
-  fetched(getMessagingKey(viewer, 'contacts'), () => call('listContacts', {}));
+  refetchAfterPendingTask(
+    fetched(getMessagingKey(viewer, 'contacts'), () => call('listContacts', {})),
+  );

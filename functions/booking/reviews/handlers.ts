@@ -35,7 +35,7 @@ const publishReviewStep = defineStep('publishReview', async (context, reviewId: 
   });
 });
 
-/** Stores the review with the pro's new rating. Fails if the profile has changed since it was read. */
+/** Stores the review and the new rating. Fails if the profile or the listing changed meanwhile. */
 async function attemptReview(
   context: CallContext,
   { bookingId, ...fields }: ParsedInput<'submitReview'>,
@@ -50,10 +50,10 @@ async function attemptReview(
   const refusalReason = getReviewRefusalReason(booking, now);
   if (refusalReason) throw new Refusal(refusalReason, reviewRefusalMessages[refusalReason]);
 
-  const { ref: profileRef, updateTime: lastUpdateTime } = await ref(
-    'proProfiles',
-    booking.proId,
-  ).get();
+  const ratedSnapshots = await db.getAll(
+    ref('proProfiles', booking.proId),
+    ref('listings', booking.proId),
+  );
   const rating = await aggregateRating(booking.proId, [fields.stars]);
   const batch = db.batch().create(ref('reviews', bookingId), {
     ...fields,
@@ -66,7 +66,9 @@ async function attemptReview(
     removed: false,
     createdAt: now,
   });
-  if (lastUpdateTime) batch.update(profileRef, rating, { lastUpdateTime });
+  for (const { ref: document, updateTime: lastUpdateTime } of ratedSnapshots) {
+    if (lastUpdateTime) batch.update(document, { ...rating }, { lastUpdateTime });
+  }
   const task = stageTask(context, batch, [publishReviewStep(bookingId)]);
   await batch.commit();
   return task;

@@ -1,3 +1,4 @@
+import { actAs } from '../../../dev/actAs';
 import { range } from '../../../domain/lists';
 import { dayMs, later } from '../../../domain/time';
 import { collection, readAll } from '../../../functions/core/store';
@@ -32,6 +33,16 @@ describe('submitReview', () => {
       stars: 4,
       text: 'Patient and kind.',
       reply: null,
+    });
+  });
+
+  test('updates the listing’s rating before its task runs', async () => {
+    const reviewedPro = await newPro('media');
+    const { id: bookingId } = await insertCompletedBooking(reviewedPro, family);
+    await actAs(family.uid, { defersTasks: true })('submitReview', { bookingId, stars: 4 });
+    expect(await readStored('listings', reviewedPro.uid)).toMatchObject({
+      ratingAvg: 4,
+      ratingCount: 1,
     });
   });
 
