@@ -92,9 +92,13 @@ export async function deliverMessage(context: Context, message: Message): Promis
   }
 
   // A member removed during delivery could never open the thread to clear its unread state.
-  const memberIds = (await read(ref('conversations', conversation.id)))?.memberIds ?? [];
-  const removedIds = recipientIds.filter((id) => !memberIds.includes(id));
+  const current = await read(ref('conversations', conversation.id));
+  const removedIds = recipientIds.filter((id) => !current?.memberIds.includes(id));
   await clearUnreadState(conversation.id, removedIds);
+
+  // The new notices can hold the name or text of a member who was erased during delivery.
+  const hasErasedMember = Object.keys(conversation.members).some((id) => !current?.members[id]);
+  if (hasErasedMember) await deleteThreadNotices(conversation.id);
 }
 
 export const onMessageWritten = onWrite(

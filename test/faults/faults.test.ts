@@ -2,7 +2,7 @@
 import { startOfSecond } from 'date-fns/startOfSecond';
 import { noticeTopicLabels } from '../../data/account/records';
 import { Refusal } from '../../data/refusal';
-import { later, minuteMs } from '../../domain/time';
+import { dayIn, later, minuteMs } from '../../domain/time';
 import { jobs, triggers } from '../../functions/areas';
 import { notify } from '../../functions/core/notify';
 import { collection, db, readAll, ref } from '../../functions/core/store';
@@ -16,6 +16,7 @@ import { createPrunedFixture } from '../access/fixture';
 import { callAs, services } from '../access/fixture/context';
 import { teamFields } from '../access/fixture/team';
 import { readStored } from '../support/backend';
+import { testTimeZone } from '../support/dates';
 import {
   hasRateCounter,
   listMailsAndNotices,
@@ -36,6 +37,9 @@ beforeAll(async () => {
   ids = await createPrunedFixture();
   // A whole second, so that clocks a few milliseconds later are equal after `normalizeChanges`.
   startTime = later(startOfSecond(new Date()), 1000);
+  // Some notices are sent once a day, so a repeat one minute later must be on the same day.
+  const repeatTime = later(startTime, minuteMs);
+  if (dayIn(repeatTime, testTimeZone) !== dayIn(startTime, testTimeZone)) startTime = repeatTime;
 });
 
 afterAll(async () => {
@@ -332,15 +336,21 @@ describe('propagation', () => {
       expect(await readStored('teams', 'team')).toMatchObject({ archivedAt: startTime });
     }));
 
-  test('a slow run does not restore a guardian who was removed meanwhile', () =>
+  test('a hook with a stale child does not restore a removed guardian', () =>
     runInSandbox(async () => {
-      const { childChanged } = programsLifecycle;
-      vi.spyOn(programsLifecycle, 'childChanged').mockImplementationOnce(async (...args) => {
-        await callAs('owner', 'removeGuardian', { childId: 'child', guardianId: 'guardian' });
-        await childChanged(...args);
-      });
-      await propagateChild(getContext(), 'child');
+      const staleChild = await readStored('children', 'child');
+      await callAs('owner', 'removeGuardian', { childId: 'child', guardianId: 'guardian' });
+      await programsLifecycle.childChanged(getContext(), staleChild);
       expect((await readStored('registrations', ids.registration)).guardianIds).toEqual(['owner']);
+    }));
+
+  test('the hooks run again if the child changes meanwhile', () =>
+    runInSandbox(async () => {
+      const childChanged = vi
+        .spyOn(programsLifecycle, 'childChanged')
+        .mockImplementationOnce(() => ref('children', 'child').update({ firstName: 'Ada' }));
+      await propagateChild(getContext(), 'child');
+      expect(childChanged.mock.lastCall[1].firstName).toBe('Ada');
     }));
 
   test('a barred pro keeps only the notices about their account', () =>

@@ -3,7 +3,7 @@ import { standingOf } from '../../../domain/account/standing';
 import { attemptEach } from '../../core/attemptEach';
 import type { Context } from '../../core/context';
 import type { Lifecycle } from '../../core/lifecycle';
-import { read, readAll, ref } from '../../core/store';
+import { db, read, readAll, ref } from '../../core/store';
 import { queryOwnerListings } from '../listingStore';
 import { cancelProgram } from './cancel';
 import { transitionRegistration } from './enrollment';
@@ -24,6 +24,25 @@ async function erase(context: Context, { id }: Registration) {
     await settleRegistration(context, { ...registration, childName });
   await ref('registrations', id).delete();
 }
+
+/** Reads the child in the transaction, so that a late trigger cannot restore a removed guardian. */
+const copyChildFields = ({ id, childId }: Registration) =>
+  db.runTransaction(async (tx) => {
+    const [registration, child] = await Promise.all([
+      read(ref('registrations', id), tx),
+      read(ref('children', childId), tx),
+    ]);
+    if (!registration || !child) return;
+    const { firstName, birthYear, guardianIds, parentId } = child;
+    // A removed guardian's registration passes to the owning parent, without its note.
+    const reassignedFields = !guardianIds.includes(registration.parentId) && {
+      parentId,
+      parentName: (await read(ref('users', parentId), tx))?.name ?? '',
+      note: '',
+    };
+    const copy = { childName: firstName, birthYear, guardianIds, ...reassignedFields };
+    tx.update(ref('registrations', id), copy);
+  });
 
 const toExportRow = ({
   program,
@@ -59,16 +78,9 @@ export const programsLifecycle: Lifecycle = {
     await attemptEach(listings, ({ id }) => cancelProgram(context, id));
   },
 
-  async childChanged(_, { id, firstName, birthYear, guardianIds, parentId }) {
+  async childChanged(_, { id }) {
     for (const registration of await readAll(queryRegistrations('childId', id))) {
-      // What a departed guardian signed up for passes to the owning parent, without their note.
-      const reassignedFields = !guardianIds.includes(registration.parentId) && {
-        parentId,
-        parentName: (await read(ref('users', parentId)))?.name ?? '',
-        note: '',
-      };
-      const copy = { childName: firstName, birthYear, guardianIds, ...reassignedFields };
-      await ref('registrations', registration.id).update(copy);
+      await copyChildFields(registration);
     }
   },
 
