@@ -58,17 +58,19 @@ export class Phone {
     return this.inPicker(label, (_, choose) => choose(option));
   }
 
-  /** `day` is `YYYY-MM-DD`, in or after the month that the picker opens on. */
+  /** `day` is `YYYY-MM-DD`, in or after the month that `sheet` shows. */
+  async tapDay(sheet, day) {
+    const month = sheet.getByText(/^[A-Z][a-z]+ \d{4}$/);
+    while ((await month.textContent()) !== formatDay(day, 'month')) {
+      const previousMonth = await month.textContent();
+      await sheet.getByRole('button', { name: 'Next month' }).click();
+      await expect(month).not.toHaveText(previousMonth);
+    }
+    await sheet.getByRole('button', { name: startingWith(formatDay(day)) }).click();
+  }
+
   pickDate(label, day) {
-    return this.inPicker(label, async (sheet) => {
-      const month = sheet.getByText(/^[A-Z][a-z]+ \d{4}$/);
-      while ((await month.textContent()) !== formatDay(day, 'month')) {
-        const previousMonth = await month.textContent();
-        await sheet.getByRole('button', { name: 'Next month' }).click();
-        await expect(month).not.toHaveText(previousMonth);
-      }
-      await sheet.getByRole('button', { name: startingWith(formatDay(day)) }).click();
-    });
+    return this.inPicker(label, (sheet) => this.tapDay(sheet, day));
   }
 
   /** `time` is `HH:mm`. */

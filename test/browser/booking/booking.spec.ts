@@ -255,10 +255,7 @@ test('picking a later date shows that date’s slots', async ({ open }) => {
   const phone = await open(parent, { path: `/book/${trainer.uid}` });
   await phone.tap('Continue');
   await phone.tap('Pick a date');
-  const monthHeading = phone.page.getByRole('dialog').getByText(/^[A-Z][a-z]+ \d{4}$/);
-  while ((await monthHeading.textContent()) !== formatDay(day, 'month'))
-    await phone.tap('Next month');
-  await phone.tap(formatDay(day));
+  await phone.tapDay(phone.page.getByRole('dialog'), day);
   await expect(phone.control('radio', formatDay(day))).toBeChecked();
 });
 

@@ -91,14 +91,15 @@ test('a coach copies a game to another day and deletes the original', async ({ o
   const team = await newTeam();
   const eventId = await addEvent(team.coach, team.id);
   const coach = await open(team.coach, { path: `/event/${eventId}` });
+  const copyDay = getDayFromToday(14);
   await coach.tap('Copy to another day');
-  await coach.pickDate('Date', getDayFromToday(14));
+  await coach.pickDate('Date', copyDay);
   await coach.tap('Add to schedule');
   await coach.tap('Delete event');
   await coach.tap('Yes, delete');
   await coach.expectText('Deleted');
   expect(await readTeamEvents(team.id)).toMatchObject([
-    { opponent: 'Río Rovers', start: instantAt(getDayFromToday(14), '09:00', team.timeZone) },
+    { opponent: 'Río Rovers', start: instantAt(copyDay, '09:00', team.timeZone) },
   ]);
 });
 

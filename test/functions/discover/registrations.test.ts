@@ -203,10 +203,11 @@ describe('withdrawRegistration', () => {
     ['facility', 13, 'void'],
     ['facility', 15, 'open'],
   ])('from a %s after %i days leaves the invoice %s', async (type, dayCount, expected) => {
+    const withdrawalTime = `${getDayFromToday(dayCount)}T18:00:00Z`;
     const { registrationId } = await createAcceptedRegistration({ type });
     const { id: invoiceId } = await readInvoice(registrationId);
 
-    await withdrawRegistration(family, registrationId, `${getDayFromToday(dayCount)}T18:00:00Z`);
+    await withdrawRegistration(family, registrationId, withdrawalTime);
 
     expect((await readStored('invoices', invoiceId)).status).toBe(expected);
   });

@@ -51,7 +51,6 @@ beforeAll(async () => {
     day: getDayFromToday(21),
   });
   await createConfirmedBooking(adults.trainer, guardian, [child.id], { day: getDayFromToday(22) });
-  // Sends the guardian a notice about the team.
   const eventId = await addEvent(adults.coach, teamId, { day: getDayFromToday(2) });
   childDocuments = await findPrivateDocuments([child.id, child.name, teamId, eventId]);
 });

@@ -20,18 +20,23 @@ beforeAll(async () => {
 
 const readNotices = (eventId) => readNoticesByPath(parent, `/event/${eventId}`);
 const readEvents = (eventIds) => Promise.all(eventIds.map((id) => readStored('events', id)));
-const dailyRepeat = { weekdays: [0, 1, 2, 3, 4, 5, 6], until: getDayFromToday(9) };
+const [firstDay, secondDay, thirdDay] = [7, 8, 9].map(getDayFromToday);
+const dailyRepeat = { weekdays: [0, 1, 2, 3, 4, 5, 6], until: thirdDay };
 
 /** Returns the ids of games 7, 8 and 9 days from today. */
 async function addSeries() {
-  const eventId = await addEvent(coach, team.id, { repeat: dailyRepeat, location: 'Oak Park' });
+  const eventId = await addEvent(coach, team.id, {
+    day: firstDay,
+    repeat: dailyRepeat,
+    location: 'Oak Park',
+  });
   return [eventId, `${eventId}-1`, `${eventId}-2`];
 }
 
 const moveSecondEvent = (eventIds, input) =>
   coach.call('updateEvent', {
     eventId: eventIds[1],
-    event: buildGameFields({ day: getDayFromToday(8), location: 'Gym' }),
+    event: buildGameFields({ day: secondDay, location: 'Gym' }),
     ...input,
   });
 
@@ -59,7 +64,7 @@ describe('creating', () => {
     const input = {
       eventId: freshId(),
       teamId: team.id,
-      event: buildGameFields(),
+      event: buildGameFields({ day: firstDay }),
       repeat: dailyRepeat,
     };
     await coach.call('createEvent', input);
@@ -97,7 +102,7 @@ describe('editing', () => {
     const eventIds = await addSeries();
     await moveSecondEvent(eventIds, { scope: 'following' });
     await moveSecondEvent(eventIds, { scope: 'following' });
-    const unchangedThirdEvent = buildGameFields({ day: getDayFromToday(9), location: 'Gym' });
+    const unchangedThirdEvent = buildGameFields({ day: thirdDay, location: 'Gym' });
     await coach.call('updateEvent', { eventId: eventIds[2], event: unchangedThirdEvent });
     const notices = (await Promise.all(eventIds.map(readNotices))).flat();
     expect(notices).toMatchObject([
