@@ -7,6 +7,7 @@ interface WebApp {
   projectDirectory: string;
   outputDirectory: string;
   port: number;
+  exportFlags: string[];
   env: Record<string, string>;
 }
 
@@ -14,6 +15,8 @@ export const devWebApp: WebApp = {
   projectDirectory: './dev',
   outputDirectory: 'dist/test/dev-web',
   port: ports.app,
+  // Minifying would double the export's time.
+  exportFlags: ['--no-minify'],
   env: {},
 };
 
@@ -21,6 +24,7 @@ export const productionWebApp: WebApp = {
   projectDirectory: '.',
   outputDirectory: 'dist/test/production-web',
   port: ports.app + 1,
+  exportFlags: [],
   env: { EXPO_PUBLIC_FIREBASE_API_KEY: 'emulator', EXPO_PUBLIC_FIREBASE_PROJECT_ID: projectId },
 };
 
@@ -38,11 +42,17 @@ export const getServeArgs = ({ outputDirectory, port }: WebApp): string[] => [
   String(port),
 ];
 
-export function exportWebApp({ projectDirectory, outputDirectory, env }: WebApp): Promise<void> {
+export function exportWebApp({
+  projectDirectory,
+  outputDirectory,
+  exportFlags,
+  env,
+}: WebApp): Promise<void> {
   const args = [
     'export',
     '--platform',
     'web',
+    ...exportFlags,
     '--output-dir',
     resolve(outputDirectory),
     projectDirectory,
