@@ -31,11 +31,7 @@ const refusalsByCode: Record<string, readonly [reason: string, sentence: string,
       'Enter an email address like pat@example.com.',
       'email',
     ],
-    'auth/email-already-in-use': [
-      'email-taken',
-      'That email has an account. Sign in instead.',
-      'email',
-    ],
+    'auth/email-already-in-use': ['email-taken', 'That email already has an account.', 'email'],
   };
 
 /** Firebase's errors as refusals that a person can read. Anything unexpected passes through. */

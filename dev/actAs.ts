@@ -12,7 +12,7 @@ export const actAs =
   <Name extends CallName>(name: Name, input: CallInput<Name>): Promise<CallReply<Name>> => {
     const context = { now: new Date(), services: devServices, ...chosen };
     return handlers[name](
-      { ...context, signIn: { uid, email, at: context.now }, address: uid },
+      { ...context, signIn: { uid, email, isEmailVerified: true, at: context.now }, address: uid },
       input,
     );
   };

@@ -37,7 +37,12 @@ function asHttpsError(error: unknown): HttpsError {
 
 const signInOf = ({ auth }: CallableRequest): SignIn | null =>
   auth
-    ? { uid: auth.uid, email: auth.token.email ?? '', at: new Date(auth.token.auth_time * 1000) }
+    ? {
+        uid: auth.uid,
+        email: auth.token.email ?? '',
+        isEmailVerified: auth.token.email_verified ?? false,
+        at: new Date(auth.token.auth_time * 1000),
+      }
     : null;
 
 // Google's front end appends the address that it saw; earlier entries are the caller's own word.

@@ -6,7 +6,7 @@ import {
   signOut as endSignIn,
 } from 'firebase/auth';
 import type { Credentials } from '../../data/account/profileFields';
-import { isRefusal } from '../../data/refusal';
+import { isRefusal, Refusal } from '../../data/refusal';
 import { connection } from '../connection';
 import { explained } from '../refusals';
 
@@ -20,6 +20,12 @@ export const watchIdentity = (onChange: (identity: Identity | null) => void) =>
   onAuthStateChanged(connection().auth, (user) =>
     onChange(user && { uid: user.uid, email: user.email ?? '' }),
   );
+
+export function requireCurrentUser() {
+  const user = connection().auth.currentUser;
+  if (!user) throw new Refusal('signed-out', 'Please sign in again.');
+  return user;
+}
 
 export async function signUp({ email, password }: Credentials): Promise<void> {
   await explained(createUserWithEmailAndPassword(connection().auth, email, password));

@@ -12,27 +12,41 @@ export const mailbox: Mailer = {
   },
 };
 
+const subjectsByRequestType: Record<string, string> = {
+  PASSWORD_RESET: 'Reset your password',
+  VERIFY_EMAIL: 'Verify your email',
+  VERIFY_AND_CHANGE_EMAIL: 'Verify your new email',
+  RECOVER_EMAIL: 'Your sign-in email was changed',
+};
+
 const authMail = z.object({
-  oobCodes: z.array(z.object({ email: z.string(), oobLink: z.string() })),
+  oobCodes: z.array(
+    z.object({
+      requestType: z.string(),
+      email: z.string(),
+      newEmail: z.string().optional(),
+      oobLink: z.string(),
+    }),
+  ),
 });
 
-/** Firebase sends password resets itself; its emulator only lists them. */
-async function passwordResets(): Promise<Mail[]> {
+/** Firebase Auth sends these itself. Its emulator only lists the links that are unused. */
+async function readAuthMail(): Promise<Mail[]> {
   const response = await fetch(`${authUrl}/emulator/v1/projects/${projectId}/oobCodes`);
   return authMail
     .parse(await response.json())
-    .oobCodes.map(({ email, oobLink }) => ({
-      to: email,
-      subject: 'Reset your password',
+    .oobCodes.map(({ requestType, email, newEmail, oobLink }) => ({
+      to: newEmail ?? email,
+      subject: subjectsByRequestType[requestType] ?? requestType,
       text: oobLink,
     }))
     .reverse();
 }
 
-/** Newest first, for one address or for all. */
+/** The mail to one address, or to all: Firebase Auth's and then Pinnie's, each newest first. */
 export async function readMail(to?: string): Promise<Mail[]> {
   const mail = to ? sent().where('to', '==', to) : sent();
   const { docs } = await mail.orderBy('sentAt', 'desc').limit(30).get();
-  const resets = (await passwordResets()).filter((reset) => !to || reset.to === to);
-  return [...docs.map((one) => one.data() as Mail), ...resets];
+  const unusedLinks = (await readAuthMail()).filter((link) => !to || link.to === to);
+  return [...unusedLinks, ...docs.map((one) => one.data() as Mail)];
 }

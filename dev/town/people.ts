@@ -5,7 +5,7 @@ import { actAs } from '../actAs';
 import { admin, adults, emailOf, kids, testPassword, type Adult } from './cast';
 
 const createSignIn = (uid: string) =>
-  auth.createUser({ uid, email: emailOf(uid), password: testPassword });
+  auth.createUser({ uid, email: emailOf(uid), emailVerified: true, password: testPassword });
 
 async function seedAdult(uid: string, { awaitingCheck, ...profile }: Adult) {
   await createSignIn(uid);

@@ -30,6 +30,7 @@ export interface SignIn {
   uid: string;
   /** Empty for a child. */
   email: string;
+  isEmailVerified: boolean;
   /** When the person last proved who they are. */
   at: Date;
 }

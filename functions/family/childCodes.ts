@@ -33,6 +33,10 @@ export const mailChildCode = handler(
     const mailer = available(context.services.mailer, 'Signing in as a child');
     const child = await readChildAsParent(context, childId);
     const loginUserId = requireLogin(child);
+    // A mistyped address would give the code to a stranger.
+    if (!context.signIn.isEmailVerified) {
+      throw new Refusal('email-unverified', 'Open the link in our email first.');
+    }
     const code = generateCode(randomInt);
     const codeRef = ref('childCodes', childId);
 

@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -24,11 +25,10 @@ export function useSettingsMenus(): Record<string, MenuItem[]> {
     title: 'Payment handles',
     onPress: () => navigate('PaymentHandles'),
   };
-  const passwordItem = {
-    icon: KeyRound,
-    title: 'Change password',
-    onPress: () => navigate('ChangePassword'),
-  };
+  const signInItems = [
+    { icon: Mail, title: 'Change email', onPress: () => navigate('ChangeEmail') },
+    { icon: KeyRound, title: 'Change password', onPress: () => navigate('ChangePassword') },
+  ];
   const noticeItem = {
     icon: FileText,
     title: 'Privacy notice',
@@ -36,12 +36,12 @@ export function useSettingsMenus(): Record<string, MenuItem[]> {
   };
 
   if (user.role === 'child') return { Privacy: [noticeItem] };
-  if (user.role === 'admin') return { Account: [passwordItem], Privacy: [noticeItem] };
+  if (user.role === 'admin') return { Account: signInItems, Privacy: [noticeItem] };
   return {
     Account: [
       ...(pro ? [profileItem, handlesItem] : [profileItem]),
       { icon: Bell, title: 'Notifications', onPress: () => navigate('NotificationSettings') },
-      passwordItem,
+      ...signInItems,
     ],
     Privacy: [
       { icon: Ban, title: 'Blocked people', onPress: () => navigate('BlockedPeople') },

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { refreshIdToken, sendVerificationLink } from '../../api/account/privacy/email';
 import { call } from '../../api/call';
 import { watchConsentCheck } from '../../api/family/consentChecks';
 import { newId } from '../../api/store';
@@ -8,7 +9,7 @@ import { isRefusal } from '../../data/refusal';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useChild } from '../../hooks/family/useChild';
 import { useLive } from '../../hooks/useLive';
-import { ChildLoginScreen } from '../../screens/family/ChildLoginScreen';
+import { ChildLoginScreen, type SentMail } from '../../screens/family/ChildLoginScreen';
 import { LoginConsentScreen } from '../../screens/family/LoginConsentScreen';
 import type { RouteProps } from '../types';
 
@@ -18,12 +19,24 @@ export function ChildLoginRoute({ navigation, route }: RouteProps<'ChildLogin'>)
   const { user, email } = useAccount();
   const { confirm, toast, showFailure } = useFeedback();
   const check = useLive(watchConsentCheck(user.id)).data;
-  const [codeMailed, setCodeMailed] = useState(false);
+  const [sentMail, setSentMail] = useState<SentMail | null>(null);
 
   async function mailCode() {
+    await refreshIdToken();
     await call('mailChildCode', { childId, requestId: newId() });
-    setCodeMailed(true);
+    setSentMail('code');
     toast('Code sent');
+  }
+
+  async function mailCodeOrVerificationLink() {
+    try {
+      await mailCode();
+    } catch (error) {
+      if (!isRefusal(error, 'email-unverified')) throw error;
+      await sendVerificationLink();
+      setSentMail('verificationLink');
+      toast('Link sent');
+    }
   }
 
   async function setPermission(permission: ChildPermission, allowed: boolean) {
@@ -43,7 +56,7 @@ export function ChildLoginRoute({ navigation, route }: RouteProps<'ChildLogin'>)
     });
     if (!confirmed || !loginUserId) return;
     await call('signOutChild', { childId, loginUserId });
-    setCodeMailed(false);
+    setSentMail(null);
     toast(`${firstName} is signed out everywhere`);
   }
 
@@ -63,7 +76,7 @@ export function ChildLoginRoute({ navigation, route }: RouteProps<'ChildLogin'>)
   async function createLogin() {
     await call('createChildLogin', { childId, consented: true });
     // The consent form has unmounted by now, so a failure is shown as a toast.
-    await mailCode().catch(showFailure);
+    await mailCodeOrVerificationLink().catch(showFailure);
   }
 
   return (
@@ -73,9 +86,12 @@ export function ChildLoginRoute({ navigation, route }: RouteProps<'ChildLogin'>)
           <ChildLoginScreen
             child={child}
             consentStatus={check?.status}
-            codeMailedTo={codeMailed ? email : null}
+            email={email}
+            sentMail={sentMail}
             onPermission={setPermission}
-            onMailCode={mailCode}
+            onMailCode={mailCodeOrVerificationLink}
+            onEmailVerified={mailCode}
+            onChangeEmail={() => navigation.navigate('ChangeEmail')}
             onSignOutEverywhere={() => signOutEverywhere(child)}
             onRemove={() => removeLogin(child)}
           />

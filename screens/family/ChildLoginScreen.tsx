@@ -2,7 +2,17 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { Banner, Card, optionsOf, Screen, Section, SwitchRow, Text } from '../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  optionsOf,
+  Screen,
+  Section,
+  Stack,
+  SwitchRow,
+  Text,
+} from '../../components';
 import { Menu } from '../../components/Menu';
 import {
   permissionLabels,
@@ -14,13 +24,18 @@ import { codeLifetimeMinutes } from '../../domain/family/signInCode';
 import { dayIn } from '../../domain/time';
 import { formatDay, localZone } from '../../domain/timeLabels';
 
+export type SentMail = 'code' | 'verificationLink';
+
 interface ChildLoginScreenProps {
   child: Child;
   consentStatus: ConsentCheck['status'] | undefined;
-  /** Set once a code has been mailed from this screen. */
-  codeMailedTo: string | null;
+  email: string;
+  /** What this screen last mailed to `email`. */
+  sentMail: SentMail | null;
   onPermission: (permission: ChildPermission, allowed: boolean) => unknown;
   onMailCode: () => Promise<void>;
+  onEmailVerified: () => Promise<void>;
+  onChangeEmail: () => void;
   onSignOutEverywhere: () => Promise<void>;
   onRemove: () => Promise<void>;
 }
@@ -41,7 +56,8 @@ const consentMessages: Partial<Record<ConsentCheck['status'], string>> = {
 export function ChildLoginScreen({
   child,
   consentStatus,
-  codeMailedTo,
+  email,
+  sentMail,
   ...handlers
 }: ChildLoginScreenProps) {
   const { firstName, permissions, consent } = child;
@@ -54,11 +70,22 @@ export function ChildLoginScreen({
           message={`Pinnie’s safety team suspended this login after reviewing a report. ${firstName} can’t use it for now.`}
         />
       )}
-      {codeMailedTo !== null && (
+      {sentMail === 'verificationLink' && (
+        <Stack gap="xs">
+          <Banner
+            tone="attention"
+            icon={Mail}
+            message={`So that only you get ${firstName}’s code, first open the link we emailed to ${email}.`}
+            action={{ label: 'I’ve opened it. Send the code', onPress: handlers.onEmailVerified }}
+          />
+          <Button label="That’s not my address" look="link" onPress={handlers.onChangeEmail} />
+        </Stack>
+      )}
+      {sentMail === 'code' && (
         <Banner
           tone="attention"
           icon={MailCheck}
-          message={`We emailed a code to ${codeMailedTo}. On ${firstName}’s device, open Pinnie and tap “I’m a kid with a code”.`}
+          message={`We emailed a code to ${email}. On ${firstName}’s device, open Pinnie and tap “I’m a kid with a code”.`}
         />
       )}
       <Section title="Permissions">

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { noPermissions } from '../../data/family/records';
 import { Refusal } from '../../data/refusal';
 import { actAs } from '../../dev/actAs';
+import { readMail } from '../../dev/functions/mailbox';
 import { authUrl, functionsUrl } from '../../dev/project';
 import { newUser } from '../../functions/account/newUser';
 import { auth, ref } from '../../functions/core/store';
@@ -54,6 +55,12 @@ const createInProcessCaller = (uid, email) => async (name, data) =>
 export async function newSignIn(email = freshEmail()) {
   const { localId, idToken } = await authRequest('signUp', { email, password });
   return { uid: localId, email, call: callWith(idToken) };
+}
+
+/** Opens the newest link that Firebase Auth has mailed to `email`. */
+export async function openMailedLink(email) {
+  const [mail] = await readMail(email);
+  await fetch(mail.text);
 }
 
 export async function newParent(profile = {}) {

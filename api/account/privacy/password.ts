@@ -1,15 +1,14 @@
 import { EmailAuthProvider, reauthenticateWithCredential, updatePassword } from 'firebase/auth';
 import type { PasswordChange } from '../../../data/account/privacy/calls';
 import { isRefusal, Refusal } from '../../../data/refusal';
-import { connection } from '../../connection';
 import { explained } from '../../refusals';
+import { requireCurrentUser } from '../signIn';
 
 /** Verifies `password` and renews the ID token, whose `auth_time` the server then checks. */
 export async function reauthenticate(password: string) {
-  const user = connection().auth.currentUser;
-  if (!user?.email) throw new Refusal('signed-out', 'Please sign in again.');
+  const user = requireCurrentUser();
   try {
-    const credential = EmailAuthProvider.credential(user.email, password);
+    const credential = EmailAuthProvider.credential(user.email ?? '', password);
     return (await explained(reauthenticateWithCredential(user, credential))).user;
   } catch (error) {
     if (!isRefusal(error, 'wrong-credentials')) throw error;

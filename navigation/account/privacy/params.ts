@@ -1,5 +1,6 @@
 export interface PrivacyParams {
   NotificationSettings: undefined;
+  ChangeEmail: undefined;
   ChangePassword: undefined;
   PrivacyNotice: undefined;
   YourData: undefined;

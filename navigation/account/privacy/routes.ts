@@ -3,10 +3,16 @@ import type { Routes } from '../../types';
 import { DeleteAccountRoute } from './DeleteAccountRoute';
 import type { PrivacyParams } from './params';
 import { PrivacyNoticeRoute } from './PrivacyNoticeRoute';
-import { ChangePasswordRoute, NotificationSettingsRoute, YourDataRoute } from './settingRoutes';
+import {
+  ChangeEmailRoute,
+  ChangePasswordRoute,
+  NotificationSettingsRoute,
+  YourDataRoute,
+} from './settingRoutes';
 
 export const privacyRoutes: Routes<PrivacyParams> = {
   NotificationSettings: { component: NotificationSettingsRoute, audience: adultRoles },
+  ChangeEmail: { component: ChangeEmailRoute, audience: [...adultRoles, 'admin'] },
   ChangePassword: { component: ChangePasswordRoute, audience: [...adultRoles, 'admin'] },
   PrivacyNotice: { component: PrivacyNoticeRoute, audience: [...everyRole, 'signedOut'] },
   YourData: { component: YourDataRoute, audience: adultRoles },

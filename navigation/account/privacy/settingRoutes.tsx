@@ -1,3 +1,4 @@
+import { requestEmailChange } from '../../../api/account/privacy/email';
 import { setTopicEnabled } from '../../../api/account/privacy/notifications';
 import { changePassword } from '../../../api/account/privacy/password';
 import { useFeedback } from '../../../components';
@@ -5,6 +6,7 @@ import { useDataExport } from '../../../hooks/account/privacy/useDataExport';
 import { useAccount } from '../../../hooks/account/useAccount';
 import { useManagedChildren } from '../../../hooks/family/useManagedChildren';
 import { useServices } from '../../../hooks/handedIn';
+import { ChangeEmailScreen } from '../../../screens/account/privacy/ChangeEmailScreen';
 import { ChangePasswordScreen } from '../../../screens/account/privacy/ChangePasswordScreen';
 import { NotificationSettingsScreen } from '../../../screens/account/privacy/NotificationSettingsScreen';
 import { YourDataScreen } from '../../../screens/account/privacy/YourDataScreen';
@@ -19,6 +21,17 @@ export function NotificationSettingsRoute() {
       muted={user.mutedTopics}
       onChange={(topic, enabled) => setTopicEnabled(user.id, topic, enabled)}
       onSendTest={push && (() => push.sendTest())}
+    />
+  );
+}
+
+export function ChangeEmailRoute({ navigation }: RouteProps<'ChangeEmail'>) {
+  const { email } = useAccount();
+  return (
+    <ChangeEmailScreen
+      currentEmail={email}
+      onSubmit={requestEmailChange}
+      onDone={navigation.goBack}
     />
   );
 }

@@ -2,7 +2,15 @@ import { permissionLabels } from '../../../data/family/records';
 import { expect, test } from '../../support/browser';
 import { createChildLogin, readSignInCode } from '../../support/family';
 import { fillCard } from '../../support/money';
-import { addChild, freshEmail, freshId, newAdmin, newParent, password } from '../../support/people';
+import {
+  addChild,
+  freshEmail,
+  freshId,
+  newAdmin,
+  newParent,
+  openMailedLink,
+  password,
+} from '../../support/people';
 
 async function openLoginScreen(open, profile = {}) {
   const parent = await newParent(profile);
@@ -40,6 +48,10 @@ test('a new parent creates a login for a 7-year-old, who signs in with the maile
   await parentPhone.choose('I’m Robin’s parent or legal guardian');
   await parentPhone.audit('login-consent');
   await parentPhone.tap('Create login');
+  await parentPhone.expectText(`first open the link we emailed to ${email}`);
+  await parentPhone.audit('child-login-unverified');
+  await openMailedLink(email);
+  await parentPhone.tap('I’ve opened it');
   await parentPhone.expectText(`We emailed a code to ${email}`);
   for (const label of Object.values(permissionLabels)) {
     await expect(parentPhone.control('switch', label)).not.toBeChecked();

@@ -1,7 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { read, ref } from '../../../../functions/core/store';
 import { expect, test } from '../../../support/browser';
-import { addChild, newChildLogin, newParent, password } from '../../../support/people';
+import {
+  addChild,
+  freshEmail,
+  newChildLogin,
+  newParent,
+  openMailedLink,
+  password,
+} from '../../../support/people';
 
 async function openSettings(open, person) {
   const phone = await open(person);
@@ -42,6 +49,25 @@ test('a changed password works at the next sign-in', async ({ open }) => {
   await phone.tap('Sign out');
   await phone.tap('Sign in');
   await phone.fill({ Email: parent.email, Password: 'battery-staple' });
+  await phone.tap('Sign in');
+  await expect(phone.control('tab', 'Family')).toBeVisible();
+});
+
+test('a changed email works at the next sign-in, once its link is opened', async ({ open }) => {
+  const newEmail = freshEmail();
+  const phone = await openSettings(open, await newParent());
+  await phone.tap('Change email');
+  await phone.fill({ 'New email': newEmail, 'Current password': password });
+  await phone.audit('change-email');
+  await phone.tap('Send the link');
+  await phone.expectText(`Open the link we sent to ${newEmail}`);
+  await phone.audit('change-email-sent');
+  await phone.tap('Done');
+  await phone.tap('Sign out');
+  await openMailedLink(newEmail);
+
+  await phone.tap('Sign in');
+  await phone.fill({ Email: newEmail, Password: password });
   await phone.tap('Sign in');
   await expect(phone.control('tab', 'Family')).toBeVisible();
 });
