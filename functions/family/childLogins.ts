@@ -51,7 +51,7 @@ export async function finishLoginRemoval(context: Context, childId: string): Pro
   await Promise.all(child.pastLoginIds.map(deleteSignIn));
 }
 
-const finishLoginRemovalStep = defineStep('finishLoginRemoval', finishLoginRemoval);
+export const finishLoginRemovalStep = defineStep('finishLoginRemoval', finishLoginRemoval);
 
 const syncPermissionStep = defineStep(
   'syncChildPermission',
