@@ -2,6 +2,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { actAs } from '../../dev/actAs';
 import { devServices } from '../../dev/functions/services';
+import { hourMs, later } from '../../domain/time';
 import { jobs } from '../../functions/areas';
 import { read, ref } from '../../functions/core/store';
 
@@ -20,6 +21,10 @@ export const callAt = (now, person, services = devServices) =>
 /** Runs the job `name` with the clock at `now`, only on the due records listed in `ids`. */
 export const runJob = (name, now, ids) =>
   jobs[name].run({ now: new Date(now), services: devServices }, (id) => ids.includes(id));
+
+/** Runs `retryTasks` an hour from now, on every stored task. Not for the shared emulator project. */
+export const retryPendingTasks = () =>
+  jobs.retryTasks.run({ now: later(new Date(), hourMs), services: devServices });
 
 export const expectRefusal = (reason, promise) => expect(promise).rejects.toMatchObject({ reason });
 
