@@ -8,15 +8,24 @@ import {
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { columnWidth, radius, space, useTheme } from '../theme';
+import { discardQuestion, useFeedback } from './feedbackContext';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './layout';
+import { BackListenerContext, EnclosingSheetContext } from './sheetContexts';
 import { Text } from './Text';
-
-export const InSheetContext = createContext(false);
 
 interface SheetProps {
   title: string;
@@ -27,13 +36,34 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
-/** A bottom sheet, open for as long as it is rendered: `{editing && <Sheet …>}`. */
+/**
+ * A bottom sheet, open for as long as it is rendered: `{editing && <Sheet …>}`. While the form of a
+ * SubmitButton in `children` has unsaved changes, closing needs confirmation and pan-down is off.
+ */
 export function Sheet({ title, onClose, children, footer }: SheetProps) {
   const hasFooter = Boolean(footer);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
-  const close = useEffectEvent(onClose);
+  const { confirm } = useFeedback();
+  const addBackListener = use(BackListenerContext);
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const enclosingSheet = useMemo(() => ({ setHasUnsavedChanges }), []);
+
+  function closeIfMounted() {
+    // A sheet that its owner has already removed must not close the owner's next one.
+    if (modal.current) onClose();
+  }
+
+  function requestClose() {
+    if (!hasUnsavedChanges) return onClose();
+    void confirm(discardQuestion).then((isConfirmed) => isConfirmed && closeIfMounted());
+  }
+
+  // `pressBehavior={0}` keeps the sheet open. With 'none', the backdrop never calls `onPress`.
+  const renderConfirmingScrim = (props: BottomSheetBackdropProps) => (
+    <Scrim {...props} pressBehavior={0} onPress={requestClose} />
+  );
 
   useEffect(() => {
     const sheet = modal.current;
@@ -42,20 +72,14 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
     return () => sheet?.dismiss();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => backButton.remove();
-  }, []);
+  const handleBackPress = useEffectEvent(requestClose);
+  useEffect(() => addBackListener(() => handleBackPress()), [addBackListener]);
 
   return (
     <BottomSheetModal
       ref={modal}
-      // A sheet that its owner has already removed must not close the owner's next one.
-      onDismiss={() => modal.current && onClose()}
+      onDismiss={closeIfMounted}
+      enablePanDownToClose={!hasUnsavedChanges}
       stackBehavior="push"
       topInset={insets.top + space.xl}
       keyboardBlurBehavior="restore"
@@ -63,7 +87,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
       accessibilityRole={null}
       accessibilityLabel={null}
       handleComponent={null}
-      backdropComponent={Scrim}
+      backdropComponent={hasUnsavedChanges ? renderConfirmingScrim : Scrim}
       backgroundComponent={Surface}
       footerComponent={hasFooter ? (props) => <Footer {...props}>{footer}</Footer> : undefined}
       style={{ marginHorizontal: Math.max(0, (width - columnWidth.app) / 2) }}
@@ -83,9 +107,9 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
             <Text variant="heading" role="heading" aria-level={2} style={{ flex: 1 }}>
               {title}
             </Text>
-            <IconButton icon={X} label="Close" onPress={onClose} />
+            <IconButton icon={X} label="Close" onPress={requestClose} />
           </Row>
-          <InSheetContext value>{children}</InSheetContext>
+          <EnclosingSheetContext value={enclosingSheet}>{children}</EnclosingSheetContext>
         </Stack>
       </BottomSheetScrollView>
     </BottomSheetModal>
@@ -112,7 +136,7 @@ function Footer({ children, ...position }: BottomSheetFooterProps & { children: 
   );
 }
 
-function Scrim(props: BottomSheetBackdropProps) {
+function Scrim(props: ComponentProps<typeof BottomSheetBackdrop>) {
   const { colors } = useTheme();
   return (
     <BottomSheetBackdrop

@@ -8,6 +8,14 @@ export interface Question {
   danger?: boolean;
 }
 
+export const discardQuestion: Question = {
+  title: 'Discard your changes?',
+  message: 'What you entered here has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  danger: true,
+};
+
 export interface Feedback {
   toast(message: string): void;
   /** Tells the person why something failed. */

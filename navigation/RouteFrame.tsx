@@ -2,17 +2,10 @@ import { useNavigationState, usePreventRemove, useRoute } from '@react-navigatio
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useFeedback } from '../components';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { discardQuestion } from '../components/feedbackContext';
 import { FrameContext } from '../components/frameContext';
 import { useNetwork } from '../stores/network';
 import { useAppNavigation } from './useAppNavigation';
-
-const discardQuestion = {
-  title: 'Discard your changes?',
-  message: 'What you entered here has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  danger: true,
-};
 
 /** Wraps every route: Back, the offline state, the unsaved-changes question, and crashes. */
 export function RouteFrame({ aboveTabs, children }: { aboveTabs?: boolean; children: ReactNode }) {

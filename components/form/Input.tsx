@@ -4,7 +4,7 @@ import { Platform, TextInput, type TextInputProps, type ViewStyle } from 'react-
 import { radius, space, typeScale, useTheme } from '../../theme';
 import { Icon, type Glyph } from '../Icon';
 import { Row } from '../layout';
-import { InSheetContext } from '../Sheet';
+import { EnclosingSheetContext } from '../sheetContexts';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   /** The spoken name. */
@@ -26,7 +26,8 @@ export function Input({ label, icon, trailing, invalid, onFocus, onBlur, ...inpu
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   // The sheet's own input lifts it clear of the keyboard, but throws on blur in a browser.
-  const Control = use(InSheetContext) && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
+  const Control =
+    use(EnclosingSheetContext) && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
   const borderColor = colors[invalid ? 'error' : focused ? 'link' : 'lineStrong'];
   // iOS lifts a multiline input above the keyboard only if it does not scroll (react-native#16826).
   // Without `numberOfLines`, the input grows with its text and never needs to.

@@ -1,7 +1,9 @@
+import { use, useEffect } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { Banner } from '../Banner';
 import { Button, type ButtonProps } from '../Button';
 import { Stack } from '../layout';
+import { EnclosingSheetContext } from '../sheetContexts';
 import type { Form } from './useForm';
 
 interface SubmitButtonProps<Typed extends FieldValues, Parsed> extends Omit<
@@ -16,7 +18,15 @@ export function SubmitButton<Typed extends FieldValues, Parsed>({
   form,
   ...button
 }: SubmitButtonProps<Typed, Parsed>) {
-  const { errors } = useFormState({ control: form.control });
+  const { errors, isDirty } = useFormState({ control: form.control });
+
+  // `useForm` usually runs above its Sheet, where this context is not available.
+  const sheet = use(EnclosingSheetContext);
+  useEffect(() => {
+    sheet?.setHasUnsavedChanges(isDirty);
+    return () => sheet?.setHasUnsavedChanges(false);
+  }, [sheet, isDirty]);
+
   return (
     <Stack gap="sm">
       {Object.keys(errors).length > 0 && (

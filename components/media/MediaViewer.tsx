@@ -3,13 +3,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Row, Stack, Text, useFeedback } from '..';
+import { IconButton, Row, Stack, Text } from '..';
 import { mediaTypeLabels } from '../../data/media/records';
-import { space, useTheme } from '../../theme';
-import { FeedbackProvider } from '../FeedbackProvider';
+import { space } from '../../theme';
+import { FullScreenModal } from '../FullScreenModal';
 import { MediaContent, type ViewableMedia } from './MediaContent';
 
 interface Paging {
@@ -31,38 +29,25 @@ interface MediaViewerProps {
 
 /** A full-screen modal for one photo or video. It is open while mounted. */
 export function MediaViewer({ media, paging, actions, onClose }: MediaViewerProps) {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { reportIfUnexpected } = useFeedback();
   return (
-    <Modal
-      aria-label={mediaTypeLabels[media.type]}
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <FullScreenModal label={mediaTypeLabels[media.type]} onClose={onClose}>
       <StatusBar style="light" />
-      {/* A Modal is a separate native window, so it needs its own gesture root, sheets and toasts. */}
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.scrim }}>
-        <FeedbackProvider onUnexpectedError={reportIfUnexpected}>
-          <Row style={{ padding: space.md, marginTop: insets.top }}>
-            <IconButton icon={X} label="Close" look="onHero" onPress={onClose} />
-            <Stack grow />
-            {actions}
-          </Row>
-          <MediaContent key={media.url} media={media} onSwipe={paging?.onStep} />
-          <Stack style={{ padding: space.md, marginBottom: insets.bottom }}>
-            {media.caption ? (
-              <Text color="onHero" centered>
-                {media.caption}
-              </Text>
-            ) : null}
-            {paging && paging.count > 1 && <Pager {...paging} />}
-          </Stack>
-        </FeedbackProvider>
-      </GestureHandlerRootView>
-    </Modal>
+      <Row style={{ padding: space.md, marginTop: insets.top }}>
+        <IconButton icon={X} label="Close" look="onHero" onPress={onClose} />
+        <Stack grow />
+        {actions}
+      </Row>
+      <MediaContent key={media.url} media={media} onSwipe={paging?.onStep} />
+      <Stack style={{ padding: space.md, marginBottom: insets.bottom }}>
+        {media.caption ? (
+          <Text color="onHero" centered>
+            {media.caption}
+          </Text>
+        ) : null}
+        {paging && paging.count > 1 && <Pager {...paging} />}
+      </Stack>
+    </FullScreenModal>
   );
 }
 
