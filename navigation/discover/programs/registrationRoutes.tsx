@@ -7,6 +7,7 @@ import { watchListing } from '../../../api/discover/listings';
 import { watchFamilyRegistrations, watchRegistration } from '../../../api/discover/registrations';
 import { watchInvoice } from '../../../api/money/invoices';
 import { AwaitRecord } from '../../../components';
+import { AskYourParent } from '../../../components/family/AskYourParent';
 import type { MenuItem } from '../../../components/Menu';
 import type { Registration } from '../../../data/discover/programs/records';
 import type { Listing } from '../../../data/discover/records';
@@ -16,6 +17,7 @@ import { useDevice } from '../../../hooks/handedIn';
 import { useLive } from '../../../hooks/useLive';
 import { useLivePages } from '../../../hooks/useLivePages';
 import { useNow } from '../../../hooks/useNow';
+import { ChildProgramScreen } from '../../../screens/discover/programs/ChildProgramScreen';
 import { MyRegistrationsScreen } from '../../../screens/discover/programs/MyRegistrationsScreen';
 import { RegistrationScreen } from '../../../screens/discover/programs/RegistrationScreen';
 import { useStartConversation } from '../../messages/useStartConversation';
@@ -35,10 +37,14 @@ export function MyRegistrationsRoute({ navigation }: RouteProps<'MyRegistrations
 }
 
 export function RegistrationRoute({ route }: RouteProps<'Registration'>) {
-  const state = useLive(watchRegistration(route.params.registrationId));
+  const { child } = useAccount().user;
+  const canRead = child?.permissions.calendar ?? true;
+  const state = useLive(canRead ? watchRegistration(route.params.registrationId) : null);
+  if (!canRead) return <AskYourParent area="Calendar" />;
+  const Details = child ? ChildProgramScreen : LoadedRegistration;
   return (
     <AwaitRecord title="Registration" state={state}>
-      {(registration) => <LoadedRegistration registration={registration} />}
+      {(registration) => <Details registration={registration} />}
     </AwaitRecord>
   );
 }

@@ -7,7 +7,7 @@ import { SignUpsRoute } from './SignUpsRoute';
 
 export const programsRoutes: Routes<ProgramsParams> = {
   Register: { component: RegisterRoute, audience: adultRoles },
-  Registration: { component: RegistrationRoute, audience: adultRoles },
+  Registration: { component: RegistrationRoute, audience: [...adultRoles, 'child'] },
   MyRegistrations: { component: MyRegistrationsRoute, audience: adultRoles },
   SignUps: { component: SignUpsRoute, audience: ['coach'] },
 };

@@ -2,6 +2,7 @@ import { readStored } from '../../support/backend';
 import { createCompletedBooking, createRequestedBooking } from '../../support/booking';
 import { expect, test } from '../../support/browser';
 import { getDayFromToday } from '../../support/dates';
+import { newSignUp, newTryout } from '../../support/discover';
 import { writeMessage } from '../../support/messages';
 import { addChild, newChildLogin, newParent, newPro } from '../../support/people';
 import { addEvent } from '../../support/schedule';
@@ -47,6 +48,19 @@ test.describe('a family with six upcoming games', () => {
     await phone.expectNoText('Find teams, trainers and camps');
     await phone.audit('home-child');
   });
+});
+
+test('a child opens a tryout from Home, and sees no fee or adult action', async ({ open }) => {
+  const team = await newTeam();
+  const parent = await newSignUp(await newTryout(team.coach, team.id));
+  const phone = await open(await newChildLogin(parent.childId, { calendar: true }));
+
+  await phone.tap(/Fall Tryout/);
+
+  await expect(phone.control('heading', 'Fall Tryout')).toBeVisible();
+  await phone.expectText('When', /9:00/, '1901 Sun Chase Blvd');
+  await phone.expectNoText(/Fee|Withdraw|Message the organizer|Directions/);
+  await phone.audit('program-child');
 });
 
 test('Home shows a pending request to both sides, and the parent’s invoice and review', async ({
