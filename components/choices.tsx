@@ -29,9 +29,11 @@ interface ChipProps {
   onPress: PressHandler;
   role?: 'checkbox' | 'radio' | 'tab';
   segment?: boolean;
+  /** Reduces the padding, so that a short label takes the minimum touch target. */
+  compact?: boolean;
 }
 
-export function Chip({ label, selected, onPress, role = 'checkbox', segment }: ChipProps) {
+export function Chip({ label, selected, onPress, role = 'checkbox', segment, compact }: ChipProps) {
   const { colors } = useTheme();
   return (
     <Tappable
@@ -42,7 +44,7 @@ export function Chip({ label, selected, onPress, role = 'checkbox', segment }: C
         {
           minHeight: touchTarget,
           minWidth: touchTarget,
-          paddingHorizontal: 14,
+          paddingHorizontal: compact ? space.xs : 14,
           justifyContent: 'center',
           borderRadius: radius.pill,
           backgroundColor: selected ? colors.strong : colors.tint,

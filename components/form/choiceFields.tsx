@@ -29,19 +29,23 @@ export function ChoiceField<Typed extends FieldValues, Parsed>(
   );
 }
 
-/** Any of a few, as chips. */
+/** Seven 44-point chips and their gaps fit between the gutters of a 360-point screen. */
+const compactRowStyle = { gap: 2, justifyContent: 'space-between' } as const;
+
+/** Any of a few, as chips. `compact` fits the seven weekdays on one line. */
 export function MultiChoiceField<Typed extends FieldValues, Parsed>(
-  props: OptionsFieldProps<Typed, Parsed>,
+  props: OptionsFieldProps<Typed, Parsed> & { compact?: boolean },
 ) {
   const { value, onChange, frame } = useField(props);
   const picked: unknown[] = Array.isArray(value) ? value : [];
   return (
     <Field {...frame}>
-      <Row wrap role="group" aria-label={props.label}>
+      <Row wrap role="group" aria-label={props.label} style={props.compact && compactRowStyle}>
         {props.options.map((option) => (
           <Chip
             key={String(option.value)}
             label={option.label}
+            compact={props.compact}
             selected={picked.includes(option.value)}
             onPress={() => onChange(toggled(picked, option.value))}
           />

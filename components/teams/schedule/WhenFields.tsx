@@ -65,7 +65,13 @@ export function RepeatFields({ form }: FormProps) {
       />
       {repeat && (
         <>
-          <MultiChoiceField form={form} name="repeat.weekdays" label="Every" options={weekdays} />
+          <MultiChoiceField
+            form={form}
+            name="repeat.weekdays"
+            label="Every"
+            options={weekdays}
+            compact
+          />
           <DateField
             form={form}
             name="repeat.until"

@@ -2,31 +2,51 @@ import { useRef, useState } from 'react';
 import { call } from '../../../api/call';
 import { watchEventMarks } from '../../../api/teams/schedule/attendance';
 import { mapLoadable } from '../../../data/loadable';
+import { sentenceFor } from '../../../data/refusal';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import type { MarksByPlayer } from '../../../domain/teams/schedule/attendance';
 import { useLive } from '../../useLive';
 
-/** An event's marks. A tap shows at once, is sent in its turn, and is taken back if it fails. */
-export function useAttendanceSheet(event: TeamEvent) {
-  const stored = useLive(watchEventMarks(event));
-  const [unsent, setUnsent] = useState<MarksByPlayer[]>([]);
-  const lastSend = useRef<Promise<unknown>>(Promise.resolve());
+/** A later entry of `changeSets` overrides an earlier one. */
+const mergeMarks = (changeSets: MarksByPlayer[]): MarksByPlayer => Object.assign({}, ...changeSets);
 
-  function save(changes: MarksByPlayer): Promise<void> {
-    const marks = Object.entries(changes).map(([playerId, mark]) => ({ playerId, mark }));
-    setUnsent((all) => [...all, changes]);
-    const send = lastSend.current
-      .then(() => call('markAttendance', { eventId: event.id, marks }))
-      .finally(() => setUnsent((all) => all.filter((other) => other !== changes)));
-    lastSend.current = send.catch(() => undefined);
-    return send;
+/** An event's marks. Changes show at once and are sent in order. A failed one joins the next send. */
+export function useAttendanceSheet(event: TeamEvent, onError: (error: unknown) => void) {
+  const stored = useLive(watchEventMarks(event));
+  const [unsavedChanges, setUnsavedChanges] = useState<MarksByPlayer[]>([]);
+  const [saveError, setSaveError] = useState<string | null>(null);
+  const failedChanges = useRef<MarksByPlayer[]>([]);
+  const lastSend = useRef(Promise.resolve());
+
+  async function sendChanges(changes: MarksByPlayer): Promise<void> {
+    const batch = [...failedChanges.current, changes];
+    const marks = Object.entries(mergeMarks(batch)).map(([playerId, mark]) => ({ playerId, mark }));
+    try {
+      if (marks.length > 0) await call('markAttendance', { eventId: event.id, marks });
+      failedChanges.current = [];
+      setUnsavedChanges((all) => all.filter((other) => !batch.includes(other)));
+      setSaveError(null);
+    } catch (error) {
+      failedChanges.current = batch;
+      setSaveError(sentenceFor(error));
+      onError(error);
+    }
   }
 
-  const marks = mapLoadable(stored, (lines) =>
-    unsent.reduce(
-      (all, changes) => ({ ...all, ...changes }),
-      Object.fromEntries(lines.map(({ playerId, mark }) => [playerId, mark])),
-    ),
+  function saveMarks(changes: MarksByPlayer): Promise<void> {
+    setUnsavedChanges((all) => [...all, changes]);
+    lastSend.current = lastSend.current.then(() => sendChanges(changes));
+    return lastSend.current;
+  }
+
+  const marks = mapLoadable(stored, (records) =>
+    mergeMarks([...records.map(({ playerId, mark }) => ({ [playerId]: mark })), ...unsavedChanges]),
   );
-  return { marks, saving: unsent.length > 0, save };
+  return {
+    marks,
+    hasUnsavedMarks: unsavedChanges.length > 0,
+    saveError,
+    saveMarks,
+    retrySave: () => saveMarks({}),
+  };
 }

@@ -1,3 +1,4 @@
+import { use, useEffect } from 'react';
 import { call } from '../../../api/call';
 import {
   watchAnswerNotes,
@@ -5,7 +6,8 @@ import {
   watchAttendanceTotals,
   type PlayerFilter,
 } from '../../../api/teams/schedule/attendance';
-import { AwaitRecord } from '../../../components';
+import { AwaitRecord, useFeedback } from '../../../components';
+import { FrameContext } from '../../../components/frameContext';
 import { allLoaded, mapLoadable } from '../../../data/loadable';
 import type { RosterEntry, Team } from '../../../data/teams/records';
 import { sumMarkCounts } from '../../../domain/teams/schedule/attendance';
@@ -47,8 +49,14 @@ export function TakeAttendanceRoute({ route }: RouteProps<'TakeAttendance'>) {
 }
 
 function TakeAttendance({ view }: { view: EventView }) {
-  const { save, ...sheet } = useAttendanceSheet(view.event);
-  return <TakeAttendanceScreen view={view} {...sheet} onMark={save} />;
+  const { reportIfUnexpected } = useFeedback();
+  const { guardUnsaved } = use(FrameContext);
+  const { saveMarks, retrySave, ...sheet } = useAttendanceSheet(view.event, reportIfUnexpected);
+  useEffect(
+    () => (sheet.hasUnsavedMarks ? guardUnsaved?.(() => true) : undefined),
+    [sheet.hasUnsavedMarks, guardUnsaved],
+  );
+  return <TakeAttendanceScreen view={view} {...sheet} onMark={saveMarks} onRetry={retrySave} />;
 }
 
 export function AttendanceHistoryRoute({ route }: RouteProps<'AttendanceHistory'>) {

@@ -1,6 +1,15 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Users from 'lucide-react-native/icons/users';
-import { Button, List, optionsOf, Screen, Segmented, Stack, Text } from '../../../components';
+import {
+  Banner,
+  Button,
+  List,
+  optionsOf,
+  Screen,
+  Segmented,
+  Stack,
+  Text,
+} from '../../../components';
 import { mapLoadable, type Loadable } from '../../../data/loadable';
 import type { RosterEntry } from '../../../data/teams/records';
 import { answerLabels, markLabels } from '../../../data/teams/schedule/records';
@@ -14,11 +23,15 @@ import { space } from '../../../theme';
 interface TakeAttendanceScreenProps {
   view: Pick<EventView, 'event' | 'roster'>;
   marks: Loadable<MarksByPlayer>;
-  saving: boolean;
+  hasUnsavedMarks: boolean;
+  /** Null unless the latest save failed. */
+  saveError: string | null;
   onMark: (changes: MarksByPlayer) => Promise<void>;
+  onRetry: () => Promise<void>;
 }
 
-export function TakeAttendanceScreen({ view, marks, saving, onMark }: TakeAttendanceScreenProps) {
+export function TakeAttendanceScreen(props: TakeAttendanceScreenProps) {
+  const { view, marks, hasUnsavedMarks, saveError, onMark, onRetry } = props;
   const { event, roster } = view;
   const unmarked = roster.filter(({ id }) => !marks.data?.[id]);
   const marked = roster.length - unmarked.length;
@@ -47,9 +60,17 @@ export function TakeAttendanceScreen({ view, marks, saving, onMark }: TakeAttend
 
   const footer = marks.data && roster.length > 0 && (
     <>
+      {saveError !== null && (
+        <Banner
+          tone="error"
+          message={`Not saved. ${saveError}`}
+          action={{ label: 'Retry', onPress: onRetry }}
+        />
+      )}
       <Text variant="label" color="secondary" centered role="status">
         {`${marked} of ${roster.length} marked`}
-        {saving ? ' · Saving…' : marked > 0 && ' · Saved'}
+        {hasUnsavedMarks && saveError === null && ' · Saving…'}
+        {!hasUnsavedMarks && marked > 0 && ' · Saved'}
       </Text>
       {unmarked.length > 0 && (
         <Button

@@ -87,6 +87,49 @@ test('a coach records a result and attendance, and a parent sees their child’s
   await parent.audit('attendance-history');
 });
 
+async function failAttendanceSave(open) {
+  const team = await newTeam();
+  await newFamilyOn(team, { children: ['Robin', 'Sky'] });
+  const eventId = await addEvent(team.coach, team.id, { day: getDayFromToday(-1) });
+  const coach = await open(team.coach, { path: `/event/${eventId}` });
+  await coach.page.route('**/markAttendance', (route) => route.abort());
+  await coach.tap('Take attendance');
+  await coach.control('radiogroup', 'Sky').getByRole('radio', { name: 'Absent' }).click();
+  await coach.expectText('Not saved', '1 of 2 marked');
+  await coach.page.unroute('**/markAttendance');
+  return coach;
+}
+
+test('Retry saves the attendance marks of a failed call', async ({ open }) => {
+  const coach = await failAttendanceSave(open);
+  await coach.audit('attendance-not-saved');
+  await coach.tap('Retry');
+  await coach.expectText('1 of 2 marked · Saved');
+  await coach.expectNoText('Not saved');
+});
+
+test('leaving with unsaved attendance marks needs confirmation', async ({ open }) => {
+  const coach = await failAttendanceSave(open);
+  await coach.tap('Back');
+  await coach.tap('Keep editing');
+  await coach.expectText('Not saved', '1 of 2 marked');
+});
+
+test('the weekday chips fit on one line at 360 points', async ({ open }) => {
+  const team = await newTeam();
+  const coach = await open(team.coach, {
+    path: `/team/${team.id}?tab=schedule`,
+    viewport: { width: 360, height: 844 },
+  });
+  await coach.tap('Add event');
+  await coach.choose('Repeat weekly');
+  await coach.choose('Sat');
+  const firstChip = await coach.control('checkbox', 'Sun').boundingBox();
+  const lastChip = await coach.control('checkbox', 'Sat').boundingBox();
+  expect(lastChip.y).toBeLessThan(firstChip.y + firstChip.height);
+  await coach.audit('event-form-weekdays');
+});
+
 test('a coach copies a game to another day and deletes the original', async ({ open }) => {
   const team = await newTeam();
   const eventId = await addEvent(team.coach, team.id);
