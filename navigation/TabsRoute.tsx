@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { useFeedback } from '../components';
 import { TabBar } from '../components/TabBar';
 import { useAccount } from '../hooks/account/useAccount';
+import { useUploadSession } from '../hooks/media/useUploadSession';
 import { usePreferences } from '../stores/preferences';
 import { canOpenPath } from './linking';
 import { useMessagingWhileSignedIn } from './messages/useMessagingWhileSignedIn';
@@ -36,13 +38,16 @@ export function TabsRoute() {
   const { role } = useAccount().user;
   const tabs = getTabs(role);
   const { unreadCount } = useMessagingWhileSignedIn();
+  useUploadSession();
   useOpenPendingLink();
+  // TabBar and Screen apply a phone's safe-area insets only for the bottom position.
+  const tabBarPosition = role === 'admin' && Platform.OS === 'web' ? 'top' : 'bottom';
 
   return (
     <Tabs.Navigator
       initialRouteName={tabs.find((tab) => tab.name === 'Home')?.name}
       backBehavior="initialRoute"
-      screenOptions={{ headerShown: false, tabBarPosition: role === 'admin' ? 'top' : 'bottom' }}
+      screenOptions={{ headerShown: false, tabBarPosition }}
       screenLayout={({ children }) => <RouteFrame aboveTabs>{children}</RouteFrame>}
       tabBar={({ state, navigation }) => (
         <TabBar

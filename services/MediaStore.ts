@@ -2,7 +2,7 @@ import type { LocalFile } from '../data/localFile';
 
 /** Where photos and videos live. Every path starts with `users/<uid>/` of whoever uploads. */
 export interface MediaStore {
-  /** Resolves to the file's URL. Progress runs from 0 to 1. */
+  /** Must stream `file.uri`, which can exceed memory. Resolves to the URL. Progress is 0 to 1. */
   upload(file: LocalFile, path: string, onProgress?: (share: number) => void): Promise<string>;
   getUrl(path: string): Promise<string>;
   /** Removes a file, or everything under a folder. Removing what is not there succeeds. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { takes } from '../callSpec';
 import { id, keyOf, mediaUrl, requiredText, text } from '../fields';
-import { maxCaptionLength, maxFileBytes, fileTooLargeMessage } from './limits';
+import { deliveryFileLimit, formatSizeError, maxCaptionLength } from './limits';
 import { mediaTypeLabels } from './records';
 
 const notMediaMessage = 'Choose a photo or a video.';
@@ -12,7 +12,10 @@ const storedFile = z.object({
   thumbnailUrl: mediaUrl.nullable(),
   name: requiredText(255, 'That file has no name.'),
   mimeType: z.string().regex(/^(image|video)\/[\w.+-]{1,80}$/, notMediaMessage),
-  bytes: z.int().min(1, 'That file is empty.').max(maxFileBytes, fileTooLargeMessage),
+  bytes: z
+    .int()
+    .min(1, 'That file is empty.')
+    .max(deliveryFileLimit.maxBytes, formatSizeError(deliveryFileLimit)),
   seconds: z.int().min(0).max(86_400).nullable(),
 });
 

@@ -7,12 +7,15 @@ export interface PickedMedia extends LocalFile, Pick<MediaItem, 'type' | 'second
   height: number;
 }
 
-export interface Upload {
+export interface UploadRequest {
   /** Becomes the media item's id, which makes a retry idempotent. */
   id: string;
   /** Null for a portfolio upload. */
   bookingId: string | null;
   file: PickedMedia;
+}
+
+export interface Upload extends UploadRequest {
   status: 'waiting' | 'uploading' | 'failed';
   /** From 0 to 1. */
   progress: number;

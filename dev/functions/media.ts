@@ -5,7 +5,8 @@ import { mediaDirectory } from './mediaDirectory';
 export const devMedia = onRequest({ cors: true }, async (request, response) => {
   const path = decodeURIComponent(request.path);
   if (request.method === 'PUT') {
-    await mediaDirectory.write(path, request.rawBody);
+    if (Number(request.query.offset) > 0) await mediaDirectory.append(path, request.rawBody);
+    else await mediaDirectory.write(path, request.rawBody);
     response.sendStatus(204);
   } else if (request.method === 'DELETE') {
     await mediaDirectory.remove(path);

@@ -1,4 +1,4 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { appendFile, mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, normalize, resolve } from 'node:path';
 
 // The emulator's working directory is dist/dev/functions. Tests and the seed run from the root.
@@ -14,5 +14,6 @@ export const mediaDirectory = {
     await mkdir(dirname(resolvePath(path)), { recursive: true });
     await writeFile(resolvePath(path), content);
   },
+  append: (path: string, content: Uint8Array) => appendFile(resolvePath(path), content),
   remove: (path: string) => rm(resolvePath(path), { recursive: true, force: true }),
 };

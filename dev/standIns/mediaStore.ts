@@ -25,13 +25,13 @@ const documentDirectoryStore: MediaStore = {
 /** Uses XMLHttpRequest because fetch does not report upload progress. */
 function sendRequest(
   method: 'PUT' | 'DELETE',
-  path: string,
+  url: string,
   body?: Blob,
   onProgress?: (progress: number) => void,
 ): Promise<void> {
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
-    request.open(method, getDevMediaUrl(path));
+    request.open(method, url);
     request.setRequestHeader('content-type', 'application/octet-stream');
     request.upload.onprogress = ({ loaded, total }) => onProgress?.(loaded / total);
     request.onerror = () => reject(offlineRefusal());
@@ -43,14 +43,23 @@ function sendRequest(
   });
 }
 
+// The Functions emulator refuses a request body over 32 MB.
+const chunkSize = 16 * 1024 ** 2;
+
 const devEndpointStore: MediaStore = {
   async upload({ uri }, path, onProgress) {
-    const response = await fetch(uri);
-    await sendRequest('PUT', path, await response.blob(), onProgress);
-    return getDevMediaUrl(path);
+    const url = getDevMediaUrl(path);
+    const blob = await (await fetch(uri)).blob();
+    for (let offset = 0; offset < blob.size; offset += chunkSize) {
+      const chunk = blob.slice(offset, offset + chunkSize);
+      await sendRequest('PUT', `${url}?offset=${offset}`, chunk, (progress) =>
+        onProgress?.((offset + progress * chunk.size) / blob.size),
+      );
+    }
+    return url;
   },
   getUrl: async (path) => getDevMediaUrl(path),
-  remove: (path) => sendRequest('DELETE', path),
+  remove: (path) => sendRequest('DELETE', getDevMediaUrl(path)),
 };
 
 export const localMediaStore = Platform.OS === 'web' ? devEndpointStore : documentDirectoryStore;

@@ -57,7 +57,7 @@ export function ConversationDetailsRoute({ navigation, route }: RouteProps<'Conv
     }
     const { kind, refId } = conversation;
     const teamId = kind === 'group' || kind === 'announcement' ? refId : null;
-    if (!teamId || user.child) return [];
+    if (!teamId) return [];
     return [
       { icon: Shirt, title: 'View team', onPress: () => navigation.navigate('Team', { teamId }) },
     ];

@@ -7,7 +7,7 @@ import type { ItemActions } from '../../components/media/ItemButtons';
 import { buildGridRows, MediaRow } from '../../components/media/MediaRow';
 import { UploadList } from '../../components/media/UploadList';
 import type { Paged } from '../../data/loadable';
-import { maxFileSizeLabel } from '../../data/media/limits';
+import type { FileSizeLimit } from '../../data/media/limits';
 import type { MediaItem } from '../../data/media/records';
 import type { Uploader } from '../../data/media/upload';
 
@@ -23,6 +23,7 @@ interface AlbumScreenProps extends AlbumProps {
   title: string;
   subtitle?: string;
   intro?: ReactNode;
+  fileLimit: FileSizeLimit;
   empty: Omit<EmptyStateProps, 'icon'>;
   /** Ignored if `isOwner`, whose footer is the upload button. */
   footer?: ReactNode;
@@ -30,10 +31,14 @@ interface AlbumScreenProps extends AlbumProps {
 
 /** The grid screen shared by portfolios and deliveries. */
 export function AlbumScreen(props: AlbumScreenProps) {
-  const { items, actions, isOwner, uploader, intro, empty, footer, ...header } = props;
+  const { items, actions, isOwner, uploader, intro, fileLimit, empty, footer, ...header } = props;
   const [openId, setOpenId] = useState<string | null>(null);
   return (
-    <Screen fixed {...header} footer={isOwner ? <UploadFooter uploader={uploader} /> : footer}>
+    <Screen
+      fixed
+      {...header}
+      footer={isOwner ? <UploadFooter uploader={uploader} fileLimit={fileLimit} /> : footer}
+    >
       <List
         state={{ ...items, data: items.data && buildGridRows(items.data) }}
         empty={{ ...empty, icon: Images }}
@@ -56,13 +61,13 @@ export function AlbumScreen(props: AlbumScreenProps) {
   );
 }
 
-function UploadFooter({ uploader }: Pick<AlbumProps, 'uploader'>) {
+function UploadFooter({ uploader, fileLimit }: Pick<AlbumScreenProps, 'uploader' | 'fileLimit'>) {
   if (!uploader) return <Banner message="Uploading photos and videos is not available yet." />;
   return (
     <>
       <Button icon={ImagePlus} label="Add photos or videos" onPress={uploader.addFiles} />
       <Text variant="caption" color="secondary" centered>
-        Pick several at once, up to {maxFileSizeLabel} each.
+        Pick several at once, up to {fileLimit.label} each.
       </Text>
     </>
   );

@@ -1,6 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import Lock from 'lucide-react-native/icons/lock';
 import { Banner, Button, Stack, Text } from '../../components';
+import { deliveryFileLimit } from '../../data/media/limits';
 import type { Delivery, GigSummary } from '../../data/media/records';
 import { formatMediaCounts, formatGigTitle } from '../../domain/media/labels';
 import { AlbumScreen, type AlbumProps } from './AlbumScreen';
@@ -22,6 +23,7 @@ export function DeliveryScreen({ gig, counts, onDownloadAll, ...album }: Deliver
       {...album}
       title={formatGigTitle(gig)}
       subtitle={gig.place}
+      fileLimit={deliveryFileLimit}
       empty={{
         title: 'No files yet',
         message: album.isOwner

@@ -1,5 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { Banner } from '../../components';
+import { portfolioFileLimit } from '../../data/media/limits';
 import { AlbumScreen, type AlbumProps } from './AlbumScreen';
 
 const ownerEmptyState = {
@@ -17,6 +18,7 @@ export function PortfolioScreen({ proName, ...album }: AlbumProps & { proName?: 
       {...album}
       title="Portfolio"
       subtitle={proName}
+      fileLimit={portfolioFileLimit}
       empty={album.isOwner ? ownerEmptyState : visitorEmptyState}
       intro={
         album.isOwner && (

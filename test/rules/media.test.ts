@@ -1,5 +1,5 @@
 import { serverTimestamp } from 'firebase/firestore';
-import { maxCaptionLength, maxFileBytes } from '../../data/media/limits';
+import { maxCaptionLength, portfolioFileLimit } from '../../data/media/limits';
 import { ref } from '../../functions/core/store';
 import { createFamily, insertCompletedBooking } from '../functions/media/fixtures';
 import { createPortfolioItem, prepareDeliveryInput } from '../support/media';
@@ -57,11 +57,11 @@ describe('a portfolio', () => {
 
   test('accepts an item at the size and caption limits from its owner', async () => {
     const caption = 'x'.repeat(maxCaptionLength);
-    await assertSucceeds(createItem(pro, { bytes: maxFileBytes, caption }));
+    await assertSucceeds(createItem(pro, { bytes: portfolioFileLimit.maxBytes, caption }));
   });
 
   test.each([
-    ['an oversized file', { bytes: maxFileBytes + 1 }],
+    ['an oversized file', { bytes: portfolioFileLimit.maxBytes + 1 }],
     ['an oversized caption', { caption: 'x'.repeat(maxCaptionLength + 1) }],
     ['an unknown type', { type: 'audio' }],
     ['an unknown field', { featured: true }],

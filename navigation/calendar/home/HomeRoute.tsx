@@ -19,6 +19,8 @@ import { useToday } from '../../../hooks/useToday';
 import { HomeScreen } from '../../../screens/calendar/home/HomeScreen';
 import { NoticeBell } from '../../messages/NoticeBell';
 import { useAppNavigation } from '../../useAppNavigation';
+import { ChildTeams } from './ChildTeams';
+import { FailedUploads } from './FailedUploads';
 import { ProOverview } from './ProOverview';
 import { UnreadMessages } from './UnreadMessages';
 
@@ -69,6 +71,8 @@ export function HomeRoute() {
         </>
       }
       proOverview={isProRole(user.role) && <ProOverview role={user.role} />}
+      failedUploads={<FailedUploads />}
+      teams={isChild && <ChildTeams />}
       unreadMessages={unread.data && <UnreadMessages {...unread.data} />}
       onAnswer={({ eventId, childId }, answer) => call('answerEvent', { eventId, childId, answer })}
       onOpen={openPath}

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { Platform } from 'react-native';
 import {
   Badge,
   Banner,
@@ -80,7 +81,13 @@ export function ReportReviewScreen({
       {report.evidence.length > 0 && (
         <Section title="In context">
           {report.evidence.map((evidence, index) => (
-            <EvidenceCard key={index} evidence={evidence} onOpenFile={onOpenFile} />
+            <EvidenceCard
+              key={index}
+              evidence={evidence}
+              // A media item can be a video, which a phone's Image would download into memory.
+              canPreview={report.kind !== 'media' || Platform.OS === 'web'}
+              onOpenFile={onOpenFile}
+            />
           ))}
         </Section>
       )}
@@ -107,10 +114,12 @@ export function ReportReviewScreen({
   );
 }
 
-function EvidenceCard({
-  evidence,
-  onOpenFile,
-}: { evidence: Evidence } & Pick<ReportReviewScreenProps, 'onOpenFile'>) {
+interface EvidenceCardProps extends Pick<ReportReviewScreenProps, 'onOpenFile'> {
+  evidence: Evidence;
+  canPreview: boolean;
+}
+
+function EvidenceCard({ evidence, canPreview, onOpenFile }: EvidenceCardProps) {
   const { authorName, text, mediaUrl, reported } = evidence;
   return (
     <Card fill={reported ? 'wash' : 'background'}>
@@ -121,12 +130,14 @@ function EvidenceCard({
       {text ? <Text selectable>{text}</Text> : null}
       {mediaUrl ? (
         <>
-          <Image
-            source={mediaUrl}
-            accessibilityLabel={`Shared by ${authorName}`}
-            contentFit="contain"
-            style={{ height: 240 }}
-          />
+          {canPreview && (
+            <Image
+              source={mediaUrl}
+              accessibilityLabel={`Shared by ${authorName}`}
+              contentFit="contain"
+              style={{ height: 240 }}
+            />
+          )}
           <Button small look="outline" label="Open the file" onPress={() => onOpenFile(mediaUrl)} />
         </>
       ) : null}

@@ -34,6 +34,8 @@ interface HomeScreenProps {
   sectionSources: Record<string, Loadable<unknown>>;
   headerActions: ReactNode;
   proOverview: ReactNode;
+  failedUploads: ReactNode;
+  teams: ReactNode;
   unreadMessages: ReactNode;
   onAnswer: (question: AttendanceQuestion, answer: Answer) => Promise<void>;
   onOpen: (path: string) => void;
@@ -71,6 +73,7 @@ export function HomeScreen(props: HomeScreenProps) {
           onPress={onOpenDiscover}
         />
       )}
+      {props.failedUploads}
       {props.proOverview}
       {onAddChild && (
         <ListRow
@@ -97,6 +100,7 @@ export function HomeScreen(props: HomeScreenProps) {
         </Section>
       )}
       {props.unreadMessages}
+      {props.teams}
       {laterEntries.length > 0 && (
         <Section title="Coming up" link={{ label: 'Full calendar', onPress: onOpenCalendar }}>
           {laterEntries.map((entry) => (

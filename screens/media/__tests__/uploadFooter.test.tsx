@@ -18,9 +18,9 @@ const gig = {
 };
 
 describe.each([
-  ['PortfolioScreen', PortfolioScreen],
-  ['DeliveryScreen', DeliveryScreen],
-])('%s', (_, AlbumScreen) => {
+  ['PortfolioScreen', PortfolioScreen, /up to 30 MB each/],
+  ['DeliveryScreen', DeliveryScreen, /up to 10 GB each/],
+])('%s', (_, AlbumScreen, expectedLimitText) => {
   test('says that uploads are unavailable without a MediaStore', () => {
     renderScreen(<AlbumScreen {...ownerProps} gig={gig} uploader={undefined} />);
     expect(screen.getByText('Uploading photos and videos is not available yet.')).toBeOnTheScreen();
@@ -29,6 +29,6 @@ describe.each([
 
   test('states the size limit with a MediaStore', () => {
     renderScreen(<AlbumScreen {...ownerProps} gig={gig} uploader={{ uploads: [] }} />);
-    expect(screen.getByText(/up to 30 MB each/)).toBeOnTheScreen();
+    expect(screen.getByText(expectedLimitText)).toBeOnTheScreen();
   });
 });

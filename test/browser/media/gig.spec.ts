@@ -1,4 +1,5 @@
-import { readFile } from 'node:fs/promises';
+import { randomBytes } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
 import { devAction } from '../../../dev/devAction';
 import { createCompletedBooking, createRequestedBooking } from '../../support/booking';
 import { expect, test } from '../../support/browser';
@@ -58,6 +59,26 @@ test('a gig goes from proposal to downloaded files with the same bytes', async (
   expect([photo.name, video.name]).toEqual([photoFile.name, videoFile.name]);
   expect(photo.buffer.equals(photoFile.buffer)).toBe(true);
   expect(video.buffer.equals(videoFile.buffer)).toBe(true);
+});
+
+test('a 40 MB video is delivered with the same bytes', async ({ open }, testInfo) => {
+  const { pro, parent, childId } = await createParticipants();
+  const bookingId = await createCompletedBooking(pro, parent, childId);
+  const videoPath = testInfo.outputPath('reel.webm');
+  const content = Buffer.concat([videoFile.buffer, randomBytes(40 * 1024 ** 2)]);
+  await writeFile(videoPath, content);
+
+  const phone = await open(pro, { path: `/delivery/${bookingId}` });
+  await phone.expectText('up to 10 GB each');
+  await phone.upload('Add photos or videos', videoPath);
+  const video = await downloadFile(phone, /^Video \d/);
+  expect(video.buffer.equals(content)).toBe(true);
+
+  // Test uploads stay in the dev media directory unless they are removed.
+  await phone.tap(/^Video \d/);
+  await phone.tap('Remove');
+  await phone.tap('Remove video');
+  await phone.expectText('No files yet');
 });
 
 test('the proposal form warns when the pro is already booked', async ({ open }) => {

@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import { maxFileBytes } from '../../../data/media/limits';
+import { portfolioFileLimit } from '../../../data/media/limits';
 import { expect, test } from '../../support/browser';
 import { createPortfolioItem, isFileStored } from '../../support/media';
 import { newParent, newPro } from '../../support/people';
@@ -29,7 +29,7 @@ test('a media pro uploads a photo and a video, and plays the video', async ({ op
 
 test('a failed upload can be retried, unless the file is too large', async ({ open }, testInfo) => {
   const oversizedPath = testInfo.outputPath('full-game.mp4');
-  await writeFile(oversizedPath, new Uint8Array(maxFileBytes + 1));
+  await writeFile(oversizedPath, new Uint8Array(portfolioFileLimit.maxBytes + 1));
   const phone = await openOwnPortfolio(open, await newPro('media'));
   await phone.upload('Add photos or videos', oversizedPath);
   await phone.expectText('This file is over the 30 MB limit.');
@@ -44,6 +44,55 @@ test('a failed upload can be retried, unless the file is too large', async ({ op
   await phone.tap('Retry goal.png');
   await expect(phone.control('button', 'Photo 1')).toBeVisible();
   await phone.expectNoText('goal.png');
+});
+
+async function startStalledUpload(open) {
+  const phone = await openOwnPortfolio(open, await newPro('media'));
+  await phone.page.route('**/devMedia/**', () => {});
+  await phone.upload('Add photos or videos', photoFile);
+  await expect(phone.control('progressbar', 'Uploading goal.png')).toBeVisible();
+  return phone;
+}
+
+test('after a restart, Home links to an interrupted upload', async ({ open }) => {
+  const phone = await startStalledUpload(open);
+  await phone.page.goto('/');
+  await phone.page.unroute('**/devMedia/**');
+  await phone.expectText('1 upload didn’t finish');
+  await phone.audit('home-failed-uploads');
+  await phone.tap('1 upload didn’t finish');
+  await phone.expectText('Pinnie was closed before this finished.');
+  await phone.audit('portfolio-restored-upload');
+
+  // Unlike a phone's cached file, an object URL does not survive a reload.
+  await phone.tap('Retry goal.png');
+  await phone.expectText('This file can’t be read. Add it again.');
+});
+
+test('signing out with an unfinished upload needs confirmation', async ({ open }) => {
+  const phone = await startStalledUpload(open);
+  await phone.tap('Back');
+  await phone.tab('Home');
+  await phone.tap('Settings');
+  await phone.tap('Sign out');
+  await phone.expectText('You have 1 unfinished upload');
+  await phone.page.unroute('**/devMedia/**');
+});
+
+test('Escape in the viewer asks before discarding a typed caption', async ({ open }) => {
+  const pro = await newPro('media');
+  await createPortfolioItem(pro);
+  const phone = await openOwnPortfolio(open, pro);
+  await phone.tap('Photo 1');
+  await phone.tap('Add a caption');
+  await phone.fill({ Caption: 'The winning goal' });
+
+  await phone.page.keyboard.press('Escape');
+
+  await phone.expectText('Discard your changes?');
+  await phone.audit('viewer-discard');
+  await phone.tap('Keep editing');
+  await expect(phone.control('textbox', 'Caption')).toHaveValue('The winning goal');
 });
 
 test('a media pro captions a photo and then removes it', async ({ open }) => {

@@ -85,13 +85,17 @@ test('a child’s team page follows their permissions', async ({ open }) => {
     newChildLogin(family.childId, { calendar: true, msgCoaches: true, msgTeammates: true }),
     newChildLogin(otherFamily.childId, { msgTeammates: true }),
   ]);
-  const child = await open(robin, { path: `${path}?tab=finances` });
+  const child = await open(robin);
+  await child.tap(team.name);
   await expect(child.control('button', 'Message Maximiliano V.')).toBeVisible();
   await expect(child.control('tablist', 'Team sections').getByRole('tab')).toHaveText([
     'Team',
     'Schedule',
   ]);
   await child.audit('team-child');
+
+  await child.page.goto(`${path}?tab=finances`);
+  await expect(child.control('button', 'Message Maximiliano V.')).toBeVisible();
 
   await family.call('setChildPermission', {
     childId: family.childId,

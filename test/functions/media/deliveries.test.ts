@@ -1,4 +1,4 @@
-import { maxFileBytes, maxFilesInDelivery } from '../../../data/media/limits';
+import { deliveryFileLimit, maxFilesInDelivery } from '../../../data/media/limits';
 import { hourMs, later } from '../../../domain/time';
 import { collection, readAll, ref } from '../../../functions/core/store';
 import { callAt, expectRefusal, readStored } from '../../support/backend';
@@ -90,7 +90,7 @@ describe('deliverFile', () => {
   });
 
   test.each([
-    ['an oversized file', { bytes: maxFileBytes + 1 }],
+    ['an oversized file', { bytes: deliveryFileLimit.maxBytes + 1 }],
     ['an empty file', { bytes: 0 }],
     ['a file that is not a photo or video', { mimeType: 'text/html' }],
     ['a malformed URL', { url: 'goal.jpg' }],
