@@ -76,7 +76,7 @@ function SignedIn({ identity, consumeLaunchUrl }: SignedInProps) {
       {account === undefined || removed ? (
         <LaunchScreen account={state} onSignOut={signOut} />
       ) : account?.user.suspendedAt ? (
-        <SuspendedRoute />
+        <SuspendedRoute account={account} />
       ) : (
         <AccountContext value={account}>
           <ReloadAccountContext value={state.retry}>

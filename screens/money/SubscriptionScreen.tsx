@@ -15,6 +15,7 @@ import {
   useFeedback,
   type BadgeProps,
 } from '../../components';
+import { CancelPlanButton } from '../../components/money/CancelPlanButton';
 import type { ProProfile, SubStatus } from '../../data/account/records';
 import type { PlanTerm } from '../../data/money/calls';
 import { standingExplanations, standingOf, subStatusAt } from '../../domain/account/standing';
@@ -38,14 +39,6 @@ const benefits = [
   'Listings, bookings, messages and invoices',
   'Cancel at any time',
 ];
-
-const cancelQuestion = {
-  title: 'Cancel your plan?',
-  message: 'It runs to the end of the month that you’ve paid for. Then your listings are hidden.',
-  confirmLabel: 'Stop renewing',
-  cancelLabel: 'Keep my plan',
-  danger: true,
-};
 
 interface SubscriptionScreenProps {
   pro: ProProfile;
@@ -87,7 +80,7 @@ function getPlanSummary({ pro, now, term }: SubscriptionScreenProps) {
 
 export function SubscriptionScreen(props: SubscriptionScreenProps) {
   const { pro, now, term, onContinue } = props;
-  const { confirm, toast } = useFeedback();
+  const { toast } = useFeedback();
   const status = subStatusAt(pro, now);
   const barred = standingOf(pro, now) === 'barred';
   const active = status === 'active';
@@ -144,10 +137,9 @@ export function SubscriptionScreen(props: SubscriptionScreenProps) {
         />
       )}
       {actions && active && term?.renews !== false && (
-        <Button
-          look="link"
-          label="Cancel my plan"
-          onPress={async () => (await confirm(cancelQuestion)) && actions.cancel()}
+        <CancelPlanButton
+          message="It runs to the end of the month that you’ve paid for. Then your listings are hidden."
+          onCancel={actions.cancel}
         />
       )}
     </Screen>

@@ -34,6 +34,6 @@ test('a parent reports a listing, and the admin suspends its owner', async ({ op
   await adminConsole.expectText('Decision recorded');
 
   const coachPhone = await open(coach);
-  await coachPhone.expectText('This account is suspended');
+  await coachPhone.expectText('This account is suspended', 'Write to privacy@example.com');
   await coachPhone.audit('suspended');
 });

@@ -1,4 +1,4 @@
-import { moneyDevActions } from '../../../dev/functions/money';
+import { moneyDevActions, moneyServerStandIns } from '../../../dev/functions/money';
 import { read, ref } from '../../../functions/core/store';
 import { expect, test } from '../../support/browser';
 import { createUniqueWord } from '../../support/discover';
@@ -77,4 +77,19 @@ test('a plan bought on another phone is restored, and can be cancelled', async (
   await phone.tap('Cancel my plan');
   await phone.tap('Stop renewing');
   await phone.expectText('It ends on', 'Turn renewal back on');
+});
+
+test('a suspended pro cancels their plan', async ({ open }) => {
+  const trainer = await newPro('trainer');
+  await moneyDevActions.setPlan(trainer.uid, 'active');
+  await ref('users', trainer.uid).update({ suspendedAt: new Date() });
+  const phone = await open(trainer);
+  await phone.expectText('A suspension doesn’t cancel your monthly plan.');
+  await phone.audit('suspended-with-plan');
+
+  await phone.tap('Cancel my plan');
+  await phone.tap('Stop renewing');
+
+  await phone.expectText('Your plan will not renew.');
+  expect(await moneyServerStandIns.plans.getPlan(trainer.uid)).toMatchObject({ renews: false });
 });
