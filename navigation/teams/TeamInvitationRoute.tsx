@@ -87,11 +87,13 @@ function FamilyAcceptance({ preview, onAccept }: AcceptanceProps) {
 function AssistantAcceptance({ preview, onAccept }: AcceptanceProps) {
   const { user, email } = useAccount();
   const standing = useStanding();
+  const isCoach = user.role === 'coach';
   return (
     <AssistantInvitationScreen
       preview={preview}
       signedInEmail={email}
-      canAccept={user.role === 'coach' && standing === 'good'}
+      isCoach={isCoach}
+      canAccept={isCoach && standing === 'good'}
       standingBanner={<StandingBanner />}
       onAccept={() => onAccept([])}
     />

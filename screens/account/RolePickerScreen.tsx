@@ -3,7 +3,16 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { Banner, Button, ChoiceCard, IconTile, Screen, Stack, type Glyph } from '../../components';
+import {
+  Banner,
+  Button,
+  ChoiceCard,
+  IconTile,
+  Screen,
+  Stack,
+  Text,
+  type Glyph,
+} from '../../components';
 import { adultRoles, roleLabels, type AdultRole } from '../../data/account/records';
 import { trialDays } from '../../domain/account/standing';
 
@@ -20,13 +29,19 @@ const descriptions: Record<AdultRole, { icon: Glyph; detail: string }> = {
 };
 
 export function RolePickerScreen({ onPick, onSignOut }: RolePickerScreenProps) {
-  const [picked, setPicked] = useState<AdultRole>('parent');
+  const [picked, setPicked] = useState<AdultRole>();
   return (
     <Screen
       subtitle="Welcome to Pinnie"
       title="How will you use it?"
-      footer={<Button label="Continue" onPress={() => onPick(picked)} />}
+      footer={
+        <Button label="Continue" disabled={!picked} onPress={() => picked && onPick(picked)} />
+      }
     >
+      <Text color="secondary">
+        You can’t change this later. If you’re a parent who also coaches, trains or shoots games,
+        pick that: you can add your own children too.
+      </Text>
       <Stack gap="sm" role="radiogroup" aria-label="Your role">
         {adultRoles.map((role) => (
           <ChoiceCard
@@ -40,13 +55,15 @@ export function RolePickerScreen({ onPick, onSignOut }: RolePickerScreenProps) {
           />
         ))}
       </Stack>
-      <Banner
-        message={
-          picked === 'parent'
-            ? 'Pinnie is free for families, always.'
-            : `Free for ${trialDays} days, then one flat monthly plan with no commission. You can add your own children too.`
-        }
-      />
+      {picked && (
+        <Banner
+          message={
+            picked === 'parent'
+              ? 'Pinnie is free for families, always.'
+              : `Free for ${trialDays} days, then one flat monthly plan with no commission.`
+          }
+        />
+      )}
       <Button label="Sign out" look="link" onPress={onSignOut} />
     </Screen>
   );

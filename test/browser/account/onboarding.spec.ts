@@ -85,6 +85,13 @@ test('a wrong password is explained, a forgotten one is reset, and the profile i
   await pat.expectText('never miss a game');
 });
 
+test('the role picker says that the role is permanent, and preselects none', async ({ open }) => {
+  const phone = await open(await newSignIn());
+  await phone.expectText('You can’t change this later.');
+  await expect(phone.page.getByRole('radio', { checked: true })).toHaveCount(0);
+  await expect(phone.control('button', 'Continue')).toBeDisabled();
+});
+
 test('a new trainer needs a rate and a payment method to reach Verification', async ({ open }) => {
   const phone = await open(await newSignIn());
   await phone.choose('Trainer');
@@ -124,6 +131,7 @@ test('a pro edits their profile and payment handles', async ({ open }) => {
 test('a call made after the sign-in was deleted returns to Welcome', async ({ open }) => {
   const person = await newSignIn();
   const phone = await open(person);
+  await phone.choose('Parent');
   await phone.tap('Continue');
   await phone.fill({ 'Your name': 'Pat Lee', 'ZIP code': '78613' });
   await phone.choose('Soccer');

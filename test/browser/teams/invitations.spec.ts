@@ -1,6 +1,6 @@
 import { expect, test } from '../../support/browser';
-import { freshEmail, newPro, password } from '../../support/people';
-import { addNamedPlayer, newTeam, readInvitationPath } from '../../support/teams';
+import { freshEmail, newParent, newPro, password } from '../../support/people';
+import { addNamedPlayer, invite, newTeam, readInvitationPath } from '../../support/teams';
 
 test('an invitee signs up through the link and the roster shows active @check-12', async ({
   open,
@@ -107,4 +107,15 @@ test('an assistant has the team, without its money tabs, until they are removed'
   await coach.tap('Remove assistant');
   await assistant.expectText('You’re not on this team');
   await expect.poll(readStorage).not.toContain('Juniper');
+});
+
+test('a parent invited as an assistant is told that it needs a separate account', async ({
+  open,
+}) => {
+  const [team, parent] = await Promise.all([newTeam(), newParent()]);
+  const token = await invite(team, parent.email, { role: 'assistant' });
+  const phone = await open(parent, { path: `/join/${token}` });
+  await phone.expectText('Assisting needs a separate coach account');
+  await expect(phone.control('button', 'Join as an assistant')).toBeDisabled();
+  await phone.audit('invitation-assistant-parent');
 });
