@@ -1,20 +1,12 @@
-import {
-  ChoiceField,
-  Facts,
-  optionsOf,
-  Screen,
-  SubmitButton,
-  TextField,
-  useForm,
-} from '../../components';
+import { ChoiceField, Facts, optionsOf, Screen, SubmitButton, useForm } from '../../components';
 import { IdentityBand } from '../../components/account/IdentityBand';
 import { verifyBadges } from '../../components/account/verifyBadges';
+import { DecisionFields } from '../../components/admin/DecisionFields';
 import { DecisionHistory } from '../../components/admin/DecisionHistory';
 import type { ProProfile, User } from '../../data/account/records';
 import {
   checkResultLabels,
   verificationDecision,
-  verificationDecisionLabels,
   type VerificationDecision,
 } from '../../data/admin/calls';
 import type { AdminDecision } from '../../data/admin/records';
@@ -54,19 +46,10 @@ export function VerificationReviewScreen(props: VerificationReviewScreenProps) {
         label="The agency’s result"
         options={optionsOf(checkResultLabels)}
       />
-      <ChoiceField
+      <DecisionFields
         form={form}
-        name="decision"
-        label="Decision"
-        hint="Rejecting hides their listings, cancels future bookings and voids open invoices."
-        options={optionsOf(verificationDecisionLabels)}
-      />
-      <TextField
-        form={form}
-        name="reason"
-        label="Reason"
-        hint="A rejected pro reads this."
-        multiline
+        decisionHint="Rejecting hides their listings, cancels future bookings and voids open invoices."
+        reasonHint="A rejected pro reads this."
       />
     </Screen>
   );

@@ -1,20 +1,9 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import {
-  Card,
-  ChoiceField,
-  Facts,
-  optionsOf,
-  Screen,
-  Section,
-  SubmitButton,
-  Text,
-  TextField,
-  useForm,
-} from '../../components';
+import { Card, Facts, Screen, Section, SubmitButton, Text, useForm } from '../../components';
+import { DecisionFields } from '../../components/admin/DecisionFields';
 import { consentBadges } from '../../components/family/consentBadges';
 import { MediaViewer } from '../../components/media/MediaViewer';
-import { verificationDecisionLabels } from '../../data/admin/calls';
 import { consentDecision, type ConsentDecision } from '../../data/family/calls';
 import type { ConsentCheck } from '../../data/family/records';
 import { formatConsentStatement } from '../../data/family/texts';
@@ -66,19 +55,10 @@ export function ConsentReviewScreen({ check, onDecide }: ConsentReviewScreenProp
           <Section title="It must be signed, dated, and say">
             <Text variant="detail">{formatConsentStatement(check.parentName)}</Text>
           </Section>
-          <ChoiceField
+          <DecisionFields
             form={form}
-            name="decision"
-            label="Decision"
-            hint="Either way, the photo is then deleted."
-            options={optionsOf(verificationDecisionLabels)}
-          />
-          <TextField
-            form={form}
-            name="reason"
-            label="Reason"
-            hint="If you reject the form, the parent reads this."
-            multiline
+            decisionHint="Either way, the photo is then deleted."
+            reasonHint="If you reject the form, the parent reads this."
           />
         </>
       )}
