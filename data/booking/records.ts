@@ -55,6 +55,8 @@ export interface Booking {
   /** The total for all children, frozen at request time. */
   priceCents: number;
   invoiceId: string | null;
+  /** Identifies its holds. Random, because any adult can read holds, and a review reveals `id`. */
+  holdId: string;
   /** The game that a media gig covers. */
   eventId: string | null;
   /** Incremented on every state change; used as the iCalendar SEQUENCE. */
@@ -101,9 +103,9 @@ interface BlockedDate {
   date: string;
 }
 
-/** A time span reserved by a booking. It has no names because any adult can read `holds`. */
+/** A time span reserved by a booking. Any adult can read it, so it has no name or booking id. */
 export interface Hold {
-  bookingId: string;
+  holdId: string;
   start: Date;
   end: Date;
   seats: number;

@@ -12,10 +12,10 @@ const isSameSpan = (a: Span, b: Span): boolean => +a.start === +b.start && +a.en
 
 /** The hold on the booking's own slot, plus one on the target slot of a pending move. */
 export function getBookingHolds(booking: Booking): Hold[] {
-  const { id: bookingId, status, move, childIds } = booking;
+  const { holdId, status, move, childIds } = booking;
   if (!openStatuses.includes(status)) return [];
   const buildHold = ({ start, end }: Span, expiresAt: Date | null) => ({
-    bookingId,
+    holdId,
     start,
     end,
     seats: childIds.length,
@@ -25,7 +25,10 @@ export function getBookingHolds(booking: Booking): Hold[] {
   return move ? [own, buildHold(move, getMoveExpiry(booking, move))] : [own];
 }
 
-const getHoldKey = ({ bookingId, start }: Hold) => `${bookingId}/${+start}`;
+export const omitBookingHolds = (holds: readonly Hold[], bookings: readonly Booking[]): Hold[] =>
+  holds.filter((hold) => bookings.every(({ holdId }) => holdId !== hold.holdId));
+
+const getHoldKey = ({ holdId, start }: Hold) => `${holdId}/${+start}`;
 
 export const isSameHold = (a: Hold, b: Hold): boolean => getHoldKey(a) === getHoldKey(b);
 

@@ -3,7 +3,7 @@ import type { Booking, Hold } from '../../data/booking/records';
 import { dayIn, shiftDay } from '../time';
 import { counted } from '../words';
 import type { DayRange } from './days';
-import { countSeatsLeft, findOverlappingHolds, getBookingHolds } from './holds';
+import { countSeatsLeft, findOverlappingHolds, getBookingHolds, omitBookingHolds } from './holds';
 import { hasSamePrice } from './moves';
 import { listWeeklyStarts } from './series';
 import { listSlots, type Schedule, type Slot } from './slots';
@@ -33,12 +33,12 @@ export function listSlotOptions(
   { childIds, ignoredBookingIds, movingBooking }: SlotRequest,
   now: Date,
 ): SlotOption[] {
-  const isCounted = (hold: Hold) => !ignoredBookingIds.includes(hold.bookingId);
-  const proHolds = sources.holds.filter(isCounted);
+  const ignoredBookings = sources.familyBookings.filter(({ id }) => ignoredBookingIds.includes(id));
+  const proHolds = omitBookingHolds(sources.holds, ignoredBookings);
   const childHolds = sources.familyBookings
+    .filter((booking) => !ignoredBookings.includes(booking))
     .filter((booking) => booking.childIds.some((childId) => childIds.includes(childId)))
-    .flatMap(getBookingHolds)
-    .filter(isCounted);
+    .flatMap(getBookingHolds);
 
   function getState(slot: Slot, seatsLeft: number): SlotState {
     if (movingBooking && +movingBooking.start === +slot.start) return 'current';

@@ -5,7 +5,12 @@
 import { min } from 'date-fns/min';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Booking, Hold } from '../../data/booking/records';
-import { getBookingHolds, isHoldActive, isSameHold } from '../../domain/booking/holds';
+import {
+  getBookingHolds,
+  isHoldActive,
+  isSameHold,
+  omitBookingHolds,
+} from '../../domain/booking/holds';
 import { getNextDueTime, getReminderTime } from '../../domain/booking/status';
 import { buildExpiredRefusal } from '../../domain/booking/transitions';
 import { hourMs, later } from '../../domain/time';
@@ -31,10 +36,10 @@ interface BookingUpdate {
   validate?(booking: Booking, otherHolds: OtherHolds): void;
 }
 
-function getOtherHolds({ id, proId }: Booking, buckets: LoadedBucket[]): OtherHolds {
-  const excludeOwn = (holds: Hold[]) => holds.filter((hold) => hold.bookingId !== id);
+function getOtherHolds(booking: Booking, buckets: LoadedBucket[]): OtherHolds {
+  const excludeOwn = (holds: Hold[]) => omitBookingHolds(holds, [booking]);
   return {
-    proHolds: excludeOwn(getOwnerHolds(buckets, 'holds', proId)),
+    proHolds: excludeOwn(getOwnerHolds(buckets, 'holds', booking.proId)),
     getChildHolds: (childId) => excludeOwn(getOwnerHolds(buckets, 'childHolds', childId)),
   };
 }

@@ -2,7 +2,12 @@
 import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import type { Booking, Hold, HoldBucket } from '../../data/booking/records';
 import { listSpannedDays } from '../../domain/booking/days';
-import { getBookingHolds, collectHolds, isHoldActive } from '../../domain/booking/holds';
+import {
+  getBookingHolds,
+  collectHolds,
+  isHoldActive,
+  omitBookingHolds,
+} from '../../domain/booking/holds';
 import { db, ref } from '../core/store';
 
 export interface LoadedBucket extends HoldBucket {
@@ -59,7 +64,7 @@ export function stageBuckets(
   for (const { snapshot, ...bucket } of buckets) {
     const { ref: document, updateTime: lastUpdateTime } = snapshot;
     const holds = [
-      ...bucket.holds.filter(({ bookingId }) => bookings.every(({ id }) => id !== bookingId)),
+      ...omitBookingHolds(bucket.holds, bookings),
       ...entries.filter((entry) => entry.document.path === document.path).map(({ hold }) => hold),
     ].filter((hold) => isHoldActive(hold, now));
 

@@ -7,7 +7,7 @@ import { getTotalCents, mergeLastChanges } from '../../domain/booking/series';
 import { roleByKind, getSharedGuardianIds } from '../../domain/booking/sides';
 import { formatCents } from '../../domain/cents';
 import type { CallContext } from '../core/context';
-import { notFound, read, ref } from '../core/store';
+import { newId, notFound, read, ref } from '../core/store';
 import { readOwnChild } from '../family/guardianship';
 import { updateBookings, type OtherHolds } from './bookingStore';
 import { requireNotSelf } from './schedule';
@@ -83,7 +83,7 @@ export async function submitRequest(
 
   function buildBookings(): Booking[] {
     const bookings = Object.entries(startsById).map(([id, start]) =>
-      buildBooking({ id, ...fields, ...getTerms(start) }),
+      buildBooking({ id, holdId: newId(), ...fields, ...getTerms(start) }),
     );
     const totalCents = getTotalCents(bookings);
     if (quotedCents !== undefined && quotedCents !== totalCents) {

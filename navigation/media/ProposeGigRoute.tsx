@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { watchOpenBookings } from '../../api/booking/bookings';
 import { call } from '../../api/call';
 import { watchListing } from '../../api/discover/listings';
 import { AwaitRecord } from '../../components';
@@ -7,6 +8,7 @@ import type { Child } from '../../data/family/records';
 import { allLoaded, mapLoadable } from '../../data/loadable';
 import type { GigFields } from '../../data/media/gigFields';
 import { getGigPriceCents, findGigRefusal } from '../../domain/booking/gigs';
+import { omitBookingHolds } from '../../domain/booking/holds';
 import { isOpenToFamilies } from '../../domain/discover/visibility';
 import {
   buildEmptyProposal,
@@ -89,12 +91,14 @@ function Proposal({ eventId, ...screenProps }: ProposalProps) {
   const [day, setDay] = useState(initialValues.day);
   // Adjacent days are included because a gig can cross midnight in the pro's time zone.
   const days = day ? { first: shiftDay(day, -1), last: shiftDay(day, 1) } : null;
+  const familyBookings = useLive(watchOpenBookings('family', user.id)).data ?? [];
   const commitments = useCommitments(listing.ownerId, days).data;
 
   function getConflictMessage(span: Span): string | undefined {
     if (!commitments) return undefined;
     // The hold of this request appears before `createBooking` resolves.
-    const holds = commitments.holds.filter((hold) => hold.bookingId !== bookingId);
+    const submittedBookings = familyBookings.filter(({ id }) => id === bookingId);
+    const holds = omitBookingHolds(commitments.holds, submittedBookings);
     return findGigRefusal(span, { ...commitments, holds, timeZone: listing.timeZone }, now)
       ?.message;
   }

@@ -24,6 +24,7 @@ export const buildSchedule = (fields = {}) => ({
 export const buildSession = (fields = {}) =>
   buildBooking({
     id: 'booking',
+    holdId: 'hold',
     kind: 'training',
     status: 'confirmed',
     childIds: ['robin'],

@@ -38,6 +38,12 @@ test('the booking being submitted does not fill its own slot', () => {
   expect(listLabels(sources, { ignoredBookingIds: [session.id] })[0]).toBe('1 seat left');
 });
 
+test('another family’s hold counts while a booking is being submitted', () => {
+  const otherSession = buildSession({ id: 'other-booking', holdId: 'other-hold' });
+  const sources = { holds: getBookingHolds(otherSession), familyBookings: [session] };
+  expect(listLabels(sources, { ignoredBookingIds: [session.id] })[0]).toBe('Full');
+});
+
 test('a move excludes the current slot and slots at another price', () => {
   const windows = [buildWindow({ priceCents: 7500 })];
   expect(listLabels({ windows }, { movingBooking: session })).toEqual([

@@ -109,11 +109,16 @@ const operationArbitrary = fc.noBias(
   }),
 );
 
+/** Each hold has the `bookingId` of the booking that stores its `holdId`. */
 async function readActiveHolds(path, ownerId) {
-  const holds = collectHolds(await readWhere(path, 'ownerId', ownerId));
-  return holds.filter(
-    (hold) => isHoldActive(hold, new Date(model.nowMs)) && hold.end > model.nowMs,
-  );
+  const [buckets, bookings] = await Promise.all([
+    readWhere(path, 'ownerId', ownerId),
+    readWhere('bookings', 'proId', trainer.uid),
+  ]);
+  const bookingIdsByHoldId = new Map(bookings.map(({ holdId, id }) => [holdId, id]));
+  return collectHolds(buckets)
+    .filter((hold) => isHoldActive(hold, new Date(model.nowMs)) && hold.end > model.nowMs)
+    .map((hold) => ({ ...hold, bookingId: bookingIdsByHoldId.get(hold.holdId) }));
 }
 
 async function expectStatusesToMatch() {

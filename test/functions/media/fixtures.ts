@@ -17,6 +17,7 @@ export async function insertCompletedBooking(pro, family, overrides = {}) {
   const end = later(new Date(), -hourMs);
   const requested = buildBooking({
     id: freshId(),
+    holdId: freshId(),
     kind: 'media',
     proId: pro.uid,
     proName: pro.name,
