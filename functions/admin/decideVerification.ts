@@ -5,7 +5,8 @@ import { Refusal } from '../../data/refusal';
 import { readPro } from '../account/standing';
 import { handler } from '../core/handler';
 import { notify } from '../core/notify';
-import { collection, db, readAll, ref } from '../core/store';
+import { collection, readAll, ref } from '../core/store';
+import { defineStep, runTransactionWithTask } from '../core/tasks';
 import { propagatePro } from '../propagate';
 import { recordDecision } from './recordDecision';
 
@@ -16,6 +17,19 @@ async function readLatestDecision(proId: string, tx: Transaction) {
     .sort((a, b) => +b.decidedAt - +a.decidedAt)[0];
 }
 
+const notifyDecisionStep = defineStep(
+  'notifyVerificationDecision',
+  (context, { proId, approved }: { proId: string; approved: boolean }) =>
+    notify(context, [proId], {
+      key: `verification/${context.now.toISOString()}`,
+      topic: 'account',
+      title: approved ? 'You’re verified' : 'Your background check was not approved',
+      body: approved ? 'Families can now book and message you.' : 'See why, and how to dispute it.',
+      path: pathTo('Verification'),
+      aboutIds: [],
+    }),
+);
+
 export const decideVerification = handler(
   'decideVerification',
   { roles: ['admin'], limit: { perHour: 1000 } },
@@ -25,36 +39,29 @@ export const decideVerification = handler(
     const note = `${checkResultLabels[checkResult]}. ${reason}`.trim();
 
     // A decision can be reversed: after a dispute, or when the agency reports something new.
-    const recorded = await db.runTransaction(async (tx) => {
+    await runTransactionWithTask(context, async (tx) => {
       const pro = await readPro(proId, tx);
       if (!pro.checkConsent) {
         throw new Refusal('no-consent', 'This pro has not authorized a background check.');
       }
       if (pro.verifyStatus === verifyStatus) {
         const latest = await readLatestDecision(proId, tx);
-        if (latest?.note === note) return latest;
+        if (latest?.note === note) return [];
       }
       tx.update(ref('proProfiles', proId), {
         verifyStatus,
         verifiedAt: approved ? context.now : null,
         rejectionReason: approved ? null : reason,
       });
-      return recordDecision(context, tx, {
+      recordDecision(context, tx, {
         queue: 'verification',
         subjectId: proId,
         outcome: verifyStatus,
         note,
       });
+      return [notifyDecisionStep({ proId, approved })];
     });
 
     if (!approved) await propagatePro(context, proId);
-    await notify(context, [proId], {
-      key: `verification/${recorded.decidedAt.toISOString()}`,
-      topic: 'account',
-      title: approved ? 'You’re verified' : 'Your background check was not approved',
-      body: approved ? 'Families can now book and message you.' : 'See why, and how to dispute it.',
-      path: pathTo('Verification'),
-      aboutIds: [],
-    });
   },
 );

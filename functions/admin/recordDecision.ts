@@ -8,8 +8,7 @@ export function recordDecision(
   { caller, now }: CallContext,
   tx: Transaction,
   decision: Pick<AdminDecision, 'queue' | 'subjectId' | 'outcome' | 'note'>,
-): AdminDecision {
+): void {
   const record = { ...decision, id: newId(), adminId: caller.id, decidedAt: now };
   tx.create(ref('adminDecisions', record.id), record);
-  return record;
 }

@@ -1,19 +1,38 @@
+import type { Report } from '../../../data/admin/reports/records';
 import { Refusal } from '../../../data/refusal';
+import type { TaskStep } from '../../../data/tasks';
 import { handler } from '../../core/handler';
-import { db, notFound, read, ref } from '../../core/store';
+import { notFound, read, ref } from '../../core/store';
+import { defineStep, disableDeferral, runTransactionWithTask } from '../../core/tasks';
 import { recordDecision } from '../recordDecision';
 import { readPerson } from './people';
 import { reportables } from './reportables';
-import { propagateSuspension, setSuspension } from './suspension';
+import { propagateSuspensionStep, setSuspension } from './suspension';
 
+type ReportedContent = Pick<Report, 'kind' | 'targetId' | 'conversationId' | 'accusedId'>;
+
+const removeContentStep = defineStep(
+  'removeReportedContent',
+  async (context, content: ReportedContent) => reportables[content.kind].remove?.(context, content),
+);
+
+function listOutcomeSteps(report: Report, outcome: Report['status']): TaskStep[] {
+  if (outcome === 'dismissed') return [];
+  const { kind, targetId, conversationId, accusedId } = report;
+  const removal = removeContentStep({ kind, targetId, conversationId, accusedId });
+  return outcome === 'suspended' ? [removal, propagateSuspensionStep(accusedId)] : [removal];
+}
+
+/** The steps run before the reply. If one fails, the call fails and `retryTasks` repeats them. */
 export const decideReport = handler(
   'decideReport',
   { roles: ['admin'], limit: { perHour: 1000 } },
-  async (context, { reportId, outcome, note }) => {
-    const decided = await db.runTransaction(async (tx) => {
+  (context, { reportId, outcome, note }) =>
+    runTransactionWithTask(disableDeferral(context), async (tx) => {
       const report = await read(ref('reports', reportId), tx);
       if (!report) throw notFound('report');
-      if (report.status === outcome) return report;
+      const steps = listOutcomeSteps(report, outcome);
+      if (report.status === outcome) return steps;
       if (report.status !== 'open')
         throw new Refusal('already-decided', 'This report has already been decided.');
       if (outcome === 'removed' && !reportables[report.kind].remove) {
@@ -25,11 +44,6 @@ export const decideReport = handler(
       }
       tx.update(ref('reports', reportId), { status: outcome });
       recordDecision(context, tx, { queue: 'report', subjectId: reportId, outcome, note });
-      return report;
-    });
-
-    // These run again on a retry, so that an interrupted decision is still carried out.
-    if (outcome !== 'dismissed') await reportables[decided.kind].remove?.(context, decided);
-    if (outcome === 'suspended') await propagateSuspension(context, decided.accusedId);
-  },
+      return steps;
+    }),
 );

@@ -2,47 +2,52 @@
 import type { Report } from '../../../data/admin/reports/records';
 import type { Child } from '../../../data/family/records';
 import { getLoginIds } from '../../../domain/family/login';
-import { erasedName, withoutName } from '../../../domain/withoutName';
+import {
+  erasedName,
+  withoutCapitalizedName,
+  withoutName,
+  type Redactor,
+} from '../../../domain/withoutName';
 import type { Lifecycle } from '../../core/lifecycle';
 import { collection, pagesOf, readAll, ref } from '../../core/store';
+import { createGuardianRedactor } from '../../family/guardianRedactor';
 
 interface ErasedPerson {
-  name: string;
+  redact: Redactor;
   userIds: string[];
 }
 
-function redactReport(report: Report, { name, userIds }: ErasedPerson) {
+function redactReport(report: Report, { redact, userIds }: ErasedPerson) {
   const redactAuthor = (userId: string, authorName: string) =>
     userIds.includes(userId) ? erasedName : authorName;
   return {
     reporterName: redactAuthor(report.reporterId, report.reporterName),
     accusedName: redactAuthor(report.accusedId, report.accusedName),
-    note: withoutName(report.note, name),
+    note: redact(report.note),
     evidence: report.evidence.map((evidence) => ({
       ...evidence,
       authorName: redactAuthor(evidence.authorId, evidence.authorName),
-      text: withoutName(evidence.text, name),
+      text: redact(evidence.text),
     })),
   };
 }
 
-async function redactDecisions(subjectId: string, name: string) {
+async function redactDecisions(subjectId: string, redact: Redactor) {
   const decisions = await readAll(collection('adminDecisions').where('subjectId', '==', subjectId));
   await Promise.all(
-    decisions.map(({ id, note }) =>
-      ref('adminDecisions', id).update({ note: withoutName(note, name) }),
-    ),
+    decisions.map(({ id, note }) => ref('adminDecisions', id).update({ note: redact(note) })),
   );
 }
 
-async function redactReportsAbout(subjectId: string, person: ErasedPerson) {
+async function redactRecordsAbout(subjectId: string, person: ErasedPerson) {
   const query = collection('reports').where('aboutIds', 'array-contains', subjectId);
   for await (const reports of pagesOf(query)) {
     for (const report of reports) {
       await ref('reports', report.id).update(redactReport(report, person));
-      await redactDecisions(report.id, person.name);
+      await redactDecisions(report.id, person.redact);
     }
   }
+  await redactDecisions(subjectId, person.redact);
 }
 
 /** Points the reports against a child's past uids at the current one, which the admin can reinstate. */
@@ -60,17 +65,23 @@ export const reportsLifecycle: Lifecycle = {
   childChanged: (_, child) => moveReportsToCurrentLogin(child),
 
   async eraseChild(_, child) {
+    const userIds = getLoginIds(child);
+    await redactRecordsAbout(child.id, {
+      redact: (text) => withoutName(text, child.firstName),
+      userIds,
+    });
     // A report by or about a guardian can name the child in its text.
-    for (const subjectId of [child.id, ...child.guardianIds]) {
-      await redactReportsAbout(subjectId, { name: child.firstName, userIds: getLoginIds(child) });
-      await redactDecisions(subjectId, child.firstName);
+    for (const guardianId of child.guardianIds) {
+      const redact = await createGuardianRedactor(guardianId, child);
+      await redactRecordsAbout(guardianId, { redact, userIds });
     }
   },
 
-  async eraseUser(_, user) {
-    await redactReportsAbout(user.id, { name: user.name, userIds: [user.id] });
-    await redactDecisions(user.id, user.name);
-  },
+  eraseUser: (_, user) =>
+    redactRecordsAbout(user.id, {
+      redact: (text) => withoutCapitalizedName(text, user.name),
+      userIds: [user.id],
+    }),
 
   async exportUser(user) {
     const reports = await readAll(collection('reports').where('reporterId', '==', user.id));

@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { isProRole } from '../../../data/account/records';
-import type { Context } from '../../core/context';
 import { handler } from '../../core/handler';
 import { db, notFound, ref } from '../../core/store';
+import { defineStep } from '../../core/tasks';
 import { propagatePro, propagateUser } from '../../propagate';
 import { recordDecision } from '../recordDecision';
 import { readPerson, type Person } from './people';
@@ -18,10 +18,13 @@ export function setSuspension(
   if (isProRole(user.role)) tx.update(ref('proProfiles', user.id), { suspendedAt });
 }
 
-export async function propagateSuspension(context: Context, userId: string): Promise<void> {
-  await propagateUser(context, userId);
-  await propagatePro(context, userId);
-}
+export const propagateSuspensionStep = defineStep(
+  'propagateSuspension',
+  async (context, userId: string) => {
+    await propagateUser(context, userId);
+    await propagatePro(context, userId);
+  },
+);
 
 export const liftSuspension = handler(
   'liftSuspension',
