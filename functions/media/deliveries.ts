@@ -10,9 +10,24 @@ import { requireNotBarred } from '../account/standing';
 import type { CallContext } from '../core/context';
 import { handler } from '../core/handler';
 import { notify } from '../core/notify';
-import { db, notFound, read, ref } from '../core/store';
+import { notFound, read, ref } from '../core/store';
+import { defineStep, runTransactionWithTask } from '../core/tasks';
 import { getGigSummary, adjustCounts, removeItem } from './albums';
 import { requireMediaUrls } from './mediaUrls';
+
+const notifyDeliveryStep = defineStep('notifyDelivery', async (context, bookingId: string) => {
+  const delivery = await read(ref('deliveries', bookingId));
+  if (!delivery) return;
+  await notify(context, delivery.guardianIds, {
+    // The key limits a delivery to one notice per day.
+    key: `delivery/${bookingId}/${dayIn(context.now, delivery.timeZone)}`,
+    topic: 'bookings',
+    title: `${delivery.proName} delivered new files`,
+    body: formatGigTitle(delivery),
+    path: pathTo('Delivery', bookingId),
+    aboutIds: [delivery.proId, ...delivery.childIds],
+  });
+});
 
 /** Idempotent by `itemId`. A lapsed pro may call it, so that a family still gets its files. */
 export const deliverFile = handler(
@@ -22,7 +37,7 @@ export const deliverFile = handler(
     const { caller, now } = context;
     await requireNotBarred(context);
 
-    const gig = await db.runTransaction(async (tx) => {
+    await runTransactionWithTask(context, async (tx) => {
       const [booking, existingItem, existingDelivery] = await Promise.all([
         read(ref('bookings', bookingId), tx),
         read(ref('mediaItems', itemId), tx),
@@ -36,7 +51,7 @@ export const deliverFile = handler(
       if (booking.childIds.length === 0 || booking.guardianIds.length === 0) {
         throw new Refusal('family-gone', 'This family can no longer receive files for this gig.');
       }
-      if (existingItem?.bookingId === bookingId) return booking;
+      if (existingItem?.bookingId === bookingId) return [];
       if (existingItem) throw notFound('file');
 
       const emptyDelivery = { bookingId, counts: { photo: 0, video: 0 }, coverUrl: null };
@@ -55,17 +70,7 @@ export const deliverFile = handler(
         counts: adjustCounts(delivery, file, 1),
         coverUrl: delivery.coverUrl ?? file.thumbnailUrl,
       });
-      return booking;
-    });
-
-    await notify(context, gig.guardianIds, {
-      // The key limits a delivery to one notice per day.
-      key: `delivery/${bookingId}/${dayIn(now, gig.timeZone)}`,
-      topic: 'bookings',
-      title: `${gig.proName} delivered new files`,
-      body: formatGigTitle(gig),
-      path: pathTo('Delivery', bookingId),
-      aboutIds: [gig.proId, ...gig.childIds],
+      return [notifyDeliveryStep(bookingId)];
     });
   },
 );

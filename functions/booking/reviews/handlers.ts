@@ -16,7 +16,7 @@ import { handler } from '../../core/handler';
 import { notify } from '../../core/notify';
 import { retryOnConflict } from '../../core/retryOnConflict';
 import { db, notFound, read, ref } from '../../core/store';
-import { defineStep, stageTask, startTask } from '../../core/tasks';
+import { defineStep, runTransactionWithTask, stageTask, startTask } from '../../core/tasks';
 import { aggregateRating, recalculateRating } from './rating';
 
 const limit = { perHour: 60 };
@@ -81,28 +81,35 @@ export const submitReview = handler(
     startTask(context, await retryOnConflict(() => attemptReview(context, input))),
 );
 
+const notifyReplyStep = defineStep('notifyReviewReply', async (context, reviewId: string) => {
+  const review = await read(ref('reviews', reviewId));
+  if (!review?.reply) return;
+  const pro = await read(ref('users', review.proId));
+  if (!pro) return;
+  await notify(context, [review.authorId], {
+    key: `review-reply/${reviewId}`,
+    topic: 'bookings',
+    title: 'Your review has a reply',
+    body: `See what ${pro.name} wrote.`,
+    path: pathTo('Booking', review.bookingId),
+    aboutIds: [pro.id],
+  });
+});
+
 export const replyToReview = handler(
   'replyToReview',
   { roles: proRoles, limit },
   async (context, { bookingId, reply }) => {
-    const { caller } = context;
     await requireGoodStanding(context);
-    const { authorId } = await db.runTransaction(async (tx) => {
+    await runTransactionWithTask(context, async (tx) => {
       const review = await read(ref('reviews', bookingId), tx);
-      if (review?.proId !== caller.id || review.removed) throw notFound('review');
-      if (review.reply === null) tx.update(ref('reviews', bookingId), { reply });
-      else if (review.reply !== reply) {
+      if (review?.proId !== context.caller.id || review.removed) throw notFound('review');
+      if (review.reply === reply) return [];
+      if (review.reply !== null) {
         throw new Refusal('already-replied', 'You have already replied to this review.');
       }
-      return review;
-    });
-    await notify(context, [authorId], {
-      key: `review-reply/${bookingId}`,
-      topic: 'bookings',
-      title: 'Your review has a reply',
-      body: `See what ${caller.name} wrote.`,
-      path: pathTo('Booking', bookingId),
-      aboutIds: [caller.id],
+      tx.update(ref('reviews', bookingId), { reply });
+      return [notifyReplyStep(review.id)];
     });
   },
 );

@@ -1,8 +1,9 @@
 import type { Review } from '../../../data/booking/reviews/records';
 import { formatByline } from '../../../domain/booking/reviews/byline';
-import { erasedName, withoutName } from '../../../domain/withoutName';
+import { erasedName, withoutCapitalizedName, type Redactor } from '../../../domain/withoutName';
 import type { Lifecycle } from '../../core/lifecycle';
 import { collection, deleteByQuery, pagesOf, readAll, ref } from '../../core/store';
+import { createGuardianRedactor } from '../../family/guardianRedactor';
 
 const queryAuthorReviews = (uid: string) => collection('reviews').where('authorId', '==', uid);
 const queryProReviews = (proId: string) => collection('reviews').where('proId', '==', proId);
@@ -16,9 +17,9 @@ async function updateAuthorReviews(
   }
 }
 
-const redactName = ({ text, reply }: Review, name: string) => ({
-  text: withoutName(text, name),
-  reply: reply && withoutName(reply, name),
+const redactReview = ({ text, reply }: Review, redact: Redactor) => ({
+  text: redact(text),
+  reply: reply && redact(reply),
 });
 
 export const reviewsLifecycle: Lifecycle = {
@@ -27,14 +28,15 @@ export const reviewsLifecycle: Lifecycle = {
 
   async eraseChild(_, child) {
     for (const uid of child.guardianIds) {
-      await updateAuthorReviews(uid, (review) => redactName(review, child.firstName));
+      const redact = await createGuardianRedactor(uid, child);
+      await updateAuthorReviews(uid, (review) => redactReview(review, redact));
     }
   },
 
   async eraseUser(_, user) {
     // `stars` is kept, so that deleting an account changes no rating.
     await updateAuthorReviews(user.id, (review) => ({
-      ...redactName(review, user.name),
+      ...redactReview(review, (text) => withoutCapitalizedName(text, user.name)),
       authorName: erasedName,
     }));
     await deleteByQuery(queryProReviews(user.id));
