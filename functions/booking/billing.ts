@@ -4,10 +4,10 @@ import { isBillable } from '../../domain/booking/transitions';
 import { dayIn } from '../../domain/time';
 import { formatDay } from '../../domain/timeLabels';
 import type { Context } from '../core/context';
-import { read, ref } from '../core/store';
+import { read, readByIds, ref } from '../core/store';
 import { recordClient } from '../money/clients';
 import { updateInvoice } from '../money/invoiceStore';
-import { issueInvoice, withdrawInvoice } from '../money/issue';
+import { issueInvoice, withdrawInvoices } from '../money/issue';
 
 function getInvoiceTerms({ kind, start, timeZone, priceCents }: Booking) {
   const dueDate = dayIn(start, timeZone);
@@ -21,40 +21,43 @@ function getPayerId({ guardianIds, parentId, status }: Booking): string | undefi
   return status === 'cancelled' ? undefined : guardianIds[0];
 }
 
-async function syncInvoice(context: Context, booking: Booking): Promise<void> {
+async function issueBookingInvoice(context: Context, booking: Booking): Promise<void> {
   const { id: bookingId, invoiceId, proId: issuerId, childIds } = booking;
-  if (!invoiceId) return;
-  if (!isBillable(booking)) return withdrawInvoice(context, invoiceId);
   const payerId = getPayerId(booking);
-  if (!payerId) return;
-
+  if (!invoiceId || !payerId) return;
   // A closed booking's invoice is issued only if missing: its pro may since have been erased.
-  if (booking.status === 'confirmed' || !(await read(ref('invoices', invoiceId)))) {
-    const parties = { issuerId, payerId, childIds };
-    const order = { ...parties, ...getInvoiceTerms(booking), invoiceId, bookingId };
-    // A series announces only its first invoice. The others get the usual due date reminders.
-    const isLaterWeek = booking.seriesId !== null && booking.seriesId !== bookingId;
-    await issueInvoice(context, order, { shouldNotify: !isLaterWeek });
-  }
-  // A concurrent cancellation may have run before the invoice existed.
-  const [latest = booking, invoice] = await Promise.all([
-    read(ref('bookings', bookingId)),
-    read(ref('invoices', invoiceId)),
-  ]);
-  if (!isBillable(latest)) return withdrawInvoice(context, invoiceId);
+  if (booking.status !== 'confirmed' && (await read(ref('invoices', invoiceId)))) return;
 
-  const hasMoved = invoice && invoice.dueDate !== getInvoiceTerms(latest).dueDate;
-  if (!hasMoved) return;
-  await updateInvoice(invoiceId, async (stored, tx) => ({
+  const order = { issuerId, payerId, childIds, ...getInvoiceTerms(booking), invoiceId, bookingId };
+  // A series announces only its first invoice. The others get the usual due date reminders.
+  const isLaterWeek = booking.seriesId !== null && booking.seriesId !== bookingId;
+  await issueInvoice(context, order, { shouldNotify: !isLaterWeek });
+}
+
+/** Updates the due date and the label of the invoice after `booking` has moved to another day. */
+async function syncInvoiceTerms(booking: Booking): Promise<void> {
+  const invoice = booking.invoiceId && (await read(ref('invoices', booking.invoiceId)));
+  if (!invoice || invoice.dueDate === getInvoiceTerms(booking).dueDate) return;
+  await updateInvoice(invoice.id, async (stored, tx) => ({
     ...stored,
-    ...getInvoiceTerms((await read(ref('bookings', bookingId), tx)) ?? latest),
+    ...getInvoiceTerms((await read(ref('bookings', booking.id), tx)) ?? booking),
     lastReminder: null,
   }));
 }
 
+/** `bookings` is one booking or weeks of one series. */
 async function syncInvoices(context: Context, bookings: Booking[]): Promise<void> {
   // Sequential, because every invoice updates the same tally document.
-  for (const booking of bookings) await syncInvoice(context, booking);
+  for (const booking of bookings.filter(isBillable)) await issueBookingInvoice(context, booking);
+
+  // A concurrent cancellation or move may have run before the invoices existed.
+  const bookingIds = bookings.map(({ id }) => id);
+  const latestBookings = await readByIds('bookings', bookingIds);
+  const withdrawnInvoiceIds = latestBookings
+    .filter((booking) => !isBillable(booking))
+    .flatMap(({ invoiceId }) => invoiceId ?? []);
+  await withdrawInvoices(context, withdrawnInvoiceIds);
+  for (const booking of latestBookings.filter(isBillable)) await syncInvoiceTerms(booking);
 }
 
 export async function syncBilling(context: Context, bookings: Booking[]): Promise<void> {

@@ -20,7 +20,6 @@ export const startCardPayment = handler(
   async (context, { invoiceId }) => {
     requireCards(context);
     await reconcileCardPayment(context, await readAsPayer(context, invoiceId));
-    // `markCardStarted` adds no event, so `applyTransition` would send the previous event's notice.
     const invoice = await updateInvoice(invoiceId, (current) =>
       markCardStarted(current, context.now),
     );
@@ -48,7 +47,7 @@ export async function confirmCardPayment(
   if (!payment) {
     throw new Refusal('card-unconfirmed', 'We couldn’t match that card payment to this invoice.');
   }
-  await applyTransition(context, invoiceId, recordCardPayment(payment.id));
+  await applyTransition(context, [invoiceId], recordCardPayment(payment.id));
 }
 
 /** Records charges that the app never confirmed. Clears `cardStartedAt` after 24 hours. */

@@ -54,7 +54,9 @@ export const createInvoice = handler(
     const childIds = selectedChildIds ?? client.childIds;
     if (!childIds.every((childId) => client.childIds.includes(childId))) throw notFound('child');
     const recipient = { invoiceId, payerId, childIds };
-    await issueInvoices(context, { ...terms, issuerId }, [recipient], requireSameTerms);
+    await issueInvoices(context, { ...terms, issuerId }, [recipient], {
+      checkDuplicate: requireSameTerms,
+    });
   },
 );
 
@@ -75,7 +77,9 @@ export const billRoster = handler(
     if (recipients.length === 0) {
       throw new Refusal('nobody-to-bill', 'Nobody on the roster can be billed yet.');
     }
-    await issueInvoices(context, { ...terms, issuerId: coachId }, recipients, requireSameTerms);
+    await issueInvoices(context, { ...terms, issuerId: coachId }, recipients, {
+      checkDuplicate: requireSameTerms,
+    });
     return { invoiceCount: recipients.length };
   },
 );

@@ -5,6 +5,7 @@ import {
   type DocumentReference,
   type SetOptions,
   type Transaction,
+  type WriteBatch,
 } from 'firebase-admin/firestore';
 import { getTallyPath, type Invoice, type Tally } from '../../data/money/records';
 import { addQueryFields } from '../../domain/money/invoice';
@@ -38,19 +39,28 @@ function incrementTallies(writer: Writer, { issuerId, teamId }: TallyOwner, delt
 }
 
 /**
- * Creates `invoices`, which share one `issuerId` and `teamId`, atomically. Fails with
- * ALREADY_EXISTS if any id is taken.
+ * Returns a batch that creates `invoices`, which share one `issuerId` and `teamId`. Its commit
+ * fails with ALREADY_EXISTS if any id is taken.
  */
-export async function createInvoices(invoices: readonly Invoice[]): Promise<void> {
-  const [first] = invoices;
-  if (!first) return;
+export function buildCreationBatch(invoices: readonly Invoice[]): WriteBatch {
   const batch = db.batch();
   for (const invoice of invoices)
     batch.create(ref('invoices', invoice.id), addQueryFields(invoice));
-  incrementTallies(batch, first, getTallyDelta([], invoices));
-  await batch.commit();
+  const [first] = invoices;
+  if (first) incrementTallies(batch, first, getTallyDelta([], invoices));
+  return batch;
 }
 
+/** Replaces `before`, which `tx` has read, with `updated`. Returns the invoice as it is stored. */
+export function stageInvoiceUpdate(tx: Transaction, before: Invoice, updated: Invoice): Invoice {
+  const after = addQueryFields(updated);
+  if (isDeepStrictEqual(before, after)) return before;
+  tx.set(ref('invoices', before.id), after);
+  incrementTallies(tx, after, getTallyDelta([before], [after]));
+  return after;
+}
+
+/** For a change that adds no event to `history`, and so sends no notice. */
 export const updateInvoice = (
   invoiceId: string,
   update: (invoice: Invoice, tx: Transaction) => Invoice | Promise<Invoice>,
@@ -58,9 +68,5 @@ export const updateInvoice = (
   db.runTransaction(async (tx) => {
     const before = await read(ref('invoices', invoiceId), tx);
     if (!before) throw notFound('invoice');
-    const after = addQueryFields(await update(before, tx));
-    if (isDeepStrictEqual(before, after)) return before;
-    tx.set(ref('invoices', invoiceId), after);
-    incrementTallies(tx, after, getTallyDelta([before], [after]));
-    return after;
+    return stageInvoiceUpdate(tx, before, await update(before, tx));
   });

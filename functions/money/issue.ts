@@ -1,19 +1,18 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { isProRole } from '../../data/account/records';
 import type { Invoice, InvoiceItem, PayMethod } from '../../data/money/records';
-import { chunked, unique } from '../../domain/lists';
+import { unique } from '../../domain/lists';
 import { getChildFields, getInvoiceGuardianIds } from '../../domain/money/family';
 import { buildInvoice, sumItems } from '../../domain/money/invoice';
 import { resolvePayMethods } from '../../domain/money/methods';
 import { cancelInvoice } from '../../domain/money/transitions';
 import { readPro } from '../account/standing';
 import type { Context } from '../core/context';
-import { failedWith, notFound, read, readByIds, ref } from '../core/store';
-import { createInvoices } from './invoiceStore';
-import { notifyLatestEvent } from './notices';
-import { transitionInvoice } from './transitionInvoice';
-
-const notifyConcurrency = 25;
+import { failedWith, notFound, readByIds } from '../core/store';
+import { commitWithTask } from '../core/tasks';
+import { buildCreationBatch } from './invoiceStore';
+import { listNoticeSteps } from './notices';
+import { applyTransition, reconcileCardPayment } from './transitionInvoice';
 
 interface InvoiceTerms {
   issuerId: string;
@@ -32,8 +31,12 @@ interface InvoiceRecipient {
   childIds: readonly string[];
 }
 
-/** Called for each id that is already stored. Throwing cancels the remaining invoices. */
-type DuplicateCheck = (stored: Invoice, requested: Invoice) => void;
+interface IssueOptions {
+  /** Defaults to true. */
+  shouldNotify?: boolean;
+  /** Called for each id that is already stored. Throwing cancels the remaining invoices. */
+  checkDuplicate?: (stored: Invoice, requested: Invoice) => void;
+}
 
 async function buildInvoices(
   { now }: Context,
@@ -76,14 +79,18 @@ async function buildInvoices(
   });
 }
 
-/** Creates the invoices that are not stored yet, and returns the stored version of every one. */
+/** Creates those of `invoices` that are not stored yet. Their notices follow in a task. */
 async function createMissingInvoices(
+  context: Context,
   invoices: Invoice[],
-  checkDuplicate?: DuplicateCheck,
-): Promise<Invoice[]> {
+  options: IssueOptions,
+): Promise<void> {
+  if (invoices.length === 0) return;
+  const { shouldNotify = true, checkDuplicate } = options;
+  const steps = shouldNotify ? listNoticeSteps(invoices) : [];
   try {
-    await createInvoices(invoices);
-    return invoices;
+    await commitWithTask(context, buildCreationBatch(invoices), steps);
+    return;
   } catch (error) {
     if (!failedWith(error, GrpcStatus.ALREADY_EXISTS)) throw error;
   }
@@ -98,7 +105,7 @@ async function createMissingInvoices(
     else if (stored.issuerId !== requested.issuerId) throw notFound('invoice');
     else checkDuplicate?.(stored, requested);
   }
-  return [...existing, ...(await createMissingInvoices(missing, checkDuplicate))];
+  await createMissingInvoices(context, missing, options);
 }
 
 /** Issues one invoice per recipient in a single commit. Idempotent by `invoiceId`. */
@@ -106,28 +113,34 @@ export async function issueInvoices(
   context: Context,
   terms: InvoiceTerms,
   recipients: readonly InvoiceRecipient[],
-  checkDuplicate?: DuplicateCheck,
+  options: IssueOptions = {},
 ): Promise<void> {
-  const requested = await buildInvoices(context, terms, recipients);
-  const stored = await createMissingInvoices(requested, checkDuplicate);
-  for (const chunk of chunked(stored, notifyConcurrency)) {
-    await Promise.all(chunk.map((invoice) => notifyLatestEvent(context, invoice)));
-  }
+  await createMissingInvoices(context, await buildInvoices(context, terms, recipients), options);
 }
 
 /** Issues the invoice of a booking or registration, unless its total is zero. Idempotent. */
 export async function issueInvoice(
   context: Context,
   order: InvoiceTerms & InvoiceRecipient,
-  { shouldNotify = true } = {},
+  options?: IssueOptions,
 ): Promise<void> {
   if (sumItems(order.items) === 0) return;
-  if (shouldNotify) await issueInvoices(context, order, [order]);
-  else await createMissingInvoices(await buildInvoices(context, order, [order]));
+  await issueInvoices(context, order, [order], options);
 }
 
-/** Voids an open invoice, and sets `refundDue` on a paid or reported one. Idempotent. */
-export async function withdrawInvoice(context: Context, invoiceId: string): Promise<void> {
-  const invoice = await read(ref('invoices', invoiceId));
-  if (invoice) await transitionInvoice(context, invoice, cancelInvoice);
+/**
+ * Voids each open invoice, and sets `refundDue` on each paid or reported one, in one commit.
+ * `invoiceIds` must belong to one booking, weekly series or registration. Idempotent.
+ */
+export async function withdrawInvoices(
+  context: Context,
+  invoiceIds: readonly string[],
+): Promise<void> {
+  const invoices = await readByIds('invoices', invoiceIds);
+  if (invoices.length === 0) return;
+  for (const invoice of invoices) await reconcileCardPayment(context, invoice);
+  await applyTransition(context, invoiceIds, cancelInvoice);
 }
+
+export const withdrawInvoice = (context: Context, invoiceId: string): Promise<void> =>
+  withdrawInvoices(context, [invoiceId]);

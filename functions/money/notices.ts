@@ -1,10 +1,18 @@
 import { pathTo } from '../../data/links';
 import type { Invoice, InvoiceEvent } from '../../data/money/records';
+import type { TaskStep } from '../../data/tasks';
 import { formatCents } from '../../domain/cents';
+import { chunked, sum } from '../../domain/lists';
 import { formatInvoiceTitle } from '../../domain/money/invoice';
 import { formatDay } from '../../domain/timeLabels';
+import { counted } from '../../domain/words';
+import { notifyPro } from '../account/notifyPro';
 import type { Context } from '../core/context';
-import { notify } from '../core/notify';
+import { notify, type NoticeDraft } from '../core/notify';
+import { read, readByIds, ref } from '../core/store';
+import { defineStep } from '../core/tasks';
+
+const notifyConcurrency = 25;
 
 type NoticeText = [title: string, body: string];
 
@@ -54,16 +62,75 @@ export const getNoticeSubject = ({ id, issuerId, payerId, childIds }: Invoice) =
   aboutIds: [issuerId, payerId, ...childIds],
 });
 
-/** Notifies the payers or the issuer of the last event in `invoice.history`. Idempotent. */
-export async function notifyLatestEvent(context: Context, invoice: Invoice): Promise<void> {
-  const event = invoice.history.at(-1);
-  if (!event) return;
-  const key = `invoice/${invoice.id}/${invoice.history.length}/${+event.at}`;
-  const sendNotice = (userIds: string[], [title, body]: NoticeText) =>
-    notify(context, userIds, { ...getNoticeSubject(invoice), key, topic: 'payments', title, body });
+/** `event` is copied at the commit, because the invoice may change again before the step runs. */
+interface InvoiceChange {
+  invoiceId: string;
+  historyLength: number;
+  event: InvoiceEvent;
+}
+
+async function notifyChange(
+  context: Context,
+  { invoiceId, historyLength, event }: InvoiceChange,
+): Promise<void> {
+  const invoice = await read(ref('invoices', invoiceId));
+  if (!invoice) return;
+  const buildNotice = ([title, body]: NoticeText): NoticeDraft => ({
+    ...getNoticeSubject(invoice),
+    key: `invoice/${invoiceId}/${historyLength}/${+event.at}`,
+    topic: 'payments',
+    title,
+    body,
+  });
   const { family, issuer } = getNoticeTexts(invoice, event);
   await Promise.all([
-    family && sendNotice(invoice.guardianIds, family),
-    issuer && sendNotice([invoice.issuerId], issuer),
+    family && notify(context, invoice.guardianIds, buildNotice(family)),
+    issuer && notifyPro(context, invoice.issuerId, buildNotice(issuer)),
   ]);
+}
+
+const notifyChangesStep = defineStep(
+  'notifyInvoiceChanges',
+  async (context, changes: InvoiceChange[]) => {
+    for (const chunk of chunked(changes, notifyConcurrency)) {
+      await Promise.all(chunk.map((change) => notifyChange(context, change)));
+    }
+  },
+);
+
+/** One notice for `invoiceIds`, which share one issuer and one family. */
+const notifyVoidedSeriesStep = defineStep(
+  'notifyVoidedSeries',
+  async (context, invoiceIds: string[]) => {
+    const invoices = await readByIds('invoices', invoiceIds);
+    const [first] = invoices;
+    if (!first) return;
+    const total = formatCents(sum(invoices.map(({ totalCents }) => totalCents)));
+    await notify(context, first.guardianIds, {
+      ...getNoticeSubject(first),
+      key: `invoice/${first.id}/series-voided`,
+      topic: 'payments',
+      title: `${counted(invoices.length, 'invoice')} voided`,
+      body: `You no longer owe ${first.issuerName} ${total} for the cancelled sessions.`,
+    });
+  },
+);
+
+/**
+ * Returns the steps that notify of the last event of each of `invoices`. Only a cancelled weekly
+ * series voids several in one commit, and those share one notice.
+ */
+export function listNoticeSteps(invoices: readonly Invoice[]): TaskStep[] {
+  const voidedIds = invoices.filter(({ status }) => status === 'void').map(({ id }) => id);
+  const seriesInvoiceIds = voidedIds.length > 1 ? voidedIds : [];
+  const changes = invoices
+    .filter(({ id }) => !seriesInvoiceIds.includes(id))
+    .flatMap(({ id, history }) => {
+      const event = history.at(-1);
+      return event ? [{ invoiceId: id, historyLength: history.length, event }] : [];
+    });
+  return [
+    ...(changes.length > 0 ? [notifyChangesStep(changes)] : []),
+    ...(seriesInvoiceIds.length > 0 ? [notifyVoidedSeriesStep(seriesInvoiceIds)] : []),
+  ];
 }

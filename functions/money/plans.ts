@@ -13,6 +13,7 @@ import { handler } from '../core/handler';
 import { sweep } from '../core/job';
 import { notify, type NoticeDraft } from '../core/notify';
 import { collection, db, ref } from '../core/store';
+import { defineStep, stageTask, startTask } from '../core/tasks';
 import { propagatePro } from '../propagate';
 import type { PaidPlan } from './services';
 
@@ -34,11 +35,27 @@ function buildPlanNotice(pro: ProProfile, now: Date): Pick<NoticeDraft, 'title' 
   };
 }
 
+/** Notifies `proId` of a lapse, or of a trial that ends soon. Idempotent. */
+async function notifyPlanStatus(context: Context, proId: string): Promise<void> {
+  const pro = await readPro(proId);
+  const notice = buildPlanNotice(pro, context.now);
+  if (!notice) return;
+  await notify(context, [proId], {
+    ...notice,
+    key: `plan/${pro.subStatus}/${+accessEndsAt(pro)}`,
+    topic: 'account',
+    path: pathTo('Subscription'),
+    aboutIds: [],
+  });
+}
+
+const notifyPlanStatusStep = defineStep('notifyPlanStatus', notifyPlanStatus);
+
 /** Updates the profile of `proId` from the vendor's plan and `context.now`. Returns that plan. */
 export async function syncPlan(context: Context, proId: string): Promise<PaidPlan | null> {
   const { now, services } = context;
   // The vendor is queried inside the transaction, so a stale response cannot overwrite a newer one.
-  const { plan, pro, changed } = await db.runTransaction(async (tx) => {
+  const { plan, lapseTask } = await db.runTransaction(async (tx) => {
     const stored = await readPro(proId, tx);
     const paid = (await services.plans?.getPlan(proId)) ?? null;
     const paidUntil = paid && later(paid.endsAt, paid.renews ? renewalGraceMs : 0);
@@ -47,19 +64,13 @@ export async function syncPlan(context: Context, proId: string): Promise<PaidPla
     const hasChanged =
       subStatus !== stored.subStatus || planEndsAt?.getTime() !== stored.planEndsAt?.getTime();
     if (hasChanged) tx.update(ref('proProfiles', proId), { planEndsAt, subStatus });
-    return { plan: paid, pro: { ...stored, planEndsAt, subStatus }, changed: hasChanged };
+    const steps = hasChanged && subStatus === 'lapsed' ? [notifyPlanStatusStep(proId)] : [];
+    return { plan: paid, lapseTask: stageTask(context, tx, steps) };
   });
-  const notice = buildPlanNotice(pro, now);
-  if (notice) {
-    await notify(context, [proId], {
-      ...notice,
-      key: `plan/${pro.subStatus}/${+accessEndsAt(pro)}`,
-      topic: 'account',
-      path: pathTo('Subscription'),
-      aboutIds: [],
-    });
+  if (lapseTask) {
+    await propagatePro(context, proId);
+    await startTask(context, lapseTask);
   }
-  if (changed && pro.subStatus === 'lapsed') await propagatePro(context, proId);
   return plan;
 }
 
@@ -87,7 +98,11 @@ const createExpirySweep = (
       collection('proProfiles')
         .where('subStatus', '==', subStatus)
         .where(field, '<=', later(now, aheadMs)),
-    settle: (context, { id }) => syncPlan(context, id),
+    async settle(context, { id }) {
+      await syncPlan(context, id);
+      // The reminder needs no task: the profile stays due, so the next run repeats it.
+      if (subStatus === 'trial') await notifyPlanStatus(context, id);
+    },
   });
 
 /** Reminds a pro in the trial's last days, then lapses it. */

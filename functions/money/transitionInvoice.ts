@@ -1,19 +1,26 @@
 import type { Invoice } from '../../data/money/records';
 import { recordCardPayment, type Transition } from '../../domain/money/transitions';
 import type { Context } from '../core/context';
-import { updateInvoice } from './invoiceStore';
-import { notifyLatestEvent } from './notices';
+import { readByIds } from '../core/store';
+import { runTransactionWithTask } from '../core/tasks';
+import { stageInvoiceUpdate } from './invoiceStore';
+import { listNoticeSteps } from './notices';
 import type { CardPayment, CardRecords } from './services';
 
-export async function applyTransition(
+/** Applies `transition` to each of `invoiceIds` in one commit. The notices follow in a task. */
+export const applyTransition = (
   context: Context,
-  invoiceId: string,
+  invoiceIds: readonly string[],
   transition: Transition,
-): Promise<Invoice> {
-  const updated = await updateInvoice(invoiceId, (invoice) => transition(invoice, context.now));
-  await notifyLatestEvent(context, updated);
-  return updated;
-}
+): Promise<void> =>
+  runTransactionWithTask(context, async (tx) => {
+    const changed: Invoice[] = [];
+    for (const before of await readByIds('invoices', invoiceIds, tx)) {
+      const after = transition(before, context.now);
+      if (after !== before) changed.push(stageInvoiceUpdate(tx, before, after));
+    }
+    return listNoticeSteps(changed);
+  });
 
 /** The vendor's payments whose invoice id and amount both match `invoice`. */
 export async function listMatchingPayments(
@@ -29,7 +36,7 @@ export async function reconcileCardPayment(context: Context, invoice: Invoice): 
   const { cards } = context.services;
   if (!cards || !invoice.cardStartedAt) return;
   const [payment] = await listMatchingPayments(cards, invoice);
-  if (payment) await applyTransition(context, invoice.id, recordCardPayment(payment.id));
+  if (payment) await applyTransition(context, [invoice.id], recordCardPayment(payment.id));
 }
 
 /** Reconciles any unconfirmed charge first, so that `transition` sees the true status. */
@@ -37,7 +44,7 @@ export async function transitionInvoice(
   context: Context,
   invoice: Invoice,
   transition: Transition,
-): Promise<Invoice> {
+): Promise<void> {
   await reconcileCardPayment(context, invoice);
-  return applyTransition(context, invoice.id, transition);
+  await applyTransition(context, [invoice.id], transition);
 }

@@ -1,7 +1,8 @@
+import { getTallyPath } from '../../../data/money/records';
 import { compareByStart } from '../../../domain/booking/series';
-import { range } from '../../../domain/lists';
+import { range, sum } from '../../../domain/lists';
 import { hourMs, later, shiftDay } from '../../../domain/time';
-import { callAt, expectRefusal, runJob } from '../../support/backend';
+import { callAt, expectRefusal, readStored, runJob } from '../../support/backend';
 import { addWindow, createFamily, createPermanentPro, getSlotStart } from '../../support/booking';
 import { freshId } from '../../support/people';
 import {
@@ -72,6 +73,18 @@ describe('a weekly series', () => {
     await expectRefusal('invalid-input', requestSeries([starts[0], starts[12]]));
   });
 
+  test('has holds that do not contain its id, which a review reveals', async () => {
+    const seriesId = await requestThreeWeeks();
+    const buckets = await readWhere('holds', 'ownerId', trainer.uid);
+    expect(buckets).not.toEqual([]);
+    expect(JSON.stringify(buckets)).not.toContain(seriesId);
+  });
+
+  test('has a different holdId for each week', async () => {
+    const weeks = await readWeeks(await requestThreeWeeks());
+    expect(new Set(weeks.map(({ holdId }) => holdId)).size).toBe(3);
+  });
+
   test('stores no week if one is full', async () => {
     const [starts, seriesId] = [listStarts(allocateMonday(3), 3), freshId()];
     await requestSession(trainer, sam, starts[1]);
@@ -118,6 +131,58 @@ describe('a weekly series', () => {
     await confirmSeries(seriesId);
     await callAs(trainer)('cancelBooking', { bookingId: `${seriesId}-week2`, andLaterWeeks: true });
     expect(await readStatuses(seriesId)).toEqual(['confirmed', 'cancelled', 'cancelled']);
+  });
+});
+
+describe('cancelling all three weeks of a confirmed series', () => {
+  // Wednesdays, because the other tests use most Mondays of the 12-month booking horizon.
+  const allocateWeeks = createMondayAllocator();
+  let seriesId;
+
+  beforeEach(async () => {
+    const wednesday = shiftDay(allocateWeeks(3), 2);
+    await addWindow(trainer, wednesday);
+    seriesId = await requestSeries(listStarts(wednesday, 3));
+    await confirmSeries(seriesId);
+  });
+
+  const cancelSeries = () =>
+    callAs(trainer)('cancelBooking', { bookingId: seriesId, andLaterWeeks: true });
+  const readInvoiceNoticeTitles = () => readNoticeTitles(pat, `/invoice/booking-${seriesId}`);
+
+  test('voids every invoice', async () => {
+    await cancelSeries();
+    const invoices = await Promise.all(
+      (await readWeeks(seriesId)).map(({ id }) => readInvoice(id)),
+    );
+    expect(invoices.map(({ status }) => status)).toEqual(['void', 'void', 'void']);
+  });
+
+  test('subtracts every invoice from the open total', async () => {
+    const readOpenCents = async () =>
+      sum(Object.values((await readStored(...getTallyPath(trainer.uid))).open));
+    const centsBefore = await readOpenCents();
+    await cancelSeries();
+    expect(centsBefore - (await readOpenCents())).toBe(18000);
+  });
+
+  test('sends one notice for the voided invoices', async () => {
+    await cancelSeries();
+    expect(await readInvoiceNoticeTitles()).toEqual([
+      '3 invoices voided',
+      'New invoice from Jo Park',
+    ]);
+  });
+
+  test('still announces the refund of a paid week', async () => {
+    const invoiceId = `booking-${seriesId}-week2`;
+    await callAs(pat)('reportInvoicePaid', { invoiceId, method: 'venmo' });
+    await cancelSeries();
+    expect(await readInvoiceNoticeTitles()).toEqual([
+      '2 invoices voided',
+      'New invoice from Jo Park',
+      'Refund due',
+    ]);
   });
 });
 
