@@ -1,5 +1,4 @@
 import { pathTo } from '../../../data/links';
-import type { ImportedEvent } from '../../../data/teams/import/calls';
 import type { Team } from '../../../data/teams/records';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import {
@@ -9,19 +8,18 @@ import {
 import { counted } from '../../../domain/words';
 import type { CallContext } from '../../core/context';
 import { handler } from '../../core/handler';
-import { db, readAll } from '../../core/store';
-import { commitWithTask } from '../../core/tasks';
+import { readAll } from '../../core/store';
 import { requireStaff } from '../access';
 import { listAttendanceSteps } from '../schedule/attendance';
 import { requireCanEditSchedule, staffRoles } from '../schedule/eventAccess';
 import { formatEventSummary, notifyTeamStep, type TeamNotice } from '../schedule/eventNotices';
 import { queryTeamEvents } from '../schedule/eventStore';
 import { listSeasonRecordSteps } from '../schedule/seasonRecord';
-import { createEvents, updateEvents } from './saveEvents';
+import { saveEvents } from './saveEvents';
 
 const maxChangesInNotice = 3;
 
-/** Returns one notice for the whole import, or none. Past events are left out of it. */
+/** Returns one notice for `addedEvents` and `changes`, or none. Past events are left out of it. */
 function listImportNotices(
   context: CallContext,
   team: Team,
@@ -63,22 +61,14 @@ export const importSchedule = handler(
     const storedEvents = await readAll(queryTeamEvents(teamId));
     const options = { timeZone: team.timeZone, updateSimilar };
     const { plannedEvents } = planScheduleImport(events, storedEvents, options);
-    const newRows: ImportedEvent[] = [];
-    const rowsByEventId = new Map<string, ImportedEvent>();
-    for (const { action, values, changedEventId } of plannedEvents) {
-      if (action === 'add') newRows.push(values);
-      if (changedEventId) rowsByEventId.set(changedEventId, values);
-    }
-    const changes = await updateEvents(team, rowsByEventId);
-    const addedEvents = await createEvents(team, newRows);
-
-    const changedEvents = changes.map(({ event }) => event);
-    const notices = tellFamilies ? listImportNotices(context, team, addedEvents, changes) : [];
-    await commitWithTask(context, db.batch(), [
-      ...listAttendanceSteps(changedEvents),
-      ...listSeasonRecordSteps(teamId, [...changedEvents, ...addedEvents]),
-      ...notices.map(notifyTeamStep),
-    ]);
-    return { addedCount: addedEvents.length, changedCount: changes.length };
+    return saveEvents(context, team, plannedEvents, (addedEvents, changes) => {
+      const changedEvents = changes.map(({ event }) => event);
+      const notices = tellFamilies ? listImportNotices(context, team, addedEvents, changes) : [];
+      return [
+        ...listAttendanceSteps(changedEvents),
+        ...listSeasonRecordSteps(teamId, [...changedEvents, ...addedEvents]),
+        ...notices.map(notifyTeamStep),
+      ];
+    });
   },
 );

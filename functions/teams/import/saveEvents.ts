@@ -1,5 +1,7 @@
 /** Writes a planned schedule import in chunks. After an interruption, a retry writes the rest. */
-import type { ImportedEvent } from '../../../data/teams/import/calls';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { TaskStep } from '../../../data/tasks';
+import type { ImportResult } from '../../../data/teams/import/calls';
 import type { Team } from '../../../data/teams/records';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { chunked } from '../../../domain/lists';
@@ -7,47 +9,57 @@ import {
   applyImportedRow,
   buildImportedEvent,
   type EventChange,
+  type PlannedEvent,
 } from '../../../domain/teams/import/schedule/planImport';
+import type { Context } from '../../core/context';
 import { db, newId, readByIds, ref } from '../../core/store';
+import { stageTask, startTask } from '../../core/tasks';
 import { queryTeamEvents } from '../schedule/eventStore';
 
 // A transaction is limited to 10 MiB including index entries, and a full event takes about 20 KB.
 const eventsPerTransaction = 250;
 
-/** Returns the created events. Skips a row that a concurrent import has already created. */
-export async function createEvents(team: Team, rows: ImportedEvent[]): Promise<TeamEvent[]> {
-  const createdEvents: TeamEvent[] = [];
-  const events = rows.map((row) => buildImportedEvent(newId(), team, row));
-  for (const chunk of chunked(events, eventsPerTransaction)) {
-    const createdChunk = await db.runTransaction(async (tx) => {
-      const { docs } = await tx.get(queryTeamEvents(team.id).select('importKey'));
-      const storedKeys = new Set(docs.map((document) => document.get('importKey')));
-      const newEvents = chunk.filter(({ importKey }) => !storedKeys.has(importKey));
-      for (const event of newEvents) tx.create(ref('events', event.id), event);
-      return newEvents;
-    });
-    createdEvents.push(...createdChunk);
-  }
-  return createdEvents;
+/** Omits a row that a concurrent import has already created. */
+async function buildNewEvents(tx: Transaction, team: Team, chunk: PlannedEvent[]) {
+  const additions = chunk.filter(({ action }) => action === 'add');
+  if (additions.length === 0) return [];
+  const { docs } = await tx.get(queryTeamEvents(team.id).select('importKey'));
+  const storedKeys = new Set(docs.map((document) => document.get('importKey')));
+  return additions
+    .map(({ values }) => buildImportedEvent(newId(), team, values))
+    .filter(({ importKey }) => !storedKeys.has(importKey));
 }
 
 /** Rereads each event, so that an answer or a ride saved since the plan is kept. */
-export async function updateEvents(
+async function buildChanges(tx: Transaction, team: Team, chunk: PlannedEvent[]) {
+  const eventIds = chunk.flatMap(({ changedEventId }) => changedEventId ?? []);
+  return (await readByIds('events', eventIds, tx)).flatMap((storedEvent) => {
+    const row = chunk.find(({ changedEventId }) => changedEventId === storedEvent.id)?.values;
+    return (row && applyImportedRow(storedEvent, row, team.timeZone)) ?? [];
+  });
+}
+
+/** Commits each chunk with the steps that `listSteps` returns for it. */
+export async function saveEvents(
+  context: Context,
   team: Team,
-  rowsByEventId: Map<string, ImportedEvent>,
-): Promise<EventChange[]> {
-  const changes: EventChange[] = [];
-  for (const eventIds of chunked([...rowsByEventId.keys()], eventsPerTransaction)) {
-    const savedChanges = await db.runTransaction(async (tx) => {
-      const storedEvents = await readByIds('events', eventIds, tx);
-      const chunkChanges = storedEvents.flatMap((storedEvent) => {
-        const row = rowsByEventId.get(storedEvent.id);
-        return (row && applyImportedRow(storedEvent, row, team.timeZone)) ?? [];
-      });
-      for (const { event } of chunkChanges) tx.set(ref('events', event.id), event);
-      return chunkChanges;
+  plannedEvents: PlannedEvent[],
+  listSteps: (addedEvents: TeamEvent[], changes: EventChange[]) => TaskStep[],
+): Promise<ImportResult> {
+  const result = { addedCount: 0, changedCount: 0 };
+  const eventsToSave = plannedEvents.filter(({ action }) => action !== 'unchanged');
+  for (const chunk of chunked(eventsToSave, eventsPerTransaction)) {
+    const saved = await db.runTransaction(async (tx) => {
+      const addedEvents = await buildNewEvents(tx, team, chunk);
+      const changes = await buildChanges(tx, team, chunk);
+      for (const event of addedEvents) tx.create(ref('events', event.id), event);
+      for (const { event } of changes) tx.set(ref('events', event.id), event);
+      const task = stageTask(context, tx, listSteps(addedEvents, changes));
+      return { addedEvents, changes, task };
     });
-    changes.push(...savedChanges);
+    await startTask(context, saved.task);
+    result.addedCount += saved.addedEvents.length;
+    result.changedCount += saved.changes.length;
   }
-  return changes;
+  return result;
 }

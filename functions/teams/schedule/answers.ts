@@ -3,26 +3,32 @@ import { removeRider } from '../../../domain/teams/schedule/rides';
 import { handler } from '../../core/handler';
 import { ref } from '../../core/store';
 import { updateOpenEvent, requirePlayerEvent } from './eventAccess';
-import { notifyParticipants } from './eventNotices';
-import { notifySeatReleased } from './rideNotices';
+import { listSeatReleaseSteps, notifyPlayerInvolvementStep } from './involvementNotices';
 
 export const answerEvent = handler(
   'answerEvent',
   { roles: adultRoles, limit: { perHour: 600 } },
   async (context, { answer, ...target }) => {
     const { team, child } = await requirePlayerEvent(context, target, { allowStaff: true });
-    const before = await updateOpenEvent(context, target.eventId, ({ answers, rides }) => ({
-      answers: { ...answers, [child.id]: answer },
-      rides: answer === 'notGoing' ? removeRider(rides, child.id) : rides,
-    }));
-    if (!before || answer !== 'notGoing') return;
-    await notifySeatReleased(context, before, child);
-    // Staff are notified only when `going` changes to `notGoing`.
-    if (before.answers[child.id] !== 'going') return;
-    await notifyParticipants(context, before, team.staffIds, {
-      title: `${child.firstName} is no longer going`,
-      aboutIds: [child.id],
-    });
+    await updateOpenEvent(
+      context,
+      target.eventId,
+      ({ answers, rides }) => ({
+        answers: { ...answers, [child.id]: answer },
+        rides: answer === 'notGoing' ? removeRider(rides, child.id) : rides,
+      }),
+      (before) => {
+        if (answer !== 'notGoing') return [];
+        const action = { ...target, actorId: context.caller.id };
+        const steps = listSeatReleaseSteps(before, action);
+        // Staff are notified only when `going` changes to `notGoing`.
+        if (before.answers[child.id] === 'going') {
+          const recipientIds = team.staffIds;
+          steps.push(notifyPlayerInvolvementStep({ ...action, change: 'notGoing', recipientIds }));
+        }
+        return steps;
+      },
+    );
   },
 );
 

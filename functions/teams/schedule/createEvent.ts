@@ -1,13 +1,30 @@
+import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from '../../../data/refusal';
 import { maxRepeatDays } from '../../../data/teams/schedule/eventFields';
+import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { buildEvent } from '../../../domain/teams/schedule/revisions';
-import { expandOccurrences, toEventDetails } from '../../../domain/teams/schedule/wallClock';
+import {
+  expandOccurrences,
+  toEventDetails,
+  toEventFields,
+} from '../../../domain/teams/schedule/wallClock';
 import { daysBetween } from '../../../domain/time';
 import { handler } from '../../core/handler';
-import { db, notFound, readByIds, ref } from '../../core/store';
+import { notFound, readByIds, ref } from '../../core/store';
+import { runTransactionWithTask } from '../../core/tasks';
 import { requireStaff } from '../access';
 import { requireCanEditSchedule, staffRoles } from './eventAccess';
-import { listRevisionNotices, notifyTeam } from './eventNotices';
+import { listRevisionNotices, notifyTeamStep } from './eventNotices';
+
+const getOccurrenceId = (eventId: string, index: number): string =>
+  index === 0 ? eventId : `${eventId}-${index}`;
+
+/** A form that was edited after a lost reply reuses its id; succeeding would drop the edits. */
+function requireSameEvents(stored: TeamEvent[], requested: TeamEvent[]): void {
+  if (isDeepStrictEqual(stored.map(toEventFields), requested.map(toEventFields))) return;
+  const sentence = 'This was added before your last edits. Open it on the schedule to change it.';
+  throw new Refusal('already-created', sentence);
+}
 
 export const createEvent = handler(
   'createEvent',
@@ -26,20 +43,22 @@ export const createEvent = handler(
     const events = expandOccurrences(event, repeat).map((fields, index) =>
       buildEvent({
         ...toEventDetails(fields, team.timeZone),
-        id: index === 0 ? eventId : `${eventId}-${index}`,
+        id: getOccurrenceId(eventId, index),
         teamId,
         seriesId: repeat ? eventId : null,
       }),
     );
     const eventIds = events.map(({ id }) => id);
-    await db.runTransaction(async (tx) => {
-      const existing = await readByIds('events', eventIds, tx);
-      if (existing.some((other) => other.teamId !== teamId)) throw notFound('event');
-      if (existing.length > 0) return;
-      for (const one of events) tx.create(ref('events', one.id), one);
+    await runTransactionWithTask(context, async (tx) => {
+      // `nextId` exists if an earlier call stored a longer series.
+      const nextId = getOccurrenceId(eventId, events.length);
+      const storedEvents = await readByIds('events', [...eventIds, nextId], tx);
+      if (storedEvents.some((stored) => stored.teamId !== teamId)) throw notFound('event');
+      if (storedEvents.length > 0) requireSameEvents(storedEvents, events);
+      else for (const newEvent of events) tx.create(ref('events', newEvent.id), newEvent);
+      if (!tellFamilies) return [];
+      return listRevisionNotices(context, 'new on the schedule', events).map(notifyTeamStep);
     });
-    const [notice] = listRevisionNotices(context, 'new on the schedule', events);
-    if (tellFamilies && notice) await notifyTeam(context, team, notice);
     return { eventIds };
   },
 );

@@ -1,18 +1,18 @@
 import { adultRoles } from '../../../data/account/records';
 import { Refusal } from '../../../data/refusal';
-import type { Duty, TeamEvent } from '../../../data/teams/schedule/records';
+import type { TaskStep } from '../../../data/tasks';
+import type { TeamEvent } from '../../../data/teams/schedule/records';
 import type { CallContext } from '../../core/context';
 import { handler } from '../../core/handler';
 import { notFound } from '../../core/store';
 import { requireStaff } from '../access';
 import { updateOpenEvent, requireMemberEvent, requireStaffEvent, staffRoles } from './eventAccess';
-import { notifyParticipants } from './eventNotices';
+import { notifyDutyReleasedStep } from './involvementNotices';
 
 const maxDuties = 20;
 const limit = { perHour: 200 };
 
-const findDuty = (event: TeamEvent | null, dutyId: string) =>
-  event?.duties.find(({ id }) => id === dutyId);
+const findDuty = (event: TeamEvent, dutyId: string) => event.duties.find(({ id }) => id === dutyId);
 
 /** Changes the duty's volunteer from `from` to `to`. Refuses if a third person holds it. */
 function reassignDuty(event: TeamEvent, dutyId: string, from: string | null, to: string | null) {
@@ -24,10 +24,16 @@ function reassignDuty(event: TeamEvent, dutyId: string, from: string | null, to:
   return { duties: event.duties.map((one) => (one === duty ? { ...duty, volunteerId: to } : one)) };
 }
 
-async function notifyDutyReleased(context: CallContext, event: TeamEvent, duty: Duty | undefined) {
-  if (!duty?.volunteerId) return;
-  const title = `You’re no longer signed up for “${duty.label}”`;
-  await notifyParticipants(context, event, [duty.volunteerId], { title, aboutIds: [] });
+/** Returns the step that notifies the duty's volunteer in `before`, or none if there was none. */
+function listDutyReleaseSteps(
+  { caller }: CallContext,
+  before: TeamEvent,
+  dutyId: string,
+): TaskStep[] {
+  const duty = findDuty(before, dutyId);
+  if (!duty?.volunteerId) return [];
+  const { volunteerId, label } = duty;
+  return [notifyDutyReleasedStep({ eventId: before.id, actorId: caller.id, volunteerId, label })];
 }
 
 export const addDuty = handler(
@@ -49,11 +55,13 @@ export const removeDuty = handler(
   'removeDuty',
   { roles: staffRoles, limit },
   async (context, { eventId, dutyId }) => {
-    const { event } = await requireStaffEvent(context, eventId);
-    const before = await updateOpenEvent(context, eventId, ({ duties }) => ({
-      duties: duties.filter(({ id }) => id !== dutyId),
-    }));
-    await notifyDutyReleased(context, event, findDuty(before, dutyId));
+    await requireStaffEvent(context, eventId);
+    await updateOpenEvent(
+      context,
+      eventId,
+      ({ duties }) => ({ duties: duties.filter(({ id }) => id !== dutyId) }),
+      (before) => listDutyReleaseSteps(context, before, dutyId),
+    );
   },
 );
 
@@ -77,9 +85,11 @@ export const releaseDuty = handler(
     const volunteerId = findDuty(event, dutyId)?.volunteerId;
     if (!volunteerId) return;
     if (volunteerId !== context.caller.id) await requireStaff(context, event.teamId);
-    const before = await updateOpenEvent(context, eventId, (current) =>
-      reassignDuty(current, dutyId, volunteerId, null),
+    await updateOpenEvent(
+      context,
+      eventId,
+      (current) => reassignDuty(current, dutyId, volunteerId, null),
+      (before) => listDutyReleaseSteps(context, before, dutyId),
     );
-    await notifyDutyReleased(context, event, findDuty(before, dutyId));
   },
 );

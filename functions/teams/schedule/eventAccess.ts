@@ -1,5 +1,6 @@
 /** Who may do what to a team's events. */
 import { Refusal } from '../../../data/refusal';
+import type { TaskStep } from '../../../data/tasks';
 import type { Team } from '../../../data/teams/records';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { isOpen, type Involvement } from '../../../domain/teams/schedule/involvement';
@@ -11,7 +12,7 @@ import { updateInvolvement } from './eventStore';
 
 export const staffRoles = ['coach'] as const;
 
-async function readEvent(eventId: string): Promise<TeamEvent> {
+export async function readEvent(eventId: string): Promise<TeamEvent> {
   const event = await read(ref('events', eventId));
   if (!event) throw notFound('event');
   return event;
@@ -54,13 +55,17 @@ export async function requirePlayerEvent(
   return { event, team, child };
 }
 
-export const updateOpenEvent = (
-  { now }: Context,
+/** Like `updateInvolvement`, but refuses if the event is over or cancelled. */
+export function updateOpenEvent(
+  context: Context,
   eventId: string,
-  change: (event: TeamEvent) => Partial<Involvement>,
-) =>
-  updateInvolvement(eventId, (event) => {
-    if (isOpen(event, now)) return change(event);
-    const why = event.status === 'cancelled' ? 'was cancelled' : 'is over';
-    throw new Refusal('event-closed', `This event ${why}.`);
-  });
+  getChanges: (event: TeamEvent) => Partial<Involvement>,
+  listSteps: (before: TeamEvent) => TaskStep[] = () => [],
+): Promise<void> {
+  const getChangesIfOpen = (event: TeamEvent) => {
+    if (isOpen(event, context.now)) return getChanges(event);
+    const state = event.status === 'cancelled' ? 'was cancelled' : 'is over';
+    throw new Refusal('event-closed', `This event ${state}.`);
+  };
+  return updateInvolvement(context, eventId, getChangesIfOpen, listSteps);
+}

@@ -1,5 +1,4 @@
 import { pathTo } from '../../../data/links';
-import type { Team } from '../../../data/teams/records';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { listAdultIds } from '../../../domain/teams/roster';
 import { formatEventStart } from '../../../domain/teams/schedule/eventLabels';
@@ -7,7 +6,7 @@ import { formatResult } from '../../../domain/teams/schedule/results';
 import { formatEventTitle } from '../../../domain/teams/schedule/title';
 import { dayMs, later } from '../../../domain/time';
 import { counted } from '../../../domain/words';
-import type { CallContext, Context } from '../../core/context';
+import type { CallContext } from '../../core/context';
 import { notify, type NoticeDraft } from '../../core/notify';
 import { defineStep } from '../../core/tasks';
 import { readTeam } from '../access';
@@ -24,22 +23,18 @@ export interface TeamNotice extends Pick<NoticeDraft, 'key' | 'title' | 'body' |
 export const formatEventSummary = (event: TeamEvent): string =>
   `${formatEventTitle(event)}, ${formatEventStart(event)}`;
 
-export async function notifyTeam(
-  context: Context,
-  team: Team,
-  { teamId, actorId, title, ...notice }: TeamNotice,
-): Promise<void> {
-  const userIds = listAdultIds(team).filter((uid) => uid !== actorId);
-  await notify(context, userIds, {
-    ...notice,
-    topic: 'teams',
-    title: `${team.name}: ${title}`,
-    aboutIds: [teamId],
-  });
-}
-
-export const notifyTeamStep = defineStep('notifyTeam', async (context, notice: TeamNotice) =>
-  notifyTeam(context, await readTeam(notice.teamId), notice),
+export const notifyTeamStep = defineStep(
+  'notifyTeam',
+  async (context, { teamId, actorId, title, ...notice }: TeamNotice) => {
+    const team = await readTeam(teamId);
+    const userIds = listAdultIds(team).filter((uid) => uid !== actorId);
+    await notify(context, userIds, {
+      ...notice,
+      topic: 'teams',
+      title: `${team.name}: ${title}`,
+      aboutIds: [teamId],
+    });
+  },
 );
 
 /** Returns one notice for the result of a recent `event`, or none. */
@@ -78,23 +73,3 @@ export function listRevisionNotices(
     },
   ];
 }
-
-/** Notifies `userIds` of a ride or duty change. Call it only after a write that changed `event`. */
-export const notifyParticipants = (
-  context: Context & Partial<CallContext>,
-  event: TeamEvent,
-  userIds: readonly string[],
-  notice: Pick<NoticeDraft, 'title' | 'aboutIds'>,
-): Promise<void> =>
-  notify(
-    context,
-    userIds.filter((uid) => uid !== context.caller?.id),
-    {
-      ...notice,
-      key: `event-involvement/${event.id}/${notice.aboutIds.join()}/${notice.title}/${+context.now}`,
-      topic: 'teams',
-      body: formatEventSummary(event),
-      path: pathTo('Event', event.id),
-      aboutIds: [...notice.aboutIds, event.teamId],
-    },
-  );

@@ -4,8 +4,8 @@ import type { TeamEvent } from '../../../data/teams/schedule/records';
 import { getInvolvedIds, type Involvement } from '../../../domain/teams/schedule/involvement';
 import type { Context } from '../../core/context';
 import { retryOnConflict } from '../../core/retryOnConflict';
-import { collection, notFound, readByIds, ref } from '../../core/store';
-import { runTransactionWithTask } from '../../core/tasks';
+import { collection, db, notFound, readByIds, ref } from '../../core/store';
+import { runTransactionWithTask, stageTask, startTask } from '../../core/tasks';
 
 export const queryTeamEvents = (teamId: string) =>
   collection('events').where('teamId', '==', teamId);
@@ -38,22 +38,27 @@ export const transitionEvents = (
 
 /**
  * Updates answers, rides or duties with one conditional write, so that a race for the last seat
- * has one winner. Returns the event before the update, or null if `getChanges` changed nothing.
+ * has one winner. If `getChanges` changes the event, the steps from `listSteps` follow the commit.
  */
-export const updateInvolvement = (
+export async function updateInvolvement(
+  context: Context,
   eventId: string,
   getChanges: (event: TeamEvent) => Partial<Involvement>,
-): Promise<TeamEvent | null> =>
-  retryOnConflict(async () => {
+  listSteps: (before: TeamEvent) => TaskStep[],
+): Promise<void> {
+  const task = await retryOnConflict(async () => {
     const snapshot = await ref('events', eventId).get();
     const event = snapshot.data();
     if (!event) throw notFound('event');
     const changes = getChanges(event);
     const updatedEvent = { ...event, ...changes };
     if (isDeepStrictEqual(updatedEvent, event)) return null;
-    await snapshot.ref.update(
-      { ...changes, involvedIds: getInvolvedIds(updatedEvent) },
-      { lastUpdateTime: snapshot.updateTime },
-    );
-    return event;
+    const batch = db.batch();
+    const fields = { ...changes, involvedIds: getInvolvedIds(updatedEvent) };
+    batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
+    const stagedTask = stageTask(context, batch, listSteps(event));
+    await batch.commit();
+    return stagedTask;
   });
+  await startTask(context, task);
+}

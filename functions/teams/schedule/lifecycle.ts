@@ -1,6 +1,11 @@
 import { answerLabels, markLabels } from '../../../data/teams/schedule/records';
 import { standingOf } from '../../../domain/account/standing';
-import { getInvolvementLabels, findRideByDriver } from '../../../domain/teams/schedule/involvement';
+import {
+  getInvolvementLabels,
+  findRideByDriver,
+  isOpen,
+} from '../../../domain/teams/schedule/involvement';
+import { attemptEach } from '../../core/attemptEach';
 import type { Context } from '../../core/context';
 import type { Lifecycle } from '../../core/lifecycle';
 import { collection, deleteByQuery, read, readAll, ref } from '../../core/store';
@@ -18,7 +23,17 @@ async function removeFromAllEvents(context: Context, participantId: string): Pro
 }
 
 export const scheduleLifecycle: Lifecycle = {
-  /** A barred coach drives nobody, unless they are on the team as a guardian too. */
+  /** Ends a suspended adult's rides and duties. Past events keep the record of who drove. */
+  async userChanged(context, user) {
+    if (!user.suspendedAt) return;
+    const events = await readEventsInvolving(user.id);
+    await attemptEach(
+      events.filter((event) => isOpen(event, context.now)),
+      (event) => removeParticipants(context, event, (id) => id !== user.id),
+    );
+  },
+
+  /** Ends a barred coach's rides and duties. As a guardian they keep them, unless suspended. */
   async proChanged(context, pro) {
     if (standingOf(pro, context.now) !== 'barred') return;
     for (const event of await readEventsInvolving(pro.id)) {

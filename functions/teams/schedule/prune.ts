@@ -6,7 +6,7 @@ import { applyCancellation } from '../../../domain/teams/schedule/revisions';
 import type { Context } from '../../core/context';
 import { collection, db, read, readAll, readByIds, ref } from '../../core/store';
 import { queryTeamEvents, transitionEvents, updateInvolvement } from './eventStore';
-import { notifyRideWithdrawn } from './rideNotices';
+import { notifyRideWithdrawnStep } from './involvementNotices';
 
 const queryUpcomingEvents = (teamId: string, now: Date) =>
   queryTeamEvents(teamId).where('end', '>', now);
@@ -18,12 +18,17 @@ export async function removeParticipants(
   shouldKeep: (id: string) => boolean,
 ): Promise<void> {
   if (event.involvedIds.every(shouldKeep)) return;
-  const before = await updateInvolvement(event.id, (current) =>
-    filterInvolvement(current, shouldKeep),
+  await updateInvolvement(
+    context,
+    event.id,
+    (current) => filterInvolvement(current, shouldKeep),
+    (before) => {
+      if (!isOpen(before, context.now)) return [];
+      return before.rides
+        .flatMap((ride) => (shouldKeep(ride.driverId) ? [] : ride.childIds.filter(shouldKeep)))
+        .map((childId) => notifyRideWithdrawnStep({ eventId: event.id, childId, actorId: null }));
+    },
   );
-  if (!before || !isOpen(before, context.now)) return;
-  const riderIds = before.rides.flatMap((ride) => (shouldKeep(ride.driverId) ? [] : ride.childIds));
-  await notifyRideWithdrawn(context, before, riderIds.filter(shouldKeep));
 }
 
 /** Attendance taken before a parent joined becomes part of their child's history. */

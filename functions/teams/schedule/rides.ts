@@ -3,8 +3,11 @@ import { findRideByDriver } from '../../../domain/teams/schedule/involvement';
 import { upsertRideOffer, removeRider, addRider } from '../../../domain/teams/schedule/rides';
 import { handler } from '../../core/handler';
 import { updateOpenEvent, requireMemberEvent, requirePlayerEvent } from './eventAccess';
-import { notifyParticipants } from './eventNotices';
-import { notifySeatReleased, notifyRideWithdrawn } from './rideNotices';
+import {
+  listSeatReleaseSteps,
+  notifyPlayerInvolvementStep,
+  notifyRideWithdrawnStep,
+} from './involvementNotices';
 
 const rideCallOptions = { roles: adultRoles, limit: { perHour: 120 } };
 
@@ -25,37 +28,49 @@ export const withdrawRide = handler(
   async (context, { eventId }) => {
     const driverId = context.caller.id;
     await requireMemberEvent(context, eventId);
-    const before = await updateOpenEvent(context, eventId, ({ rides }) => ({
-      rides: rides.filter((ride) => ride.driverId !== driverId),
-    }));
-    if (before)
-      await notifyRideWithdrawn(
-        context,
-        before,
-        findRideByDriver(before, driverId)?.childIds ?? [],
-      );
+    await updateOpenEvent(
+      context,
+      eventId,
+      ({ rides }) => ({ rides: rides.filter((ride) => ride.driverId !== driverId) }),
+      (before) => {
+        const riderIds = findRideByDriver(before, driverId)?.childIds ?? [];
+        return riderIds.map((childId) =>
+          notifyRideWithdrawnStep({ eventId, childId, actorId: driverId }),
+        );
+      },
+    );
   },
 );
 
 /** Only a child's own guardian puts them in a car. It also answers "going". */
 export const takeSeat = handler('takeSeat', rideCallOptions, async (context, input) => {
-  const { child } = await requirePlayerEvent(context, input);
-  const before = await updateOpenEvent(context, input.eventId, ({ rides, answers }) => ({
-    rides: addRider(rides, input.driverId, child.id),
-    answers: { ...answers, [child.id]: 'going' },
-  }));
-  if (!before || findRideByDriver(before, input.driverId)?.childIds.includes(child.id)) return;
-  await notifySeatReleased(context, before, child);
-  await notifyParticipants(context, before, [input.driverId], {
-    title: `${child.firstName} is riding with you`,
-    aboutIds: [child.id],
-  });
+  const { eventId, childId, driverId } = input;
+  await requirePlayerEvent(context, input);
+  await updateOpenEvent(
+    context,
+    eventId,
+    ({ rides, answers }) => ({
+      rides: addRider(rides, driverId, childId),
+      answers: { ...answers, [childId]: 'going' },
+    }),
+    (before) => {
+      if (findRideByDriver(before, driverId)?.childIds.includes(childId)) return [];
+      const action = { eventId, childId, actorId: context.caller.id };
+      return [
+        ...listSeatReleaseSteps(before, action),
+        notifyPlayerInvolvementStep({ ...action, change: 'seatTaken', recipientIds: [driverId] }),
+      ];
+    },
+  );
 });
 
 export const leaveSeat = handler('leaveSeat', rideCallOptions, async (context, input) => {
-  const { child } = await requirePlayerEvent(context, input);
-  const before = await updateOpenEvent(context, input.eventId, ({ rides }) => ({
-    rides: removeRider(rides, child.id),
-  }));
-  if (before) await notifySeatReleased(context, before, child);
+  const { eventId, childId } = input;
+  await requirePlayerEvent(context, input);
+  await updateOpenEvent(
+    context,
+    eventId,
+    ({ rides }) => ({ rides: removeRider(rides, childId) }),
+    (before) => listSeatReleaseSteps(before, { eventId, childId, actorId: context.caller.id }),
+  );
 });

@@ -60,6 +60,17 @@ describe('creating', () => {
     ]);
   });
 
+  test.each([
+    ['another start time', { event: buildGameFields({ day: firstDay, startTime: '08:00' }) }],
+    ['a longer series', { repeat: { ...dailyRepeat, until: getDayFromToday(10) } }],
+    ['a shorter series', { repeat: { ...dailyRepeat, until: secondDay } }],
+  ])('a retry with %s is refused', async (_, edits) => {
+    const event = buildGameFields({ day: firstDay });
+    const input = { eventId: freshId(), teamId: team.id, event, repeat: dailyRepeat };
+    await coach.call('createEvent', input);
+    await expectRefusal('already-created', coach.call('createEvent', { ...input, ...edits }));
+  });
+
   test('a repeated call notifies families of a series once', async () => {
     const input = {
       eventId: freshId(),

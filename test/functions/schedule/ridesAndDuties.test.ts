@@ -1,7 +1,9 @@
+import { ref } from '../../../functions/core/store';
+import { propagateUser } from '../../../functions/propagate';
 import { expectRefusal, readStored } from '../../support/backend';
-import { newParent } from '../../support/people';
+import { addChild, newParent, newPro } from '../../support/people';
 import { addEvent, readNoticesByPath } from '../../support/schedule';
-import { newFamilyOn, newTeam, removeFromTeam } from '../../support/teams';
+import { joinTeam, newFamilyOn, newTeam, removeFromTeam } from '../../support/teams';
 
 const dutyId = 'snacks';
 let team, coach, driver, parent, otherParent, eventId;
@@ -120,5 +122,41 @@ test('removing a family releases its seat and duty', async () => {
   expect(await readEvent()).toMatchObject({
     rides: [{ childIds: [] }],
     duties: [{ volunteerId: null }],
+  });
+});
+
+describe('suspending a guardian', () => {
+  async function suspendUser({ uid }, now = new Date()) {
+    await ref('users', uid).update({ suspendedAt: now });
+    await propagateUser({ now, services: {} }, uid);
+  }
+
+  afterEach(() => ref('users', driver.uid).update({ suspendedAt: null }));
+
+  test('ends their ride and duty', async () => {
+    await driver.call('claimDuty', { eventId, dutyId });
+    await suspendUser(driver);
+    expect(await readEvent()).toMatchObject({ rides: [], duties: [{ volunteerId: null }] });
+  });
+
+  test('notifies their rider’s family', async () => {
+    await takeSeat(parent);
+    await suspendUser(driver);
+    expect(await readNoticesByPath(parent, `/event/${eventId}`)).toMatchObject([
+      { title: 'Robin’s ride is no longer available' },
+    ]);
+  });
+
+  test('ends the ride of one with a coach account', async () => {
+    const guardian = await newPro('coach');
+    await joinTeam(team, guardian, [await addChild(guardian)]);
+    await guardian.call('offerRide', { eventId, seats: 1 });
+    await suspendUser(guardian);
+    expect((await readEvent()).rides).toMatchObject([{ driverId: driver.uid }]);
+  });
+
+  test('keeps their ride on an event that has ended', async () => {
+    await suspendUser(driver, (await readEvent()).end);
+    expect((await readEvent()).rides).toMatchObject([{ driverId: driver.uid }]);
   });
 });

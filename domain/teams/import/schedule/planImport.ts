@@ -19,7 +19,7 @@ interface StoredEvent {
   fields: EventFields;
 }
 
-interface PlannedEvent {
+export interface PlannedEvent {
   values: ImportedEvent;
   action: 'add' | 'change' | 'unchanged';
   /** Set when `action` is `change`. */
