@@ -1,10 +1,17 @@
-import type { ListingCore } from '../../data/discover/records';
+import type { Listing, ListingCore } from '../../data/discover/records';
 import type { Team } from '../../data/teams/records';
 import { buildEmptyListing } from '../../domain/discover/content';
+import { hasFinished } from '../../domain/discover/visibility';
 import type { Context } from '../core/context';
 import { notFound, readAll } from '../core/store';
 import { queryOwnerListings, updateListing } from './listingStore';
+import { cancelProgram } from './programs/cancel';
 import { syncProgramCopies } from './programs/copies';
+
+async function readTryouts(team: Team): Promise<Listing[]> {
+  const listings = await readAll(queryOwnerListings(team.coachId).where('teamId', '==', team.id));
+  return listings.filter(({ type }) => type === 'tryout');
+}
 
 const applyArchiveState = (team: Team, listing: ListingCore): ListingCore =>
   listing.takenDown === 'removed'
@@ -29,8 +36,16 @@ export async function saveTeamListing(context: Context, team: Team): Promise<voi
   });
   if (listing) await syncProgramCopies(context, listing);
 
-  const ofTeam = await readAll(queryOwnerListings(team.coachId).where('teamId', '==', team.id));
-  for (const tryout of ofTeam.filter(({ type }) => type === 'tryout')) {
+  for (const tryout of await readTryouts(team)) {
     await updateListing(context, tryout, (stored) => stored && applyArchiveState(team, stored));
+  }
+}
+
+/** Cancels the undecided registrations for an archived `team` and for its unfinished tryouts. */
+export async function cancelTeamRegistrations(context: Context, team: Team): Promise<void> {
+  // A child who joined the roster another way took part, so their season was not cancelled.
+  await cancelProgram(context, team.listingId, team.childIds);
+  for (const tryout of await readTryouts(team)) {
+    if (!hasFinished(tryout, context.now)) await cancelProgram(context, tryout.id);
   }
 }

@@ -7,7 +7,7 @@ import { notify } from '../core/notify';
 import { repeatWhileChanged } from '../core/repeatWhileChanged';
 import { db, ref } from '../core/store';
 import { defineStep, disableDeferral, runTransactionWithTask } from '../core/tasks';
-import { saveTeamListing } from '../discover/teamListing';
+import { cancelTeamRegistrations, saveTeamListing } from '../discover/teamListing';
 import { syncTeamConversations } from '../messages/teamConversations';
 import { readTeam } from './access';
 import { revokeAllInvitations } from './invitations';
@@ -45,10 +45,18 @@ const closeSeasonStep = defineStep('closeSeason', async (context, teamId: string
   });
 });
 
+const cancelRegistrationsStep = defineStep(
+  'cancelTeamRegistrations',
+  async (context, teamId: string) => {
+    const team = await readTeam(teamId);
+    if (team.archivedAt) await cancelTeamRegistrations(context, team);
+  },
+);
+
 /** Archiving closes children's conversations, so its steps are not deferred. */
 export const archiveSeason = (context: Context, { id }: Team): Promise<void> =>
   runTransactionWithTask(disableDeferral(context), async (tx) => {
     if ((await readTeam(id, tx)).archivedAt) return [];
     tx.update(ref('teams', id), { archivedAt: context.now });
-    return [syncTeamCopiesStep(id), closeSeasonStep(id)];
+    return [syncTeamCopiesStep(id), closeSeasonStep(id), cancelRegistrationsStep(id)];
   });

@@ -7,14 +7,22 @@ import { disableDeferral } from '../../core/tasks';
 import { transitionRegistration } from './enrollment';
 import { queryRegistrations } from './queries';
 
-/** Calls off what lies ahead of a program: its families are told, and their invoices withdrawn. */
-export async function cancelProgram(context: Context, listingId: string): Promise<void> {
+/**
+ * Cancels the program's registrations, except those of `exemptChildIds`. Their families are
+ * notified, and their invoices withdrawn.
+ */
+export async function cancelProgram(
+  context: Context,
+  listingId: string,
+  exemptChildIds: readonly string[] = [],
+): Promise<void> {
   // A place on a roster is the team's to end, and a finished program's fee was earned.
   const isCancellable = ({ status, teamId, program }: Registration) =>
     status === 'accepted' ? !teamId && !hasFinished(program, context.now) : isActive(status);
 
   for await (const page of pagesOf(queryRegistrations('listingId', listingId))) {
-    for (const { id } of page.filter(isCancellable)) {
+    for (const { id, childId } of page.filter(isCancellable)) {
+      if (exemptChildIds.includes(childId)) continue;
       await transitionRegistration(disableDeferral(context), id, (current) =>
         isCancellable(current) ? { status: 'declined', cause: 'cancellation' } : null,
       );

@@ -1,11 +1,15 @@
+import { pathTo } from '../../../data/links';
+import { dayMs } from '../../../domain/time';
 import { ref } from '../../../functions/core/store';
 import { callAt, expectRefusal, readStored } from '../../support/backend';
 import { newTryout } from '../../support/discover';
 import { newPro } from '../../support/people';
+import { readNoticesByPath } from '../../support/schedule';
 import { joinTeam, newTeam, removeFromTeam } from '../../support/teams';
 import {
   createFamilies,
   decideRegistration,
+  readInvoice,
   readStatuses,
   registerFamilies,
   withdrawRegistration,
@@ -107,4 +111,49 @@ test('removing a player passes the spot to the waitlist, for the coach to decide
 
 test('a coach cannot create a tryout for another coach’s team', async () => {
   await expectRefusal('not-found', newTryout(await newPro('coach'), team.id));
+});
+
+describe('archiving the team', () => {
+  const archiveTeam = (now = Date.now()) => callAt(now, coach)('archiveTeam', { teamId: team.id });
+
+  test('cancels the submitted and waitlisted registrations of an upcoming tryout', async () => {
+    const ids = await registerFamilies(families, await newTryout(coach, team.id, { capacity: 1 }));
+    await archiveTeam();
+    expect(await readStatuses(ids)).toEqual(['declined', 'declined']);
+  });
+
+  test('notifies the families of an upcoming tryout', async () => {
+    const [id] = await registerFamilies([families[0]], await newTryout(coach, team.id));
+    await archiveTeam();
+    expect(await readNoticesByPath(families[0], pathTo('Registration', id))).toMatchObject([
+      { title: 'Ada’s program was cancelled', body: 'Fall Tryout' },
+    ]);
+  });
+
+  test('keeps the registrations of a finished tryout', async () => {
+    const ids = await registerFamilies(families, await newTryout(coach, team.id));
+    await decideRegistration(coach, ids[0], 'accept');
+    await archiveTeam(Date.now() + 40 * dayMs);
+    expect(await readStatuses(ids)).toEqual(['accepted', 'submitted']);
+  });
+
+  test('cancels only the undecided registrations for the team', async () => {
+    const ids = await fillTeam();
+    await archiveTeam();
+    expect(await readStatuses(ids)).toEqual(['accepted', 'declined']);
+  });
+
+  test('keeps the undecided registration of a child on the roster', async () => {
+    const ids = await fillTeam();
+    await joinTeam(team, families[1], [families[1].childId]);
+    await archiveTeam();
+    expect(await readStatuses(ids)).toEqual(['accepted', 'waitlisted']);
+  });
+
+  test('leaves the invoice for the season unchanged', async () => {
+    const [id] = await fillTeam();
+    const invoice = await readInvoice(id);
+    await archiveTeam();
+    expect(await readInvoice(id)).toMatchObject(invoice);
+  });
 });
