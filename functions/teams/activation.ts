@@ -11,6 +11,7 @@ import { waitForAll } from '../core/waitForAll';
 import { readTeam, requireRunning } from './access';
 import { requireRosterCapacity } from './players';
 import { queryChildEntries, queryInvitations, queryPlayers } from './queries';
+import { mergeAttendanceStep } from './schedule/mergeAttendance';
 import { syncMembershipStep } from './syncMembership';
 
 export interface JoiningChild {
@@ -120,7 +121,7 @@ async function planActivation(
     departure: null,
   };
   const named = claimed ?? (isOnTeam ? undefined : await findMatchingEntry(namedPlayers, own, tx));
-  return { own, named, note, isOnTeam, supersededIds };
+  return { child, own, earlier, named, note, isOnTeam, supersededIds };
 }
 
 /** Refuses unless the roster can take all of `joiningChildren`. Writes nothing. */
@@ -153,14 +154,18 @@ export async function activateChildren(
 ): Promise<TaskStep[]> {
   const plans = await planActivations(team, joiningChildren, tx);
   const claimedIds = new Set<string>();
-  for (const { own, named, note, isOnTeam, supersededIds } of plans) {
+  const mergeSteps: TaskStep[] = [];
+  for (const { child, own, earlier, named, note, isOnTeam, supersededIds } of plans) {
     for (const id of supersededIds) tx.update(ref('rosters', id), { departure: null });
     if (named && !claimedIds.has(named.id)) {
       claimedIds.add(named.id);
       const [id, duplicateId] = isOnTeam ? [own.id, named.id] : [named.id, own.id];
       const lastInitial = named.lastInitial || own.lastInitial;
       tx.set(ref('rosters', id), { ...own, lastInitial, jersey: named.jersey || own.jersey });
-      if (duplicateId !== id) tx.delete(ref('rosters', duplicateId));
+      if (earlier) {
+        tx.delete(ref('rosters', duplicateId));
+        mergeSteps.push(mergeAttendanceStep({ teamId: team.id, childId: child.id, duplicateId }));
+      }
     } else {
       tx.set(ref('rosters', own.id), own);
     }
@@ -172,5 +177,5 @@ export async function activateChildren(
     childIds: unique([...team.childIds, ...childIds]),
     guardianIds: unique([...team.guardianIds, ...children.flatMap((child) => child.guardianIds)]),
   });
-  return [syncMembershipStep({ teamId: team.id, childIds })];
+  return [...mergeSteps, syncMembershipStep({ teamId: team.id, childIds })];
 }

@@ -12,7 +12,7 @@ import { grouped } from '../../lists';
 import { dayIn } from '../../time';
 import { formatDay, formatTimeOfDay } from '../../timeLabels';
 import { sortPlayersByName, formatPlayerName } from '../roster';
-import { sumMarkCounts, formatRate } from '../schedule/attendance';
+import { countMarks, formatRate } from '../schedule/attendance';
 import { formatResult, getResult } from '../schedule/results';
 import { toEventFieldsInZone } from '../schedule/wallClock';
 
@@ -90,8 +90,7 @@ export function buildAttendanceCsv(
     .filter(({ id, status }) => status !== 'removed' || byPlayer.has(id))
     .map((player) => {
       const own = byPlayer.get(player.id) ?? [];
-      const counts = sumMarkCounts([]);
-      for (const { mark } of own) counts[mark] += 1;
+      const counts = countMarks(own);
       const labels = new Map(own.map(({ eventId, mark }) => [eventId, markLabels[mark]]));
       return [
         formatPlayerName(player),

@@ -20,6 +20,12 @@ export const sumMarkCounts = (counts: readonly MarkCounts[]): MarkCounts => ({
   excused: sum(counts.map(({ excused }) => excused)),
 });
 
+export function countMarks(marks: readonly { mark: Mark }[]): MarkCounts {
+  const counts = { present: 0, absent: 0, excused: 0 };
+  for (const { mark } of marks) counts[mark] += 1;
+  return counts;
+}
+
 /** `80%`. An excused absence counts neither for nor against. */
 export const formatRate = ({ present, absent }: MarkCounts): string =>
   present + absent === 0 ? '–' : `${Math.round((100 * present) / (present + absent))}%`;

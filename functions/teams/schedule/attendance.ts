@@ -19,7 +19,7 @@ const getDenormalizedFields = (event: TeamEvent) => ({
 
 type NewMark = Pick<Attendance, 'playerId' | 'childId'> & { mark: Mark | null };
 
-const getMarkId = (event: TeamEvent, playerId: string): string => `${event.id}_${playerId}`;
+export const getMarkId = (eventId: string, playerId: string): string => `${eventId}_${playerId}`;
 
 /** Whether `event` has a mark once `marks` are written. */
 async function hasMarksAfter(tx: Transaction, event: TeamEvent, marks: NewMark[]) {
@@ -37,7 +37,7 @@ const writeMarks = (eventId: string, marks: NewMark[]) =>
     if (!event && marks.every(({ mark }) => mark === null)) return;
     if (!event) throw notFound('event');
     const playerIds = marks.map(({ playerId }) => playerId);
-    const markIds = playerIds.map((playerId) => getMarkId(event, playerId));
+    const markIds = playerIds.map((playerId) => getMarkId(eventId, playerId));
     const [totals, storedMarks, attendanceTaken] = await Promise.all([
       readByIds('attendanceTotals', playerIds, tx),
       readByIds('attendance', markIds, tx),
@@ -52,7 +52,7 @@ const writeMarks = (eventId: string, marks: NewMark[]) =>
       const player = { teamId: event.teamId, playerId, childId };
       tx.set(ref('attendanceTotals', playerId), { id: playerId, ...player, ...counts });
 
-      const markRef = ref('attendance', getMarkId(event, playerId));
+      const markRef = ref('attendance', getMarkId(eventId, playerId));
       const fields = { id: markRef.id, eventId, ...player, ...getDenormalizedFields(event) };
       if (mark) tx.set(markRef, { ...fields, mark });
       else tx.delete(markRef);

@@ -2,7 +2,7 @@ import { expectRefusal, readStored } from '../../support/backend';
 import { getDayFromToday } from '../../support/dates';
 import { addChild } from '../../support/people';
 import { addEvent, readNoticesByPath } from '../../support/schedule';
-import { addNamedPlayer, invite, newFamilyOn, newTeam } from '../../support/teams';
+import { addNamedPlayer, invite, newFamilyOn, newTeam, removeFromTeam } from '../../support/teams';
 
 let team, coach, parent, otherParent;
 
@@ -96,5 +96,62 @@ describe('marks', () => {
     const otherTeam = await newTeam({ coach });
     const otherEventId = await addEvent(coach, otherTeam.id, { day: getDayFromToday(-1) });
     await expectRefusal('not-found', markPlayer(otherEventId, playerId, 'absent'));
+  });
+});
+
+describe('a child with a roster entry who claims a named player', () => {
+  let family, childId, entryId, namedPlayerId, eventId;
+
+  beforeEach(async () => {
+    family = await newFamilyOn(team, { children: ['Kit'] });
+    childId = family.childId;
+    entryId = `${team.id}_${childId}`;
+    [eventId, namedPlayerId] = await Promise.all([addPastEvent(), addNamedPlayer(team)]);
+  });
+
+  async function claimNamedPlayer() {
+    const token = await invite(team, family.email, { playerIds: [namedPlayerId] });
+    await family.call('acceptInvitation', {
+      token,
+      children: [{ childId, playerId: namedPlayerId }],
+    });
+  }
+
+  test('gets that player’s marks', async () => {
+    await markPlayer(eventId, namedPlayerId, 'present');
+    await claimNamedPlayer();
+    expect(await readStored('attendance', `${eventId}_${entryId}`)).toMatchObject({
+      childId,
+      mark: 'present',
+    });
+  });
+
+  test('leaves no attendance under that player’s id', async () => {
+    await markPlayer(eventId, namedPlayerId, 'present');
+    await claimNamedPlayer();
+    expect(await readStored('attendance', `${eventId}_${namedPlayerId}`)).toBeUndefined();
+    expect(await readStored('attendanceTotals', namedPlayerId)).toBeUndefined();
+  });
+
+  test('counts only their own mark for an event at which both were marked', async () => {
+    await markPlayer(eventId, entryId, 'present');
+    await markPlayer(eventId, namedPlayerId, 'absent');
+    await markPlayer(await addPastEvent(), namedPlayerId, 'excused');
+    await claimNamedPlayer();
+    expect(await readStored('attendanceTotals', entryId)).toMatchObject({
+      present: 1,
+      absent: 0,
+      excused: 1,
+    });
+  });
+
+  test('keeps their marks from before a removal', async () => {
+    await markPlayer(eventId, entryId, 'present');
+    await removeFromTeam(team, childId);
+    await claimNamedPlayer();
+    expect(await readStored('attendance', `${eventId}_${namedPlayerId}`)).toMatchObject({
+      childId,
+      mark: 'present',
+    });
   });
 });
