@@ -52,6 +52,7 @@ describe('after a family leaves, the coach cannot', () => {
     const season = { teamId: freshId(), sourceTeamId: otherTeam.id, name: 'Foxes', season: 'Fall' };
     const playerIds = [`${otherTeam.id}_${family.childId}`];
     await expectRefusal('family-left', coach.call('startSeason', { ...season, playerIds }));
+    expect(await readStored('teams', season.teamId)).toBeUndefined();
   });
 });
 

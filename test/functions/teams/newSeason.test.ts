@@ -61,6 +61,14 @@ describe('a new season, started by a repeated call', () => {
   });
 });
 
+test.each(['Robin', 'June'])('a retry that omits the copied player %s is refused', async (name) => {
+  const input = buildInput({ id: freshId() });
+  await coach.call('startSeason', input);
+  const omittedPlayer = (await readRoster(sourceTeam)).find(({ firstName }) => firstName === name);
+  const editedInput = { ...input, playerIds: playerIds.filter((id) => id !== omittedPlayer.id) };
+  await expectRefusal('already-created', coach.call('startSeason', editedInput));
+});
+
 test('a repeated call does not restore a family that left the new season', async () => {
   const team = { id: freshId() };
   await coach.call('startSeason', buildInput(team));

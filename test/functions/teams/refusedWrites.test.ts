@@ -18,3 +18,8 @@ test('removeAssistant writes nothing when a coach leaves a team that they are no
   await stranger.call('removeAssistant', { teamId: team.id, userId: stranger.uid });
   expect(await readStored('teams', team.id)).toEqual(before);
 });
+
+test('createTeam refuses a retry with another name', async () => {
+  const { coach, teamId } = await newTeam();
+  await expectRefusal('already-created', newTeam({ coach, teamId, name: 'Maple Wolves' }));
+});
