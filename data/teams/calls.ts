@@ -6,6 +6,8 @@ import { getInitial, maxPlayers } from '../../domain/teams/roster';
 import { invitedRoles, type InvitedRole, type RosterEntry } from './records';
 
 export const maxInviteesAtOnce = 100;
+/** Exceeds two addresses for each of `maxPlayers`. */
+export const maxInviteesPerHour = 600;
 const maxSiblings = 15;
 
 export const teamFields = z.object({

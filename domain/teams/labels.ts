@@ -15,7 +15,7 @@ export const formatGuardianNames = ({ guardianIds, guardianNames }: RosterEntry)
 
 export function formatInvitationsSent({ sent, alreadyInvited }: InvitationsSent): string {
   const sentText = `${counted(sent, 'invitation')} sent`;
-  const skippedText = `${counted(alreadyInvited, 'address was', 'addresses were')} already invited`;
   if (alreadyInvited === 0) return sentText;
-  return sent === 0 ? skippedText : `${sentText}. ${skippedText}.`;
+  const skippedText = `${counted(alreadyInvited, 'address was', 'addresses were')} already invited. If no email came, use Resend.`;
+  return sent === 0 ? skippedText : `${sentText}. ${skippedText}`;
 }

@@ -1,6 +1,6 @@
 /** Sending invitations, and taking them back. */
 import { available, Refusal } from '../../data/refusal';
-import type { InvitationsSent, Invitee } from '../../data/teams/calls';
+import { maxInviteesPerHour, type InvitationsSent, type Invitee } from '../../data/teams/calls';
 import type { Invitation, InvitedRole, Team } from '../../data/teams/records';
 import { chunked, grouped, unique } from '../../domain/lists';
 import {
@@ -13,12 +13,12 @@ import type { CallContext } from '../core/context';
 import { digest } from '../core/digest';
 import { spendAllowance } from '../core/rateLimit';
 import { db, notFound, read, readAll, readByIds, ref } from '../core/store';
+import { waitForAll } from '../core/waitForAll';
 import { requireRunning } from './access';
 import { buildInvitationMail } from './invitationMail';
 import { queryInvitations } from './queries';
 
-/** Two addresses for each player of a full roster, and some to spare. */
-const mailLimit = { perHour: 600 };
+const mailLimit = { perHour: maxInviteesPerHour };
 const mailConcurrency = 20;
 
 type Recipient = Pick<Invitation, 'role' | 'email' | 'playerIds'>;
@@ -71,17 +71,16 @@ function isAlreadyInvited(stored: Invitation, playerIds: readonly string[], now:
   return stands && playerIds.every((id) => stored.playerIds.includes(id));
 }
 
-/** Mails each address once, for all its players. An address that is already invited is skipped. */
-export async function inviteAddresses(
+/**
+ * Refuses unless the caller may mail `invitees`. Returns a function that mails each address once,
+ * for all its players, and skips an address that is already invited.
+ */
+export async function prepareInvitations(
   context: CallContext,
   team: Team,
   invitees: readonly Invitee[],
-  role: InvitedRole = 'family',
-): Promise<InvitationsSent> {
-  const named = unique(invitees.flatMap((one) => one.playerIds));
-  const players = (await readByIds('rosters', named)).filter(({ teamId }) => teamId === team.id);
-  if (players.length < named.length) throw notFound('player');
-
+  role: InvitedRole,
+): Promise<() => Promise<InvitationsSent>> {
   const addresses = [...grouped(invitees, (one) => one.email).values()].map((same) =>
     same.reduce((all, one) => ({ ...all, playerIds: [...all.playerIds, ...one.playerIds] })),
   );
@@ -93,11 +92,30 @@ export async function inviteAddresses(
       return { role, email, playerIds: unique([...earlier, ...playerIds]) };
     });
 
-  let sent = 0;
-  for (const some of chunked(addresses, mailConcurrency)) {
-    sent += (await Promise.all(some.map(invite))).filter(Boolean).length;
+  return async () => {
+    let sent = 0;
+    for (const chunk of chunked(addresses, mailConcurrency)) {
+      // Replying at the first failure could stop the others between their commit and their mail.
+      sent += (await waitForAll(chunk.map(invite))).filter(Boolean).length;
+    }
+    return { sent, alreadyInvited: addresses.length - sent };
+  };
+}
+
+/** Refuses unless every player of `invitees` is on `team`, and then mails them. */
+export async function inviteAddresses(
+  context: CallContext,
+  team: Team,
+  invitees: readonly Invitee[],
+  role: InvitedRole,
+): Promise<InvitationsSent> {
+  const playerIds = unique(invitees.flatMap((invitee) => invitee.playerIds));
+  const players = await readByIds('rosters', playerIds);
+  if (players.filter(({ teamId }) => teamId === team.id).length < playerIds.length) {
+    throw notFound('player');
   }
-  return { sent, alreadyInvited: addresses.length - sent };
+  const sendInvitations = await prepareInvitations(context, team, invitees, role);
+  return sendInvitations();
 }
 
 function requireUnused(team: Team, stored: Invitation | undefined): Invitation {

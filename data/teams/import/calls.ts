@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { maxPlayers } from '../../../domain/teams/roster';
 import { replies } from '../../callSpec';
 import { email, id } from '../../fields';
-import { invitee, playerFields } from '../calls';
+import { invitee, maxInviteesPerHour, playerFields } from '../calls';
 import { eventFields, score } from '../schedule/eventFields';
 import { maxImportRows } from './limits';
 
@@ -53,7 +53,10 @@ export const importCalls = {
       /** The addresses in `players` to invite. */
       invitees: z
         .array(invitee.pick({ email: true, token: true }))
-        .max(maxPlayers * maxEmailsPerPlayer)
+        .max(
+          maxInviteesPerHour,
+          `Invite up to ${maxInviteesPerHour} addresses an hour. Leave out some lines for now.`,
+        )
         .default([]),
     }),
   ),

@@ -1,14 +1,12 @@
-import { available } from '../../../data/refusal';
 import {
   groupInvitablePlayers,
   planRosterImport,
 } from '../../../domain/teams/import/roster/planImport';
-import { requireGoodStanding } from '../../account/standing';
 import { digest } from '../../core/digest';
 import { handler } from '../../core/handler';
 import { readAll } from '../../core/store';
 import { requireCoach } from '../access';
-import { inviteAddresses } from '../invitations';
+import { prepareInvitations } from '../invitations';
 import { savePlayers } from '../players';
 import { queryPlayers } from '../queries';
 
@@ -17,12 +15,6 @@ export const importRoster = handler(
   { roles: ['coach'], limit: { perHour: 30 } },
   async (context, { teamId, importId, players, invitees }) => {
     const team = await requireCoach(context, teamId);
-    if (invitees.length > 0) {
-      // Checked before any write, so that a refusal leaves the roster unchanged.
-      available(context.services.mailer, 'Email');
-      await requireGoodStanding(context);
-    }
-
     const roster = await readAll(queryPlayers(teamId, 'invited', 'active'));
     // Concurrent identical calls derive the same ids, which sort in row order.
     const idPrefix = digest(JSON.stringify([teamId, importId, players])).slice(0, 20);
@@ -30,20 +22,24 @@ export const importRoster = handler(
       ...planned,
       playerId: planned.storedEntry?.id ?? `${idPrefix}-${String(index).padStart(3, '0')}`,
     }));
+    const playersByEmail = groupInvitablePlayers(plan);
+    const invitations = invitees.flatMap((invitee) => {
+      const playerIds = playersByEmail.get(invitee.email)?.map(({ playerId }) => playerId);
+      return playerIds ? { ...invitee, playerIds } : [];
+    });
+    // Runs before `savePlayers`, so that a refusal leaves the roster unchanged.
+    const sendInvitations =
+      invitations.length > 0
+        ? await prepareInvitations(context, team, invitations, 'family')
+        : null;
+
     const added = plan.filter(({ action }) => action === 'add');
     const changed = plan.filter(({ action }) => action === 'change');
     await savePlayers(
       team,
       [...added, ...changed].map(({ playerId, values }) => ({ ...values, playerId })),
     );
-
-    const playersByEmail = groupInvitablePlayers(plan);
-    const invitations = invitees.flatMap((invitee) => {
-      const playerIds = playersByEmail.get(invitee.email)?.map(({ playerId }) => playerId);
-      return playerIds ? { ...invitee, playerIds } : [];
-    });
-    const invitationCount =
-      invitations.length > 0 ? (await inviteAddresses(context, team, invitations)).sent : 0;
+    const invitationCount = sendInvitations ? (await sendInvitations()).sent : 0;
     return { addedCount: added.length, changedCount: changed.length, invitationCount };
   },
 );

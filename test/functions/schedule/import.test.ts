@@ -1,8 +1,11 @@
 import { readMail } from '../../../dev/functions/mailbox';
-import { collection, readAll } from '../../../functions/core/store';
+import { maxInviteesPerHour } from '../../../data/teams/calls';
+import { range } from '../../../domain/lists';
+import { collection, db, readAll } from '../../../functions/core/store';
 import { callAt, expectRefusal } from '../../support/backend';
 import { getDayFromToday } from '../../support/dates';
 import { freshEmail, freshId, newPro } from '../../support/people';
+import { setUseCount } from '../../support/rateLimits';
 import { buildGameFields, readNoticesByPath, readTeamEvents } from '../../support/schedule';
 import { freshToken, newFamilyOn, newTeam } from '../../support/teams';
 
@@ -16,6 +19,8 @@ beforeAll(async () => {
 beforeEach(async () => {
   team = await newTeam({ coach });
 });
+
+afterEach(() => vi.restoreAllMocks());
 
 describe('importSchedule', () => {
   const buildRow = (fields) => ({
@@ -53,6 +58,19 @@ describe('importSchedule', () => {
     await importRows(newRows);
     expect(await readNoticesByPath(parent, `/team/${team.id}?tab=schedule`)).toMatchObject([
       { body: expect.stringMatching(/Place is now Gym.*\n1 event added\./) },
+    ]);
+  });
+
+  test('an import that fails after its first chunk notifies families of that chunk', async () => {
+    const parent = await newFamilyOn(team);
+    const runTransaction = db.runTransaction.bind(db);
+    vi.spyOn(db, 'runTransaction')
+      .mockImplementationOnce(runTransaction)
+      .mockRejectedValueOnce(new Error('Firestore unavailable'));
+    const seasonRows = range(251).map((index) => buildRow({ day: getDayFromToday(index + 2) }));
+    await expect(importRows(seasonRows)).rejects.toThrow('Firestore unavailable');
+    expect(await readNoticesByPath(parent, `/team/${team.id}?tab=schedule`)).toMatchObject([
+      { body: '250 events added.' },
     ]);
   });
 
@@ -104,6 +122,23 @@ describe('importRoster', () => {
     expect(await pendingCoach.call('importRoster', { ...input, invitees: [] })).toMatchObject({
       addedCount: 2,
     });
+  });
+
+  test('past the hourly invitation limit, nothing is stored', async () => {
+    const { coach: limitedCoach, id: teamId } = await newTeam();
+    await setUseCount(`teamInvitations/${limitedCoach.uid}`, maxInviteesPerHour);
+    const input = buildTwinsInput(freshEmail(), teamId);
+    await expectRefusal('rate-limited', limitedCoach.call('importRoster', input));
+    expect(await readPlayers(teamId)).toEqual([]);
+  });
+
+  test('more invitees than the hourly limit are invalid input', async () => {
+    const invitees = range(maxInviteesPerHour + 1).map(() => ({
+      email: freshEmail(),
+      token: freshToken(),
+    }));
+    const input = { ...buildTwinsInput(freshEmail()), invitees };
+    await expectRefusal('invalid-input', coach.call('importRoster', input));
   });
 
   test('without a mail service, nothing is stored', async () => {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { readMail } from '../../../dev/functions/mailbox';
 import { dayMs } from '../../../domain/time';
 import { callAt, expectRefusal, readStored, runJob } from '../../support/backend';
@@ -51,6 +52,23 @@ describe('sending', () => {
       'SMTP',
     );
     expect(await readInvitations(team)).toEqual([]);
+  });
+
+  test('finishes the other mails before it reports a failed one', async () => {
+    const failingEmail = freshEmail();
+    const mailedAddresses = [];
+    async function send({ to }) {
+      if (to === failingEmail) throw new Error('SMTP unavailable');
+      await sleep(300);
+      mailedAddresses.push(to);
+    }
+    const invitees = [failingEmail, email].map((address) => ({
+      email: address,
+      token: freshToken(),
+    }));
+    const call = callAt(Date.now(), coach, { mailer: { send } });
+    await expect(call('sendInvitation', { teamId: team.id, invitees })).rejects.toThrow('SMTP');
+    expect(mailedAddresses).toEqual([email]);
   });
 
   test('is refused while the coach’s check is pending', async () => {
