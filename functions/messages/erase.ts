@@ -6,16 +6,16 @@ import { getMessagesPath, getReadMarksPath } from '../../data/messages/ids';
 import type { Conversation, Message } from '../../data/messages/records';
 import { getLoginIds } from '../../domain/family/login';
 import { isCustomGroup } from '../../domain/messages/access';
-import { withoutName } from '../../domain/withoutName';
+import { withoutCapitalizedName, withoutName, type Redactor } from '../../domain/withoutName';
 import type { Context } from '../core/context';
 import { collection, db, pagesOf, ref } from '../core/store';
+import { createGuardianRedactor } from '../family/guardianRedactor';
 import { readBlocks } from './blocks';
 import { clearUnreadState, deleteThreadNotices } from './inboxes';
 import { refreshPreview } from './preview';
 import { forEachConversation, reconcileConversation } from './reconcile';
 
-/** A null `senderId` selects the system messages. */
-export const queryMessagesBySender = (conversationId: string, senderId: string | null) =>
+export const queryMessagesBySender = (conversationId: string, senderId: string) =>
   collection(getMessagesPath(conversationId)).where('senderId', '==', senderId);
 
 const getMessageRef = ({ conversationId, id }: Message) => ref(getMessagesPath(conversationId), id);
@@ -31,19 +31,17 @@ async function writeInBatches(
   }
 }
 
-/** Redacts `name` from the messages of `senderId`, from system messages and from a group's title. */
-async function redactConversation(conversation: Conversation, senderId: string, name: string) {
-  const { id, kind, title, lastMessage } = conversation;
-  for (const authorId of kind === 'booking' ? [senderId, null] : [senderId]) {
-    await writeInBatches(queryMessagesBySender(id, authorId), (batch, message) => {
-      const body = withoutName(message.body, name);
-      if (body !== message.body) batch.update(getMessageRef(message), { body });
-    });
-  }
-  const redactedTitle = isCustomGroup(conversation) ? withoutName(title, name) : title;
+/** Applies `redact` to the messages of `senderId` and to a group's title. */
+async function redactConversation(conversation: Conversation, senderId: string, redact: Redactor) {
+  const { id, title, lastMessage } = conversation;
+  await writeInBatches(queryMessagesBySender(id, senderId), (batch, message) => {
+    const body = redact(message.body);
+    if (body !== message.body) batch.update(getMessageRef(message), { body });
+  });
+  const redactedTitle = isCustomGroup(conversation) ? redact(title) : title;
   if (redactedTitle !== title) await ref('conversations', id).update({ title: redactedTitle });
   if (!lastMessage) return;
-  const containsName = (text: string) => withoutName(text, name) !== text;
+  const containsName = (text: string) => redact(text) !== text;
   await deleteThreadNotices(id, (notices) =>
     notices.filter((notice) => containsName(`${notice.title} ${notice.body}`)),
   );
@@ -79,8 +77,9 @@ async function deleteConversation({ id, memberIds }: Conversation) {
 }
 
 export async function eraseUser(context: Context, user: User): Promise<void> {
+  const redact: Redactor = (text) => withoutCapitalizedName(text, user.name);
   await forEachConversation('referencedIds', user.id, async (conversation) => {
-    await redactConversation(conversation, user.id, user.name);
+    await redactConversation(conversation, user.id, redact);
     await writeInBatches(queryMessagesBySender(conversation.id, user.id), (batch, message) =>
       batch.update(getMessageRef(message), { senderId: '', mediaUrl: null }),
     );
@@ -89,6 +88,19 @@ export async function eraseUser(context: Context, user: User): Promise<void> {
     await reconcileConversation(context, conversation);
   });
   await deleteInboxAndBlocks(user.id);
+}
+
+/** The `childIds` of announcements are the whole team, so they do not identify a subject. */
+const isAboutChild = ({ kind, childIds }: Conversation, childId: string) =>
+  kind !== 'announcement' && childIds.includes(childId);
+
+async function redactGuardianConversations(guardianId: string, child: Child) {
+  const redactRelated: Redactor = (text) => withoutName(text, child.firstName);
+  const redactUnrelated = await createGuardianRedactor(guardianId, child);
+  await forEachConversation('referencedIds', guardianId, (conversation) => {
+    const redact = isAboutChild(conversation, child.id) ? redactRelated : redactUnrelated;
+    return redactConversation(conversation, guardianId, redact);
+  });
 }
 
 export async function eraseChild(_: Context, child: Child): Promise<void> {
@@ -105,10 +117,6 @@ export async function eraseChild(_: Context, child: Child): Promise<void> {
     }
     await refreshPreview(id);
   });
-  for (const guardianId of child.guardianIds) {
-    await forEachConversation('referencedIds', guardianId, (conversation) =>
-      redactConversation(conversation, guardianId, child.firstName),
-    );
-  }
+  for (const guardianId of child.guardianIds) await redactGuardianConversations(guardianId, child);
   await Promise.all(loginIds.map(deleteInboxAndBlocks));
 }

@@ -1,0 +1,26 @@
+import { excludeSharedWords, withoutCapitalizedName, withoutName } from '../withoutName';
+
+test('withoutName ignores case and accents', () => {
+  expect(withoutName('zoe-and-ZOË.jpg', 'Zoë')).toBe('…-and-….jpg');
+});
+
+test.each([
+  ['Will', 'We will be late, and so will Will', 'We will be late, and so will …'],
+  ['will', 'GO WILL! We will win', 'GO …! We will win'],
+  ['Will', 'William and Will’s bag', 'William and …’s bag'],
+  ['Jo Park', 'Meet Jo at the park', 'Meet … at the park'],
+  ['Jo Park', 'jo.park@example.com, or at the park', '….…@example.com, or at the park'],
+  ['María de la Cruz', 'Maria de la Cruz, a las 5 de la tarde', '… … … …, a las 5 de la tarde'],
+  ['민준', '민준 scored', '… scored'],
+  ['', 'Mia scored', 'Mia scored'],
+])('withoutCapitalizedName redacts %j from %j', (name, text, expected) => {
+  expect(withoutCapitalizedName(text, name)).toBe(expected);
+});
+
+test.each([
+  ['Mia', ['Leo'], 'mia'],
+  ['Mía', ['Leo', 'MIA'], ''],
+  ['Mia Rose', ['Mia'], 'rose'],
+])('excludeSharedWords of %j and %j is %j', (name, otherNames, expected) => {
+  expect(excludeSharedWords(name, otherNames)).toBe(expected);
+});
