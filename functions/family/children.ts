@@ -1,5 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import { adultRoles } from '../../data/account/records';
-import { noPermissions } from '../../data/family/records';
+import type { ChildFields } from '../../data/family/calls';
+import { noPermissions, type Child } from '../../data/family/records';
 import { Refusal } from '../../data/refusal';
 import { profileBirthYears } from '../../domain/family/age';
 import { maxChildren } from '../../domain/family/guardians';
@@ -11,6 +13,16 @@ function requireChildhood(birthYear: number, now: Date): void {
   if (!profileBirthYears(now).includes(birthYear)) {
     throw new Refusal('invalid-input', 'A child’s profile is for ages up to 18.', 'birthYear');
   }
+}
+
+/**
+ * A form that was edited after a lost reply reuses its id. `fields` may describe a sibling, so they
+ * must not overwrite `stored`.
+ */
+function requireSameFields(stored: Child, fields: ChildFields): void {
+  if (isDeepStrictEqual(stored, { ...stored, ...fields })) return;
+  const message = `${stored.firstName} was added before your last edits. Go back to edit their profile or add another child.`;
+  throw new Refusal('already-added', message);
 }
 
 export const addChild = handler(
@@ -28,7 +40,7 @@ export const addChild = handler(
         read(ref('users', childId), tx),
         read(ref('teams', childId), tx),
       ]);
-      if (existing?.parentId === caller.id) return;
+      if (existing?.parentId === caller.id) return requireSameFields(existing, fields);
       if (existing || conflicts.some(Boolean)) throw notFound('child');
       if (managedChildren.length >= maxChildren) {
         throw new Refusal('too-many-children', `An account holds up to ${maxChildren} children.`);

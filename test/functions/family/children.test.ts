@@ -29,13 +29,20 @@ test('only the family changes a child, and an id in use cannot be taken', async 
   const childId = freshId();
   await pat.call('addChild', { ...robin, childId });
   await pat.call('updateChild', { ...robin, childId, firstName: 'Robyn' });
-  await pat.call('addChild', { ...robin, childId });
   await expectRefusal('not-found', stranger.call('updateChild', { ...robin, childId }));
   await expectRefusal('not-found', stranger.call('addChild', { ...robin, childId }));
   expect(await readStored('children', childId)).toMatchObject({
     firstName: 'Robyn',
     parentId: pat.uid,
   });
+});
+
+test('addChild refuses a retry with edited fields, and keeps the stored child', async () => {
+  const parent = await newParent();
+  const { childId } = await parent.call('addChild', robin);
+  const retry = parent.call('addChild', { ...robin, childId, firstName: 'Robyn' });
+  await expectRefusal('already-added', retry);
+  expect(await readStored('children', childId)).toMatchObject(robin);
 });
 
 describe('addChild refuses the id of', () => {
