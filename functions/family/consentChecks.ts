@@ -4,10 +4,11 @@ import { consentFormDirectory, type ConsentCheck } from '../../data/family/recor
 import { pathTo } from '../../data/links';
 import { Refusal } from '../../data/refusal';
 import { recordDecision } from '../admin/recordDecision';
-import type { CallContext, Context } from '../core/context';
+import type { CallContext } from '../core/context';
 import { handler } from '../core/handler';
 import { notify } from '../core/notify';
-import { db, notFound, read, readAll, ref } from '../core/store';
+import { notFound, read, readAll, ref } from '../core/store';
+import { defineStep, runTransactionWithTask } from '../core/tasks';
 import { requireMediaUrls } from '../media/mediaUrls';
 import { requireCardCheck } from '../money/cardCheck';
 import { queryManagedChildren } from './guardianship';
@@ -16,20 +17,27 @@ type Submission = Pick<ConsentCheck, 'method' | 'status' | 'formUrl'>;
 
 const submissionOptions = { roles: adultRoles, limit: { perHour: 20 } };
 
-const deleteFormPhotos = ({ services }: Context, parentId: string) =>
-  services.mediaStore?.remove(`users/${parentId}/${consentFormDirectory}`);
+const deleteFormPhotosStep = defineStep(
+  'deleteConsentFormPhotos',
+  async ({ services }, parentId: string) => {
+    const check = await read(ref('consentChecks', parentId));
+    // A newer form is in the same directory. Its decision deletes both photos.
+    if (check?.status === 'pending') return;
+    await services.mediaStore?.remove(`users/${parentId}/${consentFormDirectory}`);
+  },
+);
 
 /** A confirmed check is final: a later submission does not replace it. */
 async function saveSubmission(context: CallContext, submission: Submission): Promise<void> {
   const { caller, now } = context;
-  const status = await db.runTransaction(async (tx) => {
+  await runTransactionWithTask(context, async (tx) => {
     const checkRef = ref('consentChecks', caller.id);
     const [existing] = await Promise.all([
       read(checkRef, tx),
       requireMediaUrls({ formUrl: submission.formUrl }, tx),
     ]);
-    if (existing?.status === 'confirmed') return existing.status;
-    if (existing?.formUrl && existing.formUrl === submission.formUrl) return existing.status;
+    if (existing?.status === 'confirmed') return [deleteFormPhotosStep(caller.id)];
+    if (existing?.formUrl && existing.formUrl === submission.formUrl) return [];
     tx.set(checkRef, {
       ...submission,
       id: caller.id,
@@ -37,9 +45,8 @@ async function saveSubmission(context: CallContext, submission: Submission): Pro
       rejectionReason: null,
       submittedAt: now,
     });
-    return submission.status;
+    return submission.status === 'confirmed' ? [deleteFormPhotosStep(caller.id)] : [];
   });
-  if (status === 'confirmed') await deleteFormPhotos(context, caller.id);
 }
 
 export const confirmConsentByCard = handler(
@@ -57,20 +64,25 @@ export const submitConsentForm = handler(
   (context, { formUrl }) => saveSubmission(context, { method: 'form', status: 'pending', formUrl }),
 );
 
-async function notifyParent(context: Context, check: ConsentCheck): Promise<void> {
-  const children = await readAll(queryManagedChildren(check.id));
-  const child = children.find(({ loginUserId }) => loginUserId) ?? children[0];
-  if (!child) return;
-  const isApproved = check.status === 'confirmed';
-  await notify(context, [check.id], {
-    key: `consent/${check.submittedAt.toISOString()}`,
-    topic: 'account',
-    title: isApproved ? 'Your consent form was approved' : 'Your consent form needs another try',
-    body: check.rejectionReason ?? 'You can now turn on messaging for your child.',
-    path: pathTo('Child', child.id),
-    aboutIds: [],
-  });
-}
+const notifyDecisionStep = defineStep(
+  'notifyConsentDecision',
+  async (context, parentId: string) => {
+    const check = await read(ref('consentChecks', parentId));
+    if (check?.method !== 'form' || check.status === 'pending') return;
+    const children = await readAll(queryManagedChildren(parentId));
+    const child = children.find(({ loginUserId }) => loginUserId) ?? children[0];
+    if (!child) return;
+    const isApproved = check.status === 'confirmed';
+    await notify(context, [check.id], {
+      key: `consent/${check.submittedAt.toISOString()}`,
+      topic: 'account',
+      title: isApproved ? 'Your consent form was approved' : 'Your consent form needs another try',
+      body: check.rejectionReason ?? 'You can now turn on messaging for your child.',
+      path: pathTo('Child', child.id),
+      aboutIds: [],
+    });
+  },
+);
 
 export const decideConsentForm = handler(
   'decideConsentForm',
@@ -79,12 +91,12 @@ export const decideConsentForm = handler(
     const status = decision === 'approve' ? 'confirmed' : 'rejected';
     const rejectionReason = decision === 'approve' ? null : reason;
 
-    const decidedCheck = await db.runTransaction(async (tx): Promise<ConsentCheck> => {
+    await runTransactionWithTask(context, async (tx) => {
       const checkRef = ref('consentChecks', parentId);
       const check = await read(checkRef, tx);
       if (!check) throw notFound('form');
       const isRetry = check.status === status && check.method === 'form';
-      if (isRetry) return check;
+      if (isRetry) return [];
       if (check.status !== 'pending') {
         throw new Refusal('already-decided', 'This consent has already been decided.');
       }
@@ -95,10 +107,7 @@ export const decideConsentForm = handler(
         outcome: status,
         note: reason,
       });
-      return { ...check, status, rejectionReason };
+      return [deleteFormPhotosStep(parentId), notifyDecisionStep(parentId)];
     });
-
-    await deleteFormPhotos(context, parentId);
-    await notifyParent(context, decidedCheck);
   },
 );

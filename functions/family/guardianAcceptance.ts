@@ -7,13 +7,14 @@ import { closedInvitationMessages } from '../../data/family/texts';
 import { pathTo } from '../../data/links';
 import { Refusal } from '../../data/refusal';
 import { includeGuardian } from '../../domain/family/guardians';
-import type { RequestContext } from '../core/context';
+import type { CallContext, RequestContext } from '../core/context';
 import { digest } from '../core/digest';
 import { handler, openHandler } from '../core/handler';
 import { notify } from '../core/notify';
 import { db, read, readByIds, ref } from '../core/store';
-import { propagateChild } from '../propagate';
+import { defineStep, disableDeferral, stageTask, startTask } from '../core/tasks';
 import { requireGuardianCapacity } from './guardianship';
+import { propagateGuardiansStep } from './propagateGuardians';
 
 interface InvitationState {
   preview: GuardianInvitationPreview;
@@ -57,39 +58,67 @@ export const previewGuardianInvitation = openHandler(
   async (context, { token }) => (await readInvitationState(context, token)).preview,
 );
 
+/** Makes the caller a guardian, unless they have already accepted. Returns the granted children. */
+async function stageAcceptance(
+  context: CallContext,
+  tx: Transaction,
+  token: string,
+): Promise<Child[]> {
+  const { caller } = context;
+  const { preview, children = [] } = await readInvitationState(context, token, tx);
+  if (preview.status === 'accepted') return children;
+  if (preview.status !== 'open') {
+    throw new Refusal(`invitation-${preview.status}`, closedInvitationMessages[preview.status]);
+  }
+  for (const child of children) {
+    if (child.guardianIds.includes(caller.id)) continue;
+    requireGuardianCapacity(child);
+    tx.update(ref('children', child.id), includeGuardian(child, caller.id, caller.name));
+  }
+  tx.update(ref('guardianInvitations', digest(token)), { acceptedBy: caller.id, email: '' });
+  tx.update(ref('users', caller.id), { invitedEmails: FieldValue.arrayUnion(preview.email) });
+  return children;
+}
+
+interface Acceptance {
+  invitationId: string;
+  guardianId: string;
+  childId: string;
+}
+
+const notifyParentStep = defineStep(
+  'notifyGuardianJoined',
+  async (context, { invitationId, guardianId, childId }: Acceptance) => {
+    const [guardian, child] = await Promise.all([
+      read(ref('users', guardianId)),
+      read(ref('children', childId)),
+    ]);
+    if (!guardian || guardian.deletedAt || !child) return;
+    await notify(context, [child.parentId], {
+      key: `guardian-joined/${invitationId}/${childId}`,
+      topic: 'account',
+      title: `${guardian.name} is now ${child.firstName}’s guardian`,
+      body: `You can change this on ${child.firstName}’s page.`,
+      path: pathTo('Child', childId),
+      aboutIds: [guardianId, childId],
+    });
+  },
+);
+
 export const acceptGuardianInvitation = handler(
   'acceptGuardianInvitation',
   { roles: adultRoles, limit: { perHour: 30 } },
   async (context, { token }) => {
-    const { caller } = context;
-    const invitationId = digest(token);
-    const grantedChildren = await db.runTransaction(async (tx) => {
-      const { preview, children = [] } = await readInvitationState(context, token, tx);
-      if (preview.status === 'accepted') return children;
-      if (preview.status !== 'open') {
-        throw new Refusal(`invitation-${preview.status}`, closedInvitationMessages[preview.status]);
-      }
-      for (const child of children) {
-        if (child.guardianIds.includes(caller.id)) continue;
-        requireGuardianCapacity(child);
-        tx.update(ref('children', child.id), includeGuardian(child, caller.id, caller.name));
-      }
-      tx.update(ref('guardianInvitations', invitationId), { acceptedBy: caller.id, email: '' });
-      tx.update(ref('users', caller.id), { invitedEmails: FieldValue.arrayUnion(preview.email) });
-      return children;
+    const acceptance = { invitationId: digest(token), guardianId: context.caller.id };
+    const result = await db.runTransaction(async (tx) => {
+      const childIds = (await stageAcceptance(context, tx, token)).map(({ id }) => id);
+      const steps = childIds.flatMap((childId) => [
+        notifyParentStep({ ...acceptance, childId }),
+        propagateGuardiansStep(childId),
+      ]);
+      return { childIds, task: stageTask(disableDeferral(context), tx, steps) };
     });
-
-    for (const child of grantedChildren) {
-      await propagateChild(context, child.id);
-      await notify(context, [child.parentId], {
-        key: `guardian-joined/${invitationId}/${child.id}`,
-        topic: 'account',
-        title: `${caller.name} is now ${child.firstName}’s guardian`,
-        body: `You can change this on ${child.firstName}’s page.`,
-        path: pathTo('Child', child.id),
-        aboutIds: [caller.id, child.id],
-      });
-    }
-    return { childIds: grantedChildren.map(({ id }) => id) };
+    await startTask(context, result.task);
+    return { childIds: result.childIds };
   },
 );

@@ -1,9 +1,9 @@
 /** Sending and revoking guardian invitations. A link's token is stored only as its digest. */
 import { isDeepStrictEqual } from 'node:util';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { adultRoles } from '../../data/account/records';
 import type { Child } from '../../data/family/records';
-import { linkTo } from '../../data/links';
+import { linkTo, pathTo } from '../../data/links';
 import { available, Refusal } from '../../data/refusal';
 import { guardianInvitationDays } from '../../domain/family/guardians';
 import { dayMs, later } from '../../domain/time';
@@ -12,7 +12,9 @@ import type { Mail } from '../core/context';
 import { digest } from '../core/digest';
 import { handler } from '../core/handler';
 import { buildMail } from '../core/mail';
+import { notify } from '../core/notify';
 import { collection, db, notFound, read, readAll, ref } from '../core/store';
+import { defineStep, disableDeferral, stageTask } from '../core/tasks';
 import { readChildAsParent, requireGuardianCapacity } from './guardianship';
 
 function buildInvitationMail(
@@ -33,22 +35,45 @@ function buildInvitationMail(
   });
 }
 
+/**
+ * Runs only if `inviteGuardian` is interrupted before it deletes the task. A task must not hold the
+ * token, so the step cannot send the mail, and notifies the parent instead.
+ */
+const notifyUnsentStep = defineStep(
+  'notifyUnsentGuardianInvitation',
+  async (context, invitationId: string) => {
+    const invitation = await read(ref('guardianInvitations', invitationId));
+    const childId = invitation?.childIds[0];
+    if (!childId || invitation.acceptedBy) return;
+    await notify(context, [invitation.parentId], {
+      key: `guardian-invitation-unsent/${invitationId}`,
+      topic: 'account',
+      title: 'Your invitation may not have been sent',
+      body: 'If the other guardian has no email from Pinnie, invite them again.',
+      path: pathTo('Child', childId),
+      aboutIds: [childId],
+    });
+  },
+);
+
 export const inviteGuardian = handler(
   'inviteGuardian',
   { roles: adultRoles, limit: { perHour: 20 } },
   async (context, { token, email, childIds }) => {
     const { caller, signIn, now, services } = context;
     const mailer = available(services.mailer, 'Inviting a guardian');
-    const children = await Promise.all(childIds.map((id) => readChildAsParent(context, id)));
     if (email === signIn.email) {
       const message = 'That’s your own address. Enter the other guardian’s.';
       throw new Refusal('invalid-input', message, 'email');
     }
 
     const invitationRef = ref('guardianInvitations', digest(token));
-    const isNewRequest = await db.runTransaction(async (tx) => {
-      const existing = await read(invitationRef, tx);
-      if (existing?.email === email && isDeepStrictEqual(existing.childIds, childIds)) return false;
+    const pendingSend = await db.runTransaction(async (tx) => {
+      const [existing, ...children] = await Promise.all([
+        read(invitationRef, tx),
+        ...childIds.map((id) => readChildAsParent(context, id, tx)),
+      ]);
+      if (existing?.email === email && isDeepStrictEqual(existing.childIds, childIds)) return null;
       if (existing) {
         const message = 'This invitation was already sent. Go back to cancel it or send another.';
         throw new Refusal('already-sent', message);
@@ -62,17 +87,22 @@ export const inviteGuardian = handler(
         acceptedBy: null,
         expiresAt: later(now, guardianInvitationDays * dayMs),
       });
-      return true;
+      return {
+        mail: buildInvitationMail(email, caller.name, children, token),
+        task: stageTask(disableDeferral(context), tx, [notifyUnsentStep(invitationRef.id)]),
+      };
     });
-    if (!isNewRequest) return;
+    if (!pendingSend?.task) return;
 
+    const taskRef = ref('tasks', pendingSend.task.id);
     try {
-      await mailer.send(buildInvitationMail(email, caller.name, children, token));
+      await mailer.send(pendingSend.mail);
     } catch (error) {
       // Roll back, or a retry with the same `token` would send nothing.
-      await invitationRef.delete();
+      await db.batch().delete(invitationRef).delete(taskRef).commit();
       throw error;
     }
+    await taskRef.delete();
   },
 );
 
@@ -92,14 +122,15 @@ export const revokeGuardianInvitation = handler(
  * omitted. An invitation with no other child is deleted.
  */
 export async function removeChildFromInvitations(
+  tx: Transaction,
   childId: string,
   emails?: string[],
 ): Promise<void> {
   const query = collection('guardianInvitations').where('childIds', 'array-contains', childId);
-  for (const invitation of await readAll(query)) {
+  for (const invitation of await readAll(query, tx)) {
     if (emails && !emails.includes(invitation.email)) continue;
     const invitationRef = ref('guardianInvitations', invitation.id);
-    if (invitation.childIds.length === 1) await invitationRef.delete();
-    else await invitationRef.update({ childIds: FieldValue.arrayRemove(childId) });
+    if (invitation.childIds.length === 1) tx.delete(invitationRef);
+    else tx.update(invitationRef, { childIds: FieldValue.arrayRemove(childId) });
   }
 }

@@ -19,7 +19,7 @@ export const familyLifecycle: Lifecycle = {
 
   async eraseChild(_, { id }) {
     await ref('childCodes', id).delete();
-    await removeChildFromInvitations(id);
+    await db.runTransaction((tx) => removeChildFromInvitations(tx, id));
   },
 
   async eraseUser(_, { id }) {

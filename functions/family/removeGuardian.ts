@@ -3,10 +3,11 @@ import { Refusal } from '../../data/refusal';
 import { excludeGuardian } from '../../domain/family/guardians';
 import { readAuthEmail } from '../account/privacy/authAccounts';
 import { handler } from '../core/handler';
-import { collection, db, deleteByQuery, read, ref } from '../core/store';
-import { propagateChild } from '../propagate';
+import { collection, deleteByQuery, read, ref } from '../core/store';
+import { defineStep, disableDeferral, runTransactionWithTask } from '../core/tasks';
 import { removeChildFromInvitations } from './guardianInvitations';
 import { readChildAsParent } from './guardianship';
+import { propagateGuardiansStep } from './propagateGuardians';
 
 /** The address of the account `uid`, and those of the invitations that it accepted. */
 async function readKnownEmails(uid: string): Promise<string[]> {
@@ -14,6 +15,19 @@ async function readKnownEmails(uid: string): Promise<string[]> {
   const invitedEmails = user?.invitedEmails ?? [];
   return accountEmail ? [accountEmail, ...invitedEmails] : invitedEmails;
 }
+
+const deleteGuardianNoticesStep = defineStep(
+  'deleteGuardianNotices',
+  async (_, { childId, guardianId }: { childId: string; guardianId: string }) => {
+    const child = await read(ref('children', childId));
+    if (child?.guardianIds.includes(guardianId)) return;
+    await deleteByQuery(
+      collection('notices')
+        .where('userId', '==', guardianId)
+        .where('aboutIds', 'array-contains', childId),
+    );
+  },
+);
 
 export const removeGuardian = handler(
   'removeGuardian',
@@ -26,22 +40,17 @@ export const removeGuardian = handler(
         : await readChildAsParent(context, childId);
     if (!child?.guardianIds.includes(guardianId)) return;
 
-    // Otherwise a second, unused link would restore their access.
-    await removeChildFromInvitations(childId, await readKnownEmails(guardianId));
-
-    await db.runTransaction(async (tx) => {
+    const emails = await readKnownEmails(guardianId);
+    await runTransactionWithTask(disableDeferral(context), async (tx) => {
       const current = await read(ref('children', childId), tx);
-      if (!current) return;
+      if (!current) return [];
       if (current.parentId === guardianId) {
         throw new Refusal('not-allowed', 'The parent who manages a child can’t be removed.');
       }
+      // Otherwise a second, unused link would restore their access.
+      await removeChildFromInvitations(tx, childId, emails);
       tx.update(ref('children', childId), excludeGuardian(current, guardianId));
+      return [propagateGuardiansStep(childId), deleteGuardianNoticesStep({ childId, guardianId })];
     });
-    await deleteByQuery(
-      collection('notices')
-        .where('userId', '==', guardianId)
-        .where('aboutIds', 'array-contains', childId),
-    );
-    await propagateChild(context, childId);
   },
 );

@@ -4,7 +4,8 @@ import { pathTo } from '../../data/links';
 import type { Notice } from '../../data/messages/notice';
 import type { Inbox, Message } from '../../data/messages/records';
 import { listOverflowIds, listUnreadMessageIds } from '../../domain/messages/unread';
-import { collection, db, readAll, readByIds, ref } from '../core/store';
+import { collection, db, read, readAll, readByIds, ref } from '../core/store';
+import { defineStep } from '../core/tasks';
 
 const buildDeletions = (messageIds: string[]) =>
   Object.fromEntries(messageIds.map((id) => [id, FieldValue.delete()]));
@@ -59,3 +60,13 @@ export async function clearUnreadState(conversationId: string, userIds: string[]
     ),
   ]);
 }
+
+/** Runs `clearUnreadState` for those of `userIds` who have not rejoined the conversation. */
+export const clearUnreadStep = defineStep(
+  'clearUnread',
+  async (_, { conversationId, userIds }: { conversationId: string; userIds: string[] }) => {
+    const conversation = await read(ref('conversations', conversationId));
+    const removedIds = userIds.filter((id) => !conversation?.memberIds.includes(id));
+    await clearUnreadState(conversationId, removedIds);
+  },
+);

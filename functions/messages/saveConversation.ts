@@ -2,11 +2,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Block, Conversation, Member, MemberRole } from '../../data/messages/records';
+import type { TaskStep } from '../../data/tasks';
 import { standingOf } from '../../domain/account/standing';
 import { chunked, unique } from '../../domain/lists';
 import type { Context } from '../core/context';
-import { collection, db, read, readAll, readByIds, ref } from '../core/store';
-import { clearUnreadState } from './inboxes';
+import { collection, read, readAll, readByIds, ref } from '../core/store';
+import { runTransactionWithTask } from '../core/tasks';
+import { clearUnreadStep } from './inboxes';
 
 export interface Participant {
   userId: string;
@@ -149,20 +151,21 @@ async function computeChange(
   return isDeepStrictEqual(existing, updated) ? null : { existing, updated };
 }
 
-async function saveConversations(context: Context, sources: ConversationSource[]): Promise<void> {
-  const changes = await db.runTransaction(async (tx) => {
-    const results = await Promise.all(sources.map((source) => computeChange(context, source, tx)));
-    const requiredChanges = results.filter((change) => change !== null);
-    for (const { updated } of requiredChanges) tx.set(ref('conversations', updated.id), updated);
-    return requiredChanges;
-  });
-  await Promise.all(
-    changes.map(({ existing, updated }) => {
-      const removedIds = existing?.memberIds.filter((id) => !updated.memberIds.includes(id));
-      return clearUnreadState(updated.id, removedIds ?? []);
-    }),
-  );
+/** Writes `updated` in `tx`. Returns the follow-up steps for the members that it removes. */
+export function stageConversation(
+  tx: Transaction,
+  { existing, updated }: { existing?: Conversation; updated: Conversation },
+): TaskStep[] {
+  tx.set(ref('conversations', updated.id), updated);
+  const userIds = existing?.memberIds.filter((id) => !updated.memberIds.includes(id)) ?? [];
+  return userIds.length > 0 ? [clearUnreadStep({ conversationId: updated.id, userIds })] : [];
 }
+
+const saveConversations = (context: Context, sources: ConversationSource[]): Promise<void> =>
+  runTransactionWithTask(context, async (tx) => {
+    const changes = await Promise.all(sources.map((source) => computeChange(context, source, tx)));
+    return changes.flatMap((change) => (change ? stageConversation(tx, change) : []));
+  });
 
 /** Creates or updates the conversation `id` in a transaction. Idempotent. */
 export const saveConversation = (context: Context, id: string, loadSpec: SpecLoader) =>

@@ -6,13 +6,19 @@ import { hasPermission } from '../../domain/messages/access';
 import type { CallContext } from '../core/context';
 import { digest } from '../core/digest';
 import { handler } from '../core/handler';
-import { db, notFound, read, readAll, ref } from '../core/store';
+import { notFound, read, readAll, ref } from '../core/store';
+import { runTransactionWithTask } from '../core/tasks';
 import { waitForAll } from '../core/waitForAll';
 import { queryGuardedChildren } from '../family/guardianship';
 import { loadChildSpec } from './childConversations';
 import { requireReachable } from './contacts';
 import { readRelationships, type Relationship } from './relationships';
-import { composeConversation, listParticipants, type ConversationSpec } from './saveConversation';
+import {
+  composeConversation,
+  listParticipants,
+  stageConversation,
+  type ConversationSpec,
+} from './saveConversation';
 
 /** A child is keyed by `childId`, so a new login continues the same conversation. */
 function getDirectConversationId(users: User[]) {
@@ -81,7 +87,7 @@ export const startConversation = handler(
       throw createUnrelatedRefusal(caller);
 
     const id = getDirectConversationId([caller, recipient]);
-    await db.runTransaction(async (tx) => {
+    await runTransactionWithTask(context, async (tx) => {
       const [[knownRelationship], existing] = await Promise.all([
         readRelationships(caller, recipient),
         read(ref('conversations', id), tx),
@@ -92,18 +98,18 @@ export const startConversation = handler(
       // An existing thread opens even if it is closed: the screen explains why.
       const hasBecomeParent =
         knownRelationship?.ownRole === 'family' && existing?.members[caller.id]?.role === 'pro';
-      if (existing?.memberIds.includes(caller.id) && !hasBecomeParent) return;
+      if (existing?.memberIds.includes(caller.id) && !hasBecomeParent) return [];
 
       // A listing must not readmit a barred pro to an existing thread.
       const relationship =
         knownRelationship ??
         (existing ? undefined : await readListingRelationship(caller, recipient));
       if (!relationship) throw createUnrelatedRefusal(caller);
-      const [conversation] = await waitForAll([
+      const [updated] = await waitForAll([
         composeDirectConversation(context, tx, { id, recipient, relationship, existing }),
         requireReachable(context, [relationship]),
       ]);
-      tx.set(ref('conversations', id), conversation);
+      return stageConversation(tx, { existing, updated });
     });
     return { conversationId: id };
   },

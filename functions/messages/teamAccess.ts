@@ -5,9 +5,8 @@ import type { Conversation } from '../../data/messages/records';
 import type { TaskStep } from '../../data/tasks';
 import type { Team } from '../../data/teams/records';
 import { collection, read, readAll, readByIds, ref } from '../core/store';
-import { defineStep } from '../core/tasks';
 import { hasSharedTeam, readActiveTeams } from './childConversations';
-import { clearUnreadState } from './inboxes';
+import { clearUnreadStep } from './inboxes';
 
 interface Revocation {
   conversation: Conversation;
@@ -37,14 +36,6 @@ async function readEndedConversations(
   const otherTeams = storedTeams.filter((storedTeam) => storedTeam.id !== team.id);
   return conversations.filter(({ childIds, refId }) => !hasSharedTeam(otherTeams, childIds, refId));
 }
-
-const clearUnreadStep = defineStep(
-  'clearUnread',
-  async (_, { conversationId, userIds }: { conversationId: string; userIds: string[] }) => {
-    const conversation = await read(ref('conversations', conversationId));
-    await clearUnreadState(conversationId, listRemovedIds(userIds, conversation?.memberIds ?? []));
-  },
-);
 
 function stageRevocation(tx: Transaction, { conversation, userIds, isEnded }: Revocation) {
   const { id, memberIds, closedReason } = conversation;

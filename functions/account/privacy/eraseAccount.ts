@@ -8,11 +8,11 @@ import { buildLoginReset } from '../../../domain/family/login';
 import type { Context } from '../../core/context';
 import { notify } from '../../core/notify';
 import { collection, db, read, readAll, readByIds, ref } from '../../core/store';
-import { disableDeferral } from '../../core/tasks';
-import { deleteLoginUser, finishLoginRemoval } from '../../family/childLogins';
+import { defineStep, disableDeferral, runTransactionWithTask } from '../../core/tasks';
+import { deleteLoginUser, finishLoginRemovalStep } from '../../family/childLogins';
 import { queryGuardedChildren } from '../../family/guardianship';
+import { propagateGuardiansStep } from '../../family/propagateGuardians';
 import { lifecycles } from '../../lifecycles';
-import { propagateChild } from '../../propagate';
 import { deleteUserResources } from './cleanup';
 import { finishChildErasure, startChildErasure } from './eraseChild';
 
@@ -23,24 +23,39 @@ async function findSuccessor(tx: Transaction, child: Child): Promise<User | unde
   return guardians.find(({ deletedAt, suspendedAt }) => !deletedAt && !suspendedAt);
 }
 
+const notifySuccessorStep = defineStep('notifySuccessor', async (context, childId: string) => {
+  const child = await read(ref('children', childId));
+  if (!child) return;
+  const { firstName, parentId } = child;
+  await notify(context, [parentId], {
+    key: `child-transferred/${childId}/${parentId}`,
+    topic: 'account',
+    title: `You now manage ${firstName}’s profile`,
+    body: `The parent who managed it deleted their account. Only you can give ${firstName} a login now.`,
+    path: pathTo('Child', childId),
+    aboutIds: [childId],
+  });
+});
+
 /**
  * Removes `uid` from the child's guardians. If `uid` is the owning parent, the child passes to a
- * successor without the login, or is erased when there is none. Returns the successor, if any.
+ * successor without the login, or is erased when there is none. A resumed deletion no longer finds
+ * the child, so the follow-up work is a task.
  */
-const detachGuardian = ({ now }: Context, uid: string, childId: string) =>
-  db.runTransaction(async (tx) => {
+const detachGuardian = (context: Context, uid: string, childId: string) =>
+  runTransactionWithTask(disableDeferral(context), async (tx) => {
     const childRef = ref('children', childId);
     const child = await read(childRef, tx);
-    if (!child) return null;
+    if (!child) return [];
     const remainingGuardians = excludeGuardian(child, uid);
     if (child.parentId !== uid) {
       tx.update(childRef, remainingGuardians);
-      return null;
+      return [propagateGuardiansStep(childId)];
     }
     const successor = await findSuccessor(tx, child);
     if (!successor) {
-      startChildErasure(tx, child, now);
-      return null;
+      startChildErasure(tx, child, context.now);
+      return [];
     }
     deleteLoginUser(tx, child);
     tx.update(childRef, {
@@ -48,25 +63,16 @@ const detachGuardian = ({ now }: Context, uid: string, childId: string) =>
       ...buildLoginReset(child),
       parentId: successor.id,
     });
-    return successor;
-  });
-
-const notifySuccessor = (context: Context, successor: User, { id, firstName, parentId }: Child) =>
-  notify(context, [successor.id], {
-    key: `child-transferred/${id}/${parentId}`,
-    topic: 'account',
-    title: `You now manage ${firstName}’s profile`,
-    body: `The parent who managed it deleted their account. Only you can give ${firstName} a login now.`,
-    path: pathTo('Child', id),
-    aboutIds: [id],
+    return [
+      notifySuccessorStep(childId),
+      propagateGuardiansStep(childId),
+      finishLoginRemovalStep(childId),
+    ];
   });
 
 export async function eraseAccount(context: Context, user: User): Promise<void> {
   for (const child of await readAll(queryGuardedChildren(user.id))) {
-    const successor = await detachGuardian(context, user.id, child.id);
-    if (successor) await notifySuccessor(context, successor, child);
-    await propagateChild(context, child.id);
-    await finishLoginRemoval(context, child.id);
+    await detachGuardian(context, user.id, child.id);
   }
   const pendingErasures = collection('childErasures').where('child.parentId', '==', user.id);
   for (const erasure of await readAll(pendingErasures)) await finishChildErasure(context, erasure);

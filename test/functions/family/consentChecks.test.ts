@@ -1,7 +1,8 @@
 import { moneyDevActions } from '../../../dev/functions/money';
+import { devServices } from '../../../dev/functions/services';
 import { getDevMediaUrl } from '../../../dev/mediaUrl';
 import { collection, readAll } from '../../../functions/core/store';
-import { callAt, expectRefusal, readStored } from '../../support/backend';
+import { callAt, expectRefusal, readStored, retryPendingTasks } from '../../support/backend';
 import { confirmConsent, createChildLogin } from '../../support/family';
 import { addChild, freshId, newAdmin, newParent } from '../../support/people';
 
@@ -66,6 +67,35 @@ test('a decision deletes the photo of the form', async () => {
   await submitAndDecideForm('reject', callAt(Date.now(), admin, { mediaStore: { remove } }));
   expect(remove).toHaveBeenCalledWith(`users/${parent.uid}/consent`);
   expect(await readStored('consentChecks', parent.uid)).toMatchObject({ formUrl: null });
+});
+
+describe('after a decision fails to delete the photo', () => {
+  let remove;
+
+  beforeEach(async () => {
+    const mediaStore = { remove: () => Promise.reject(new Error('Storage timeout')) };
+    const decision = submitAndDecideForm('reject', callAt(Date.now(), admin, { mediaStore }));
+    await expect(decision).rejects.toThrow('Storage timeout');
+    remove = vi.spyOn(devServices.mediaStore, 'remove');
+  });
+
+  afterEach(() => remove.mockRestore());
+
+  test('the parent is notified', async () => {
+    const notices = await readAll(collection('notices').where('userId', '==', parent.uid));
+    expect(notices).toMatchObject([{ body: 'It is not dated.' }]);
+  });
+
+  test('retryTasks deletes the photo', async () => {
+    await retryPendingTasks();
+    expect(remove).toHaveBeenCalledWith(`users/${parent.uid}/consent`);
+  });
+
+  test('retryTasks keeps the photo of a newer form', async () => {
+    await parent.call('submitConsentForm', { formUrl: getDevMediaUrl('consent/second.jpg') });
+    await retryPendingTasks();
+    expect(remove).not.toHaveBeenCalledWith(`users/${parent.uid}/consent`);
+  });
 });
 
 test('a repeated decision is recorded once', async () => {

@@ -108,6 +108,14 @@ describe('removeGuardian', () => {
   test('refuses to remove the owning parent', () =>
     expectRefusal('not-allowed', removeAs(parent, parent)));
 
+  test('keeps unused links when it refuses', async () => {
+    const sharedEmail = freshEmail();
+    await ref('users', parent.uid).update({ invitedEmails: [sharedEmail] });
+    token = await inviteGuardian(parent, sharedEmail, [childId]);
+    await expectRefusal('not-allowed', removeAs(parent, parent));
+    expect(await readStored('guardianInvitations', digest(token))).toBeDefined();
+  });
+
   test('does not reopen the accepted link', async () => {
     await removeAs(parent, invitee);
     await expectRefusal('invitation-used', acceptAs(invitee));
