@@ -79,6 +79,8 @@ export interface Invoice {
   paidTwice: boolean;
   /** The party that must act next; null once the invoice is settled. */
   waitingOn: 'payer' | 'issuer' | null;
+  /** Who cannot delete their account until it is settled. A refund binds only the issuer. */
+  unsettledPartyIds: string[];
   lastReminder: Reminder | null;
   remindAt: Date | null;
   /** Oldest first. */

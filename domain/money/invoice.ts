@@ -30,7 +30,7 @@ export const stageLabels = {
   refundDue: 'Refund due',
   refunded: 'Refunded',
   void: 'Void',
-} as const;
+} satisfies Partial<Invoice>;
 
 export type InvoiceStage = keyof typeof stageLabels;
 
@@ -63,10 +63,17 @@ function getWaitingOn({ status, refundDue, paidTwice }: Invoice): Invoice['waiti
   return status === 'payer_reported' || refundDue || paidTwice ? 'issuer' : null;
 }
 
+function listUnsettledPartyIds(invoice: Invoice): string[] {
+  const { issuerId, payerId, refundDue, paidTwice } = invoice;
+  if (getWaitingOn(invoice) === null) return [];
+  return refundDue || paidTwice ? [issuerId] : [issuerId, payerId];
+}
+
 /** Sets the derived fields that queries filter on. */
 export const addQueryFields = (invoice: Invoice): Invoice => ({
   ...invoice,
   waitingOn: getWaitingOn(invoice),
+  unsettledPartyIds: listUnsettledPartyIds(invoice),
   remindAt: getNextReminderAt(invoice),
 });
 
@@ -80,6 +87,7 @@ const initialState = {
   refundDue: false,
   paidTwice: false,
   waitingOn: null,
+  unsettledPartyIds: [],
   lastReminder: null,
   remindAt: null,
 } as const;
