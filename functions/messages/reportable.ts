@@ -52,11 +52,12 @@ export const messageReportable: Reportable = {
     const document = ref(getMessagesPath(conversationId), targetId);
     const message = await read(document);
     if (!message) return;
-    if (message.senderId && message.mediaUrl) {
-      await services.mediaStore?.remove(getMessagePhotoPath(message.senderId, message.id));
-    }
     await document.update({ body: '', mediaUrl: null });
     await Promise.all([refreshPreview(conversationId), deleteThreadNotices(conversationId)]);
+    // Last, so that a storage failure cannot keep the message visible. A retry has no `mediaUrl`.
+    if (message.senderId) {
+      await services.mediaStore?.remove(getMessagePhotoPath(message.senderId, message.id));
+    }
   },
 };
 
