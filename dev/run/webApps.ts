@@ -1,4 +1,5 @@
 /** Static web exports of the two entries, for browser tests and benchmarks. */
+import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 import { runCommand } from '../../scripts/runCommand';
 import { host, ports, projectId } from '../project';
@@ -24,7 +25,8 @@ export const productionWebApp: WebApp = {
   projectDirectory: '.',
   outputDirectory: 'dist/test/production-web',
   port: ports.app + 1,
-  exportFlags: [],
+  // By default Metro leaves a core idle, and the tests wait longest for this export.
+  exportFlags: ['--max-workers', String(availableParallelism())],
   env: { EXPO_PUBLIC_FIREBASE_API_KEY: 'emulator', EXPO_PUBLIC_FIREBASE_PROJECT_ID: projectId },
 };
 
