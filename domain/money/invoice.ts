@@ -30,7 +30,7 @@ export const stageLabels = {
   refundDue: 'Refund due',
   refunded: 'Refunded',
   void: 'Void',
-} satisfies Partial<Invoice>;
+} as const;
 
 export type InvoiceStage = keyof typeof stageLabels;
 
@@ -90,7 +90,7 @@ const initialState = {
   unsettledPartyIds: [],
   lastReminder: null,
   remindAt: null,
-} as const;
+} satisfies Partial<Invoice>;
 
 type InvoiceFields = Omit<Invoice, keyof typeof initialState | 'totalCents' | 'history'>;
 

@@ -44,7 +44,7 @@ export function deleteLoginUser(tx: Transaction, { loginUserId }: Child): void {
 }
 
 /** Call after a transaction that ran `deleteLoginUser`. Idempotent. */
-export async function finishLoginRemoval(context: Context, childId: string): Promise<void> {
+async function finishLoginRemoval(context: Context, childId: string): Promise<void> {
   const child = await read(ref('children', childId));
   if (!child) return;
   await syncChildLogin(context, child);
