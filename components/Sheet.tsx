@@ -18,7 +18,7 @@ import {
   type ComponentProps,
   type ReactNode,
 } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { columnWidth, radius, space, useTheme } from '../theme';
 import { discardQuestion, useFeedback } from './feedbackContext';
@@ -56,13 +56,17 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
   }
 
   function requestClose() {
+    // An unmounted sheet still receives presses during its closing animation.
+    if (!modal.current) return;
     if (!hasUnsavedChanges) return onClose();
     void confirm(discardQuestion).then((isConfirmed) => isConfirmed && closeIfMounted());
   }
 
-  // `pressBehavior={0}` keeps the sheet open. With 'none', the backdrop never calls `onPress`.
+  // The library's backdrop cannot report a press without also moving the sheet.
   const renderConfirmingScrim = (props: BottomSheetBackdropProps) => (
-    <Scrim {...props} pressBehavior={0} onPress={requestClose} />
+    <Pressable aria-hidden tabIndex={-1} style={props.style} onPress={requestClose}>
+      <Scrim {...props} pressBehavior="none" accessibilityRole={null} />
+    </Pressable>
   );
 
   useEffect(() => {

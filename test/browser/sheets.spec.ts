@@ -41,7 +41,7 @@ test('a backdrop tap closes a sheet with no changes', async ({ open }) => {
 
 test('a backdrop tap asks first, and Keep editing preserves the text', async ({ open }) => {
   const phone = await openNoteSheet(open);
-  await phone.fill({ Note: note });
+  await phone.fillSheet({ Note: note });
   await tapBackdrop(phone);
   await phone.expectText(discardTitle);
   await phone.audit('sheet-discard');
@@ -58,7 +58,7 @@ test('a pan down closes a sheet with no changes', async ({ open }) => {
 
 test('a changed sheet ignores a pan down, and closes after Discard', async ({ open }) => {
   const phone = await openNoteSheet(open);
-  await phone.fill({ Note: note });
+  await phone.fillSheet({ Note: note });
   await panSheetDown(phone);
   await phone.tap('Close');
   await phone.tap('Discard');

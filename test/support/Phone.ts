@@ -47,6 +47,12 @@ export class Phone {
       await this.control('textbox', label).fill(value);
   }
 
+  /** Also waits for the render in which the sheet replaces its backdrop with the confirming one. */
+  async fillSheet(valuesByLabel) {
+    await this.fill(valuesByLabel);
+    await expect(this.control('button', 'Bottom sheet backdrop')).toBeHidden();
+  }
+
   async inPicker(label, pick) {
     await this.tap(`${label}:`);
     const sheet = this.page.getByRole('dialog', { name: label, exact: true });

@@ -85,7 +85,9 @@ test('Escape in the viewer asks before discarding a typed caption', async ({ ope
   const phone = await openOwnPortfolio(open, pro);
   await phone.tap('Photo 1');
   await phone.tap('Add a caption');
-  await phone.fill({ Caption: 'The winning goal' });
+  await phone.fillSheet({ Caption: 'The winning goal' });
+  // The modal gets its role, and handles Escape, only after it has faded in.
+  await expect(phone.control('dialog', 'Photo')).toBeVisible();
 
   await phone.page.keyboard.press('Escape');
 
