@@ -7,41 +7,30 @@ export const erasedName = 'Former member';
 export type Redactor = (text: string) => string;
 
 const wordPattern = /[\p{L}\p{M}\p{N}]{2,}/gu;
-const lowercaseInitialPattern = /^\p{Ll}/u;
 const placeholder = '…';
+
+/** Names, and particles of names, that are also ordinary words. */
+const ordinaryWords = new Set(
+  `art bell best bill black blue brown chase cook day drew faith field fields frank gray grace grant
+  green hall hill hope joy king lane long mark max may miles park pat penny price rich rose sky
+  summer sunny white will wood young da de del la van`.split(/\s+/),
+);
 
 const listFoldedWords = (text: string): string[] => (text.match(wordPattern) ?? []).map(folded);
 
-/** Redacts each word of `name` from `text`, ignoring case. For text that is about that person. */
+/** True for `will,` but not for `Will` or `will.park@example.com`. */
+function isOrdinaryWord(token: string): boolean {
+  const [word = '', ...otherWords] = token.match(wordPattern) ?? [];
+  return otherWords.length === 0 && ordinaryWords.has(word);
+}
+
+/** Redacts each word of `name` from `text`, ignoring case and accents. Keeps ordinary words. */
 export function withoutName(text: string, name: string): string {
   const nameWords = listFoldedWords(name);
-  return text.replace(wordPattern, (word) =>
-    nameWords.includes(folded(word)) ? placeholder : word,
+  const redactWord = (word: string) => (nameWords.includes(folded(word)) ? placeholder : word);
+  return text.replace(/\S+/g, (token) =>
+    isOrdinaryWord(token) ? token : token.replace(wordPattern, redactWord),
   );
-}
-
-/** Returns the offset of each word of `text` that is part of the whole sequence `nameWords`. */
-function findFullNameOffsets(text: string, nameWords: string[]): number[] {
-  const matches = [...text.matchAll(wordPattern)];
-  return matches.flatMap((_, startIndex) => {
-    const sequence = matches.slice(startIndex, startIndex + nameWords.length);
-    const isFullName = sequence.map(([word]) => folded(word)).join() === nameWords.join();
-    return isFullName ? sequence.map(({ index }) => index) : [];
-  });
-}
-
-/**
- * Like `withoutName`, for text on any subject, where `will` or `park` is an ordinary word. Keeps a
- * lowercase word unless it is part of the full name, as in `jo.park@example.com`.
- */
-export function withoutCapitalizedName(text: string, name: string): string {
-  const nameWords = listFoldedWords(name);
-  const fullNameOffsets = nameWords.length > 1 ? findFullNameOffsets(text, nameWords) : [];
-  return text.replace(wordPattern, (word, offset: number) => {
-    const isCapitalizedName =
-      nameWords.includes(folded(word)) && !lowercaseInitialPattern.test(word);
-    return isCapitalizedName || fullNameOffsets.includes(offset) ? placeholder : word;
-  });
 }
 
 /** Returns the words of `name` that are in none of `otherNames`, folded. Can be empty. */

@@ -1,9 +1,5 @@
 import type { Child } from '../../data/family/records';
-import {
-  excludeSharedWords,
-  withoutCapitalizedName,
-  type Redactor,
-} from '../../domain/withoutName';
+import { excludeSharedWords, withoutName, type Redactor } from '../../domain/withoutName';
 import { firstNameOf } from '../../domain/words';
 import { readAll } from '../core/store';
 import { queryGuardedChildren } from './guardianship';
@@ -21,5 +17,5 @@ export async function createGuardianRedactor(
     ...remainingChildren.map(({ firstName }) => firstName),
     ...Object.values(erasedChild.guardianNames).map(firstNameOf),
   ]);
-  return (text) => withoutCapitalizedName(text, name);
+  return (text) => withoutName(text, name);
 }

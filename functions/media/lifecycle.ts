@@ -1,7 +1,7 @@
 import type { Query } from 'firebase-admin/firestore';
 import type { Child } from '../../data/family/records';
 import type { Delivery } from '../../data/media/records';
-import { withoutCapitalizedName, withoutName } from '../../domain/withoutName';
+import { withoutName } from '../../domain/withoutName';
 import type { Lifecycle } from '../core/lifecycle';
 import { collection, db, pagesOf, read, readAll, readByIds, ref } from '../core/store';
 import { getGigAlbum, getGigSummary, queryAlbumItems, removeAlbum } from './albums';
@@ -27,12 +27,12 @@ const syncWithBooking = ({ id }: Delivery) =>
   });
 
 /** Removes `name` from the captions and file names of a delivery that other family members keep. */
-async function redactName(delivery: Delivery, name: string, redactCaption: typeof withoutName) {
+async function redactName(delivery: Delivery, name: string) {
   for await (const page of pagesOf(queryAlbumItems(getGigAlbum(delivery)))) {
     await Promise.all(
       page.map((item) =>
         ref('mediaItems', item.id).update({
-          caption: redactCaption(item.caption, name),
+          caption: withoutName(item.caption, name),
           name: withoutName(item.name, name),
         }),
       ),
@@ -66,16 +66,16 @@ export const mediaLifecycle: Lifecycle = {
     forEachDelivery(queryDeliveriesContaining('childIds', child.id), (delivery) =>
       hasOnlyChild(delivery, child)
         ? removeAlbum(context, getGigAlbum(delivery))
-        : redactName(delivery, child.firstName, withoutName),
+        : redactName(delivery, child.firstName),
     ),
 
   async eraseUser(context, user) {
     await forEachDelivery(queryDeliveriesContaining('guardianIds', user.id), (delivery) =>
-      redactName(delivery, user.name, withoutCapitalizedName),
+      redactName(delivery, user.name),
     );
     // Where the child has another guardian, `guardianIds` no longer contains `user.id`.
     for (const delivery of await readBookedDeliveries(user.id)) {
-      await redactName(delivery, user.name, withoutCapitalizedName);
+      await redactName(delivery, user.name);
     }
     if (user.role !== 'media') return;
     await forEachDelivery(queryProDeliveries(user.id), (delivery) =>

@@ -6,7 +6,7 @@ import { getMessagesPath, getReadMarksPath } from '../../data/messages/ids';
 import type { Conversation, Message } from '../../data/messages/records';
 import { getLoginIds } from '../../domain/family/login';
 import { isCustomGroup } from '../../domain/messages/access';
-import { withoutCapitalizedName, withoutName, type Redactor } from '../../domain/withoutName';
+import { withoutName, type Redactor } from '../../domain/withoutName';
 import type { Context } from '../core/context';
 import { collection, db, pagesOf, ref } from '../core/store';
 import { createGuardianRedactor } from '../family/guardianRedactor';
@@ -77,7 +77,7 @@ async function deleteConversation({ id, memberIds }: Conversation) {
 }
 
 export async function eraseUser(context: Context, user: User): Promise<void> {
-  const redact: Redactor = (text) => withoutCapitalizedName(text, user.name);
+  const redact: Redactor = (text) => withoutName(text, user.name);
   await forEachConversation('referencedIds', user.id, async (conversation) => {
     await redactConversation(conversation, user.id, redact);
     await writeInBatches(queryMessagesBySender(conversation.id, user.id), (batch, message) =>

@@ -2,12 +2,7 @@
 import type { Report } from '../../../data/admin/reports/records';
 import type { Child } from '../../../data/family/records';
 import { getLoginIds } from '../../../domain/family/login';
-import {
-  erasedName,
-  withoutCapitalizedName,
-  withoutName,
-  type Redactor,
-} from '../../../domain/withoutName';
+import { erasedName, withoutName, type Redactor } from '../../../domain/withoutName';
 import type { Lifecycle } from '../../core/lifecycle';
 import { collection, pagesOf, readAll, ref } from '../../core/store';
 import { createGuardianRedactor } from '../../family/guardianRedactor';
@@ -79,7 +74,7 @@ export const reportsLifecycle: Lifecycle = {
 
   eraseUser: (_, user) =>
     redactRecordsAbout(user.id, {
-      redact: (text) => withoutCapitalizedName(text, user.name),
+      redact: (text) => withoutName(text, user.name),
       userIds: [user.id],
     }),
 

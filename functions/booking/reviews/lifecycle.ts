@@ -1,6 +1,6 @@
 import type { Review } from '../../../data/booking/reviews/records';
 import { formatByline } from '../../../domain/booking/reviews/byline';
-import { erasedName, withoutCapitalizedName, type Redactor } from '../../../domain/withoutName';
+import { erasedName, withoutName, type Redactor } from '../../../domain/withoutName';
 import type { Lifecycle } from '../../core/lifecycle';
 import { collection, deleteByQuery, pagesOf, readAll, ref } from '../../core/store';
 import { createGuardianRedactor } from '../../family/guardianRedactor';
@@ -36,7 +36,7 @@ export const reviewsLifecycle: Lifecycle = {
   async eraseUser(_, user) {
     // `stars` is kept, so that deleting an account changes no rating.
     await updateAuthorReviews(user.id, (review) => ({
-      ...redactReview(review, (text) => withoutCapitalizedName(text, user.name)),
+      ...redactReview(review, (text) => withoutName(text, user.name)),
       authorName: erasedName,
     }));
     await deleteByQuery(queryProReviews(user.id));
