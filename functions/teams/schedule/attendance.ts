@@ -71,8 +71,9 @@ export const markAttendance = handler(
       throw new Refusal('no-attendance-yet', 'Attendance opens on the day of a scheduled event.');
     }
     const marksByPlayerId = new Map(marks.map(({ playerId, mark }) => [playerId, mark]));
+    // A player who was deleted while the marks were unsent is skipped, so the others are saved.
     const players = await readByIds('rosters', [...marksByPlayerId.keys()]);
-    if (players.filter(({ teamId }) => teamId === event.teamId).length < marksByPlayerId.size) {
+    if (players.length === 0 || players.some(({ teamId }) => teamId !== event.teamId)) {
       throw notFound('player');
     }
     await writeMarks(

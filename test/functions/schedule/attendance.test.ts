@@ -155,3 +155,11 @@ describe('a child with a roster entry who claims a named player', () => {
     });
   });
 });
+
+test('a mark for a deleted player does not block the other marks', async () => {
+  const eventId = await addPastEvent();
+  const playerId = await addNamedPlayer(team);
+  const marks = [playerId, 'deleted-player'].map((id) => ({ playerId: id, mark: 'present' }));
+  await coach.call('markAttendance', { eventId, marks });
+  expect(await readStored('attendanceTotals', playerId)).toMatchObject({ present: 1 });
+});
