@@ -6,6 +6,7 @@ import { trialEndFrom } from '../../domain/account/standing';
 import { placeOfZip } from '../../domain/zips';
 import { openHandler, requireSignIn } from '../core/handler';
 import { auth, db, read, ref } from '../core/store';
+import { waitForAll } from '../core/waitForAll';
 import { requireMediaUrls } from '../media/mediaUrls';
 import { newUser } from './newUser';
 
@@ -50,7 +51,7 @@ async function requireLiveAdultSignIn(uid: string): Promise<void> {
 
 export const completeProfile = openHandler('completeProfile', async (context, input) => {
   const { uid } = requireSignIn(context);
-  await Promise.all([requireLiveAdultSignIn(uid), requireMediaUrls({ photoUrl: input.photoUrl })]);
+  await waitForAll([requireLiveAdultSignIn(uid), requireMediaUrls({ photoUrl: input.photoUrl })]);
   const { timeZone } = await placeOfZip(input.zip);
   const { role, name, zip, sports, photoUrl = null } = input;
   const user = newUser({ id: uid, role, name, zip, sports, photoUrl, createdAt: context.now });

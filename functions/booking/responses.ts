@@ -9,6 +9,7 @@ import { requireGoodStanding, requireNotBarred } from '../account/standing';
 import type { CallContext } from '../core/context';
 import { handler } from '../core/handler';
 import { read, ref } from '../core/store';
+import { waitForAll } from '../core/waitForAll';
 import { responseLimit, updateBookingAs, requireParty } from './access';
 import { readSeries, updateBookings } from './bookingStore';
 
@@ -34,10 +35,7 @@ export const respondSeries = handler(
   proHandlerOptions,
   async (context, { seriesId, decision }) => {
     const { now } = context;
-    const [weeks] = await Promise.all([
-      readSeries(seriesId),
-      requireStandingFor(decision, context),
-    ]);
+    const [weeks] = await waitForAll([readSeries(seriesId), requireStandingFor(decision, context)]);
     requireParty(context, weeks[0], 'pro');
     const outcome = decision === 'confirm' ? 'confirmed' : 'declined';
     await updateBookings(context, {

@@ -1,6 +1,6 @@
 /**
- * Like `Promise.all`, but rejects only once every promise has settled. A transaction must not roll
- * back while one of its reads is in flight, because that read's lock would outlive it.
+ * Like `Promise.all`, but waits for every promise, and then rejects with the first error in array
+ * order. So the refusal does not depend on timing, and no read's lock outlives a rollback.
  */
 export async function waitForAll<const Promises extends readonly unknown[]>(promises: Promises) {
   await Promise.allSettled(promises);

@@ -20,6 +20,7 @@ import type { Context } from '../core/context';
 import { handler } from '../core/handler';
 import { db, newId, read, ref } from '../core/store';
 import { defineStep, runTransactionWithTask } from '../core/tasks';
+import { waitForAll } from '../core/waitForAll';
 import { syncChildLogin, syncChildPermission } from '../messages/childChanges';
 import { readChildAsParent, requireLogin } from './guardianship';
 
@@ -82,7 +83,7 @@ export const setChildPermission = handler(
   { roles: adultRoles },
   async (context, { childId, permission, allowed }) => {
     await runTransactionWithTask(context, async (tx) => {
-      const [child, consentCheck] = await Promise.all([
+      const [child, consentCheck] = await waitForAll([
         readChildAsParent(context, childId, tx),
         read(ref('consentChecks', context.caller.id), tx),
       ]);

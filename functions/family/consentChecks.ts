@@ -9,6 +9,7 @@ import { handler } from '../core/handler';
 import { notify } from '../core/notify';
 import { notFound, read, readAll, ref } from '../core/store';
 import { defineStep, runTransactionWithTask } from '../core/tasks';
+import { waitForAll } from '../core/waitForAll';
 import { requireMediaUrls } from '../media/mediaUrls';
 import { requireCardCheck } from '../money/cardCheck';
 import { queryManagedChildren } from './guardianship';
@@ -32,7 +33,7 @@ async function saveSubmission(context: CallContext, submission: Submission): Pro
   const { caller, now } = context;
   await runTransactionWithTask(context, async (tx) => {
     const checkRef = ref('consentChecks', caller.id);
-    const [existing] = await Promise.all([
+    const [existing] = await waitForAll([
       read(checkRef, tx),
       requireMediaUrls({ formUrl: submission.formUrl }, tx),
     ]);

@@ -15,6 +15,7 @@ import { buildMail } from '../core/mail';
 import { notify } from '../core/notify';
 import { collection, db, notFound, read, readAll, ref } from '../core/store';
 import { defineStep, disableDeferral, stageTask } from '../core/tasks';
+import { waitForAll } from '../core/waitForAll';
 import { readChildAsParent, requireGuardianCapacity } from './guardianship';
 
 function buildInvitationMail(
@@ -69,7 +70,7 @@ export const inviteGuardian = handler(
 
     const invitationRef = ref('guardianInvitations', digest(token));
     const pendingSend = await db.runTransaction(async (tx) => {
-      const [existing, ...children] = await Promise.all([
+      const [existing, ...children] = await waitForAll([
         read(invitationRef, tx),
         ...childIds.map((id) => readChildAsParent(context, id, tx)),
       ]);

@@ -12,6 +12,7 @@ import { handler } from '../core/handler';
 import { notify } from '../core/notify';
 import { notFound, read, ref } from '../core/store';
 import { defineStep, runTransactionWithTask } from '../core/tasks';
+import { waitForAll } from '../core/waitForAll';
 import { getGigSummary, adjustCounts, removeItem } from './albums';
 import { requireMediaUrls } from './mediaUrls';
 
@@ -38,7 +39,7 @@ export const deliverFile = handler(
     await requireNotBarred(context);
 
     await runTransactionWithTask(context, async (tx) => {
-      const [booking, existingItem, existingDelivery] = await Promise.all([
+      const [booking, existingItem, existingDelivery] = await waitForAll([
         read(ref('bookings', bookingId), tx),
         read(ref('mediaItems', itemId), tx),
         read(ref('deliveries', bookingId), tx),

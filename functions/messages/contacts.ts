@@ -6,6 +6,7 @@ import { requireGoodStanding, requireOpenPro } from '../account/standing';
 import type { CallContext } from '../core/context';
 import { handler } from '../core/handler';
 import { readByIds } from '../core/store';
+import { waitForAll } from '../core/waitForAll';
 import { readBlocks } from './blocks';
 import { readRelationships, type Relationship } from './relationships';
 
@@ -29,7 +30,7 @@ export async function requireReachable(
     getBlockId(userId, callerId),
   ]);
   const pros = relationships.filter(({ role }) => role === 'pro');
-  const [blocks] = await Promise.all([
+  const [blocks] = await waitForAll([
     readByIds('blocks', blockIds),
     relationships.some(({ ownRole }) => ownRole === 'pro') && requireGoodStanding(context),
     ...pros.map(({ userId }) => requireOpenPro(context, userId)),

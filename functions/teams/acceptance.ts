@@ -133,7 +133,7 @@ export const acceptInvitation = handler(
       const invitation = await readInvitation(token, tx);
       const { teamId } = invitation;
       const forFamily = invitation.role === 'family';
-      const [team, named, chosen] = await Promise.all([
+      const [team, named, chosen] = await waitForAll([
         readTeam(teamId, tx),
         readByIds('rosters', invitation.playerIds, tx),
         forFamily ? readSelectedChildren(context, choices, tx) : [],

@@ -4,6 +4,7 @@ import type { Team } from '../../data/teams/records';
 import { requireNotBarred } from '../account/standing';
 import type { CallContext } from '../core/context';
 import { notFound, read, ref } from '../core/store';
+import { waitForAll } from '../core/waitForAll';
 
 export async function readTeam(teamId: string, tx?: Transaction): Promise<Team> {
   const team = await read(ref('teams', teamId), tx);
@@ -12,7 +13,7 @@ export async function readTeam(teamId: string, tx?: Transaction): Promise<Team> 
 }
 
 export async function readTeamAndChild(teamId: string, childId: string, tx?: Transaction) {
-  const [team, child] = await Promise.all([
+  const [team, child] = await waitForAll([
     readTeam(teamId, tx),
     read(ref('children', childId), tx),
   ]);

@@ -11,6 +11,7 @@ import type { CallContext } from '../core/context';
 import { handler } from '../core/handler';
 import { collection, notFound, read, readAll, readByIds, ref } from '../core/store';
 import { runTransactionWithTask } from '../core/tasks';
+import { waitForAll } from '../core/waitForAll';
 import { endTeamRegistrationsStep } from '../discover/programs/rosterRemoval';
 import { readChildAsParent } from '../family/guardianship';
 import { readTeam, requireCoach } from './access';
@@ -48,7 +49,7 @@ async function readRegistrant({ caller, now }: CallContext, childId: string, tx:
 
 export const addChildToTeam = handler('addChildToTeam', coaches, (context, { teamId, childId }) =>
   runTransactionWithTask(context, async (tx) => {
-    const [team, registrant] = await Promise.all([
+    const [team, registrant] = await waitForAll([
       requireCoach(context, teamId, tx),
       readRegistrant(context, childId, tx),
     ]);
@@ -88,7 +89,7 @@ async function removeJoinedPlayer(
 
 export const removePlayer = handler('removePlayer', coaches, (context, { teamId, playerId }) =>
   runTransactionWithTask(context, async (tx) => {
-    const [team, entry, invitations] = await Promise.all([
+    const [team, entry, invitations] = await waitForAll([
       requireCoach(context, teamId, tx),
       read(ref('rosters', playerId), tx),
       readAll(queryInvitations(teamId).where('playerIds', 'array-contains', playerId)),
@@ -108,7 +109,7 @@ export const leaveTeam = handler(
   { roles: adultRoles, limit },
   (context, { teamId, childId }) =>
     runTransactionWithTask(context, async (tx) => {
-      const [team] = await Promise.all([
+      const [team] = await waitForAll([
         readTeam(teamId, tx),
         readChildAsParent(context, childId, tx),
       ]);
