@@ -51,13 +51,18 @@ export const refetchAfterPendingTask = <Data>(source: Source<Data>): Source<Data
   ...source,
   subscribe(onData, onError) {
     const delayMs = getRemainingDelayMs();
-    let unsubscribe = source.subscribe(onData, onError);
-    if (delayMs <= 0) return unsubscribe;
+    if (delayMs <= 0) return source.subscribe(onData, onError);
 
-    const refetchTimer = setTimeout(() => {
-      unsubscribe();
-      unsubscribe = source.subscribe(onData, onError);
-    }, delayMs);
+    let refetchTimer: ReturnType<typeof setTimeout> | undefined;
+    let unsubscribe = source.subscribe(handleFirstData, onError);
+
+    function handleFirstData(data: Data) {
+      onData(data);
+      refetchTimer = setTimeout(() => {
+        unsubscribe = source.subscribe(onData, onError);
+      }, delayMs);
+    }
+
     return () => {
       clearTimeout(refetchTimer);
       unsubscribe();

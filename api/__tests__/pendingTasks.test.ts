@@ -70,15 +70,23 @@ describe('refetchAfterPendingTask', () => {
     expect([listeners.length, onData.mock.calls]).toEqual([2, [['stale'], ['current']]]);
   });
 
+  test('does not replace a first fetch that is in flight', () => {
+    const { listeners } = subscribe(refetchAfterPendingTask);
+    jest.runAllTimers();
+    expect(listeners).toHaveLength(1);
+  });
+
   test('fetches only once 10 seconds after the last change', () => {
     jest.advanceTimersByTime(10_000);
     const { listeners } = subscribe(refetchAfterPendingTask);
+    listeners[0].onData('current');
     jest.runAllTimers();
     expect(listeners).toHaveLength(1);
   });
 
   test('unsubscribing cancels the second fetch', () => {
     const { listeners, unsubscribe } = subscribe(refetchAfterPendingTask);
+    listeners[0].onData('stale');
     unsubscribe();
     jest.runAllTimers();
     expect(listeners).toHaveLength(1);
