@@ -6,6 +6,8 @@ import type { Upload, Uploader } from '../../data/media/upload';
 import { counted } from '../../domain/words';
 import { radius, useTheme } from '../../theme';
 
+const maxFailedRows = 5;
+
 /** An album's active, failed and waiting uploads. */
 export function UploadList({ uploads, retryUpload, discardUpload }: Uploader) {
   if (uploads.length === 0) return null;
@@ -31,7 +33,7 @@ export function UploadList({ uploads, retryUpload, discardUpload }: Uploader) {
           />
         </Row>
       )}
-      {failedUploads.map((upload) => (
+      {failedUploads.slice(0, maxFailedRows).map((upload) => (
         <FailedRow
           key={upload.id}
           upload={upload}
@@ -39,12 +41,25 @@ export function UploadList({ uploads, retryUpload, discardUpload }: Uploader) {
           onDismiss={() => discardUpload(upload.id)}
         />
       ))}
-      {retryableUploads.length > 1 && (
+      {failedUploads.length > maxFailedRows && (
+        <Text variant="detail" color="secondary">
+          {counted(failedUploads.length - maxFailedRows, 'more file')} failed
+        </Text>
+      )}
+      {failedUploads.length > 1 && retryableUploads.length > 0 && (
         <Button
           small
           look="outline"
           label="Retry all"
           onPress={() => retryableUploads.forEach(({ id }) => retryUpload(id))}
+        />
+      )}
+      {failedUploads.length > 1 && (
+        <Button
+          small
+          look="link"
+          label="Dismiss all"
+          onPress={() => failedUploads.forEach(({ id }) => discardUpload(id))}
         />
       )}
     </Card>
