@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import { call } from '../../api/call';
 import { newId } from '../../api/store';
 import { loadInvitationPreview } from '../../api/teams/invitations';
 import { AwaitRecord, useFeedback } from '../../components';
+import type { ChildFields } from '../../data/family/calls';
+import type { Child } from '../../data/family/records';
 import type { InvitationPreview } from '../../data/teams/calls';
 import type { ChildSelection } from '../../domain/teams/childSelection';
 import { useAccount } from '../../hooks/account/useAccount';
@@ -62,8 +64,20 @@ interface AcceptanceProps {
 function FamilyAcceptance({ preview, onAccept }: AcceptanceProps) {
   const { email } = useAccount();
   const now = useNow();
-  // Replaced only after a success, so that a retry cannot add the same child twice.
-  const [nextChildId, setNextChildId] = useState(newId);
+  // Kept until a child has it, so that a retry cannot add the same child twice.
+  const nextChildId = useRef(newId());
+
+  async function addChild(fields: Omit<ChildFields, 'sports'>, ownChildren: Child[]) {
+    const isUsedByAnotherChild = ownChildren.some(
+      ({ id, firstName }) => id === nextChildId.current && firstName !== fields.firstName,
+    );
+    if (isUsedByAnotherChild) nextChildId.current = newId();
+    const childId = nextChildId.current;
+    await call('addChild', { ...fields, childId, sports: [preview.sport] });
+    nextChildId.current = newId();
+    return childId;
+  }
+
   return (
     <AwaitRecord title="Invitation" state={useChildren()}>
       {(ownChildren) => (
@@ -72,11 +86,7 @@ function FamilyAcceptance({ preview, onAccept }: AcceptanceProps) {
           signedInEmail={email}
           ownChildren={ownChildren}
           now={now}
-          onAddChild={async (fields) => {
-            await call('addChild', { ...fields, childId: nextChildId, sports: [preview.sport] });
-            setNextChildId(newId());
-            return nextChildId;
-          }}
+          onAddChild={(fields) => addChild(fields, ownChildren)}
           onAccept={onAccept}
         />
       )}
