@@ -31,7 +31,7 @@ export function ChangeEmailScreen({ currentEmail, onSubmit, onDone }: ChangeEmai
         <Outcome
           icon={MailCheck}
           title="Check your new email"
-          message={`Open the link we sent to ${newEmail}, then sign in again with that address. Nothing changes until you do.`}
+          message={`Open the link we sent to ${newEmail}, then sign in again with that address. No link comes if it already has a Pinnie account.`}
         />
       </Screen>
     );
