@@ -1,38 +1,25 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Refusal, sentenceFor } from '../data/refusal';
-import { columnWidth, radius, space, useTheme } from '../theme';
 import { Button } from './Button';
 import { FeedbackContext, type Feedback, type Question } from './feedbackContext';
 import { Stack } from './layout';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { Toasts, useToastState } from './Toasts';
 
 interface FeedbackProviderProps {
   onUnexpectedError: (error: unknown) => void;
   children: ReactNode;
 }
 
-interface ToastProps {
-  message: string;
-  failed: boolean;
-}
-
 type OpenQuestion = Question & { answer: (yes: boolean) => void };
 
 /** Hosts what floats over every screen: sheets, confirmations and toasts. */
 export function FeedbackProvider({ onUnexpectedError, children }: FeedbackProviderProps) {
-  const [toast, setToast] = useState<ToastProps | null>(null);
+  const [toast, setToast] = useToastState();
+  const [notice, setNotice] = useToastState();
   const [question, setQuestion] = useState<OpenQuestion | null>(null);
-
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), toast.failed ? 7000 : 3000);
-    return () => clearTimeout(timer);
-  }, [toast]);
 
   const feedback = useMemo((): Feedback => {
     const reportIfUnexpected = (error: unknown) => {
@@ -40,17 +27,18 @@ export function FeedbackProvider({ onUnexpectedError, children }: FeedbackProvid
     };
     return {
       reportIfUnexpected,
-      toast: (message) => setToast({ message, failed: false }),
+      toast: (message) => setToast({ kind: 'success', message }),
+      showNotice: ({ title, body }) => setNotice({ kind: 'notice', message: title, detail: body }),
       showFailure(error) {
         reportIfUnexpected(error);
-        setToast({ message: sentenceFor(error), failed: true });
+        setToast({ kind: 'failure', message: sentenceFor(error) });
       },
       confirm: (asked) =>
         new Promise<boolean>((answer) => setQuestion({ ...asked, answer })).finally(() =>
           setQuestion(null),
         ),
     };
-  }, [onUnexpectedError]);
+  }, [onUnexpectedError, setNotice, setToast]);
 
   return (
     <FeedbackContext value={feedback}>
@@ -58,7 +46,7 @@ export function FeedbackProvider({ onUnexpectedError, children }: FeedbackProvid
         {children}
         {question && <ConfirmSheet {...question} />}
       </BottomSheetModalProvider>
-      {toast && <Toast {...toast} />}
+      <Toasts toasts={[toast, notice]} />
     </FeedbackContext>
   );
 }
@@ -76,30 +64,5 @@ function ConfirmSheet({ title, message, confirmLabel, cancelLabel, danger, answe
         <Button label={cancelLabel ?? 'Not now'} look="tinted" onPress={() => answer(false)} />
       </Stack>
     </Sheet>
-  );
-}
-
-function Toast({ message, failed }: ToastProps) {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  return (
-    <View
-      role={failed ? 'alert' : 'status'}
-      style={{
-        position: 'absolute',
-        top: insets.top + space.sm,
-        alignSelf: 'center',
-        width: '92%',
-        maxWidth: columnWidth.app,
-        padding: 14,
-        pointerEvents: 'none',
-        borderRadius: radius.card,
-        backgroundColor: failed ? colors.error : colors.strong,
-      }}
-    >
-      <Text variant="strong" color="onStrong" numberOfLines={failed ? undefined : 4}>
-        {message}
-      </Text>
-    </View>
   );
 }

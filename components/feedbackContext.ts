@@ -18,6 +18,8 @@ export const discardQuestion: Question = {
 
 export interface Feedback {
   toast(message: string): void;
+  /** Shows an incoming notice below any toast, without replacing it. */
+  showNotice(notice: { title: string; body: string }): void;
   /** Tells the person why something failed. */
   showFailure(error: unknown): void;
   /** Sends a crash report, unless the error is an ordinary refusal. */

@@ -6,8 +6,8 @@ import { usePushMessages } from '../../hooks/messages/usePushMessages';
 
 /** Runs the outbox and push delivery, and returns the Messages tab's badge count. Mount it once. */
 export function useMessagingWhileSignedIn(): { unreadCount: number } {
-  const { toast } = useFeedback();
+  const { showNotice } = useFeedback();
   useMessagingSession();
-  usePushMessages(({ title, body }) => toast(`${title}\n${body}`));
+  usePushMessages(showNotice);
   return { unreadCount: countUnreadMessages(useMessageInbox()) };
 }

@@ -68,6 +68,7 @@ export function WeeklyHoursScreen(props: WeeklyHoursScreenProps) {
         name="weekdays"
         label="Every week on"
         options={weekdayOptions}
+        compact
       />
       <Row gap="md" style={{ alignItems: 'flex-start' }}>
         <Stack grow>
