@@ -12,7 +12,7 @@ const placeholder = '…';
 /** Names, and particles of names, that are also ordinary words. */
 const ordinaryWords = new Set(
   `art bell best bill black blue brown chase cook day drew faith field fields frank gray grace grant
-  green hall hill hope joy king lane long mark max may miles park pat penny price rich rose sky
+  green hall hill hope joy king lane lee long mark max may miles park pat penny price rich rose sky
   summer sunny white will wood young da de del la van`.split(/\s+/),
 );
 
@@ -24,14 +24,17 @@ function isOrdinaryWord(token: string): boolean {
   return otherWords.length === 0 && ordinaryWords.has(word);
 }
 
-/** Redacts each word of `name` from `text`, ignoring case and accents. Keeps ordinary words. */
-export function withoutName(text: string, name: string): string {
+/** Redacts each word of `name` from `text`, ignoring case and accents. */
+export function redactAllMatches(text: string, name: string): string {
   const nameWords = listFoldedWords(name);
-  const redactWord = (word: string) => (nameWords.includes(folded(word)) ? placeholder : word);
-  return text.replace(/\S+/g, (token) =>
-    isOrdinaryWord(token) ? token : token.replace(wordPattern, redactWord),
+  return text.replace(wordPattern, (word) =>
+    nameWords.includes(folded(word)) ? placeholder : word,
   );
 }
+
+/** Like `redactAllMatches`, but keeps ordinary words. For text that can be on any subject. */
+export const withoutName = (text: string, name: string): string =>
+  text.replace(/\S+/g, (token) => (isOrdinaryWord(token) ? token : redactAllMatches(token, name)));
 
 /** Returns the words of `name` that are in none of `otherNames`, folded. Can be empty. */
 export function excludeSharedWords(name: string, otherNames: string[]): string {

@@ -6,7 +6,7 @@ import { getMessagesPath, getReadMarksPath } from '../../data/messages/ids';
 import type { Conversation, Message } from '../../data/messages/records';
 import { getLoginIds } from '../../domain/family/login';
 import { isCustomGroup } from '../../domain/messages/access';
-import { withoutName, type Redactor } from '../../domain/withoutName';
+import { redactAllMatches, withoutName, type Redactor } from '../../domain/withoutName';
 import type { Context } from '../core/context';
 import { collection, db, pagesOf, ref } from '../core/store';
 import { createGuardianRedactor } from '../family/guardianRedactor';
@@ -95,7 +95,7 @@ const isAboutChild = ({ kind, childIds }: Conversation, childId: string) =>
   kind !== 'announcement' && childIds.includes(childId);
 
 async function redactGuardianConversations(guardianId: string, child: Child) {
-  const redactRelated: Redactor = (text) => withoutName(text, child.firstName);
+  const redactRelated: Redactor = (text) => redactAllMatches(text, child.firstName);
   const redactUnrelated = await createGuardianRedactor(guardianId, child);
   await forEachConversation('referencedIds', guardianId, (conversation) => {
     const redact = isAboutChild(conversation, child.id) ? redactRelated : redactUnrelated;

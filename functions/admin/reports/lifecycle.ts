@@ -2,7 +2,12 @@
 import type { Report } from '../../../data/admin/reports/records';
 import type { Child } from '../../../data/family/records';
 import { getLoginIds } from '../../../domain/family/login';
-import { erasedName, withoutName, type Redactor } from '../../../domain/withoutName';
+import {
+  erasedName,
+  redactAllMatches,
+  withoutName,
+  type Redactor,
+} from '../../../domain/withoutName';
 import type { Lifecycle } from '../../core/lifecycle';
 import { collection, pagesOf, readAll, ref } from '../../core/store';
 import { createGuardianRedactor } from '../../family/guardianRedactor';
@@ -62,7 +67,7 @@ export const reportsLifecycle: Lifecycle = {
   async eraseChild(_, child) {
     const userIds = getLoginIds(child);
     await redactRecordsAbout(child.id, {
-      redact: (text) => withoutName(text, child.firstName),
+      redact: (text) => redactAllMatches(text, child.firstName),
       userIds,
     });
     // A report by or about a guardian can name the child in its text.
