@@ -10,6 +10,7 @@ import { requireSlot, type Schedule } from '../../domain/booking/slots';
 import type { CallContext } from '../core/context';
 import { handler } from '../core/handler';
 import { notFound, read, ref } from '../core/store';
+import { waitForAll } from '../core/waitForAll';
 import type { OtherHolds } from './bookingStore';
 import { readSchedule, getCoveringSpan } from './schedule';
 import { readParties, submitRequest } from './submit';
@@ -28,7 +29,7 @@ const createSeatValidator =
 
 async function requestSession(context: CallContext, request: SingleRequest): Promise<void> {
   const { bookingId, proId, childIds, start, quotedCents } = request;
-  const [parties, schedule] = await Promise.all([
+  const [parties, schedule] = await waitForAll([
     readParties(context, request),
     readSchedule(context, proId, getCoveringSpan([start])),
   ]);
@@ -52,7 +53,7 @@ async function requestGig(context: CallContext, request: SingleRequest): Promise
   const { bookingId, proId, start, end, eventId = null, quotedCents } = request;
   if (!end) throw new Refusal('invalid-input', 'Pick when the shoot ends.', 'end');
   const span = { start, end };
-  const [parties, schedule, game] = await Promise.all([
+  const [parties, schedule, game] = await waitForAll([
     readParties(context, request),
     readSchedule(context, proId, span),
     eventId ? readGame(context, eventId) : null,
@@ -72,8 +73,8 @@ async function requestGig(context: CallContext, request: SingleRequest): Promise
       return { ...span, place, eventId, priceCents, timeZone: schedule.timeZone };
     },
     validate(booking, otherHolds) {
-      requireProFree(otherHolds.proHolds);
       requireChildrenFree(booking, span, otherHolds, context.now);
+      requireProFree(otherHolds.proHolds);
     },
   });
 }
@@ -94,7 +95,7 @@ export const createSeries = handler(
   { roles: adultRoles, limit: { perHour: 30 } },
   async (context, { seriesId, starts, ...request }) => {
     const span = getCoveringSpan(starts);
-    const [parties, schedule] = await Promise.all([
+    const [parties, schedule] = await waitForAll([
       readParties(context, { ...request, kind: 'training' }),
       readSchedule(context, request.proId, span),
     ]);

@@ -1,7 +1,7 @@
 /** Shared by all new requests: loads the parties and stores the bookings idempotently. */
 import { isDeepStrictEqual } from 'node:util';
 import type { Booking } from '../../data/booking/records';
-import { Refusal } from '../../data/refusal';
+import { isRefusal, Refusal } from '../../data/refusal';
 import { applyConfirmation, buildBooking } from '../../domain/booking/transitions';
 import { getTotalCents, mergeLastChanges } from '../../domain/booking/series';
 import { roleByKind, getSharedGuardianIds } from '../../domain/booking/sides';
@@ -95,13 +95,17 @@ export async function submitRequest(
     );
   }
 
-  await updateBookings(context, {
-    ids,
-    plan(stored) {
-      if (stored.length === 0) return buildBookings();
-      requireSameRequest(stored);
-      return stored;
-    },
-    validate,
-  });
+  function plan(stored: Booking[]): Booking[] {
+    if (stored.length === 0) return buildBookings();
+    requireSameRequest(stored);
+    return stored;
+  }
+
+  try {
+    await updateBookings(context, { ids, plan, validate });
+  } catch (error) {
+    if (!isRefusal(error, 'child-busy')) throw error;
+    // The conflicting hold can be a duplicate request's, committed after the bookings were read.
+    await updateBookings(context, { ids, plan, validate });
+  }
 }

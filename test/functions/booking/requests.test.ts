@@ -1,5 +1,6 @@
 import { range } from '../../../domain/lists';
 import { shiftDay } from '../../../domain/time';
+import * as holdBuckets from '../../../functions/booking/holdBuckets';
 import { bookingLifecycle } from '../../../functions/booking/lifecycle';
 import { ref } from '../../../functions/core/store';
 import { expectRefusal } from '../../support/backend';
@@ -80,6 +81,17 @@ test('a request sent twice concurrently notifies the trainer once', async () => 
   expect(await readNoticeTitles(trainer, `/booking/${request.bookingId}`)).toEqual([
     'New booking request',
   ]);
+});
+
+test('a request succeeds if its duplicate commits just before the holds are read', async () => {
+  const request = buildSessionRequest(trainer, [pat.childId], getSlotStart(allocateMonday()));
+  const { readBuckets } = holdBuckets;
+  const spy = vi.spyOn(holdBuckets, 'readBuckets').mockImplementation(async (bookings) => {
+    spy.mockRestore();
+    await callAs(pat)('createBooking', request);
+    return readBuckets(bookings);
+  });
+  expect(await getOutcome(callAs(pat)('createBooking', request))).toBe('ok');
 });
 
 test('a request resent with another child is refused', async () => {
