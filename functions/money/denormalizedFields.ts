@@ -12,8 +12,8 @@ import { forceCancelInvoice } from '../../domain/money/transitions';
 import { erasedName, withoutName } from '../../domain/withoutName';
 import { readPro } from '../account/standing';
 import type { Context } from '../core/context';
-import { readByIds } from '../core/store';
-import { updateInvoice } from './invoiceStore';
+import { db, readByIds } from '../core/store';
+import { stageInvoiceUpdate, updateInvoice } from './invoiceStore';
 import { transitionInvoice } from './transitionInvoice';
 
 const applyProTerms = (invoice: Invoice, pro: ProProfile): Invoice => ({
@@ -53,10 +53,18 @@ export async function refreshFamilies(invoices: readonly Invoice[]): Promise<voi
     'children',
     unique(invoices.flatMap(({ childIds }) => childIds)),
   );
-  const staleInvoices = invoices.filter(
-    (invoice) => !isDeepStrictEqual(invoice, applyChildren(invoice, children)),
-  );
-  await Promise.all(staleInvoices.map(({ id }) => updateInvoice(id, applyCurrentFamily)));
+  const staleIds = invoices
+    .filter((invoice) => !isDeepStrictEqual(invoice, applyChildren(invoice, children)))
+    .map(({ id }) => id);
+  if (staleIds.length === 0) return;
+  await db.runTransaction(async (tx) => {
+    const changes = (await readByIds('invoices', staleIds, tx)).map(async (before) => ({
+      before,
+      after: await applyCurrentFamily(before, tx),
+    }));
+    for (const { before, after } of await Promise.all(changes))
+      stageInvoiceUpdate(tx, before, after);
+  });
 }
 
 const redactItemLabels = ({ items }: Invoice, name: string) =>
