@@ -21,6 +21,9 @@ import { queryInvitations } from './queries';
 const mailLimit = { perHour: maxInviteesPerHour };
 const mailConcurrency = 20;
 
+/** The privacy notice promises that revoking an invitation deletes its address. */
+export const revokedFields = { status: 'revoked', email: '' } as const;
+
 type Recipient = Pick<Invitation, 'role' | 'email' | 'playerIds'>;
 
 /** Given the stored invitation, whom to mail a new link; undefined leaves things as they are. */
@@ -133,14 +136,17 @@ export async function reissueInvitation(
   { invitationId, token }: { invitationId: string; token: string },
 ): Promise<void> {
   const sendLink = await createInvitationSender(context, team, 1);
-  await sendLink(invitationId, token, (stored) => requireUnused(team, stored));
+  await sendLink(invitationId, token, (stored) => {
+    if (stored?.status === 'revoked') throw notFound('invitation');
+    return requireUnused(team, stored);
+  });
 }
 
 export async function revokeUnusedInvitation(team: Team, invitationId: string): Promise<void> {
   const document = ref('invitations', invitationId);
   await db.runTransaction(async (tx) => {
     requireUnused(team, await read(document, tx));
-    tx.update(document, { status: 'revoked' });
+    tx.update(document, revokedFields);
   });
 }
 
@@ -148,7 +154,7 @@ export async function revokeAllInvitations(teamId: string): Promise<void> {
   const unanswered = queryInvitations(teamId).where('status', 'in', unansweredStatuses);
   await db.runTransaction(async (tx) => {
     for (const { id } of await readAll(unanswered, tx)) {
-      tx.update(ref('invitations', id), { status: 'revoked' });
+      tx.update(ref('invitations', id), revokedFields);
     }
   });
 }

@@ -16,6 +16,7 @@ import { endTeamRegistrationsStep } from '../discover/programs/rosterRemoval';
 import { readChildAsParent } from '../family/guardianship';
 import { readTeam, requireCoach } from './access';
 import { activateChildren } from './activation';
+import { revokedFields } from './invitations';
 import { deactivateEntry, readChildEntry } from './membership';
 import { savePlayers } from './players';
 import { queryInvitations } from './queries';
@@ -66,8 +67,7 @@ export const addChildToTeam = handler('addChildToTeam', coaches, (context, { tea
 function detachPlayer(tx: Transaction, invitation: Invitation, playerId: string): void {
   const playerIds = invitation.playerIds.filter((id) => id !== playerId);
   const isObsolete = playerIds.length === 0 && unansweredStatuses.includes(invitation.status);
-  const status = isObsolete ? 'revoked' : invitation.status;
-  tx.update(ref('invitations', invitation.id), { playerIds, status });
+  tx.update(ref('invitations', invitation.id), { playerIds, ...(isObsolete && revokedFields) });
 }
 
 /** Takes a joined player off `team`, and returns the steps that must follow the commit. */

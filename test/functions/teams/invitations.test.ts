@@ -173,6 +173,13 @@ describe('unusable links', () => {
     await expectRefusal('invitation-revoked', acceptAs(parent, token, { childId }));
   });
 
+  test('revoking deletes the address', async () => {
+    await invite(team, email);
+    const key = await readInvitationKey();
+    await coach.call('revokeInvitation', key);
+    expect((await readStored('invitations', key.invitationId)).email).toBe('');
+  });
+
   test('resending replaces the old link', async () => {
     const oldToken = await invite(team, email);
     const newToken = freshToken();
