@@ -71,6 +71,7 @@ test('a 40 MB video is delivered with the same bytes', async ({ open }, testInfo
   const phone = await open(pro, { path: `/delivery/${bookingId}` });
   await phone.expectText('up to 10 GB each');
   await phone.upload('Add photos or videos', videoPath);
+  await expect(phone.control('button', /^Video \d/)).toBeVisible({ timeout: 90_000 });
   const video = await downloadFile(phone, /^Video \d/);
   expect(video.buffer.equals(content)).toBe(true);
 
