@@ -3,7 +3,6 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { getAnnouncementsId, getTeamChatId } from '../../data/messages/ids';
 import type { Conversation } from '../../data/messages/records';
 import type { TaskStep } from '../../data/tasks';
-import type { Team } from '../../data/teams/records';
 import { collection, read, readAll, readByIds, ref } from '../core/store';
 import { hasSharedTeam, readActiveTeams } from './childConversations';
 import { clearUnreadStep } from './inboxes';
@@ -17,10 +16,10 @@ interface Revocation {
 const listRemovedIds = (before: string[], after: string[]) =>
   before.filter((id) => !after.includes(id));
 
-/** Returns the child conversations of `id` whose sides share no team other than `team`. */
+/** Returns the child conversations of `id` whose sides share no team other than `teamId`. */
 async function readEndedConversations(
   tx: Transaction,
-  team: Team,
+  teamId: string,
   field: 'childIds' | 'staffIds',
   id: string,
 ): Promise<Conversation[]> {
@@ -33,7 +32,7 @@ async function readEndedConversations(
     readAll(query, tx),
     readActiveTeams(field, id),
   ]);
-  const otherTeams = storedTeams.filter((storedTeam) => storedTeam.id !== team.id);
+  const otherTeams = storedTeams.filter((storedTeam) => storedTeam.id !== teamId);
   return conversations.filter(({ childIds, refId }) => !hasSharedTeam(otherTeams, childIds, refId));
 }
 
@@ -47,19 +46,19 @@ function stageRevocation(tx: Transaction, { conversation, userIds, isEnded }: Re
 }
 
 /**
- * Reads what the removal of `childId` or `staffId` from `team` affects. The returned function writes
+ * Reads what the removal of `childId` or `staffId` from `teamId` affects. The returned function writes
  * the revocations, also for the adults in `departedIds`, and returns the follow-up steps.
  */
 export async function prepareMessagingRevocation(
   tx: Transaction,
-  team: Team,
+  teamId: string,
   { childId, staffId }: { childId?: string; staffId?: string } = {},
 ): Promise<(departedIds: string[]) => TaskStep[]> {
   const [teamConversations, child, ...endedConversations] = await Promise.all([
-    readByIds('conversations', [getTeamChatId(team.id), getAnnouncementsId(team.id)], tx),
+    readByIds('conversations', [getTeamChatId(teamId), getAnnouncementsId(teamId)], tx),
     childId ? read(ref('children', childId), tx) : undefined,
-    childId ? readEndedConversations(tx, team, 'childIds', childId) : [],
-    staffId ? readEndedConversations(tx, team, 'staffIds', staffId) : [],
+    childId ? readEndedConversations(tx, teamId, 'childIds', childId) : [],
+    staffId ? readEndedConversations(tx, teamId, 'staffIds', staffId) : [],
   ]);
   const childRevocations = endedConversations.flat().map((conversation) => ({
     conversation,

@@ -6,13 +6,14 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Child } from '../../data/family/records';
 import type { TaskStep } from '../../data/tasks';
-import { medicalNotesPath, type RosterEntry, type Team } from '../../data/teams/records';
+import { medicalNotesPath, type RosterEntry } from '../../data/teams/records';
 import { unique } from '../../domain/lists';
 import { listDepartingAdultIds } from '../../domain/teams/roster';
 import { folded } from '../../domain/words';
 import type { Context } from '../core/context';
 import { read, readAll, ref } from '../core/store';
 import { runTransactionWithTask } from '../core/tasks';
+import { waitForAll } from '../core/waitForAll';
 import { prepareMessagingRevocation } from '../messages/teamAccess';
 import { readTeam, readTeamAndChild } from './access';
 import { buildRosterCopy } from './activation';
@@ -21,13 +22,14 @@ import { queryChildEntries, queryPlayers } from './queries';
 import { syncMembershipStep } from './syncMembership';
 
 /** The team's guardians without this player's, except those who have a sibling on it. */
-async function getRemainingGuardianIds(tx: Transaction, team: Team, entry: RosterEntry) {
-  const family = queryPlayers(team.id, 'active').where(
+async function getRemainingGuardianIds(tx: Transaction, entry: RosterEntry) {
+  const familyQuery = queryPlayers(entry.teamId, 'active').where(
     'guardianIds',
     'array-contains-any',
     entry.guardianIds,
   );
-  const siblings = (await readAll(family, tx)).filter((other) => other.id !== entry.id);
+  const [team, family] = await waitForAll([readTeam(entry.teamId, tx), readAll(familyQuery, tx)]);
+  const siblings = family.filter((other) => other.id !== entry.id);
   const retainedIds = siblings.flatMap((sibling) => sibling.guardianIds);
   return team.guardianIds.filter(
     (id) => !entry.guardianIds.includes(id) || retainedIds.includes(id),
@@ -40,18 +42,18 @@ export async function readChildEntry(tx: Transaction, teamId: string, childId: s
   return entry;
 }
 
-/** Ends the family's access to `team` and its conversations. Does nothing unless `entry` is active. */
+/** Ends the family's access to the team and its conversations. Does nothing unless `entry` is active. */
 export async function deactivateEntry(
   tx: Transaction,
-  team: Team,
   entry: RosterEntry,
   familyLeftAt: Date | null,
 ): Promise<TaskStep[]> {
-  const { childId } = entry;
+  const { teamId, childId } = entry;
   if (entry.status !== 'active' || !childId) return [];
-  const [guardianIds, revokeMessaging] = await Promise.all([
-    getRemainingGuardianIds(tx, team, entry),
-    prepareMessagingRevocation(tx, team, { childId }),
+  const [team, guardianIds, revokeMessaging] = await waitForAll([
+    readTeam(teamId, tx),
+    getRemainingGuardianIds(tx, entry),
+    prepareMessagingRevocation(tx, teamId, { childId }),
   ]);
   const members = { guardianIds, childIds: team.childIds.filter((id) => id !== childId) };
   const departure = familyLeftAt && { coachId: team.coachId, leftAt: familyLeftAt };
@@ -72,9 +74,8 @@ export function leaveRoster(
   { isRequestedByFamily = false } = {},
 ): Promise<void> {
   return runTransactionWithTask(context, async (tx) => {
-    const team = await readTeam(teamId, tx);
     const entry = await readChildEntry(tx, teamId, childId);
-    return entry ? deactivateEntry(tx, team, entry, isRequestedByFamily ? context.now : null) : [];
+    return entry ? deactivateEntry(tx, entry, isRequestedByFamily ? context.now : null) : [];
   });
 }
 
@@ -101,9 +102,9 @@ export function refreshRosterEntry(
     if (entry?.status !== 'active' || !child) return [];
     const copy = await buildRosterCopy(child, tx);
     if (isDeepStrictEqual(entry, { ...entry, ...copy })) return [];
-    const others = await getRemainingGuardianIds(tx, team, entry);
+    const others = await getRemainingGuardianIds(tx, entry);
     const guardianIds = unique([...others, ...child.guardianIds]);
-    const revokeMessaging = await prepareMessagingRevocation(tx, team);
+    const revokeMessaging = await prepareMessagingRevocation(tx, teamId);
     tx.update(ref('teams', teamId), { guardianIds });
     tx.update(ref('rosters', entry.id), copy);
     if (note && isContactRemoved(note.contactName, entry, child)) {

@@ -3,7 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { adultRoles } from '../../data/account/records';
 import { Refusal } from '../../data/refusal';
 import type { TaskStep } from '../../data/tasks';
-import type { Invitation, RosterEntry, Team } from '../../data/teams/records';
+import type { Invitation, RosterEntry } from '../../data/teams/records';
 import { unansweredStatuses } from '../../domain/teams/invitations';
 import { registrantStatuses } from '../../domain/teams/roster';
 import { requireGoodStanding } from '../account/standing';
@@ -70,15 +70,15 @@ function detachPlayer(tx: Transaction, invitation: Invitation, playerId: string)
   tx.update(ref('invitations', invitation.id), { playerIds, ...(isObsolete && revokedFields) });
 }
 
-/** Takes a joined player off `team`, and returns the steps that must follow the commit. */
+/** Takes a joined player off their team, and returns the steps that must follow the commit. */
 async function removeJoinedPlayer(
   { caller, now }: CallContext,
   tx: Transaction,
-  { team, entry, change }: { team: Team; entry: RosterEntry; change: 'removed' | 'left' },
+  { entry, change }: { entry: RosterEntry; change: 'removed' | 'left' },
 ): Promise<TaskStep[]> {
   const { teamId, childId, status } = entry;
   if (status !== 'active' || !childId) return [];
-  const steps = await deactivateEntry(tx, team, entry, change === 'left' ? now : null);
+  const steps = await deactivateEntry(tx, entry, change === 'left' ? now : null);
   tx.update(ref('rosters', entry.id), { removedAt: now });
   return [
     ...steps,
@@ -89,7 +89,7 @@ async function removeJoinedPlayer(
 
 export const removePlayer = handler('removePlayer', coaches, (context, { teamId, playerId }) =>
   runTransactionWithTask(context, async (tx) => {
-    const [team, entry, invitations] = await waitForAll([
+    const [, entry, invitations] = await waitForAll([
       requireCoach(context, teamId, tx),
       read(ref('rosters', playerId), tx),
       readAll(queryInvitations(teamId).where('playerIds', 'array-contains', playerId)),
@@ -97,7 +97,7 @@ export const removePlayer = handler('removePlayer', coaches, (context, { teamId,
     if (entry?.teamId !== teamId) return [];
     const invitationIds = invitations.map(({ id }) => id);
     const lockedInvitations = await readByIds('invitations', invitationIds, tx);
-    const steps = await removeJoinedPlayer(context, tx, { team, entry, change: 'removed' });
+    const steps = await removeJoinedPlayer(context, tx, { entry, change: 'removed' });
     for (const invitation of lockedInvitations) detachPlayer(tx, invitation, playerId);
     if (!entry.childId) tx.delete(ref('rosters', playerId));
     return steps;
@@ -109,13 +109,14 @@ export const leaveTeam = handler(
   { roles: adultRoles, limit },
   (context, { teamId, childId }) =>
     runTransactionWithTask(context, async (tx) => {
-      const [team] = await waitForAll([
-        readTeam(teamId, tx),
-        readChildAsParent(context, childId, tx),
-      ]);
       const entry = await readChildEntry(tx, teamId, childId);
-      if (!entry) throw notFound('team');
-      return removeJoinedPlayer(context, tx, { team, entry, change: 'left' });
+      // One batch of reads serves both. A refusal discards the staged writes.
+      const [, steps] = await waitForAll([
+        readChildAsParent(context, childId, tx),
+        entry && removeJoinedPlayer(context, tx, { entry, change: 'left' }),
+      ]);
+      if (!steps) throw notFound('team');
+      return steps;
     }),
 );
 

@@ -38,7 +38,7 @@ export async function removeFromStaff(
     staffIds: team.staffIds.filter((id) => id !== userId),
     staffNames: Object.fromEntries(Object.entries(team.staffNames).filter(([id]) => id !== userId)),
   };
-  const revokeMessaging = await prepareMessagingRevocation(tx, team, { staffId: userId });
+  const revokeMessaging = await prepareMessagingRevocation(tx, team.id, { staffId: userId });
   tx.update(ref('teams', team.id), staff);
   const departedIds = listDepartingAdultIds(team, { ...team, ...staff });
   return [syncMembershipStep({ teamId: team.id, departedIds }), ...revokeMessaging(departedIds)];
