@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { pathTo } from '../../data/links';
 import type { Notice } from '../../data/messages/notice';
 import type { Inbox, Message } from '../../data/messages/records';
+import type { TaskStep } from '../../data/tasks';
 import { listOverflowIds, listUnreadMessageIds } from '../../domain/messages/unread';
 import { collection, db, read, readAll, readByIds, ref } from '../core/store';
 import { defineStep } from '../core/tasks';
@@ -61,12 +62,24 @@ export async function clearUnreadState(conversationId: string, userIds: string[]
   ]);
 }
 
+interface MemberRemoval {
+  conversationId: string;
+  userIds: string[];
+}
+
 /** Runs `clearUnreadState` for those of `userIds` who have not rejoined the conversation. */
-export const clearUnreadStep = defineStep(
-  'clearUnread',
-  async (_, { conversationId, userIds }: { conversationId: string; userIds: string[] }) => {
-    const conversation = await read(ref('conversations', conversationId));
-    const removedIds = userIds.filter((id) => !conversation?.memberIds.includes(id));
-    await clearUnreadState(conversationId, removedIds);
-  },
+async function clearRemovedMembers({ conversationId, userIds }: MemberRemoval): Promise<void> {
+  const conversation = await read(ref('conversations', conversationId));
+  const removedIds = userIds.filter((id) => !conversation?.memberIds.includes(id));
+  await clearUnreadState(conversationId, removedIds);
+}
+
+const clearUnreadStep = defineStep('clearUnread', (_, removals: MemberRemoval[]) =>
+  Promise.all(removals.map(clearRemovedMembers)),
 );
+
+/** Returns one step for all of `removals`, or none if they remove nobody. */
+export function listClearUnreadSteps(removals: MemberRemoval[]): TaskStep[] {
+  const nonEmptyRemovals = removals.filter(({ userIds }) => userIds.length > 0);
+  return nonEmptyRemovals.length > 0 ? [clearUnreadStep(nonEmptyRemovals)] : [];
+}

@@ -8,7 +8,7 @@ import { chunked, unique } from '../../domain/lists';
 import type { Context } from '../core/context';
 import { collection, read, readAll, readByIds, ref } from '../core/store';
 import { runTransactionWithTask } from '../core/tasks';
-import { clearUnreadStep } from './inboxes';
+import { listClearUnreadSteps } from './inboxes';
 
 export interface Participant {
   userId: string;
@@ -151,20 +151,25 @@ async function computeChange(
   return isDeepStrictEqual(existing, updated) ? null : { existing, updated };
 }
 
-/** Writes `updated` in `tx`. Returns the follow-up steps for the members that it removes. */
-export function stageConversation(
+/** Writes each `updated` in `tx`. Returns the follow-up steps for the members that they remove. */
+export function stageConversations(
   tx: Transaction,
-  { existing, updated }: { existing?: Conversation; updated: Conversation },
+  changes: { existing?: Conversation; updated: Conversation }[],
 ): TaskStep[] {
-  tx.set(ref('conversations', updated.id), updated);
-  const userIds = existing?.memberIds.filter((id) => !updated.memberIds.includes(id)) ?? [];
-  return userIds.length > 0 ? [clearUnreadStep({ conversationId: updated.id, userIds })] : [];
+  for (const { updated } of changes) tx.set(ref('conversations', updated.id), updated);
+  return listClearUnreadSteps(
+    changes.map(({ existing, updated }) => ({
+      conversationId: updated.id,
+      userIds: existing?.memberIds.filter((id) => !updated.memberIds.includes(id)) ?? [],
+    })),
+  );
 }
 
 const saveConversations = (context: Context, sources: ConversationSource[]): Promise<void> =>
   runTransactionWithTask(context, async (tx) => {
     const changes = await Promise.all(sources.map((source) => computeChange(context, source, tx)));
-    return changes.flatMap((change) => (change ? stageConversation(tx, change) : []));
+    const neededChanges = changes.filter((change) => change !== null);
+    return stageConversations(tx, neededChanges);
   });
 
 /** Creates or updates the conversation `id` in a transaction. Idempotent. */

@@ -16,7 +16,7 @@ import { readRelationships, type Relationship } from './relationships';
 import {
   composeConversation,
   listParticipants,
-  stageConversation,
+  stageConversations,
   type ConversationSpec,
 } from './saveConversation';
 
@@ -109,7 +109,7 @@ export const startConversation = handler(
         composeDirectConversation(context, tx, { id, recipient, relationship, existing }),
         requireReachable(context, [relationship]),
       ]);
-      return stageConversation(tx, { existing, updated });
+      return stageConversations(tx, [{ existing, updated }]);
     });
     return { conversationId: id };
   },

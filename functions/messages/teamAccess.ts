@@ -5,7 +5,7 @@ import type { Conversation } from '../../data/messages/records';
 import type { TaskStep } from '../../data/tasks';
 import { collection, read, readAll, readByIds, ref } from '../core/store';
 import { hasSharedTeam, readActiveTeams } from './childConversations';
-import { clearUnreadStep } from './inboxes';
+import { listClearUnreadSteps } from './inboxes';
 
 interface Revocation {
   conversation: Conversation;
@@ -42,7 +42,7 @@ function stageRevocation(tx: Transaction, { conversation, userIds, isEnded }: Re
     memberIds: listRemovedIds(memberIds, userIds),
     closedReason: isEnded ? 'ended' : closedReason,
   });
-  return clearUnreadStep({ conversationId: id, userIds });
+  return { conversationId: id, userIds };
 }
 
 /**
@@ -72,8 +72,7 @@ export async function prepareMessagingRevocation(
       userIds,
       isEnded: false,
     }));
-    return [...(userIds.length > 0 ? teamRevocations : []), ...childRevocations].map((revocation) =>
-      stageRevocation(tx, revocation),
-    );
+    const revocations = [...(userIds.length > 0 ? teamRevocations : []), ...childRevocations];
+    return listClearUnreadSteps(revocations.map((revocation) => stageRevocation(tx, revocation)));
   };
 }
