@@ -7,6 +7,9 @@ import { Phone } from './Phone';
 
 export { expect };
 
+/** With no request from its pages for this long, a test may be waiting for a missed write. */
+const stallTimeoutMs = 5000;
+
 /** What Firebase Auth keeps in localStorage after a sign-in. */
 async function buildStoredSignIn({ uid, email }) {
   const { idToken, refreshToken } = await signInWithoutPassword(uid);
@@ -36,10 +39,16 @@ export const test = base.extend({
   open: async ({ pagePool }, provide) => {
     const crashes = [];
     const openedPages = [];
+    const stallTimer = setTimeout(
+      () => Promise.all(openedPages.map(({ restartListeners }) => restartListeners())),
+      stallTimeoutMs,
+    );
+    const resetStallTimer = () => stallTimer.refresh();
 
     await provide(async (person = null, { path = '/', ...options } = {}) => {
       const page = await pagePool.acquire(options);
-      openedPages.push({ page, removeListeners: trackFirestoreListeners(page) });
+      openedPages.push({ page, ...trackFirestoreListeners(page) });
+      page.on('request', resetStallTimer);
       page.on('pageerror', (error) => crashes.push(error.stack));
       page.on(
         'console',
@@ -50,6 +59,7 @@ export const test = base.extend({
       return new Phone(page);
     });
 
+    clearTimeout(stallTimer);
     for (const { page, removeListeners } of openedPages) {
       await pagePool.release(page);
       await removeListeners();
