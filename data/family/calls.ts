@@ -73,7 +73,10 @@ export const familyCalls = {
   removeChildLogin: takes(childInput),
 
   confirmConsentByCard: takes(z.object({ cardCheckId: id })),
-  submitConsentForm: takes(z.object({ formUrl: mediaUrl })),
+  /** `rejectionCount` is the one whose upload directory holds `formUrl`. */
+  submitConsentForm: takes(
+    z.object({ formUrl: mediaUrl, rejectionCount: z.int().min(0).max(1000) }),
+  ),
   decideConsentForm: takes(consentDecision.safeExtend({ parentId: id })),
 
   inviteGuardian: takes(

@@ -53,6 +53,10 @@ export interface ChildCode {
 /** The subdirectory of `users/{uid}` in the MediaStore that holds photos of signed forms. */
 export const consentFormDirectory = 'consent';
 
+/** A rejection starts a new directory, so deleting the rejected photos cannot delete a newer one. */
+export const getConsentUploadDirectory = (rejectionCount: number): string =>
+  `${consentFormDirectory}/${rejectionCount}`;
+
 /** A parent's proof that consent to messaging comes from an adult. The id is the parent's uid. */
 export interface ConsentCheck {
   id: string;
@@ -63,6 +67,7 @@ export interface ConsentCheck {
   /** The photo of the signed form, kept only until it is decided. */
   formUrl: string | null;
   rejectionReason: string | null;
+  rejectionCount: number;
   submittedAt: Date;
 }
 

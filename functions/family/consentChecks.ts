@@ -1,6 +1,6 @@
 /** Verifiable consent, required once of each parent before a messaging permission is enabled. */
 import { adultRoles } from '../../data/account/records';
-import { consentFormDirectory, type ConsentCheck } from '../../data/family/records';
+import { consentFormDirectory, getConsentUploadDirectory } from '../../data/family/records';
 import { pathTo } from '../../data/links';
 import { Refusal } from '../../data/refusal';
 import { recordDecision } from '../admin/recordDecision';
@@ -14,7 +14,9 @@ import { requireMediaUrls } from '../media/mediaUrls';
 import { requireCardCheck } from '../money/cardCheck';
 import { queryManagedChildren } from './guardianship';
 
-type Submission = Pick<ConsentCheck, 'method' | 'status' | 'formUrl'>;
+type Submission =
+  | { method: 'card'; status: 'confirmed'; formUrl: null }
+  | { method: 'form'; status: 'pending'; formUrl: string; rejectionCount: number };
 
 const submissionOptions = { roles: adultRoles, limit: { perHour: 20 } };
 
@@ -22,9 +24,16 @@ const deleteFormPhotosStep = defineStep(
   'deleteConsentFormPhotos',
   async ({ services }, parentId: string) => {
     const check = await read(ref('consentChecks', parentId));
-    // A newer form is in the same directory. Its decision deletes both photos.
-    if (check?.status === 'pending') return;
-    await services.mediaStore?.remove(`users/${parentId}/${consentFormDirectory}`);
+    if (!check) return;
+    const directories =
+      check.status === 'confirmed'
+        ? [consentFormDirectory]
+        : Array.from({ length: check.rejectionCount }, (_, index) =>
+            getConsentUploadDirectory(index),
+          );
+    for (const directory of directories) {
+      await services.mediaStore?.remove(`users/${parentId}/${directory}`);
+    }
   },
 );
 
@@ -39,11 +48,19 @@ async function saveSubmission(context: CallContext, submission: Submission): Pro
     ]);
     if (existing?.status === 'confirmed') return [deleteFormPhotosStep(caller.id)];
     if (existing?.formUrl && existing.formUrl === submission.formUrl) return [];
+    const rejectionCount = existing?.rejectionCount ?? 0;
+    if (submission.method === 'form' && submission.rejectionCount !== rejectionCount) {
+      throw new Refusal(
+        'already-decided',
+        'Your last form was just reviewed. Send this photo again.',
+      );
+    }
     tx.set(checkRef, {
       ...submission,
       id: caller.id,
       parentName: caller.name,
       rejectionReason: null,
+      rejectionCount,
       submittedAt: now,
     });
     return submission.status === 'confirmed' ? [deleteFormPhotosStep(caller.id)] : [];
@@ -59,10 +76,8 @@ export const confirmConsentByCard = handler(
   },
 );
 
-export const submitConsentForm = handler(
-  'submitConsentForm',
-  submissionOptions,
-  (context, { formUrl }) => saveSubmission(context, { method: 'form', status: 'pending', formUrl }),
+export const submitConsentForm = handler('submitConsentForm', submissionOptions, (context, form) =>
+  saveSubmission(context, { ...form, method: 'form', status: 'pending' }),
 );
 
 const notifyDecisionStep = defineStep(
@@ -101,7 +116,8 @@ export const decideConsentForm = handler(
       if (check.status !== 'pending') {
         throw new Refusal('already-decided', 'This consent has already been decided.');
       }
-      tx.update(checkRef, { status, rejectionReason, formUrl: null });
+      const rejectionCount = check.rejectionCount + (status === 'rejected' ? 1 : 0);
+      tx.update(checkRef, { status, rejectionReason, rejectionCount, formUrl: null });
       recordDecision(context, tx, {
         queue: 'consent',
         subjectId: parentId,

@@ -1,14 +1,18 @@
 import { useState } from 'react';
 import { call } from '../../api/call';
 import { watchConsentCheck } from '../../api/family/consentChecks';
-import { useFeedback } from '../../components';
-import { consentFormDirectory } from '../../data/family/records';
+import { AwaitRecord, useFeedback } from '../../components';
+import { getConsentUploadDirectory } from '../../data/family/records';
 import { formatConsentStatement } from '../../data/family/texts';
+import { allLoaded } from '../../data/loadable';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useDevice, useServices } from '../../hooks/handedIn';
 import { useLive } from '../../hooks/useLive';
 import { usePhotoUpload } from '../../hooks/usePhotoUpload';
-import { ConfirmConsentScreen } from '../../screens/family/ConfirmConsentScreen';
+import {
+  ConfirmConsentScreen,
+  confirmConsentTitle,
+} from '../../screens/family/ConfirmConsentScreen';
 import { CardCheckSheet } from '../money/CardCheckSheet';
 import type { RouteProps } from '../types';
 
@@ -25,7 +29,9 @@ export function ConfirmConsentRoute({ navigation, route }: RouteProps<'ConfirmCo
   const { cardPayments } = useServices();
   const { files } = useDevice();
   const { toast } = useFeedback();
-  const uploadPhoto = usePhotoUpload(consentFormDirectory);
+  const checkState = useLive(watchConsentCheck(user.id));
+  const rejectionCount = checkState.data?.rejectionCount ?? 0;
+  const uploadPhoto = usePhotoUpload(getConsentUploadDirectory(rejectionCount));
   const [checkingCard, setCheckingCard] = useState(false);
   const statement = formatConsentStatement(user.name);
 
@@ -39,20 +45,24 @@ export function ConfirmConsentRoute({ navigation, route }: RouteProps<'ConfirmCo
   async function sendForm() {
     const formUrl = await uploadPhoto?.();
     if (!formUrl) return;
-    await call('submitConsentForm', { formUrl });
+    await call('submitConsentForm', { formUrl, rejectionCount });
     toast('Form sent for review');
     navigation.goBack();
   }
 
   return (
     <>
-      <ConfirmConsentScreen
-        statement={statement}
-        check={useLive(watchConsentCheck(user.id)).data}
-        onCheckCard={cardPayments && (() => setCheckingCard(true))}
-        onSendForm={uploadPhoto && sendForm}
-        onSaveForm={() => files.shareText(formFile, formatPrintableForm(statement))}
-      />
+      <AwaitRecord title={confirmConsentTitle} state={allLoaded({ check: checkState })}>
+        {({ check }) => (
+          <ConfirmConsentScreen
+            statement={statement}
+            check={check}
+            onCheckCard={cardPayments && (() => setCheckingCard(true))}
+            onSendForm={uploadPhoto && sendForm}
+            onSaveForm={() => files.shareText(formFile, formatPrintableForm(statement))}
+          />
+        )}
+      </AwaitRecord>
       {checkingCard && (
         <CardCheckSheet onChecked={confirmByCard} onClose={() => setCheckingCard(false)} />
       )}

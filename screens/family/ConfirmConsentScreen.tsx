@@ -15,6 +15,8 @@ interface ConfirmConsentScreenProps {
   onSaveForm: () => Promise<void>;
 }
 
+export const confirmConsentTitle = 'Confirm your consent';
+
 const cardOption = {
   icon: CreditCard,
   title: 'With a card, right now',
@@ -30,7 +32,7 @@ const formOption = {
 export function ConfirmConsentScreen(props: ConfirmConsentScreenProps) {
   const { statement, check, onCheckCard, onSendForm, onSaveForm } = props;
   return (
-    <Screen title="Confirm your consent">
+    <Screen title={confirmConsentTitle}>
       {check?.status === 'pending' && (
         <Banner
           tone="attention"

@@ -121,7 +121,10 @@ describe('with no media store configured', () => {
   });
 
   test('a call with a media URL is refused', async () => {
-    const request = callAs('owner', 'submitConsentForm', { formUrl: fileFields.url });
+    const request = callAs('owner', 'submitConsentForm', {
+      formUrl: fileFields.url,
+      rejectionCount: 0,
+    });
     await expect(request).rejects.toMatchObject({ reason: 'service-unavailable' });
   });
 });

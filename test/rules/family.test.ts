@@ -21,7 +21,10 @@ beforeAll(async () => {
   const login = { uid: await createChildLogin(parent, childId) };
   const token = await inviteGuardian(parent, stranger.email, [childId]);
   await requestSignInCode(parent, childId);
-  await parent.call('submitConsentForm', { formUrl: getDevMediaUrl('consent/form.jpg') });
+  await parent.call('submitConsentForm', {
+    formUrl: getDevMediaUrl('consent/form.jpg'),
+    rejectionCount: 0,
+  });
 
   Object.assign(people, { parent, guardian, stranger, admin, login });
   Object.assign(paths, {

@@ -49,7 +49,11 @@ export const callRows = [
     input: ({ ids }) => ({ cardCheckId: ids.cardCheck }),
     allowed: ['owner'],
   },
-  { name: 'submitConsentForm', input: { formUrl: getDevMediaUrl('new.jpg') }, allowed: adults },
+  {
+    name: 'submitConsentForm',
+    input: { formUrl: getDevMediaUrl('new.jpg'), rejectionCount: 0 },
+    allowed: adults,
+  },
   {
     name: 'decideConsentForm',
     input: { parentId: 'owner', decision: 'approve' },

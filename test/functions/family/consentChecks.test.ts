@@ -7,6 +7,7 @@ import { confirmConsent, createChildLogin } from '../../support/family';
 import { addChild, freshId, newAdmin, newParent } from '../../support/people';
 
 const formUrl = getDevMediaUrl('consent/form.jpg');
+const secondFormUrl = getDevMediaUrl('consent/second.jpg');
 
 let admin, parent, childId, loginUserId;
 
@@ -29,7 +30,7 @@ async function expectMessagingEnabled() {
 }
 
 async function submitAndDecideForm(decision, call = admin.call) {
-  await parent.call('submitConsentForm', { formUrl });
+  await parent.call('submitConsentForm', { formUrl, rejectionCount: 0 });
   await call('decideConsentForm', { parentId: parent.uid, decision, reason: 'It is not dated.' });
 }
 
@@ -62,11 +63,32 @@ test('a rejection notifies the parent of the reason', async () => {
   expect(notices).toMatchObject([{ body: 'It is not dated.' }]);
 });
 
-test('a decision deletes the photo of the form', async () => {
+test.each([
+  ['approve', 'consent'],
+  ['reject', 'consent/0'],
+])('the decision to %s deletes the directory %s', async (decision, directory) => {
   const remove = vi.fn();
-  await submitAndDecideForm('reject', callAt(Date.now(), admin, { mediaStore: { remove } }));
-  expect(remove).toHaveBeenCalledWith(`users/${parent.uid}/consent`);
+  await submitAndDecideForm(decision, callAt(Date.now(), admin, { mediaStore: { remove } }));
+  expect(remove.mock.calls).toEqual([[`users/${parent.uid}/${directory}`]]);
   expect(await readStored('consentChecks', parent.uid)).toMatchObject({ formUrl: null });
+});
+
+describe('after a rejection', () => {
+  beforeEach(() => submitAndDecideForm('reject'));
+
+  test('a new form is pending', async () => {
+    await parent.call('submitConsentForm', { formUrl: secondFormUrl, rejectionCount: 1 });
+    expect(await readStored('consentChecks', parent.uid)).toMatchObject({
+      status: 'pending',
+      formUrl: secondFormUrl,
+      rejectionCount: 1,
+    });
+  });
+
+  test('a form that was uploaded before the rejection is refused', () => {
+    const input = { formUrl: secondFormUrl, rejectionCount: 0 };
+    return expectRefusal('already-decided', parent.call('submitConsentForm', input));
+  });
 });
 
 describe('after a decision fails to delete the photo', () => {
@@ -86,15 +108,18 @@ describe('after a decision fails to delete the photo', () => {
     expect(notices).toMatchObject([{ body: 'It is not dated.' }]);
   });
 
-  test('retryTasks deletes the photo', async () => {
+  const listRemovedPaths = () =>
+    remove.mock.calls.flat().filter((path) => path.includes(parent.uid));
+
+  test('retryTasks deletes only the rejected form’s directory', async () => {
     await retryPendingTasks();
-    expect(remove).toHaveBeenCalledWith(`users/${parent.uid}/consent`);
+    expect(listRemovedPaths()).toEqual([`users/${parent.uid}/consent/0`]);
   });
 
-  test('retryTasks keeps the photo of a newer form', async () => {
-    await parent.call('submitConsentForm', { formUrl: getDevMediaUrl('consent/second.jpg') });
+  test('retryTasks deletes the rejected form while a newer one is pending', async () => {
+    await parent.call('submitConsentForm', { formUrl: secondFormUrl, rejectionCount: 1 });
     await retryPendingTasks();
-    expect(remove).not.toHaveBeenCalledWith(`users/${parent.uid}/consent`);
+    expect(listRemovedPaths()).toEqual([`users/${parent.uid}/consent/0`]);
   });
 });
 
@@ -109,7 +134,7 @@ test('a repeated decision is recorded once', async () => {
 
 test('a later form does not replace confirmed consent', async () => {
   await confirmConsent(parent);
-  await parent.call('submitConsentForm', { formUrl });
+  await parent.call('submitConsentForm', { formUrl, rejectionCount: 0 });
   expect(await readStored('consentChecks', parent.uid)).toMatchObject({
     status: 'confirmed',
     method: 'card',
