@@ -67,14 +67,25 @@ export async function startTask(context: Context, task: Task | null): Promise<vo
   if (task && !task.isDeferred) await runTask(context, task);
 }
 
+/** Runs `update` in a transaction, and returns its `result`. Its `steps` follow the commit. */
+export async function runTransactionWithResult<Result>(
+  context: Context,
+  update: (tx: Transaction) => Promise<{ result: Result; steps: TaskStep[] }>,
+): Promise<Result> {
+  const committed = await db.runTransaction(async (tx) => {
+    const { result, steps } = await update(tx);
+    return { result, task: stageTask(context, tx, steps) };
+  });
+  await startTask(context, committed.task);
+  return committed.result;
+}
+
 /** Runs `update` in a transaction. The steps that it returns follow the commit. */
-export async function runTransactionWithTask(
+export const runTransactionWithTask = (
   context: Context,
   update: (tx: Transaction) => Promise<TaskStep[]>,
-): Promise<void> {
-  const task = await db.runTransaction(async (tx) => stageTask(context, tx, await update(tx)));
-  await startTask(context, task);
-}
+): Promise<void> =>
+  runTransactionWithResult(context, async (tx) => ({ result: undefined, steps: await update(tx) }));
 
 /** Commits `batch`. `steps` follow the commit. */
 export async function commitWithTask(

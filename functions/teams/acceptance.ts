@@ -14,8 +14,8 @@ import type { CallContext } from '../core/context';
 import { digest } from '../core/digest';
 import { handler, openHandler } from '../core/handler';
 import { spendAllowance } from '../core/rateLimit';
-import { collection, db, readAll, readByIds, ref } from '../core/store';
-import { stageTask, startTask } from '../core/tasks';
+import { collection, readAll, readByIds, ref } from '../core/store';
+import { runTransactionWithResult } from '../core/tasks';
 import { waitForAll } from '../core/waitForAll';
 import { readOwnChild } from '../family/guardianship';
 import { readTeam, requireRunning } from './access';
@@ -127,9 +127,9 @@ async function addInvitedAssistant(
 export const acceptInvitation = handler(
   'acceptInvitation',
   { roles: adultRoles, limit: { perHour: 60 } },
-  async (context, { token, children: choices }) => {
+  (context, { token, children: choices }) => {
     const { caller, now } = context;
-    const { teamId, task } = await db.runTransaction(async (tx) => {
+    return runTransactionWithResult(context, async (tx) => {
       const invitation = await readInvitation(token, tx);
       const { teamId } = invitation;
       const forFamily = invitation.role === 'family';
@@ -145,7 +145,7 @@ export const acceptInvitation = handler(
         invitation.acceptedBy === caller.id &&
         (forFamily ? team.guardianIds : team.staffIds).includes(caller.id) &&
         childIds.every((id) => team.childIds.includes(id));
-      if (isRetry) return { teamId, task: null };
+      if (isRetry) return { result: { teamId }, steps: [] };
 
       requireOpen(invitation, now);
       requireRunning(team);
@@ -157,9 +157,7 @@ export const acceptInvitation = handler(
       ]);
       steps.push(notifyInvitationAcceptedStep({ teamId, actorId: caller.id, childIds }));
       tx.update(ref('invitations', invitation.id), { status: 'accepted', acceptedBy: caller.id });
-      return { teamId, task: stageTask(context, tx, steps) };
+      return { result: { teamId }, steps };
     });
-    await startTask(context, task);
-    return { teamId };
   },
 );

@@ -12,8 +12,8 @@ import {
   type PlannedEvent,
 } from '../../../domain/teams/import/schedule/planImport';
 import type { Context } from '../../core/context';
-import { db, newId, readByIds, ref } from '../../core/store';
-import { stageTask, startTask } from '../../core/tasks';
+import { newId, readByIds, ref } from '../../core/store';
+import { runTransactionWithResult } from '../../core/tasks';
 import { queryTeamEvents } from '../schedule/eventStore';
 
 // A transaction is limited to 10 MiB including index entries, and a full event takes about 20 KB.
@@ -49,15 +49,13 @@ export async function saveEvents(
   const result = { addedCount: 0, changedCount: 0 };
   const eventsToSave = plannedEvents.filter(({ action }) => action !== 'unchanged');
   for (const chunk of chunked(eventsToSave, eventsPerTransaction)) {
-    const saved = await db.runTransaction(async (tx) => {
+    const saved = await runTransactionWithResult(context, async (tx) => {
       const addedEvents = await buildNewEvents(tx, team, chunk);
       const changes = await buildChanges(tx, team, chunk);
       for (const event of addedEvents) tx.create(ref('events', event.id), event);
       for (const { event } of changes) tx.set(ref('events', event.id), event);
-      const task = stageTask(context, tx, listSteps(addedEvents, changes));
-      return { addedEvents, changes, task };
+      return { result: { addedEvents, changes }, steps: listSteps(addedEvents, changes) };
     });
-    await startTask(context, saved.task);
     result.addedCount += saved.addedEvents.length;
     result.changedCount += saved.changes.length;
   }
