@@ -47,8 +47,8 @@ export interface User {
   child: { childId: string; permissions: ChildPermissions } | null;
   /** Set when the user exceeds the hourly message limit. The rules deny their messages until then. */
   messagingPausedUntil?: Date;
-  /** The addresses of the guardian invitations that the user accepted. */
-  invitedEmails?: string[];
+  /** For each guardian invitation that the user accepted: its address, and theirs at the time. */
+  knownEmails?: string[];
   createdAt: Date;
   suspendedAt: Date | null;
   deletedAt: Date | null;

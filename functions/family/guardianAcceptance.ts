@@ -11,8 +11,8 @@ import type { CallContext, RequestContext } from '../core/context';
 import { digest } from '../core/digest';
 import { handler, openHandler } from '../core/handler';
 import { notify } from '../core/notify';
-import { db, read, readByIds, ref } from '../core/store';
-import { defineStep, disableDeferral, stageTask, startTask } from '../core/tasks';
+import { read, readByIds, ref } from '../core/store';
+import { defineStep, disableDeferral, runTransactionWithResult } from '../core/tasks';
 import { requireGuardianCapacity } from './guardianship';
 import { propagateGuardiansStep } from './propagateGuardians';
 
@@ -64,7 +64,7 @@ async function stageAcceptance(
   tx: Transaction,
   token: string,
 ): Promise<Child[]> {
-  const { caller } = context;
+  const { caller, signIn } = context;
   const { preview, children = [] } = await readInvitationState(context, token, tx);
   if (preview.status === 'accepted') return children;
   if (preview.status !== 'open') {
@@ -76,7 +76,9 @@ async function stageAcceptance(
     tx.update(ref('children', child.id), includeGuardian(child, caller.id, caller.name));
   }
   tx.update(ref('guardianInvitations', digest(token)), { acceptedBy: caller.id, email: '' });
-  tx.update(ref('users', caller.id), { invitedEmails: FieldValue.arrayUnion(preview.email) });
+  tx.update(ref('users', caller.id), {
+    knownEmails: FieldValue.arrayUnion(preview.email, signIn.email),
+  });
   return children;
 }
 
@@ -108,17 +110,15 @@ const notifyParentStep = defineStep(
 export const acceptGuardianInvitation = handler(
   'acceptGuardianInvitation',
   { roles: adultRoles, limit: { perHour: 30 } },
-  async (context, { token }) => {
+  (context, { token }) => {
     const acceptance = { invitationId: digest(token), guardianId: context.caller.id };
-    const result = await db.runTransaction(async (tx) => {
+    return runTransactionWithResult(disableDeferral(context), async (tx) => {
       const childIds = (await stageAcceptance(context, tx, token)).map(({ id }) => id);
       const steps = childIds.flatMap((childId) => [
         notifyParentStep({ ...acceptance, childId }),
         propagateGuardiansStep(childId),
       ]);
-      return { childIds, task: stageTask(disableDeferral(context), tx, steps) };
+      return { result: { childIds }, steps };
     });
-    await startTask(context, result.task);
-    return { childIds: result.childIds };
   },
 );

@@ -9,11 +9,11 @@ import { removeChildFromInvitations } from './guardianInvitations';
 import { readChildAsParent } from './guardianship';
 import { propagateGuardiansStep } from './propagateGuardians';
 
-/** The address of the account `uid`, and those of the invitations that it accepted. */
+/** The current address of the account `uid`, and its stored `knownEmails`. */
 async function readKnownEmails(uid: string): Promise<string[]> {
   const [accountEmail, user] = await Promise.all([readAuthEmail(uid), read(ref('users', uid))]);
-  const invitedEmails = user?.invitedEmails ?? [];
-  return accountEmail ? [accountEmail, ...invitedEmails] : invitedEmails;
+  const storedEmails = user?.knownEmails ?? [];
+  return accountEmail ? [accountEmail, ...storedEmails] : storedEmails;
 }
 
 const deleteGuardianNoticesStep = defineStep(

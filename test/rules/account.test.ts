@@ -50,7 +50,7 @@ test.each([
   { zip: 2134 },
   { photoUrl: 'javascript:1' },
   { photoUrl: 'https://example.com/photo.jpg' },
-  { invitedEmails: [] },
+  { knownEmails: [] },
 ])('an owner cannot write %j to their user', (change) =>
   assertFails(getFirestoreAs(pat).doc(`users/${pat.uid}`).update(change)),
 );

@@ -1,7 +1,7 @@
 import { readMail } from '../../../dev/functions/mailbox';
 import { dayMs } from '../../../domain/time';
 import { digest } from '../../../functions/core/digest';
-import { ref } from '../../../functions/core/store';
+import { auth, ref } from '../../../functions/core/store';
 import { callAt, expectRefusal, readStored, runJob, waitUntil } from '../../support/backend';
 import { addGuardian, inviteGuardian } from '../../support/family';
 import { addChild, callWith, freshEmail, newParent } from '../../support/people';
@@ -110,7 +110,7 @@ describe('removeGuardian', () => {
 
   test('keeps unused links when it refuses', async () => {
     const sharedEmail = freshEmail();
-    await ref('users', parent.uid).update({ invitedEmails: [sharedEmail] });
+    await ref('users', parent.uid).update({ knownEmails: [sharedEmail] });
     token = await inviteGuardian(parent, sharedEmail, [childId]);
     await expectRefusal('not-allowed', removeAs(parent, parent));
     expect(await readStored('guardianInvitations', digest(token))).toBeDefined();
@@ -128,6 +128,16 @@ describe('removeGuardian', () => {
     token = await inviteGuardian(parent, workEmail, [childId]);
     await removeAs(parent, stranger);
     await expectRefusal('invitation-withdrawn', acceptAs(stranger));
+  });
+
+  test('revokes unused links to the account’s previous address', async () => {
+    const guardian = await newParent();
+    token = await inviteGuardian(parent, freshEmail(), [childId]);
+    await acceptAs(guardian);
+    token = await inviteGuardian(parent, guardian.email, [childId]);
+    await auth.updateUser(guardian.uid, { email: freshEmail() });
+    await removeAs(parent, guardian);
+    await expectRefusal('invitation-withdrawn', acceptAs(guardian));
   });
 
   test('revokes the guardian’s unused links', async () => {
