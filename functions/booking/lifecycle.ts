@@ -78,6 +78,8 @@ export const bookingLifecycle: Lifecycle = {
       const childIds = unique(bookings.flatMap((booking) => booking.childIds));
       const records = await Promise.all(childIds.map((id) => readSource(ref('children', id))));
       const children = records.filter((record) => record !== undefined);
+      // `eraseChild` updates the bookings of a child who was deleted during this run.
+      if (!children.some(({ id }) => id === child.id)) return;
       await updateAll(context, bookings, (booking) => syncChildren(booking, children, context.now));
     }),
 

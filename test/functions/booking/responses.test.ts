@@ -252,3 +252,15 @@ describe('a change in the pro’s standing', () => {
     }
   });
 });
+
+test('a late childChanged hook does not cancel the booking of a deleted child', async () => {
+  const family = await createFamily();
+  const bookingId = await bookSession(trainer, family, allocateStart());
+  const [childId] = (await readBooking(bookingId)).childIds;
+  const child = await readStored('children', childId);
+  await ref('children', childId).delete();
+
+  await bookingLifecycle.childChanged({ now: new Date(firstMonday), services: {} }, child);
+
+  expect((await readBooking(bookingId)).status).toBe('confirmed');
+});
