@@ -20,6 +20,10 @@ async function openNoteSheet(open) {
   const phone = await open(family, { path: `/event/${eventId}` });
   await phone.tap('Add a note about Robin');
   await expect(phone.control('button', 'Save note')).toBeInViewport();
+  await expect(phone.control('button', 'Bottom sheet backdrop')).toHaveCSS(
+    'pointer-events',
+    'auto',
+  );
   return phone;
 }
 

@@ -61,6 +61,7 @@ test('a coach runs a season from creating the team to archiving it', async ({ op
     await coach.tap('All present');
     await parent.tab('Attendance');
     await parent.expectText('100%');
+    await coach.expectText('1 of 1 marked · Saved');
     await coach.tap('Back');
   });
 

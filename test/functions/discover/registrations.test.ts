@@ -3,7 +3,7 @@ import { collection, readAll } from '../../../functions/core/store';
 import { transitionRegistration } from '../../../functions/discover/programs/enrollment';
 import { callAt, expectRefusal, readStored } from '../../support/backend';
 import { getDayFromToday } from '../../support/dates';
-import { newProgram, newSignUp, registerChild } from '../../support/discover';
+import { buildCampInput, newProgram, newSignUp, registerChild } from '../../support/discover';
 import { addChild, newPro } from '../../support/people';
 import {
   createFamilies,
@@ -227,8 +227,9 @@ describe('changing a program', () => {
     const listingId = await newProgram(coach);
     const registrationId = await signUp(listingId);
 
-    await newProgram(coach, { listingId, address: '5 Elm St' });
-    await newProgram(coach, { listingId, address: '5 Elm St' });
+    const input = buildCampInput({ listingId, address: '5 Elm St' });
+    await coach.call('saveListing', input);
+    await coach.call('saveListing', input);
 
     expect(await readNoticeTitles(family, `/registration/${registrationId}`)).toEqual([
       'Summer Skills Camp has changed',

@@ -1,8 +1,9 @@
-import { expectRefusal, readStored } from '../../support/backend';
+import { callAt, expectRefusal, readStored } from '../../support/backend';
 import { addChild, freshId, newParent, newPro } from '../../support/people';
 import { newTeam } from '../../support/teams';
 
-const year = new Date().getUTCFullYear();
+const now = new Date();
+const year = now.getUTCFullYear();
 const robin = { firstName: 'Robin', birthYear: year - 7, sports: ['soccer'] };
 
 test('a child starts with one guardian and every permission off, for a pro as for a parent', async () => {
@@ -19,9 +20,10 @@ test('a child starts with one guardian and every permission off, for a pro as fo
 });
 
 test.each([year + 1, year - 19])('a birth year of %d is refused', async (birthYear) => {
-  await expect((await newParent()).call('addChild', { ...robin, birthYear })).rejects.toMatchObject(
-    { field: 'birthYear' },
-  );
+  const call = callAt(now, await newParent());
+  await expect(call('addChild', { ...robin, birthYear })).rejects.toMatchObject({
+    field: 'birthYear',
+  });
 });
 
 test('only the family changes a child, and an id in use cannot be taken', async () => {
