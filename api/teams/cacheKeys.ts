@@ -11,3 +11,6 @@ export const getTeamKey = (teamId: string, section: TeamCacheSection, name = '')
 
 export const getMedicalNotesKey = (teamId: string): string =>
   getTeamKey(teamId, 'staff', 'medicalNotes');
+
+export const getUnsavedMarksKey = (teamId: string, eventId: string): string =>
+  getTeamKey(teamId, 'staff', `unsavedMarks/${eventId}`);

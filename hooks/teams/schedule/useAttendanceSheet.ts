@@ -6,6 +6,7 @@ import { sentenceFor } from '../../../data/refusal';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import type { MarksByPlayer } from '../../../domain/teams/schedule/attendance';
 import { useLive } from '../../useLive';
+import { useMarksBackup } from './useMarksBackup';
 
 /** A later entry of `changeSets` overrides an earlier one. */
 const mergeMarks = (changeSets: MarksByPlayer[]): MarksByPlayer => Object.assign({}, ...changeSets);
@@ -17,6 +18,13 @@ export function useAttendanceSheet(event: TeamEvent, onError: (error: unknown) =
   const [saveError, setSaveError] = useState<string | null>(null);
   const failedChanges = useRef<MarksByPlayer[]>([]);
   const lastSend = useRef(Promise.resolve());
+
+  // Not sent until Retry, because another coach may have marked the same players since.
+  useMarksBackup(event, unsavedChanges, (restoredChanges) => {
+    failedChanges.current = [...restoredChanges, ...failedChanges.current];
+    setUnsavedChanges((all) => [...restoredChanges, ...all]);
+    setSaveError('Pinnie closed before your last marks were sent.');
+  });
 
   async function sendChanges(changes: MarksByPlayer): Promise<void> {
     const batch = [...failedChanges.current, changes];

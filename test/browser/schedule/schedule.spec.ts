@@ -97,11 +97,11 @@ async function failAttendanceSave(open) {
   await coach.control('radiogroup', 'Sky').getByRole('radio', { name: 'Absent' }).click();
   await coach.expectText('Not saved', '1 of 2 marked');
   await coach.page.unroute('**/markAttendance');
-  return coach;
+  return { coach, eventId };
 }
 
 test('Retry saves the attendance marks of a failed call', async ({ open }) => {
-  const coach = await failAttendanceSave(open);
+  const { coach } = await failAttendanceSave(open);
   await coach.audit('attendance-not-saved');
   await coach.tap('Retry');
   await coach.expectText('1 of 2 marked · Saved');
@@ -109,10 +109,29 @@ test('Retry saves the attendance marks of a failed call', async ({ open }) => {
 });
 
 test('leaving with unsaved attendance marks needs confirmation', async ({ open }) => {
-  const coach = await failAttendanceSave(open);
+  const { coach } = await failAttendanceSave(open);
   await coach.tap('Back');
   await coach.tap('Keep editing');
   await coach.expectText('Not saved', '1 of 2 marked');
+});
+
+test('unsaved attendance marks survive a restart', async ({ open }) => {
+  const { coach, eventId } = await failAttendanceSave(open);
+  await coach.page.goto(`/event/${eventId}`);
+  await coach.tap('Take attendance');
+  await coach.expectText('Pinnie closed before your last marks were sent', '1 of 2 marked');
+  await coach.audit('attendance-restored');
+  await coach.tap('Retry');
+  await coach.expectText('1 of 2 marked · Saved');
+});
+
+test('discarded attendance marks are not restored', async ({ open }) => {
+  const { coach } = await failAttendanceSave(open);
+  await coach.tap('Back');
+  await coach.tap('Discard');
+  await coach.tap('Take attendance');
+  await coach.expectText('0 of 2 marked');
+  await coach.expectNoText('Not saved');
 });
 
 test('the weekday chips fit on one line at 360 points', async ({ open }) => {

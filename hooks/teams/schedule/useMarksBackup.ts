@@ -1,0 +1,32 @@
+import { useEffect, useEffectEvent } from 'react';
+import { getUnsavedMarksKey } from '../../../api/teams/cacheKeys';
+import type { TeamEvent } from '../../../data/teams/schedule/records';
+import type { MarksByPlayer } from '../../../domain/teams/schedule/attendance';
+import { readCopy, removeCopy, writeCopy } from '../../../stores/storedCopies';
+import { useAccount } from '../../account/useAccount';
+
+/**
+ * Keeps `unsavedChanges` on the phone while the screen is open. Leaving the screen removes the
+ * copy but closing the app does not, so the next mount passes it to `onRestore`.
+ */
+export function useMarksBackup(
+  event: TeamEvent,
+  unsavedChanges: MarksByPlayer[],
+  onRestore: (restoredChanges: MarksByPlayer[]) => void,
+): void {
+  const uid = useAccount().user.id;
+  const storageKey = getUnsavedMarksKey(event.teamId, event.id);
+  const restoreChanges = useEffectEvent(onRestore);
+
+  useEffect(() => {
+    readCopy<MarksByPlayer[]>(uid, storageKey)
+      .then((storedChanges) => storedChanges && restoreChanges(storedChanges))
+      .catch(console.warn);
+  }, [uid, storageKey]);
+
+  useEffect(() => {
+    if (unsavedChanges.length === 0) return;
+    writeCopy(uid, storageKey, unsavedChanges).catch(console.warn);
+    return () => void removeCopy(uid, storageKey).catch(console.warn);
+  }, [uid, storageKey, unsavedChanges]);
+}
