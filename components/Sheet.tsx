@@ -1,11 +1,9 @@
 import {
   BottomSheetBackdrop,
-  BottomSheetFooter,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import {
@@ -26,6 +24,7 @@ import { IconButton } from './IconButton';
 import { Row, Stack } from './layout';
 import { BackListenerContext, EnclosingSheetContext } from './sheetContexts';
 import { Text } from './Text';
+import { useFooterComponent } from './useFooterComponent';
 
 interface SheetProps {
   title: string;
@@ -42,6 +41,7 @@ interface SheetProps {
  */
 export function Sheet({ title, onClose, children, footer }: SheetProps) {
   const hasFooter = Boolean(footer);
+  const footerComponent = useFooterComponent(footer);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
@@ -93,7 +93,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
       handleComponent={null}
       backdropComponent={hasUnsavedChanges ? renderConfirmingScrim : Scrim}
       backgroundComponent={Surface}
-      footerComponent={hasFooter ? (props) => <Footer {...props}>{footer}</Footer> : undefined}
+      footerComponent={hasFooter ? footerComponent : undefined}
       style={{ marginHorizontal: Math.max(0, (width - columnWidth.app) / 2) }}
     >
       <BottomSheetScrollView
@@ -117,26 +117,6 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
         </Stack>
       </BottomSheetScrollView>
     </BottomSheetModal>
-  );
-}
-
-function Footer({ children, ...position }: BottomSheetFooterProps & { children: ReactNode }) {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  return (
-    <BottomSheetFooter
-      {...position}
-      style={{
-        paddingHorizontal: space.lg,
-        paddingTop: space.md,
-        paddingBottom: insets.bottom + space.md,
-        borderTopWidth: 1,
-        borderColor: colors.line,
-        backgroundColor: colors.background,
-      }}
-    >
-      {children}
-    </BottomSheetFooter>
   );
 }
 

@@ -72,6 +72,18 @@ test('filters narrow the results, which are nearest first', async ({ open }) => 
   await expect(getResultCards(phone)).toHaveText([/Round Rock Cup/]);
 });
 
+test('Show results closes the sheet when the filters change during the press', async ({ open }) => {
+  const phone = await openSearch(open, surname);
+  await phone.tap('Filters');
+  await phone.control('button', 'Show results').hover();
+  await phone.page.mouse.down();
+  await phone.control('radio', 'Basketball').dispatchEvent('click');
+  await expect(getResultCards(phone)).toHaveText([/Open Gym/]);
+  await phone.page.mouse.up();
+
+  await expect(phone.control('dialog', 'Filters')).toBeHidden();
+});
+
 test('the empty state widens the distance', async ({ open }) => {
   const phone = await openSearch(open, `${surname} lacrosse`);
   await phone.expectText('Nothing within 25 miles');
