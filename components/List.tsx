@@ -12,6 +12,7 @@ interface ListProps<Item> {
   empty: EmptyStateProps;
   /** Above the rows, and scrolling with them. */
   header?: ReactNode;
+  /** Hidden during the first load, so that the rows do not move it under a finger. */
   footer?: ReactNode;
 }
 
@@ -23,6 +24,7 @@ function RowSeparator() {
 /** A virtualised, paged list with its loading, empty and error states. Put it in `<Screen fixed>`. */
 export function List<Item extends { id: string }>(props: ListProps<Item>) {
   const { state, renderItem, empty, header, footer } = props;
+  const isFirstLoad = state.loading && !state.data;
   return (
     <FlatList
       data={state.data}
@@ -46,7 +48,7 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
       ListFooterComponent={
         <Stack>
           {state.data && state.loading && <Spinner />}
-          {footer}
+          {!isFirstLoad && footer}
         </Stack>
       }
     />

@@ -52,6 +52,8 @@ export function FinancesList(props: FinancesListProps) {
   const { tally, invoices, filter, zone, now, blockedReason, actions } = props;
   const [title, message] = emptyStates[filter];
   const planAction = { label: 'See your plan', onPress: props.onOpenPlan };
+  // The summary is above every control, and would move them when it loads.
+  if (tally.loading) return <LoadStatus state={tally} />;
   return (
     <List
       state={invoices}

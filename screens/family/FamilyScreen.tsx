@@ -57,7 +57,8 @@ export function FamilyScreen(props: FamilyScreenProps) {
       {Boolean(family.data?.length) && (
         <FamilyTeams teams={teams} family={family.data} onOpen={onOpenTeam} />
       )}
-      <Menu title="Your account" items={menu} />
+      {/* Shown after the lists, so that they do not move it under a finger. */}
+      {!family.loading && !teams.loading && <Menu title="Your account" items={menu} />}
     </Screen>
   );
 }

@@ -47,18 +47,7 @@ interface HomeScreenProps {
 }
 
 export function HomeScreen(props: HomeScreenProps) {
-  const {
-    user,
-    now,
-    today,
-    upcoming,
-    requests,
-    onOpen,
-    onOpenCalendar,
-    onOpenDiscover,
-    onAddChild,
-  } = props;
-  const laterEntries = upcoming?.data?.slice(1) ?? [];
+  const { user, now, upcoming, onOpenDiscover, onAddChild } = props;
   return (
     <Screen
       subtitle={getGreeting(now.getHours())}
@@ -84,6 +73,17 @@ export function HomeScreen(props: HomeScreenProps) {
         />
       )}
       <NextUp {...props} />
+      {/* Shown after the next entry, so that it does not move them under a finger. */}
+      {!upcoming?.loading && <HomeSections {...props} />}
+    </Screen>
+  );
+}
+
+function HomeSections(props: HomeScreenProps) {
+  const { user, now, today, upcoming, requests, onOpen, onOpenCalendar } = props;
+  const laterEntries = upcoming?.data?.slice(1) ?? [];
+  return (
+    <>
       <LoadFailureBanner sources={props.sectionSources} />
       <OpenQuestions {...props} />
       {requests.length > 0 && (
@@ -108,7 +108,7 @@ export function HomeScreen(props: HomeScreenProps) {
           ))}
         </Section>
       )}
-    </Screen>
+    </>
   );
 }
 
