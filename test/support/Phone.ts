@@ -26,8 +26,18 @@ export class Phone {
     return this.page.getByText(words).and(inFront).filter({ visible: true });
   }
 
-  tap(name) {
-    return this.control('button', name).click();
+  waitUntilLoaded() {
+    return expect(this.page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(
+      0,
+    );
+  }
+
+  /** Content that loads between the mouse's down and up events would move the button away. */
+  async tap(name) {
+    const button = this.control('button', name);
+    await button.waitFor();
+    await this.waitUntilLoaded();
+    await button.click();
   }
 
   tab(name) {
@@ -105,7 +115,7 @@ export class Phone {
 
   /** Checks the screen with axe. With SCREENSHOTS=folder, also saves it narrow and light, then wide and dark. */
   async audit(name) {
-    await expect(this.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+    await this.waitUntilLoaded();
     await this.expectAccessible(name);
     const folder = process.env.SCREENSHOTS;
     if (!folder) return;

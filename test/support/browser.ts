@@ -39,10 +39,12 @@ export const test = base.extend({
   open: async ({ pagePool }, provide) => {
     const crashes = [];
     const openedPages = [];
-    const stallTimer = setTimeout(
-      () => Promise.all(openedPages.map(({ restartListeners }) => restartListeners())),
-      stallTimeoutMs,
-    );
+    let pendingRestart;
+    const stallTimer = setTimeout(() => {
+      pendingRestart = Promise.allSettled(
+        openedPages.map(({ restartListeners }) => restartListeners()),
+      );
+    }, stallTimeoutMs);
     const resetStallTimer = () => stallTimer.refresh();
 
     await provide(async (person = null, { path = '/', ...options } = {}) => {
@@ -60,6 +62,7 @@ export const test = base.extend({
     });
 
     clearTimeout(stallTimer);
+    await pendingRestart;
     for (const { page, removeListeners } of openedPages) {
       await pagePool.release(page);
       await removeListeners();

@@ -49,6 +49,7 @@ test('a parent signs up, is interrupted, resumes, and adds a child', async ({ op
   await pat.choose('Soccer');
   await pat.tap('Add child');
   await pat.expectText('Age 7 · Soccer');
+  await expect(pat.page).not.toHaveURL(/AddChild/);
   await pat.page.reload();
   await pat.tab('Family');
   await pat.expectText('Age 7 · Soccer');
