@@ -1,9 +1,11 @@
 import {
   BottomSheetBackdrop,
+  BottomSheetFooter,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import {
@@ -24,7 +26,7 @@ import { IconButton } from './IconButton';
 import { Row, Stack } from './layout';
 import { BackListenerContext, EnclosingSheetContext } from './sheetContexts';
 import { Text } from './Text';
-import { useFooterComponent } from './useFooterComponent';
+import { useStableComponent } from './useStableComponent';
 
 interface SheetProps {
   title: string;
@@ -41,7 +43,6 @@ interface SheetProps {
  */
 export function Sheet({ title, onClose, children, footer }: SheetProps) {
   const hasFooter = Boolean(footer);
-  const footerComponent = useFooterComponent(footer);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
@@ -63,11 +64,14 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
   }
 
   // The library's backdrop cannot report a press without also moving the sheet.
-  const renderConfirmingScrim = (props: BottomSheetBackdropProps) => (
+  const ConfirmingScrim = useStableComponent((props: BottomSheetBackdropProps) => (
     <Pressable aria-hidden tabIndex={-1} style={props.style} onPress={requestClose}>
       <Scrim {...props} pressBehavior="none" accessibilityRole={null} />
     </Pressable>
-  );
+  ));
+  const PinnedFooter = useStableComponent((props: BottomSheetFooterProps) => (
+    <Footer {...props}>{footer}</Footer>
+  ));
 
   useEffect(() => {
     const sheet = modal.current;
@@ -91,9 +95,9 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
       accessibilityRole={null}
       accessibilityLabel={null}
       handleComponent={null}
-      backdropComponent={hasUnsavedChanges ? renderConfirmingScrim : Scrim}
+      backdropComponent={hasUnsavedChanges ? ConfirmingScrim : Scrim}
       backgroundComponent={Surface}
-      footerComponent={hasFooter ? footerComponent : undefined}
+      footerComponent={hasFooter ? PinnedFooter : undefined}
       style={{ marginHorizontal: Math.max(0, (width - columnWidth.app) / 2) }}
     >
       <BottomSheetScrollView
@@ -117,6 +121,26 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
         </Stack>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+function Footer({ children, ...position }: BottomSheetFooterProps & { children: ReactNode }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheetFooter
+      {...position}
+      style={{
+        paddingHorizontal: space.lg,
+        paddingTop: space.md,
+        paddingBottom: insets.bottom + space.md,
+        borderTopWidth: 1,
+        borderColor: colors.line,
+        backgroundColor: colors.background,
+      }}
+    >
+      {children}
+    </BottomSheetFooter>
   );
 }
 
