@@ -12,5 +12,9 @@ export const getTeamKey = (teamId: string, section: TeamCacheSection, name = '')
 export const getMedicalNotesKey = (teamId: string): string =>
   getTeamKey(teamId, 'staff', 'medicalNotes');
 
+const unsavedMarksPrefix = 'unsavedMarks/';
+
 export const getUnsavedMarksKey = (teamId: string, eventId: string): string =>
-  getTeamKey(teamId, 'staff', `unsavedMarks/${eventId}`);
+  getTeamKey(teamId, 'staff', unsavedMarksPrefix + eventId);
+
+export const isUnsavedMarksKey = (key: string): boolean => key.includes(`/${unsavedMarksPrefix}`);

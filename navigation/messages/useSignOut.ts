@@ -1,14 +1,19 @@
 import { signOut } from '../../api/account/signIn';
+import { isUnsavedMarksKey, teamKeyPrefix } from '../../api/teams/cacheKeys';
 import { useFeedback } from '../../components';
 import { counted, listed } from '../../domain/words';
+import { useIdentity } from '../../stores/identity';
 import { countUnfinishedUploads } from '../../stores/media/uploads';
 import { useOutbox } from '../../stores/messages/outbox';
+import { listCopyKeys } from '../../stores/storedCopies';
 
 /** `1 unsent message and 2 unfinished uploads`, or an empty string. */
-function describeUnsentItems(): string {
+async function describeUnsentItems(uid: string): Promise<string> {
+  const teamCopyKeys = await listCopyKeys(uid, teamKeyPrefix);
   const countsByLabel = {
     'unsent message': useOutbox.getState().entries.length,
     'unfinished upload': countUnfinishedUploads(),
+    'unsaved attendance sheet': teamCopyKeys.filter(isUnsavedMarksKey).length,
   };
   return listed(
     Object.entries(countsByLabel)
@@ -17,9 +22,10 @@ function describeUnsentItems(): string {
   );
 }
 
-/** Returns a sign-out function that asks for confirmation if messages or uploads would be lost. */
+/** Returns a sign-out function that asks for confirmation if anything unsent would be lost. */
 export function useSignOut(): () => Promise<void> {
   const { confirm } = useFeedback();
+  const uid = useIdentity((state) => state.identity?.uid ?? '');
 
   const confirmDiscard = (unsentItems: string) =>
     confirm({
@@ -31,7 +37,7 @@ export function useSignOut(): () => Promise<void> {
     });
 
   return async () => {
-    const unsentItems = describeUnsentItems();
+    const unsentItems = await describeUnsentItems(uid);
     if (!unsentItems || (await confirmDiscard(unsentItems))) await signOut();
   };
 }

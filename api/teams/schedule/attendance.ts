@@ -32,8 +32,9 @@ export const watchAttendanceHistory = (teamId: string, playerFilter: PlayerFilte
 
 export const watchEventMarks = ({ id, teamId }: TeamEvent) =>
   liveList(
-    `attendance/at/${id}`,
+    getTeamKey(teamId, 'staff', `marks/${id}`),
     query(records('attendance'), ...buildConstraints(teamId), where('eventId', '==', id)),
+    { stored: true },
   );
 
 export const watchAnswerNotes = ({ id, teamId }: TeamEvent, playerFilter?: PlayerFilter) =>

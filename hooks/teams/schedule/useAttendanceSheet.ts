@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { call } from '../../../api/call';
 import { watchEventMarks } from '../../../api/teams/schedule/attendance';
 import { mapLoadable } from '../../../data/loadable';
@@ -11,6 +11,13 @@ import { useMarksBackup } from './useMarksBackup';
 /** A later entry of `changeSets` overrides an earlier one. */
 const mergeMarks = (changeSets: MarksByPlayer[]): MarksByPlayer => Object.assign({}, ...changeSets);
 
+const omitChangedPlayers = (marks: MarksByPlayer, changes: MarksByPlayer): MarksByPlayer =>
+  Object.fromEntries(Object.entries(marks).filter(([playerId]) => !(playerId in changes)));
+
+const hasMarks = (marks: MarksByPlayer) => Object.keys(marks).length > 0;
+
+const restoredMessage = 'Pinnie closed before your last marks were sent.';
+
 /** An event's marks. Changes show at once and are sent in order. A failed one joins the next send. */
 export function useAttendanceSheet(event: TeamEvent, onError: (error: unknown) => void) {
   const stored = useLive(watchEventMarks(event));
@@ -19,12 +26,13 @@ export function useAttendanceSheet(event: TeamEvent, onError: (error: unknown) =
   const failedChanges = useRef<MarksByPlayer[]>([]);
   const lastSend = useRef(Promise.resolve());
 
-  // Not sent until Retry, because another coach may have marked the same players since.
-  useMarksBackup(event, unsavedChanges, (restoredChanges) => {
-    failedChanges.current = [...restoredChanges, ...failedChanges.current];
-    setUnsavedChanges((all) => [...restoredChanges, ...all]);
-    setSaveError('Pinnie closed before your last marks were sent.');
-  });
+  // Only `retrySave` sends these, because another coach may have marked the same players since.
+  const [restoredMarks, setRestoredMarks] = useState<MarksByPlayer>({});
+  const unsavedMarks = useMemo(
+    () => mergeMarks([restoredMarks, ...unsavedChanges]),
+    [restoredMarks, unsavedChanges],
+  );
+  useMarksBackup(event, unsavedMarks, setRestoredMarks);
 
   async function sendChanges(changes: MarksByPlayer): Promise<void> {
     const batch = [...failedChanges.current, changes];
@@ -42,19 +50,20 @@ export function useAttendanceSheet(event: TeamEvent, onError: (error: unknown) =
   }
 
   function saveMarks(changes: MarksByPlayer): Promise<void> {
+    setRestoredMarks((current) => omitChangedPlayers(current, changes));
     setUnsavedChanges((all) => [...all, changes]);
     lastSend.current = lastSend.current.then(() => sendChanges(changes));
     return lastSend.current;
   }
 
   const marks = mapLoadable(stored, (records) =>
-    mergeMarks([...records.map(({ playerId, mark }) => ({ [playerId]: mark })), ...unsavedChanges]),
+    mergeMarks([...records.map(({ playerId, mark }) => ({ [playerId]: mark })), unsavedMarks]),
   );
   return {
     marks,
-    hasUnsavedMarks: unsavedChanges.length > 0,
-    saveError,
+    hasUnsavedMarks: hasMarks(unsavedMarks),
+    saveError: saveError ?? (hasMarks(restoredMarks) ? restoredMessage : null),
     saveMarks,
-    retrySave: () => saveMarks({}),
+    retrySave: () => saveMarks(restoredMarks),
   };
 }

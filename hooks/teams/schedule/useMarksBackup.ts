@@ -6,27 +6,27 @@ import { readCopy, removeCopy, writeCopy } from '../../../stores/storedCopies';
 import { useAccount } from '../../account/useAccount';
 
 /**
- * Keeps `unsavedChanges` on the phone while the screen is open. Leaving the screen removes the
+ * Keeps `unsavedMarks` on the phone while the screen is open. Leaving the screen removes the
  * copy but closing the app does not, so the next mount passes it to `onRestore`.
  */
 export function useMarksBackup(
   event: TeamEvent,
-  unsavedChanges: MarksByPlayer[],
-  onRestore: (restoredChanges: MarksByPlayer[]) => void,
+  unsavedMarks: MarksByPlayer,
+  onRestore: (restoredMarks: MarksByPlayer) => void,
 ): void {
   const uid = useAccount().user.id;
   const storageKey = getUnsavedMarksKey(event.teamId, event.id);
-  const restoreChanges = useEffectEvent(onRestore);
+  const restoreMarks = useEffectEvent(onRestore);
 
   useEffect(() => {
-    readCopy<MarksByPlayer[]>(uid, storageKey)
-      .then((storedChanges) => storedChanges && restoreChanges(storedChanges))
+    readCopy<MarksByPlayer>(uid, storageKey)
+      .then((storedMarks) => storedMarks && restoreMarks(storedMarks))
       .catch(console.warn);
   }, [uid, storageKey]);
 
   useEffect(() => {
-    if (unsavedChanges.length === 0) return;
-    writeCopy(uid, storageKey, unsavedChanges).catch(console.warn);
+    if (Object.keys(unsavedMarks).length === 0) return;
+    writeCopy(uid, storageKey, unsavedMarks).catch(console.warn);
     return () => void removeCopy(uid, storageKey).catch(console.warn);
-  }, [uid, storageKey, unsavedChanges]);
+  }, [uid, storageKey, unsavedMarks]);
 }

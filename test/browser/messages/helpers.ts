@@ -1,5 +1,4 @@
 import { pathTo } from '../../../data/links';
-import { ports } from '../../../dev/project';
 
 export const samplePhoto = 'assets/icon.png';
 
@@ -12,29 +11,3 @@ export async function sendText(phone, text, label = 'Message') {
 
 /** Returns all AsyncStorage content as one string. */
 export const readDeviceStorage = (phone) => phone.page.evaluate(() => JSON.stringify(localStorage));
-
-const emulatorUrlPattern = new RegExp(`:(${ports.auth}|${ports.firestore}|${ports.functions})/`);
-
-/**
- * Reloads the app with the emulators unreachable and `navigator.onLine` false. Playwright's offline
- * mode would also block the app's own bundle, which a phone has installed.
- */
-export async function restartOffline({ page }) {
-  await page.route(emulatorUrlPattern, (route) => route.abort('internetdisconnected'));
-  await page.addInitScript(() =>
-    Object.defineProperty(navigator, 'onLine', { value: false, configurable: true }),
-  );
-  const url = page.url();
-  await page.goto('about:blank');
-  await page.context().setOffline(false);
-  await page.goto(url);
-}
-
-/** Restores the connection after `restartOffline`. */
-export async function restoreConnection({ page }) {
-  await page.unroute(emulatorUrlPattern);
-  await page.evaluate(() => {
-    delete navigator.onLine;
-    window.dispatchEvent(new Event('online'));
-  });
-}

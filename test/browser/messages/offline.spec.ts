@@ -10,14 +10,8 @@ import {
 import { newChildLogin } from '../../support/people';
 import { addEvent } from '../../support/schedule';
 import { newFamilyOn, newTeam, removeFromTeam } from '../../support/teams';
-import {
-  getThreadOptions,
-  readDeviceStorage,
-  restartOffline,
-  restoreConnection,
-  samplePhoto,
-  sendText,
-} from './helpers';
+import { restartOffline, restoreConnection } from '../../support/offline';
+import { getThreadOptions, readDeviceStorage, samplePhoto, sendText } from './helpers';
 
 let team, parent, chatId;
 

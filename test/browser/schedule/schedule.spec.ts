@@ -1,6 +1,7 @@
 import { instantAt, weekdayOf } from '../../../domain/time';
 import { getDayFromToday } from '../../support/dates';
 import { expect, test } from '../../support/browser';
+import { restartOffline } from '../../support/offline';
 import { addEvent, readTeamEvents } from '../../support/schedule';
 import { newFamilyOn, newTeam } from '../../support/teams';
 
@@ -123,6 +124,21 @@ test('unsaved attendance marks survive a restart', async ({ open }) => {
   await coach.audit('attendance-restored');
   await coach.tap('Retry');
   await coach.expectText('1 of 2 marked · Saved');
+});
+
+test('unsaved attendance marks show after an offline restart', async ({ open }) => {
+  const { coach, eventId } = await failAttendanceSave(open);
+  await restartOffline(coach, `/event/${eventId}`);
+  await coach.tap('Take attendance');
+  await coach.expectText('Not saved', '1 of 2 marked');
+});
+
+test('signing out with unsaved attendance marks needs confirmation', async ({ open }) => {
+  const { coach } = await failAttendanceSave(open);
+  await coach.page.goto('/');
+  await coach.tap('Settings');
+  await coach.tap('Sign out');
+  await coach.expectText('You have 1 unsaved attendance sheet');
 });
 
 test('discarded attendance marks are not restored', async ({ open }) => {

@@ -1,20 +1,30 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { call } from '../../../../api/call';
+import { getUnsavedMarksKey } from '../../../../api/teams/cacheKeys';
 import { offlineRefusal } from '../../../../data/refusal';
+import { keepOnlyCopiesOf, readCopy, writeCopy } from '../../../../stores/storedCopies';
 import { useAttendanceSheet } from '../useAttendanceSheet';
 
 jest.mock('../../../../api/call', () => ({ call: jest.fn() }));
 jest.mock('../../../../api/teams/schedule/attendance', () => ({ watchEventMarks: jest.fn() }));
 jest.mock('../../../useLive', () => ({ useLive: () => ({ data: [] }) }));
+jest.mock('../../../account/useAccount', () => ({ useAccount: () => ({ user: { id: 'coach' } }) }));
+
+const event = { id: 'game', teamId: 'foxes' };
+const backupKey = getUnsavedMarksKey(event.teamId, event.id);
 
 let sheet;
 
 const getLastSentMarks = () => call.mock.lastCall[1].marks;
 
+const renderSheet = () => renderHook(() => useAttendanceSheet(event, jest.fn())).result;
+
+beforeAll(() => keepOnlyCopiesOf('coach'));
+
 describe('after a failed save', () => {
   beforeEach(async () => {
     call.mockRejectedValueOnce(offlineRefusal());
-    sheet = renderHook(() => useAttendanceSheet({ id: 'game' }, jest.fn())).result;
+    sheet = renderSheet();
     await act(() => sheet.current.saveMarks({ robin: 'present' }));
     call.mockClear();
   });
@@ -25,6 +35,10 @@ describe('after a failed save', () => {
       hasUnsavedMarks: true,
       saveError: offlineRefusal().message,
     });
+  });
+
+  test('stores the mark on the phone', async () => {
+    expect(await readCopy('coach', backupKey)).toEqual({ robin: 'present' });
   });
 
   test('a retry saves the mark', async () => {
@@ -44,5 +58,29 @@ describe('after a failed save', () => {
   test('a newer mark for the same player replaces it', async () => {
     await act(() => sheet.current.saveMarks({ robin: 'absent' }));
     expect(getLastSentMarks()).toEqual([{ playerId: 'robin', mark: 'absent' }]);
+  });
+});
+
+describe('after a restart with unsaved marks', () => {
+  beforeEach(async () => {
+    await writeCopy('coach', backupKey, { robin: 'present', sky: 'present' });
+    sheet = renderSheet();
+    await waitFor(() => expect(sheet.current.hasUnsavedMarks).toBe(true), { timeout: 30_000 });
+  });
+
+  test('a new mark is sent without the restored ones', async () => {
+    await act(() => sheet.current.saveMarks({ sky: 'absent' }));
+    expect(getLastSentMarks()).toEqual([{ playerId: 'sky', mark: 'absent' }]);
+  });
+
+  test('a retry skips a player who was marked again', async () => {
+    await act(() => sheet.current.saveMarks({ sky: 'absent' }));
+    await act(() => sheet.current.retrySave());
+    expect(getLastSentMarks()).toEqual([{ playerId: 'robin', mark: 'present' }]);
+  });
+
+  test('a successful retry removes the stored copy', async () => {
+    await act(() => sheet.current.retrySave());
+    expect(await readCopy('coach', backupKey)).toBeUndefined();
   });
 });
