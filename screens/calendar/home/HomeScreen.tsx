@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Lock from 'lucide-react-native/icons/lock';
 import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { EmptyState, IconTile, ListRow, LoadStatus, Screen, Section } from '../../../components';
 import { BookingRow } from '../../../components/booking/BookingRow';
 import { AgendaRow } from '../../../components/calendar/AgendaRow';
@@ -48,6 +48,10 @@ interface HomeScreenProps {
 
 export function HomeScreen(props: HomeScreenProps) {
   const { user, now, upcoming, onOpenDiscover, onAddChild } = props;
+  // The sections wait for the first load of `upcoming`, which would move them under a finger.
+  const [hasLoadedOnce, setHasLoadedOnce] = useState(false);
+  if (!hasLoadedOnce && !upcoming?.loading) setHasLoadedOnce(true);
+
   return (
     <Screen
       subtitle={getGreeting(now.getHours())}
@@ -73,8 +77,7 @@ export function HomeScreen(props: HomeScreenProps) {
         />
       )}
       <NextUp {...props} />
-      {/* Shown after the next entry, so that it does not move them under a finger. */}
-      {!upcoming?.loading && <HomeSections {...props} />}
+      {hasLoadedOnce && <HomeSections {...props} />}
     </Screen>
   );
 }
