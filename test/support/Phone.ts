@@ -13,11 +13,12 @@ const startingWith = (name) =>
 export class Phone {
   constructor(page) {
     this.page = page;
+    this.spinners = page.getByRole('progressbar', { name: 'Loading', exact: true });
   }
 
   /** The last match, since a sheet is drawn after the screen that it covers. */
-  control(role, name) {
-    return this.page.getByRole(role, { name: startingWith(name) }).last();
+  control(role, name, container = this.page) {
+    return container.getByRole(role, { name: startingWith(name) }).last();
   }
 
   text(words) {
@@ -26,18 +27,10 @@ export class Phone {
     return this.page.getByText(words).and(inFront).filter({ visible: true });
   }
 
-  waitUntilLoaded() {
-    return expect(this.page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(
-      0,
-    );
-  }
-
-  /** Content that loads between the mouse's down and up events would move the button away. */
-  async tap(name) {
-    const button = this.control('button', name);
-    await button.waitFor();
-    await this.waitUntilLoaded();
-    await button.click();
+  /** Waits until nothing is loading, because new content can move the button during the click. */
+  tap(name) {
+    const loadedBody = this.page.locator('body', { hasNot: this.spinners });
+    return this.control('button', name, loadedBody).click();
   }
 
   tab(name) {
@@ -115,7 +108,7 @@ export class Phone {
 
   /** Checks the screen with axe. With SCREENSHOTS=folder, also saves it narrow and light, then wide and dark. */
   async audit(name) {
-    await this.waitUntilLoaded();
+    await expect(this.spinners).toHaveCount(0);
     await this.expectAccessible(name);
     const folder = process.env.SCREENSHOTS;
     if (!folder) return;
