@@ -6,4 +6,9 @@ const { _internal, ...config } = getConfig(path.resolve(__dirname, '..'), {
   isPublicConfig: true,
 }).exp;
 
-module.exports = JSON.parse(JSON.stringify(config).replaceAll('./assets/', '../assets/'));
+const devConfig = JSON.parse(JSON.stringify(config).replaceAll('./assets/', '../assets/'));
+
+// Expo resolves the favicon from the working directory, not from the project's.
+devConfig.web.favicon = path.resolve(__dirname, devConfig.web.favicon);
+
+module.exports = devConfig;
