@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType } from 'react';
 import { useTheme } from '../theme';
+import { ignoreStaleRemovals } from './ignoreStaleRemovals';
 import { linkingFor, type LaunchUrlConsumer } from './linking';
 import { RouteFrame } from './RouteFrame';
 import { routes } from './routes';
@@ -42,6 +43,7 @@ export function AudienceStack({ audience, consumeLaunchUrl }: AudienceStackProps
     >
       <Root.Navigator
         initialRouteName={first}
+        UNSTABLE_router={ignoreStaleRemovals}
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <RouteFrame>{children}</RouteFrame>}
       >

@@ -23,9 +23,7 @@ export function ChildRoute({ navigation, route }: RouteProps<'Child'>) {
   const { user } = useAccount();
   const { confirm } = useFeedback();
   const now = useNow();
-  // Erasure can take seconds, during which the user may have left this screen.
-  const closeIfFocused = () => navigation.isFocused() && navigation.goBack();
-  const buildDataMenu = useChildDataMenu(closeIfFocused);
+  const buildDataMenu = useChildDataMenu(navigation.goBack);
   const teams = mapLoadable(useMyTeams(), (all) =>
     all.filter(({ childIds }) => childIds.includes(childId)),
   );
@@ -43,7 +41,7 @@ export function ChildRoute({ navigation, route }: RouteProps<'Child'>) {
       });
       if (!confirmed) return;
       await call('removeGuardian', { childId, guardianId: user.id });
-      closeIfFocused();
+      navigation.goBack();
     },
   });
 

@@ -63,7 +63,7 @@ function useSeasonItems({ team, role }: TeamMembership): MenuItem[] {
     });
     if (!isConfirmed) return;
     await call('removeAssistant', { teamId, userId: user.id });
-    if (navigation.isFocused()) navigation.popToTop();
+    navigation.popToTop();
   }
 
   async function archiveSeason() {
@@ -77,7 +77,7 @@ function useSeasonItems({ team, role }: TeamMembership): MenuItem[] {
     if (!isConfirmed) return;
     await call('archiveTeam', { teamId });
     toast('Moved to Past seasons');
-    if (navigation.isFocused()) navigation.popToTop();
+    navigation.popToTop();
   }
 
   async function reopenSeason() {

@@ -29,7 +29,7 @@ export function usePlayerMenu({ team, role, canManage, player }: TeamPlayer): Me
     if (!isConfirmed) return;
     await call('removePlayer', playerKey);
     toast(`${firstName} was removed`);
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
   }
 
   async function leaveTeam(leavingChildId: string) {
@@ -42,7 +42,7 @@ export function usePlayerMenu({ team, role, canManage, player }: TeamPlayer): Me
     if (!isConfirmed) return;
     await call('leaveTeam', { teamId: team.id, childId: leavingChildId });
     toast(`${firstName} has left ${team.name}`);
-    if (navigation.isFocused()) navigation.popToTop();
+    navigation.popToTop();
   }
 
   const items: MenuItem[] = [];

@@ -72,3 +72,19 @@ test('removing a guardian clears the child’s page on their device', async ({ o
   await guardianPhone.tap('Back');
   await guardianPhone.expectNoText(/Robin|Río Rovers/);
 });
+
+test('an invitation that finishes after Back does not close the child’s page', async ({ open }) => {
+  const parent = await newParent();
+  const phone = await open(parent, { path: `/child/${await addChild(parent)}` });
+  let heldRoute;
+  await phone.page.route('**/inviteGuardian', (route) => void (heldRoute = route));
+  await phone.tap('Invite a guardian');
+  await phone.fill({ 'Their email': freshEmail() });
+  await phone.tap('Send invitation');
+  await expect.poll(() => Boolean(heldRoute)).toBe(true);
+  await phone.tap('Back');
+
+  await heldRoute.continue();
+
+  await phone.expectText('Invitation sent', 'Invited until');
+});
