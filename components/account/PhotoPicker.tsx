@@ -5,12 +5,20 @@ export interface PhotoPickerProps {
   name: string;
   photoUrl: string | null;
   onChange: (photoUrl: string | null) => void;
+  trackUpload: (upload: Promise<void>) => Promise<void>;
   /** Absent where photos cannot be stored. */
   onPickPhoto?: () => Promise<string | null>;
 }
 
-export function PhotoPicker({ name, photoUrl, onChange, onPickPhoto }: PhotoPickerProps) {
+export function PhotoPicker({
+  name,
+  photoUrl,
+  onChange,
+  trackUpload,
+  onPickPhoto,
+}: PhotoPickerProps) {
   if (!onPickPhoto) return null;
+  const pickPhoto = async () => onChange((await onPickPhoto()) ?? photoUrl);
   return (
     <Row gap="md" wrap>
       <Avatar name={name} photoUrl={photoUrl} size={72} ringed />
@@ -19,7 +27,7 @@ export function PhotoPicker({ name, photoUrl, onChange, onPickPhoto }: PhotoPick
         look="tinted"
         icon={Camera}
         label={photoUrl ? 'Change photo' : 'Add a photo'}
-        onPress={async () => onChange((await onPickPhoto()) ?? photoUrl)}
+        onPress={() => trackUpload(pickPhoto())}
       />
       {photoUrl ? <Button small look="link" label="Remove" onPress={() => onChange(null)} /> : null}
     </Row>

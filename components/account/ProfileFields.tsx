@@ -29,6 +29,7 @@ export function ProfileFields({ form, accountRole, onPickPhoto }: ProfileFieldsP
         name={name}
         photoUrl={photoUrl}
         onPickPhoto={onPickPhoto}
+        trackUpload={form.trackUpload}
         onChange={(next) => form.setValue('photoUrl', next, { shouldDirty: true })}
       />
       <TextField

@@ -15,6 +15,8 @@ import { FrameContext } from '../frameContext';
 
 export type Form<Typed extends FieldValues, Parsed> = UseFormReturn<Typed, unknown, Parsed> & {
   submit: () => Promise<void>;
+  /** Makes `submit` wait for `upload`, which sets a field, and fail if it fails. Await the result. */
+  trackUpload: (upload: Promise<void>) => Promise<void>;
 };
 
 /**
@@ -27,13 +29,21 @@ export function useForm<Typed extends FieldValues, Parsed extends FieldValues>(
   onSubmit: (values: NoInfer<Parsed>) => unknown,
   { askBeforeLeaving = true } = {},
 ): Form<Typed, Parsed> {
-  const { reportIfUnexpected } = useFeedback();
+  const { reportIfUnexpected, showFailure } = useFeedback();
   const { guardUnsaved } = use(FrameContext);
   const form = useHookForm<Typed, unknown, Parsed>({
     resolver: zodResolver(schema),
     defaultValues,
   });
   const saving = useRef(false);
+  const pendingUpload = useRef<Promise<void> | null>(null);
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   const unsaved = askBeforeLeaving && form.formState.isDirty;
   useEffect(
@@ -48,6 +58,8 @@ export function useForm<Typed extends FieldValues, Parsed extends FieldValues>(
       await onSubmit(values);
       form.reset(form.getValues());
     } catch (error) {
+      // The user can leave the screen during the save.
+      if (!isMounted.current) return showFailure(error);
       reportIfUnexpected(error);
       const field = error instanceof Refusal ? error.field : undefined;
       const known = field && get(form.getValues(), field) !== undefined;
@@ -58,5 +70,15 @@ export function useForm<Typed extends FieldValues, Parsed extends FieldValues>(
     }
   }
 
-  return { ...form, submit: () => form.handleSubmit(save)() };
+  function trackUpload(upload: Promise<void>) {
+    pendingUpload.current = upload.finally(() => (pendingUpload.current = null));
+    return pendingUpload.current;
+  }
+
+  async function submit() {
+    await pendingUpload.current;
+    await form.handleSubmit(save)();
+  }
+
+  return { ...form, submit, trackUpload };
 }

@@ -31,7 +31,7 @@ export function CoverField({ form, onPickPhoto }: CoverFieldProps) {
           small
           icon={Camera}
           label={photoUrl ? 'Change photo' : 'Add a photo'}
-          onPress={pickPhoto}
+          onPress={() => form.trackUpload(pickPhoto())}
         />
         {photoUrl ? (
           <Button small look="tinted" label="Remove photo" onPress={() => setPhotoUrl(null)} />
