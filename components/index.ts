@@ -8,6 +8,7 @@ export { Checklist } from './Checklist';
 export { ChoiceCard } from './ChoiceCard';
 export { ChipChoice, optionsOf, Segmented, ScrollingTabs, type Option } from './choices';
 export { Column } from './Column';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState, type EmptyStateProps } from './EmptyState';
 export { Facts } from './Facts';
 export { useFeedback } from './feedbackContext';

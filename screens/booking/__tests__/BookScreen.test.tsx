@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { BookScreen } from '../book/BookScreen';
 
@@ -39,6 +39,8 @@ const buildScreen = (selectedSlot, onSubmit = jest.fn()) => (
 
 const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
+jest.useFakeTimers();
+
 async function openReviewStep(onSubmit) {
   renderScreen(buildScreen(openSlot, onSubmit));
   await pressButton('Continue');
@@ -48,8 +50,16 @@ async function openReviewStep(onSubmit) {
 test('submits the total for all selected children', async () => {
   const onSubmit = jest.fn();
   await openReviewStep(onSubmit);
+  act(() => jest.advanceTimersByTime(1000));
   await pressButton('Send request');
   expect(onSubmit).toHaveBeenCalledWith({ slots: [openSlot], note: '', quotedCents: 6000 });
+});
+
+test('a double tap on Continue does not send the request', async () => {
+  const onSubmit = jest.fn();
+  await openReviewStep(onSubmit);
+  await pressButton('Send request');
+  expect(onSubmit).not.toHaveBeenCalled();
 });
 
 test('keeps the note after going back a step', async () => {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import {
   Banner,
   Button,
+  DoubleTapGuard,
   Row,
   Screen,
   SubmitButton,
@@ -69,7 +70,9 @@ export function BookScreen(props: BookScreenProps) {
         </Row>
       )}
       {step.name === 'review' ? (
-        <SubmitButton form={form} label="Send request" disabled={slots.length === 0} />
+        <DoubleTapGuard>
+          <SubmitButton form={form} label="Send request" disabled={slots.length === 0} />
+        </DoubleTapGuard>
       ) : (
         <Button
           label="Continue"

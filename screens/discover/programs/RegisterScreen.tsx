@@ -5,6 +5,7 @@ import {
   Banner,
   Button,
   ChoiceCard,
+  DoubleTapGuard,
   Field,
   Screen,
   Stack,
@@ -74,7 +75,9 @@ export function RegisterScreen(props: RegisterScreenProps) {
                 {`${formatPrice(totalCents)} in all, invoiced only on acceptance`}
               </Text>
             )}
-            <SubmitButton form={form} label="Submit sign-up" />
+            <DoubleTapGuard>
+              <SubmitButton form={form} label="Submit sign-up" />
+            </DoubleTapGuard>
           </>
         )
       }
