@@ -1,4 +1,4 @@
-import { saveProfile } from '../../api/account/profile';
+import { savePaymentMethods, saveProfile } from '../../api/account/profile';
 import { useFeedback } from '../../components';
 import type { Profile, TypedProfile } from '../../data/account/profileFields';
 import { centsAsTyped } from '../../domain/cents';
@@ -9,7 +9,7 @@ import { EditProfileScreen } from '../../screens/account/EditProfileScreen';
 import { PaymentHandlesScreen } from '../../screens/account/PaymentHandlesScreen';
 import { useAppNavigation } from '../useAppNavigation';
 
-function useProfileEditing() {
+function useProfileEditing(saveFields: (uid: string, profile: Profile) => Promise<void>) {
   const navigation = useAppNavigation();
   const { toast } = useFeedback();
   const { user, pro } = useAccount();
@@ -18,7 +18,7 @@ function useProfileEditing() {
     pro: pro && { ...pro, ratesCents: centsAsTyped(pro.ratesCents) },
   };
   async function onSave(edited: Profile) {
-    await saveProfile(user.id, edited);
+    await saveFields(user.id, edited);
     toast('Saved');
     navigation.goBack();
   }
@@ -28,7 +28,7 @@ function useProfileEditing() {
 export function EditProfileRoute() {
   return (
     <EditProfileScreen
-      {...useProfileEditing()}
+      {...useProfileEditing(saveProfile)}
       accountRole={useAccount().user.role}
       onPickPhoto={usePhotoUpload('profile')}
     />
@@ -38,7 +38,7 @@ export function EditProfileRoute() {
 export function PaymentHandlesRoute() {
   return (
     <PaymentHandlesScreen
-      {...useProfileEditing()}
+      {...useProfileEditing(savePaymentMethods)}
       cardsAvailable={Boolean(useServices().cardPayments)}
     />
   );

@@ -129,6 +129,22 @@ test('a pro edits their profile and payment handles', async ({ open }) => {
     .toMatchObject({ ratesCents: 7250, paymentMethods: { venmo: 'jo-park-soccer' } });
 });
 
+test('saving the profile keeps a handle that changed on another device', async ({ open }) => {
+  const trainer = await newPro('trainer');
+  const profileRef = ref('proProfiles', trainer.uid);
+  const phone = await open(trainer);
+  await phone.tap('Settings');
+  await phone.tap('Edit profile');
+  await phone.fill({ 'Rate per session': '80' });
+  await profileRef.update({ 'paymentMethods.venmo': 'jo-corrected' });
+
+  await phone.tap('Save');
+
+  await expect
+    .poll(() => read(profileRef))
+    .toMatchObject({ ratesCents: 8000, paymentMethods: { venmo: 'jo-corrected' } });
+});
+
 test('a call made after the sign-in was deleted returns to Welcome', async ({ open }) => {
   const person = await newSignIn();
   const phone = await open(person);
