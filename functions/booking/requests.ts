@@ -58,6 +58,7 @@ async function requestGig(context: CallContext, request: SingleRequest): Promise
     readSchedule(context, proId, span),
     eventId ? readGame(context, eventId) : null,
   ]);
+  const place = request.place || (game?.location ?? '');
   const requireProFree = (holds: OtherHolds['proHolds']) => {
     const problem = findGigRefusal(span, { ...schedule, holds }, context.now);
     if (problem) throw problem;
@@ -65,10 +66,10 @@ async function requestGig(context: CallContext, request: SingleRequest): Promise
   await submitRequest(context, parties, {
     startsById: { [bookingId]: start },
     quotedCents,
+    matchesTerms: (stored) => +stored.end === +end && stored.place === place,
     getTerms() {
       // The length is checked first, since it decides how many days of holds are read.
       requireProFree([]);
-      const place = request.place || (game?.location ?? '');
       const priceCents = getGigPriceCents(schedule.hourlyCents, span);
       return { ...span, place, eventId, priceCents, timeZone: schedule.timeZone };
     },

@@ -19,6 +19,8 @@ type Terms = Pick<Booking, 'start' | 'end' | 'timeZone' | 'place' | 'priceCents'
 interface Submission {
   startsById: Record<string, Date>;
   quotedCents: number | undefined;
+  /** For a retry: whether `stored` has the other terms that the family chose. */
+  matchesTerms?(stored: Booking): boolean;
   /** Throws if `start` is not bookable. */
   getTerms(start: Date): Terms;
   validate(booking: Booking, otherHolds: OtherHolds): void;
@@ -58,15 +60,18 @@ export async function readParties(
 export async function submitRequest(
   context: CallContext,
   { fields, regular }: Awaited<ReturnType<typeof readParties>>,
-  { startsById, quotedCents, getTerms, validate }: Submission,
+  { startsById, quotedCents, matchesTerms = () => true, getTerms, validate }: Submission,
 ): Promise<void> {
   const ids = Object.keys(startsById);
 
-  function matchesRequest({ id, proId, childIds, seriesId, start, sequence }: Booking): boolean {
+  function matchesRequest(booking: Booking): boolean {
+    const { id, proId, childIds, note, seriesId, start, sequence } = booking;
     const mayHaveMoved = sequence > 1;
     const isSeriesRequest = ids.length > 1;
     return (
       proId === fields.proId &&
+      note === fields.note &&
+      matchesTerms(booking) &&
       Boolean(seriesId) === isSeriesRequest &&
       isDeepStrictEqual(new Set(childIds), new Set(fields.childIds)) &&
       (mayHaveMoved || +start === Number(startsById[id]))

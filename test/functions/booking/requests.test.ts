@@ -104,6 +104,15 @@ test('a request resent with another child is refused', async () => {
   );
 });
 
+test('a request resent with another note is refused', async () => {
+  const start = getSlotStart(allocateMonday());
+  const bookingId = await requestSession(trainer, pat, start);
+  await expectRefusal(
+    'already-requested',
+    requestSession(trainer, pat, start, { bookingId, note: 'Robin has asthma.' }),
+  );
+});
+
 test('a request resent as a weekly series is refused', async () => {
   const day = allocateMonday(2);
   const seriesId = await requestSession(trainer, pat, getSlotStart(day));
@@ -226,11 +235,12 @@ describe('media gigs', () => {
     mediaPro = await createPermanentPro('media');
   });
 
-  const requestGig = (family, day, startTime, endTime) =>
+  const requestGig = (family, day, startTime, endTime, fields) =>
     requestSession(mediaPro, family, getSlotStart(day, startTime), {
       kind: 'media',
       end: getSlotStart(day, endTime),
       place: 'Field 4',
+      ...fields,
     });
 
   test('a gig is priced by the hour', async () => {
@@ -245,6 +255,18 @@ describe('media gigs', () => {
       requestGig(sam, day, '18:30', '20:00'),
     ];
     expect((await Promise.all(requests.map(getOutcome))).sort()).toEqual(['ok', 'slot-full']);
+  });
+
+  test.each([
+    { change: 'end', endTime: '12:00', place: 'Field 4' },
+    { change: 'place', endTime: '11:00', place: 'Field 9' },
+  ])('a gig resent with another $change is refused', async ({ endTime, place }) => {
+    const day = allocateMonday();
+    const bookingId = await requestGig(pat, day, '10:00', '11:00');
+    await expectRefusal(
+      'already-requested',
+      requestGig(pat, day, '10:00', endTime, { bookingId, place }),
+    );
   });
 
   test('a gig may start when another ends', async () => {
