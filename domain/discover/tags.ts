@@ -18,13 +18,20 @@ import { isProgramType } from './content';
 
 const minPrefixLength = 2;
 const maxPrefixLength = 10;
-const maxIndexedWords = 48;
+/** Later words are indexed whole, which keeps a long description's listing small. */
+const maxWordsWithPrefixes = 48;
 const maxSearchWords = 8;
 
 const typeSynonyms: Partial<Record<ListingType, string>> = {
   media: 'photographers photography videographers',
   trainer: 'training coach lessons',
 };
+
+const placeNameSynonyms = [
+  ['saint', 'st'],
+  ['fort', 'ft'],
+  ['mount', 'mt'],
+];
 
 /** Ignored in a search such as "soccer camps near me", unless it has no other words. */
 const stopWords = ['and', 'at', 'for', 'in', 'me', 'my', 'near', 'of', 'the', 'with'];
@@ -82,6 +89,7 @@ export function buildListingTags(listing: UntaggedListing): Listing['tags'] {
     listing.zip,
     getAboutText(listing),
   ].join(' ');
+  const words = splitWords(searchableText);
   const acceptedAgeGroups = listing.ageGroups.length > 0 ? listing.ageGroups : ageGroups;
   const tags = toTags({
     type: [listing.type],
@@ -89,7 +97,11 @@ export function buildListingTags(listing: UntaggedListing): Listing['tags'] {
     age: acceptedAgeGroups,
     skill: listing.skill ? [listing.skill] : Object.keys(skillLabels),
     word: [
-      ...splitWords(searchableText).slice(0, maxIndexedWords).flatMap(getPrefixes),
+      ...words.slice(0, maxWordsWithPrefixes).flatMap(getPrefixes),
+      ...words.slice(maxWordsWithPrefixes),
+      ...placeNameSynonyms
+        .filter((synonyms) => synonyms.some((word) => words.includes(word)))
+        .flat(),
       ...acceptedAgeGroups.map(folded),
     ],
   });
