@@ -11,10 +11,3 @@ export const getTeamKey = (teamId: string, section: TeamCacheSection, name = '')
 
 export const getMedicalNotesKey = (teamId: string): string =>
   getTeamKey(teamId, 'staff', 'medicalNotes');
-
-const unsavedMarksPrefix = 'unsavedMarks/';
-
-export const getUnsavedMarksKey = (teamId: string, eventId: string): string =>
-  getTeamKey(teamId, 'staff', unsavedMarksPrefix + eventId);
-
-export const isUnsavedMarksKey = (key: string): boolean => key.includes(`/${unsavedMarksPrefix}`);

@@ -1,19 +1,17 @@
 import { signOut } from '../../api/account/signIn';
-import { isUnsavedMarksKey, teamKeyPrefix } from '../../api/teams/cacheKeys';
 import { useFeedback } from '../../components';
 import { counted, listed } from '../../domain/words';
 import { useIdentity } from '../../stores/identity';
 import { countUnfinishedUploads } from '../../stores/media/uploads';
 import { useOutbox } from '../../stores/messages/outbox';
-import { listCopyKeys } from '../../stores/storedCopies';
+import { listUnsavedMarksCopies } from '../../stores/teams/unsavedMarks';
 
 /** `1 unsent message and 2 unfinished uploads`, or an empty string. */
 async function describeUnsentItems(uid: string): Promise<string> {
-  const teamCopyKeys = await listCopyKeys(uid, teamKeyPrefix);
   const countsByLabel = {
     'unsent message': useOutbox.getState().entries.length,
     'unfinished upload': countUnfinishedUploads(),
-    'unsaved attendance sheet': teamCopyKeys.filter(isUnsavedMarksKey).length,
+    'unsaved attendance sheet': (await listUnsavedMarksCopies(uid)).length,
   };
   return listed(
     Object.entries(countsByLabel)

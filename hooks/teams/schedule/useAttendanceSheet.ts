@@ -61,6 +61,7 @@ export function useAttendanceSheet(event: TeamEvent, onError: (error: unknown) =
   );
   return {
     marks,
+    isFromServer: stored.isFromServer,
     hasUnsavedMarks: hasMarks(unsavedMarks),
     saveError: saveError ?? (hasMarks(restoredMarks) ? restoredMessage : null),
     saveMarks,

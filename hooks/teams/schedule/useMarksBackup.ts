@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
-import { getUnsavedMarksKey } from '../../../api/teams/cacheKeys';
 import type { TeamEvent } from '../../../data/teams/schedule/records';
 import type { MarksByPlayer } from '../../../domain/teams/schedule/attendance';
 import { readCopy, removeCopy, writeCopy } from '../../../stores/storedCopies';
+import { getUnsavedMarksKey } from '../../../stores/teams/unsavedMarks';
 import { useAccount } from '../../account/useAccount';
 
 /**
@@ -15,7 +15,7 @@ export function useMarksBackup(
   onRestore: (restoredMarks: MarksByPlayer) => void,
 ): void {
   const uid = useAccount().user.id;
-  const storageKey = getUnsavedMarksKey(event.teamId, event.id);
+  const storageKey = getUnsavedMarksKey(event);
   const restoreMarks = useEffectEvent(onRestore);
 
   useEffect(() => {

@@ -23,6 +23,7 @@ import { ChildTeams } from './ChildTeams';
 import { FailedUploads } from './FailedUploads';
 import { ProOverview } from './ProOverview';
 import { UnreadMessages } from './UnreadMessages';
+import { UnsavedAttendance } from './UnsavedAttendance';
 
 export function HomeRoute() {
   const { user } = useAccount();
@@ -72,6 +73,7 @@ export function HomeRoute() {
       }
       proOverview={isProRole(user.role) && <ProOverview role={user.role} />}
       failedUploads={<FailedUploads />}
+      unsavedAttendance={user.role === 'coach' && <UnsavedAttendance />}
       teams={isChild && <ChildTeams />}
       unreadMessages={unread.data && <UnreadMessages {...unread.data} />}
       onAnswer={({ eventId, childId }, answer) => call('answerEvent', { eventId, childId, answer })}

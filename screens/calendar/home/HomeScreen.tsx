@@ -35,6 +35,7 @@ interface HomeScreenProps {
   headerActions: ReactNode;
   proOverview: ReactNode;
   failedUploads: ReactNode;
+  unsavedAttendance: ReactNode;
   teams: ReactNode;
   unreadMessages: ReactNode;
   onAnswer: (question: AttendanceQuestion, answer: Answer) => Promise<void>;
@@ -67,6 +68,7 @@ export function HomeScreen(props: HomeScreenProps) {
         />
       )}
       {props.failedUploads}
+      {props.unsavedAttendance}
       {props.proOverview}
       {onAddChild && (
         <ListRow

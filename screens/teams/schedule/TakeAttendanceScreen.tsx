@@ -23,6 +23,8 @@ import { space } from '../../../theme';
 interface TakeAttendanceScreenProps {
   view: Pick<EventView, 'event' | 'roster'>;
   marks: Loadable<MarksByPlayer>;
+  /** False while `marks` is the stored copy, in which a marked player may look unmarked. */
+  isFromServer: boolean;
   hasUnsavedMarks: boolean;
   /** Null unless the latest save failed. */
   saveError: string | null;
@@ -72,7 +74,7 @@ export function TakeAttendanceScreen(props: TakeAttendanceScreenProps) {
         {hasUnsavedMarks && saveError === null && ' · Saving…'}
         {!hasUnsavedMarks && marked > 0 && ' · Saved'}
       </Text>
-      {unmarked.length > 0 && (
+      {props.isFromServer && unmarked.length > 0 && (
         <Button
           icon={CheckCheck}
           label={marked === 0 ? 'All present' : 'Everyone else is present'}

@@ -98,7 +98,7 @@ async function failAttendanceSave(open) {
   await coach.control('radiogroup', 'Sky').getByRole('radio', { name: 'Absent' }).click();
   await coach.expectText('Not saved', '1 of 2 marked');
   await coach.page.unroute('**/markAttendance');
-  return { coach, eventId };
+  return { coach, team, eventId };
 }
 
 test('Retry saves the attendance marks of a failed call', async ({ open }) => {
@@ -116,14 +116,30 @@ test('leaving with unsaved attendance marks needs confirmation', async ({ open }
   await coach.expectText('Not saved', '1 of 2 marked');
 });
 
-test('unsaved attendance marks survive a restart', async ({ open }) => {
-  const { coach, eventId } = await failAttendanceSave(open);
-  await coach.page.goto(`/event/${eventId}`);
-  await coach.tap('Take attendance');
+test('after a restart, Home links to unsaved attendance marks', async ({ open }) => {
+  const { coach } = await failAttendanceSave(open);
+  await coach.page.goto('/');
+  await coach.expectText('Attendance wasn’t saved');
+  await coach.audit('home-unsaved-attendance');
+  await coach.tap('Attendance wasn’t saved');
   await coach.expectText('Pinnie closed before your last marks were sent', '1 of 2 marked');
   await coach.audit('attendance-restored');
   await coach.tap('Retry');
   await coach.expectText('1 of 2 marked · Saved');
+  await coach.tap('Back');
+  await coach.expectText('Find teams');
+  await coach.expectNoText('Attendance wasn’t saved');
+});
+
+test('the unsaved attendance marks of a deleted event are removed', async ({ open }) => {
+  const { coach, team, eventId } = await failAttendanceSave(open);
+  await coach.page.goto('/');
+  await coach.expectText('Attendance wasn’t saved');
+  await team.coach.call('deleteEvent', { eventId, scope: 'one' });
+  await coach.expectNoText('Attendance wasn’t saved');
+  await coach.tap('Settings');
+  await coach.tap('Sign out');
+  await coach.expectText('never miss a game');
 });
 
 test('unsaved attendance marks show after an offline restart', async ({ open }) => {
@@ -131,6 +147,7 @@ test('unsaved attendance marks show after an offline restart', async ({ open }) 
   await restartOffline(coach, `/event/${eventId}`);
   await coach.tap('Take attendance');
   await coach.expectText('Not saved', '1 of 2 marked');
+  await coach.expectNoText('Everyone else is present');
 });
 
 test('signing out with unsaved attendance marks needs confirmation', async ({ open }) => {

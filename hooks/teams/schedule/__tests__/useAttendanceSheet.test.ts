@@ -1,8 +1,8 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { call } from '../../../../api/call';
-import { getUnsavedMarksKey } from '../../../../api/teams/cacheKeys';
 import { offlineRefusal } from '../../../../data/refusal';
 import { keepOnlyCopiesOf, readCopy, writeCopy } from '../../../../stores/storedCopies';
+import { getUnsavedMarksKey } from '../../../../stores/teams/unsavedMarks';
 import { useAttendanceSheet } from '../useAttendanceSheet';
 
 jest.mock('../../../../api/call', () => ({ call: jest.fn() }));
@@ -11,7 +11,7 @@ jest.mock('../../../useLive', () => ({ useLive: () => ({ data: [] }) }));
 jest.mock('../../../account/useAccount', () => ({ useAccount: () => ({ user: { id: 'coach' } }) }));
 
 const event = { id: 'game', teamId: 'foxes' };
-const backupKey = getUnsavedMarksKey(event.teamId, event.id);
+const backupKey = getUnsavedMarksKey(event);
 
 let sheet;
 
