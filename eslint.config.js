@@ -22,12 +22,12 @@ const mayImport = {
   navigation: ['hooks', 'stores', 'api', 'screens', ...view, ...handedIn, ...shared],
   scripts: ['functions', 'theme', ...shared],
 };
-const folders = [...Object.keys(mayImport), 'dev', 'test', 'bench'];
+const directories = [...Object.keys(mayImport), 'dev', 'test', 'bench'];
 
 const zones = [
   ...Object.entries(mayImport).map(([layer, allowed]) => ({
     target: `./${layer}`,
-    from: folders.filter((f) => f !== layer && !allowed.includes(f)).map((f) => `./${f}`),
+    from: directories.filter((f) => f !== layer && !allowed.includes(f)).map((f) => `./${f}`),
   })),
   { target: ['./index.ts', './App.tsx'], from: ['./dev', './test', './bench', './functions'] },
 ];

@@ -91,13 +91,13 @@ export const fetched = <Data>(
   ...options,
   key,
   subscribe(onData, onError) {
-    let wanted = true;
+    let isSubscribed = true;
     fetch().then(
-      (data) => wanted && onData(data),
-      (error: unknown) => wanted && onError(asRefusal(error)),
+      (data) => isSubscribed && onData(data),
+      (error: unknown) => isSubscribed && onError(asRefusal(error)),
     );
     return () => {
-      wanted = false;
+      isSubscribed = false;
     };
   },
 });

@@ -1,7 +1,7 @@
 const path = require('node:path');
 const { getConfig } = require('expo/config');
 
-// The app's own config, with its asset paths seen from this folder.
+// The app's own config, with its asset paths seen from this directory.
 const { _internal, ...config } = getConfig(path.resolve(__dirname, '..'), {
   isPublicConfig: true,
 }).exp;

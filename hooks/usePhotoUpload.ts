@@ -3,16 +3,16 @@ import { useIdentity } from '../stores/identity';
 import { useDevice, useServices } from './handedIn';
 
 /**
- * Picks a photo, stores it in the user's folder and gives its URL (null if they backed out).
+ * Picks a photo, stores it in the user's directory and gives its URL (null if they backed out).
  * Undefined where there is no MediaStore, so that screens do not offer photos.
  */
-export function usePhotoUpload(folder: string): (() => Promise<string | null>) | undefined {
+export function usePhotoUpload(directory: string): (() => Promise<string | null>) | undefined {
   const { mediaStore } = useServices();
   const { photos } = useDevice();
   const uid = useIdentity((state) => state.identity?.uid);
   if (!mediaStore || !uid) return undefined;
   return async () => {
     const photo = await photos.pick();
-    return photo && mediaStore.upload(photo, `users/${uid}/${folder}/${newId()}.jpg`);
+    return photo && mediaStore.upload(photo, `users/${uid}/${directory}/${newId()}.jpg`);
   };
 }

@@ -5,16 +5,17 @@ import { z } from 'zod';
 import { prepareFunctionsBundle } from './functionsBundle';
 import { runCommand, runScript } from './runCommand';
 
-const appFolder = 'dist/production/app';
+const appDirectory = 'dist/production/app';
 const sourceMap = z.object({ sources: z.array(z.string()) });
 
 async function bundleApp(): Promise<string[]> {
   const flags = ['--platform', 'all', '--no-bytecode', '--source-maps'];
-  await runCommand('expo', ['export', ...flags, '--output-dir', appFolder]);
-  return readdirSync(appFolder, { recursive: true, encoding: 'utf8' })
+  await runCommand('expo', ['export', ...flags, '--output-dir', appDirectory]);
+  return readdirSync(appDirectory, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.map'))
     .flatMap(
-      (file) => sourceMap.parse(JSON.parse(readFileSync(`${appFolder}/${file}`, 'utf8'))).sources,
+      (file) =>
+        sourceMap.parse(JSON.parse(readFileSync(`${appDirectory}/${file}`, 'utf8'))).sources,
     );
 }
 

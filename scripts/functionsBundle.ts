@@ -4,8 +4,8 @@ import lock from '../package-lock.json';
 
 const external = ['firebase-admin', 'firebase-functions'] as const;
 
-/** Lays out a folder that Firebase can run or deploy, and returns how esbuild fills it. */
-export function prepareFunctionsBundle(entry: string, folder: string): BuildOptions {
+/** Prepares a directory that Firebase can run or deploy, and returns how esbuild fills it. */
+export function prepareFunctionsBundle(entry: string, outputDirectory: string): BuildOptions {
   const manifest = {
     name: 'pinnie-functions',
     private: true,
@@ -15,11 +15,11 @@ export function prepareFunctionsBundle(entry: string, folder: string): BuildOpti
       external.map((name) => [name, lock.packages[`node_modules/${name}`].version]),
     ),
   };
-  mkdirSync(folder, { recursive: true });
-  writeFileSync(`${folder}/package.json`, JSON.stringify(manifest, null, 2));
+  mkdirSync(outputDirectory, { recursive: true });
+  writeFileSync(`${outputDirectory}/package.json`, JSON.stringify(manifest, null, 2));
   return {
     entryPoints: [entry],
-    outfile: `${folder}/index.js`,
+    outfile: `${outputDirectory}/index.js`,
     bundle: true,
     platform: 'node',
     target: 'node20',

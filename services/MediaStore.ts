@@ -5,6 +5,6 @@ export interface MediaStore {
   /** Must stream `file.uri`, which can exceed memory. Resolves to the URL. Progress is 0 to 1. */
   upload(file: LocalFile, path: string, onProgress?: (share: number) => void): Promise<string>;
   getUrl(path: string): Promise<string>;
-  /** Removes a file, or everything under a folder. Removing what is not there succeeds. */
+  /** Removes a file, or everything under a directory. Removing what is not there succeeds. */
   remove(path: string): Promise<void>;
 }

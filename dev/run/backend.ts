@@ -10,7 +10,7 @@ import { requireFreePorts, startServer, type Server } from './servers';
 
 interface BackendOptions {
   /** Where data is kept between runs. Without it, every start is empty. */
-  dataFolder?: string;
+  dataDirectory?: string;
   /** Rebuilds the functions when their source changes. */
   watch?: boolean;
 }
@@ -27,7 +27,7 @@ export function requirePrerequisites(): Promise<void> {
   return requireFreePorts([ports.auth, ports.firestore, ports.functions]);
 }
 
-export async function startBackend({ dataFolder, watch }: BackendOptions = {}): Promise<Server> {
+export async function startBackend({ dataDirectory, watch }: BackendOptions = {}): Promise<Server> {
   await requirePrerequisites();
   rmSync('firestore-debug.log', { force: true });
   const bundler = await context(
@@ -51,7 +51,7 @@ export async function startBackend({ dataFolder, watch }: BackendOptions = {}): 
       ],
       // One process for all the functions. Otherwise each starts its own, at 2 s and 100 MB apiece.
       '--inspect-functions',
-      ...(dataFolder ? ['--import', dataFolder, '--export-on-exit'] : []),
+      ...(dataDirectory ? ['--import', dataDirectory, '--export-on-exit'] : []),
     ],
     readyWhen: /All emulators ready/,
   });

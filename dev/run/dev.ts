@@ -10,7 +10,7 @@ import { testLogins, testPassword } from '../town/cast';
 import { requirePrerequisites, startBackend } from './backend';
 import { requireFreePorts, startServer, withServers } from './servers';
 
-const dataFolder = 'dev/.data/emulators';
+const dataDirectory = 'dev/.data/emulators';
 const withApp = !process.argv.includes('--backend-only');
 
 const startApp = () =>
@@ -38,11 +38,11 @@ runScript(() =>
     await requirePrerequisites();
     if (withApp) await requireFreePorts([ports.app]);
     if (process.argv.includes('--reset')) rmSync('dev/.data', { recursive: true, force: true });
-    mkdirSync(dataFolder, { recursive: true });
+    mkdirSync(dataDirectory, { recursive: true });
 
     console.log('Starting the Firebase emulators…');
     const servers = await Promise.all([
-      startBackend({ dataFolder, watch: true }),
+      startBackend({ dataDirectory, watch: true }),
       ...(withApp ? [startApp()] : []),
     ]);
     await seedTownOnce();

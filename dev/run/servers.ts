@@ -30,8 +30,8 @@ export async function withServers(work: () => Promise<void>): Promise<never> {
   process.exit();
 }
 
-export async function requireFreePorts(wanted: number[]): Promise<void> {
-  for (const port of wanted) {
+export async function requireFreePorts(requiredPorts: number[]): Promise<void> {
+  for (const port of requiredPorts) {
     const probe = createServer().listen(port, host);
     await once(probe, 'listening').catch(() => {
       throw new Error(

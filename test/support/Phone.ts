@@ -106,12 +106,12 @@ export class Phone {
     return expect(this.text(words)).toHaveCount(0);
   }
 
-  /** Checks the screen with axe. With SCREENSHOTS=folder, also saves it narrow and light, then wide and dark. */
+  /** Checks the screen with axe. With SCREENSHOTS=directory, also saves it narrow and light, then wide and dark. */
   async audit(name) {
     await expect(this.spinners).toHaveCount(0);
     await this.expectAccessible(name);
-    const folder = process.env.SCREENSHOTS;
-    if (!folder) return;
+    const directory = process.env.SCREENSHOTS;
+    if (!directory) return;
     const usual = this.page.viewportSize();
     for (const [colorScheme, width] of [
       ['light', 360],
@@ -120,7 +120,7 @@ export class Phone {
       await this.page.emulateMedia({ colorScheme });
       if (usual.width < 500) await this.page.setViewportSize({ width, height: usual.height });
       await this.page.waitForTimeout(300);
-      await this.page.screenshot({ path: `${folder}/${name}-${colorScheme}.png` });
+      await this.page.screenshot({ path: `${directory}/${name}-${colorScheme}.png` });
     }
     await this.page.emulateMedia({ colorScheme: 'light' });
     await this.page.setViewportSize(usual);
