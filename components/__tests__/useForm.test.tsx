@@ -39,6 +39,20 @@ test('submit saves nothing if the pending upload fails', async () => {
   expect(onSubmit).not.toHaveBeenCalled();
 });
 
+test('submit saves nothing if the form unmounts during the upload', async () => {
+  const onSubmit = jest.fn();
+  const { form, unmount } = renderForm(onSubmit);
+  let finishUpload;
+  act(() => void form.trackUpload(new Promise((resolve) => (finishUpload = resolve))));
+  const submission = form.submit();
+  unmount();
+
+  finishUpload();
+  await submission;
+
+  expect(onSubmit).not.toHaveBeenCalled();
+});
+
 test('a save that fails after the form has unmounted shows the failure', async () => {
   const refusal = offlineRefusal();
   let rejectSave;

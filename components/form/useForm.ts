@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { use, useEffect, useRef } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import {
   get,
   useForm as useHookForm,
@@ -37,6 +37,7 @@ export function useForm<Typed extends FieldValues, Parsed extends FieldValues>(
   });
   const saving = useRef(false);
   const pendingUpload = useRef<Promise<void> | null>(null);
+  const [isUploading, setIsUploading] = useState(false);
   const isMounted = useRef(false);
   useEffect(() => {
     isMounted.current = true;
@@ -45,7 +46,7 @@ export function useForm<Typed extends FieldValues, Parsed extends FieldValues>(
     };
   }, []);
 
-  const unsaved = askBeforeLeaving && form.formState.isDirty;
+  const unsaved = askBeforeLeaving && (form.formState.isDirty || isUploading);
   useEffect(
     () => (unsaved ? guardUnsaved?.(() => !saving.current) : undefined),
     [unsaved, guardUnsaved],
@@ -70,14 +71,21 @@ export function useForm<Typed extends FieldValues, Parsed extends FieldValues>(
     }
   }
 
-  function trackUpload(upload: Promise<void>) {
-    pendingUpload.current = upload.finally(() => (pendingUpload.current = null));
-    return pendingUpload.current;
+  async function trackUpload(upload: Promise<void>) {
+    pendingUpload.current = upload;
+    setIsUploading(true);
+    try {
+      await upload;
+    } finally {
+      pendingUpload.current = null;
+      setIsUploading(false);
+    }
   }
 
   async function submit() {
     await pendingUpload.current;
-    await form.handleSubmit(save)();
+    // The user can discard the form during the upload.
+    if (isMounted.current) await form.handleSubmit(save)();
   }
 
   return { ...form, submit, trackUpload };
