@@ -1,4 +1,5 @@
 /** Groups that adults create. A team's chat follows its roster instead (teamConversations.ts). */
+import { isDeepStrictEqual } from 'node:util';
 import { adultRoles } from '../../data/account/records';
 import { groupFullMessage, maxGroupSize } from '../../data/messages/calls';
 import { getGroupChatId } from '../../data/messages/ids';
@@ -70,8 +71,11 @@ export const createGroup = handler(
     const added = await requireAdultContacts(context, userIds);
     await saveConversation(context, conversationId, async (_, existing) => {
       if (!existing) return buildGroupSpec(context, title, [], added);
-      requireCustomGroup(context, existing);
-      return null;
+      const { memberIds } = requireCustomGroup(context, existing);
+      if (isDeepStrictEqual(new Set(memberIds), new Set([context.caller.id, ...userIds])))
+        return null;
+      const message = 'This group was created before your last edits. You’ll find it in Messages.';
+      throw new Refusal('already-created', message);
     });
     return { conversationId };
   },

@@ -13,7 +13,7 @@ import { requireGoodStanding } from '../account/standing';
 import type { CallContext } from '../core/context';
 import { digest } from '../core/digest';
 import { handler } from '../core/handler';
-import { collection, notFound, read, readAll, ref } from '../core/store';
+import { collection, notFound, read, readAll, readByIds, ref } from '../core/store';
 import { requireCoach, requireRunning } from '../teams/access';
 import { issueInvoices } from './issue';
 
@@ -31,10 +31,20 @@ async function requireIssuer(context: CallContext, methods: PayMethod[]): Promis
 }
 
 /** A form that was edited after a lost reply reuses its id; succeeding would drop the edits. */
+const buildAlreadySentRefusal = () =>
+  new Refusal(
+    'already-sent',
+    'This was sent before your last edits. Void it in Finances to start again.',
+  );
+
 function requireSameTerms(stored: Invoice, requested: Invoice): void {
   if (editableFields.every((field) => isDeepStrictEqual(stored[field], requested[field]))) return;
-  const message = 'This was sent before your last edits. Void it in Finances to start again.';
-  throw new Refusal('already-sent', message);
+  throw buildAlreadySentRefusal();
+}
+
+async function requireNotIssued(invoiceIds: string[]): Promise<void> {
+  const issued = await readByIds('invoices', invoiceIds);
+  if (issued.length > 0) throw buildAlreadySentRefusal();
 }
 
 export const createInvoice = handler(
@@ -67,10 +77,17 @@ export const billRoster = handler(
     await requireIssuer(context, terms.methods);
     const { id: teamId, coachId } = requireRunning(await requireCoach(context, terms.teamId));
     const roster = await readAll(collection('rosters').where('teamId', '==', teamId));
-    const recipients = getBillablePlayers(roster, coachId)
-      .filter(({ childId }) => selectedChildIds?.includes(childId) ?? true)
+    const players = getBillablePlayers(roster, coachId);
+    const isSelected = (childId: string) => selectedChildIds?.includes(childId) ?? true;
+    const getInvoiceId = (childId: string) =>
+      digest(`${teamId}/${billingId}/${childId}`).slice(0, 24);
+    const unselectedPlayers = players.filter(({ childId }) => !isSelected(childId));
+    await requireNotIssued(unselectedPlayers.map(({ childId }) => getInvoiceId(childId)));
+
+    const recipients = players
+      .filter(({ childId }) => isSelected(childId))
       .map(({ childId, parentId }) => ({
-        invoiceId: digest(`${teamId}/${billingId}/${childId}`).slice(0, 24),
+        invoiceId: getInvoiceId(childId),
         payerId: parentId,
         childIds: [childId],
       }));

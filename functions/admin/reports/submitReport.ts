@@ -47,6 +47,10 @@ export const submitReport = handler(
       if (!failedWith(error, GrpcStatus.ALREADY_EXISTS)) throw error;
       const existing = await read(ref('reports', reportId));
       if (existing?.reporterId !== caller.id) throw notFound('report');
+      if (existing.reason !== report.reason || existing.note !== report.note) {
+        const message = 'Your report was sent before your last edits. Go back to send another.';
+        throw new Refusal('already-sent', message);
+      }
     }
   },
 );

@@ -92,7 +92,12 @@ async function attemptSignUp(
   const stored = await readByIds('registrations', ids);
   const active = stored.filter(({ status }) => isActive(status));
   const newChildren = children.filter(({ id }) => !active.some(({ childId }) => childId === id));
-  if (newChildren.length === 0) return null;
+  if (newChildren.length === 0) {
+    if (note === '' || active.some((registration) => registration.note === note)) return null;
+    const message =
+      'You’re already signed up, without this note. Send it to the organizer in Messages.';
+    throw new Refusal('already-registered', message);
+  }
 
   let listing = snapshot.data();
   if (!listing || !acceptsSignUps(listing, context.now)) {

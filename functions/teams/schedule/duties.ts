@@ -42,7 +42,9 @@ export const addDuty = handler(
   async (context, { eventId, dutyId, label }) => {
     await requireStaffEvent(context, eventId);
     await updateOpenEvent(context, eventId, (event) => {
-      if (findDuty(event, dutyId)) return {};
+      const existing = findDuty(event, dutyId);
+      if (existing?.label === label) return {};
+      if (existing) throw new Refusal('already-created', `This was added as “${existing.label}”.`);
       if (event.duties.length >= maxDuties) {
         throw new Refusal('too-many-duties', `An event has up to ${maxDuties} duties.`);
       }

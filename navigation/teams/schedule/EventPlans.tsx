@@ -1,5 +1,5 @@
 /** The parts of an event's page where the team's adults answer, share rides and take duties. */
-import { useState } from 'react';
+import { useRef } from 'react';
 import { call } from '../../../api/call';
 import { newId } from '../../../api/store';
 import { watchAnswerNotes } from '../../../api/teams/schedule/attendance';
@@ -56,7 +56,16 @@ function OwnAnswer({ event, player }: { event: TeamEvent; player: JoinedPlayer }
 
 function RidesAndDuties({ view }: { view: EventView }) {
   const eventId = view.event.id;
-  const [nextDutyId, setNextDutyId] = useState(newId);
+  const unconfirmedDuty = useRef<{ dutyId: string; label: string } | null>(null);
+
+  // A retry of the same label reuses its id, because the failed call may have been stored.
+  async function addDuty(label: string) {
+    if (unconfirmedDuty.current?.label !== label)
+      unconfirmedDuty.current = { dutyId: newId(), label };
+    await call('addDuty', { eventId, ...unconfirmedDuty.current });
+    unconfirmedDuty.current = null;
+  }
+
   return (
     <>
       <Rides
@@ -68,10 +77,7 @@ function RidesAndDuties({ view }: { view: EventView }) {
       />
       <Duties
         view={view}
-        onAdd={async (label) => {
-          await call('addDuty', { eventId, dutyId: nextDutyId, label });
-          setNextDutyId(newId());
-        }}
+        onAdd={addDuty}
         onRemove={(dutyId) => call('removeDuty', { eventId, dutyId })}
         onClaim={(dutyId) => call('claimDuty', { eventId, dutyId })}
         onRelease={(dutyId) => call('releaseDuty', { eventId, dutyId })}

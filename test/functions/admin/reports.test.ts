@@ -39,6 +39,12 @@ describe('an open report', () => {
     });
   });
 
+  test('cannot be resent with another note', () =>
+    expectRefusal(
+      'already-sent',
+      reporter.call('submitReport', { ...report.input, note: 'More.' }),
+    ));
+
   test('cannot be filed by the owner of the content', async () => {
     await expectRefusal(
       'own-content',

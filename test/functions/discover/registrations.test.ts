@@ -45,6 +45,15 @@ describe('registerChildren', () => {
     expect((await readStored('listings', listingId)).enrolledCount).toBe(1);
   });
 
+  test('is refused when it is resent with another note', async () => {
+    const listingId = await newProgram(coach);
+    await signUp(listingId);
+
+    const input = { listingId, childIds: [family.childId], note: 'Ada has asthma.' };
+
+    await expectRefusal('already-registered', family.call('registerChildren', input));
+  });
+
   test('notifies the organizer', async () => {
     const listingId = await newProgram(coach);
 

@@ -148,6 +148,12 @@ describe('groups', () => {
     expect(await readMemberIds(conversationId)).toEqual(toUidSet(pat));
   });
 
+  test('createGroup resent without one of the members is refused', async () => {
+    const groupId = freshId();
+    await createGroup([sam.uid, team.coach.uid], { groupId });
+    await expectRefusal('already-created', createGroup([sam.uid], { groupId }));
+  });
+
   test('an unrelated user cannot be added', () =>
     expectRefusal('not-found', createGroup([stranger.uid])));
 

@@ -55,6 +55,14 @@ test('retries of one billingId bill each player once', async () => {
   expect(after.outstandingCents - before.outstandingCents).toBe(3 * 4500);
 });
 
+test('a retry that deselects a billed player is refused', async () => {
+  const input = buildInput();
+  await callAs(coach, 'billRoster', input);
+  await expectRefusalWithoutChange(coach, 'already-sent', () =>
+    callAs(coach, 'billRoster', { ...input, childIds: twinsFamily.childIds }),
+  );
+});
+
 test('an invoice without a teamId is not in the team’s totals', async () => {
   const before = await readTotals(coach, { teamId: team.id });
   await sendInvoice(coach, family);

@@ -160,3 +160,6 @@ describe('suspending a guardian', () => {
     expect((await readEvent()).rides).toMatchObject([{ driverId: driver.uid }]);
   });
 });
+
+test('a duty resent with another label is refused', () =>
+  expectRefusal('already-created', coach.call('addDuty', { eventId, dutyId, label: 'Water' })));
