@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { Platform, TextInput } from 'react-native';
 import { Field, IconButton, Row, Stack } from '..';
 import type { LocalFile } from '../../data/localFile';
@@ -28,6 +29,8 @@ interface ComposerProps {
 
 export function Composer({ label, draft, onChange, onPickPhoto, onSend }: ComposerProps) {
   const { colors } = useTheme();
+  // Typing or sending during the photo's encoding would be undone by `attachPhoto`.
+  const [isAttaching, setIsAttaching] = useState(false);
   const bodyLength = draft.body.trim().length;
   const excessLength = bodyLength - maxMessageLength;
   const error =
@@ -35,7 +38,8 @@ export function Composer({ label, draft, onChange, onPickPhoto, onSend }: Compos
   const isEmpty = bodyLength === 0 && !draft.photo;
 
   async function attachPhoto() {
-    const photo = await onPickPhoto?.();
+    setIsAttaching(true);
+    const photo = await onPickPhoto?.().finally(() => setIsAttaching(false));
     if (photo) onChange({ ...draft, photo });
   }
 
@@ -60,6 +64,7 @@ export function Composer({ label, draft, onChange, onPickPhoto, onSend }: Compos
           {onPickPhoto && <IconButton icon={ImagePlus} label="Add a photo" onPress={attachPhoto} />}
           <TextInput
             multiline
+            readOnly={isAttaching}
             maxFontSizeMultiplier={2}
             aria-label={label}
             placeholder={label}
@@ -88,7 +93,7 @@ export function Composer({ label, draft, onChange, onPickPhoto, onSend }: Compos
             icon={SendHorizontal}
             label="Send"
             look="primary"
-            disabled={isEmpty || Boolean(error)}
+            disabled={isEmpty || isAttaching || Boolean(error)}
             onPress={onSend}
           />
         </Row>

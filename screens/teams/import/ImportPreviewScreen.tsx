@@ -1,6 +1,14 @@
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import { useState, type ReactNode } from 'react';
-import { Banner, Button, ListRow, Screen, Stack, StatTiles } from '../../../components';
+import {
+  Banner,
+  Button,
+  DoubleTapGuard,
+  ListRow,
+  Screen,
+  Stack,
+  StatTiles,
+} from '../../../components';
 import { PreviewList, type PreviewListProps } from '../../../components/teams/import/PreviewList';
 import { QuestionCard } from '../../../components/teams/import/QuestionCard';
 import { rosterFieldSpecs, scheduleFieldSpecs } from '../../../data/teams/import/columns';
@@ -94,11 +102,13 @@ export function ImportPreviewScreen<Values>(props: ImportPreviewScreenProps<Valu
         rows.length > 0 && (
           <>
             {props.notificationControl}
-            <Button
-              label={getConfirmLabel(addCount + changeCount, noun, invitationCount)}
-              disabled={blockingError !== null || addCount + changeCount + invitationCount === 0}
-              onPress={props.onConfirm}
-            />
+            <DoubleTapGuard>
+              <Button
+                label={getConfirmLabel(addCount + changeCount, noun, invitationCount)}
+                disabled={blockingError !== null || addCount + changeCount + invitationCount === 0}
+                onPress={props.onConfirm}
+              />
+            </DoubleTapGuard>
           </>
         )
       }
