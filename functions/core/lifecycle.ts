@@ -16,9 +16,12 @@ export interface Lifecycle {
   proChanged?(context: Context, pro: ProProfile, user: User): Promise<void>;
   /** A child's name, guardians, owning parent, login or permissions changed. */
   childChanged?(context: Context, child: Child): Promise<void>;
-  /** Removes or anonymizes what the area holds of a child, before their record goes. */
+  /**
+   * Removes or anonymizes what the area holds of a child, whose record is already deleted. Only
+   * this hook may remove the child's id from a record. It runs again later, with an empty name.
+   */
   eraseChild?(context: Context, child: Child): Promise<void>;
-  /** The same for an adult, after their children were erased or passed on. */
+  /** The same for an adult, after their children were erased or passed on. The second run finds no user. */
   eraseUser?(context: Context, user: User): Promise<void>;
   exportChild?(child: Child): Promise<ExportSections>;
   exportUser?(user: User): Promise<ExportSections>;

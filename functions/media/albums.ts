@@ -13,8 +13,10 @@ export const getGigAlbum = ({ id, proId }: GigSummary): Album => ({
 export const queryAlbumItems = ({ ownerId, bookingId }: Album) =>
   collection('mediaItems').where('ownerId', '==', ownerId).where('bookingId', '==', bookingId);
 
-export function getGigSummary(booking: Booking): GigSummary {
-  const { id, proId, proName, childIds, childNames, guardianIds, start, timeZone, place } = booking;
+/** An existing `delivery` keeps its `childIds`, because a child's erasure finds it by them. */
+export function getGigSummary(booking: Booking, delivery?: Delivery): GigSummary {
+  const { id, proId, proName, childNames, guardianIds, start, timeZone, place } = booking;
+  const { childIds } = delivery ?? booking;
   return { id, proId, proName, childIds, childNames, guardianIds, start, timeZone, place };
 }
 

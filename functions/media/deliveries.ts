@@ -59,7 +59,7 @@ export const deliverFile = handler(
       const delivery: Delivery = {
         ...emptyDelivery,
         ...existingDelivery,
-        ...getGigSummary(booking),
+        ...getGigSummary(booking, existingDelivery),
       };
       if (sum(Object.values(delivery.counts)) >= maxFilesInDelivery) {
         throw new Refusal('delivery-full', `A delivery holds up to ${maxFilesInDelivery} files.`);

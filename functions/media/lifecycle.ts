@@ -1,4 +1,4 @@
-import type { Query } from 'firebase-admin/firestore';
+import { FieldValue, type Query } from 'firebase-admin/firestore';
 import type { Child } from '../../data/family/records';
 import type { Delivery } from '../../data/media/records';
 import { withoutName } from '../../domain/withoutName';
@@ -23,7 +23,7 @@ const syncWithBooking = ({ id }: Delivery) =>
     const booking = await read(ref('bookings', id), tx);
     const delivery = await read(ref('deliveries', id), tx);
     if (booking && delivery)
-      tx.set(ref('deliveries', id), { ...delivery, ...getGigSummary(booking) });
+      tx.set(ref('deliveries', id), { ...delivery, ...getGigSummary(booking, delivery) });
   });
 
 /** Removes `name` from the captions and file names of a delivery that other family members keep. */
@@ -39,6 +39,11 @@ async function redactName(delivery: Delivery, name: string) {
     );
   }
   await syncWithBooking(delivery);
+}
+
+async function removeChild(delivery: Delivery, child: Child) {
+  await redactName(delivery, child.firstName);
+  await ref('deliveries', delivery.id).update({ childIds: FieldValue.arrayRemove(child.id) });
 }
 
 async function readBookedDeliveries(parentId: string): Promise<Delivery[]> {
@@ -66,7 +71,7 @@ export const mediaLifecycle: Lifecycle = {
     forEachDelivery(queryDeliveriesContaining('childIds', child.id), (delivery) =>
       hasOnlyChild(delivery, child)
         ? removeAlbum(context, getGigAlbum(delivery))
-        : redactName(delivery, child.firstName),
+        : removeChild(delivery, child),
     ),
 
   async eraseUser(context, user) {

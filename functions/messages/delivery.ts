@@ -96,9 +96,12 @@ export async function deliverMessage(context: Context, message: Message): Promis
   const removedIds = recipientIds.filter((id) => !current?.memberIds.includes(id));
   await clearUnreadState(conversation.id, removedIds);
 
-  // The new notices can hold the name or text of a member who was erased during delivery.
+  // The new notices can hold the name or text of a person who was erased during delivery.
   const hasErasedMember = Object.keys(conversation.members).some((id) => !current?.members[id]);
-  if (hasErasedMember) await deleteThreadNotices(conversation.id);
+  const isRedacted =
+    current?.lastMessage?.id === message.id &&
+    current.lastMessage.body !== conversation.lastMessage?.body;
+  if (hasErasedMember || isRedacted) await deleteThreadNotices(conversation.id);
 }
 
 export const onMessageWritten = onWrite(

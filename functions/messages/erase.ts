@@ -33,19 +33,19 @@ async function writeInBatches(
 
 /** Applies `redact` to the messages of `senderId` and to a group's title. */
 async function redactConversation(conversation: Conversation, senderId: string, redact: Redactor) {
-  const { id, title, lastMessage } = conversation;
+  const { id, title } = conversation;
   await writeInBatches(queryMessagesBySender(id, senderId), (batch, message) => {
     const body = redact(message.body);
     if (body !== message.body) batch.update(getMessageRef(message), { body });
   });
   const redactedTitle = isCustomGroup(conversation) ? redact(title) : title;
   if (redactedTitle !== title) await ref('conversations', id).update({ title: redactedTitle });
-  if (!lastMessage) return;
+  // Before the notices, because a concurrent delivery checks the preview after creating its own.
+  await refreshPreview(id);
   const containsName = (text: string) => redact(text) !== text;
   await deleteThreadNotices(id, (notices) =>
     notices.filter((notice) => containsName(`${notice.title} ${notice.body}`)),
   );
-  await refreshPreview(id);
 }
 
 async function removeMember(conversationId: string, userId: string) {

@@ -19,7 +19,8 @@ const loadCurrentSpec: SpecLoader = async (tx, existing) => {
   if (refId === null) return { kind, title, participants: listParticipants(existing) };
   if (kind !== 'booking') return loadTeamSpec(tx, refId, kind);
   const booking = await read(ref('bookings', refId), tx);
-  if (booking) return buildBookingSpec(booking);
+  // `childIds` stays, because a child's erasure finds the thread by it.
+  if (booking) return { ...buildBookingSpec(booking), childIds };
   return { ...existing, participants: listParticipants(existing), isEnded: true };
 };
 

@@ -30,13 +30,16 @@ export async function refreshTerms(invoice: Invoice, pro: ProProfile): Promise<v
   );
 }
 
-/** `knownChildren` must include every existing child in `invoice.childIds`. */
+/**
+ * `knownChildren` must include every existing child in `invoice.childIds`. A deleted child's id
+ * stays, because their erasure finds the invoice by it.
+ */
 function applyChildren(invoice: Invoice, knownChildren: readonly Child[]): Invoice {
   const children = invoice.childIds.flatMap(
     (childId) => knownChildren.find(({ id }) => id === childId) ?? [],
   );
   const guardianIds = getInvoiceGuardianIds(invoice, children);
-  return { ...invoice, ...getChildFields(children), guardianIds };
+  return { ...invoice, childNames: getChildFields(children).childNames, guardianIds };
 }
 
 async function applyCurrentFamily(invoice: Invoice, tx: Transaction): Promise<Invoice> {

@@ -1,6 +1,9 @@
 import { deliveryFileLimit, maxFilesInDelivery } from '../../../data/media/limits';
+import { devServices } from '../../../dev/functions/services';
 import { hourMs, later } from '../../../domain/time';
+import { bookingLifecycle } from '../../../functions/booking/lifecycle';
 import { collection, readAll, ref } from '../../../functions/core/store';
+import { mediaLifecycle } from '../../../functions/media/lifecycle';
 import { callAt, expectRefusal, readStored } from '../../support/backend';
 import { addGuardian } from '../../support/family';
 import { createPortfolioItem, isFileStored, prepareDeliveryInput } from '../../support/media';
@@ -190,6 +193,19 @@ describe('account changes', () => {
     await client.call('eraseChild', { childId: client.childIds[0] });
     expect(await readStored('deliveries', item.bookingId)).toBeUndefined();
     expect(await readStored('mediaItems', item.id)).toBeUndefined();
+    expect(isFileStored(item)).toBe(false);
+  });
+
+  test('a late childChanged hook does not hide a delivery from the child’s erasure', async () => {
+    const client = await createFamily();
+    const item = await deliverFile(await insertCompletedBooking(pro, client));
+    const child = await readStored('children', client.childIds[0]);
+    const context = { now: new Date(), services: devServices };
+
+    await bookingLifecycle.eraseChild(context, child);
+    await mediaLifecycle.childChanged(context, child);
+    await mediaLifecycle.eraseChild(context, child);
+
     expect(isFileStored(item)).toBe(false);
   });
 

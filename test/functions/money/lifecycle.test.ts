@@ -72,6 +72,23 @@ test('erasing a child removes their name from an invoice that stays open', async
   expect(JSON.stringify([invoice, client])).not.toContain('Zinnia');
 });
 
+test('a late childChanged hook does not hide an invoice from the child’s erasure', async () => {
+  const erasedId = await addChild(parent, { firstName: 'Yarrow' });
+  await makeClient(pro, parent, [erasedId]);
+  const items = [{ label: 'Dues for Yarrow', amountCents: 3000 }];
+  const invoiceId = await sendInvoice(pro, parent, { items, childIds: [erasedId] });
+  const child = await readStored('children', erasedId);
+  await ref('children', erasedId).delete();
+
+  await moneyLifecycle.childChanged(context, child);
+  await moneyLifecycle.eraseChild(context, child);
+
+  expect(await readInvoice(invoiceId)).toMatchObject({
+    childIds: [],
+    items: [{ label: 'Dues for …' }],
+  });
+});
+
 test('an invoice is unsettled for both parties until it is paid', async () => {
   const invoiceId = await sendInvoice(pro, parent);
   const isUnsettledFor = async ({ uid }) =>
