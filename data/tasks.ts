@@ -8,7 +8,7 @@ export interface TaskStep {
 export interface Task {
   id: string;
   steps: TaskStep[];
-  /** True if `onTaskCreated` runs it, false if the function that stored it does. */
+  /** True if `onTaskCreated` runs it, false if the function that stored it or `retryTasks` does. */
   isDeferred: boolean;
   createdAt: Date;
 }

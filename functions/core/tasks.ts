@@ -98,5 +98,10 @@ export async function commitWithTask(
   await startTask(context, task);
 }
 
+/** Stores a task that nothing starts, so `retryTasks` runs it a few minutes after `createdAt`. */
+export async function storeDelayedTask(task: Omit<Task, 'isDeferred'>): Promise<void> {
+  await ref('tasks', task.id).set({ ...task, isDeferred: false });
+}
+
 /** For a sequence of changes in which a later one depends on the steps of an earlier one. */
 export const disableDeferral = (context: Context): Context => ({ ...context, defersTasks: false });

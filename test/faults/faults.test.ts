@@ -56,6 +56,10 @@ function memoize(compute) {
 const readPendingTasks = async () =>
   (await readAll(collection('tasks').orderBy('createdAt'))).filter(({ steps }) => steps.length > 0);
 
+/** These are the only tasks that a call without deferral leaves stored. */
+const readRepeatedErasures = async () =>
+  (await readPendingTasks()).filter(({ id }) => id.includes('-erasure-'));
+
 async function runTasks(tasks) {
   for (const task of tasks) await runTask({ services }, task);
 }
@@ -104,6 +108,7 @@ describe.concurrent.each(callCases)(
           sendRequest(request, later(startTime, 1)),
         ]);
         expect(expectedOutcomes).toEqual(expect.arrayContaining(outcomes));
+        await runTasks(await readRepeatedErasures());
         expect(normalizeChanges(await readChanges())).toEqual(normalizeChanges(afterFirst));
       });
     });
@@ -284,10 +289,11 @@ describe('before its task has run', () => {
       );
     }));
 
-  test('eraseChild has completed, and leaves no task', () =>
+  test('eraseChild has completed, and leaves only the task that repeats it', () =>
     runInSandbox(async () => {
       await callDeferred('owner', 'eraseChild', { childId: 'child' });
-      expect(await readPendingTasks()).toEqual([]);
+      expect(await readStored('childErasures', 'child')).toBeUndefined();
+      expect(await readPendingTasks()).toMatchObject([{ id: 'child-erasure-child' }]);
     }));
 });
 

@@ -4,6 +4,8 @@
  */
 import { medicalNotesPath } from '../../data/teams/records';
 import { bookingDevActions } from '../../dev/functions/booking';
+import { hourMs, later } from '../../domain/time';
+import { notify } from '../../functions/core/notify';
 import { collection, readAll, ref } from '../../functions/core/store';
 import { deliverMessage } from '../../functions/messages/delivery';
 import { callAt } from './backend';
@@ -192,3 +194,14 @@ export async function settleInvoices(pros) {
     }
   }
 }
+
+/** Creates the notice that a task from before the erasure of `subject` would. */
+export const createLateNotice = (recipient, subject) =>
+  notify({ now: later(new Date(), -hourMs) }, [recipient.uid], {
+    key: freshId(),
+    topic: 'bookings',
+    title: `A booking with ${subject.name}`,
+    body: '',
+    path: '/',
+    aboutIds: [subject.id],
+  });

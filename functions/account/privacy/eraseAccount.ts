@@ -8,11 +8,17 @@ import { buildLoginReset } from '../../../domain/family/login';
 import type { Context } from '../../core/context';
 import { notify } from '../../core/notify';
 import { collection, db, read, readAll, readByIds, ref } from '../../core/store';
-import { defineStep, disableDeferral, runTransactionWithTask } from '../../core/tasks';
+import {
+  defineStep,
+  disableDeferral,
+  runTransactionWithTask,
+  storeDelayedTask,
+} from '../../core/tasks';
 import { deleteLoginUser, finishLoginRemovalStep } from '../../family/childLogins';
 import { queryGuardedChildren } from '../../family/guardianship';
 import { propagateGuardiansStep } from '../../family/propagateGuardians';
 import { lifecycles } from '../../lifecycles';
+import { newUser } from '../newUser';
 import { deleteUserResources } from './cleanup';
 import { finishChildErasure, startChildErasure } from './eraseChild';
 
@@ -70,6 +76,21 @@ const detachGuardian = (context: Context, uid: string, childId: string) =>
     ];
   });
 
+async function eraseUserData(context: Context, user: User, startedAt: Date): Promise<void> {
+  for (const area of lifecycles()) await area.eraseUser?.(disableDeferral(context), user);
+  await deleteUserResources(context, { ...user, erasureStartedAt: startedAt });
+}
+
+/** Removes what a trigger or task read before the erasure and wrote after it. */
+const repeatErasureStep = defineStep(
+  'repeatUserErasure',
+  (context, { id, role }: Pick<User, 'id' | 'role'>) => {
+    const { now } = context;
+    const anonymousUser = newUser({ id, role, name: '', createdAt: now, deletedAt: now });
+    return eraseUserData(context, anonymousUser, now);
+  },
+);
+
 export async function eraseAccount(context: Context, user: User): Promise<void> {
   for (const child of await readAll(queryGuardedChildren(user.id))) {
     await detachGuardian(context, user.id, child.id);
@@ -77,7 +98,9 @@ export async function eraseAccount(context: Context, user: User): Promise<void> 
   const pendingErasures = collection('childErasures').where('child.parentId', '==', user.id);
   for (const erasure of await readAll(pendingErasures)) await finishChildErasure(context, erasure);
 
-  for (const area of lifecycles()) await area.eraseUser?.(disableDeferral(context), user);
-  await deleteUserResources(context, { ...user, erasureStartedAt: user.deletedAt ?? context.now });
+  const startedAt = user.deletedAt ?? context.now;
+  await eraseUserData(context, user, startedAt);
+  const steps = [repeatErasureStep({ id: user.id, role: user.role })];
+  await storeDelayedTask({ id: `user-erasure-${user.id}`, steps, createdAt: startedAt });
   await db.batch().delete(ref('proProfiles', user.id)).delete(ref('users', user.id)).commit();
 }

@@ -6,12 +6,12 @@ import { max } from 'date-fns/max';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ChildErasure } from '../../../data/account/privacy/records';
 import { adultRoles } from '../../../data/account/records';
-import type { Child } from '../../../data/family/records';
+import { noPermissions, type Child } from '../../../data/family/records';
 import { getLoginIds } from '../../../domain/family/login';
 import type { Context } from '../../core/context';
 import { handler } from '../../core/handler';
 import { db, read, ref } from '../../core/store';
-import { disableDeferral } from '../../core/tasks';
+import { defineStep, disableDeferral, storeDelayedTask } from '../../core/tasks';
 import { deleteLoginUser } from '../../family/childLogins';
 import { readChildAsParent } from '../../family/guardianship';
 import { lifecycles } from '../../lifecycles';
@@ -24,17 +24,42 @@ export function startChildErasure(tx: Transaction, child: Child, now: Date): voi
   tx.set(ref('childErasures', child.id), { id: child.id, child, startedAt: now });
 }
 
-export async function finishChildErasure(
-  context: Context,
-  { child, startedAt }: ChildErasure,
-): Promise<void> {
+async function eraseChildData(context: Context, child: Child, startedAt: Date): Promise<void> {
   // A concurrent call can have an earlier clock, and notices older than `startedAt` are deleted.
   const hookContext = { ...disableDeferral(context), now: max([context.now, startedAt]) };
   for (const area of lifecycles()) await area.eraseChild?.(hookContext, child);
   const subject = { id: child.id, name: child.firstName, erasureStartedAt: startedAt };
   await eraseNoticesAbout(subject);
   for (const id of getLoginIds(child)) await deleteUserResources(context, { ...subject, id });
-  await ref('childErasures', child.id).delete();
+}
+
+type ChildIds = Pick<Child, 'id' | 'parentId' | 'loginUserId' | 'pastLoginIds'>;
+
+/** Removes what a trigger or task read before the erasure and wrote after it. */
+const repeatErasureStep = defineStep('repeatChildErasure', (context, ids: ChildIds) => {
+  const anonymousChild: Child = {
+    ...ids,
+    guardianIds: [],
+    guardianNames: {},
+    firstName: '',
+    birthYear: 0,
+    sports: [],
+    consent: null,
+    permissions: noPermissions,
+    createdAt: context.now,
+  };
+  return eraseChildData(context, anonymousChild, context.now);
+});
+
+export async function finishChildErasure(
+  context: Context,
+  { child, startedAt }: ChildErasure,
+): Promise<void> {
+  const { id, parentId, loginUserId, pastLoginIds } = child;
+  await eraseChildData(context, child, startedAt);
+  const steps = [repeatErasureStep({ id, parentId, loginUserId, pastLoginIds })];
+  await storeDelayedTask({ id: `child-erasure-${id}`, steps, createdAt: startedAt });
+  await ref('childErasures', id).delete();
 }
 
 /** Neither an open invoice nor a suspension blocks it. Succeeds if `childId` is already erased. */

@@ -4,7 +4,7 @@ import { ref } from '../../../../functions/core/store';
 import { callAt, expectRefusal, readStored, runJob } from '../../../support/backend';
 import { findDocuments } from '../../../support/databaseScan';
 import { createChildLogin } from '../../../support/family';
-import { addHistory, createAdults, createChild } from '../../../support/history';
+import { addHistory, createAdults, createChild, createLateNotice } from '../../../support/history';
 import { addChild, newParent } from '../../../support/people';
 
 let adults, child, sibling, history;
@@ -60,6 +60,12 @@ describe('eraseChild, with invoices open', () => {
   beforeAll(() => adults.parent.call('eraseChild', { childId: child.id }));
 
   test('leaves the child’s name in no document', async () => {
+    expect(await findDocuments([child.name])).toEqual([]);
+  });
+
+  test('repeats later, which removes a late notice about the child', async () => {
+    await createLateNotice(adults.coach, child);
+    await runJob('retryTasks', Date.now() + hourMs, [`child-erasure-${child.id}`]);
     expect(await findDocuments([child.name])).toEqual([]);
   });
 

@@ -2,7 +2,7 @@ import { noPermissions } from '../../../../data/family/records';
 import { devServices } from '../../../../dev/functions/services';
 import { hourMs } from '../../../../domain/time';
 import { readAuthEmail } from '../../../../functions/account/privacy/authAccounts';
-import { collection, readAll } from '../../../../functions/core/store';
+import { collection, readAll, ref } from '../../../../functions/core/store';
 import { callAt, expectRefusal, readStored, runJob } from '../../../support/backend';
 import { findDocuments, getCollectionNames } from '../../../support/databaseScan';
 import { addGuardian } from '../../../support/family';
@@ -10,6 +10,7 @@ import {
   addHistory,
   createAdults,
   createChild,
+  createLateNotice,
   getPersonalTerms,
   settleInvoices,
 } from '../../../support/history';
@@ -78,6 +79,12 @@ describe('after a parent deletes their account', () => {
   test('their reviews still count in the trainer’s rating', async () => {
     expect(await readStored('proProfiles', trainer.uid)).toMatchObject({ ratingCount: 2 });
   });
+
+  test('the repeated erasure removes a name that a late trigger wrote back', async () => {
+    await ref('bookings', sharedHistory.futureBookingId).update({ parentName: parent.name });
+    await runJob('retryTasks', Date.now() + hourMs, [`user-erasure-${parent.uid}`]);
+    expect(await findDocuments(terms)).toEqual([]);
+  });
 });
 
 describe('after pros delete their accounts', () => {
@@ -97,6 +104,16 @@ describe('after pros delete their accounts', () => {
     'no document contains the %s’s name, email or handles',
     async (role) => {
       expect(await findDocuments(getPersonalTerms(adults[role]))).toEqual([]);
+    },
+  );
+
+  test.each(['coach', 'trainer'])(
+    'the repeated erasure removes a late notice about the %s',
+    async (role) => {
+      const { uid, name } = adults[role];
+      await createLateNotice(adults.parent, { id: uid, name });
+      await runJob('retryTasks', Date.now() + hourMs, [`user-erasure-${uid}`]);
+      expect(await findDocuments([name])).toEqual([]);
     },
   );
 
