@@ -7,7 +7,7 @@ const fileScheme = 'file://';
 
 export async function extractVideoFrame(uri: string, offsetSeconds: number): Promise<LocalImage> {
   // Loaded lazily, because the module throws on import if its native code is missing (Expo Go).
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  // oxlint-disable-next-line typescript/no-require-imports
   const { createThumbnail }: ThumbnailModule = require('react-native-create-thumbnail');
   // The iOS implementation takes and returns file paths. The Android one uses file URLs.
   const usesPaths = Platform.OS === 'ios';
