@@ -7,6 +7,8 @@ export const offlineEnv = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   NO_UPDATE_NOTIFIER: '1',
+  // The Functions emulator runs `npm show` at each load, and blocks for 10 s without a network.
+  npm_config_offline: 'true',
 };
 
 export async function runCommand(
