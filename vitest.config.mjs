@@ -27,6 +27,7 @@ export default defineConfig({
     maxConcurrency: 12,
     // Loading the Admin SDK for each file would cost as much as the file's tests.
     isolate: false,
+    setupFiles: ['test/support/backendSetup.ts'],
     projects: [
       {
         name: 'access',
@@ -37,12 +38,10 @@ export default defineConfig({
       {
         name: 'shared-project',
         include: sharedProjectFiles,
-        setupFiles: ['test/support/backendSetup.ts'],
       },
       {
         name: 'app-api',
         include: [appApiFile],
-        setupFiles: ['dev/emulatorEnv.ts'],
         // The transport that phones use. On gRPC, the emulator corrupts the stream of parallel queries.
         alias: {
           'firebase/firestore': resolve('node_modules/@firebase/firestore/dist/index.esm.js'),
@@ -53,7 +52,7 @@ export default defineConfig({
         name: 'worker-project',
         include: ['test/{rules,functions}/**/*.test.ts'],
         exclude: [...sharedProjectFiles, appApiFile],
-        setupFiles: ['test/support/workerProjectSetup.ts', 'test/support/backendSetup.ts'],
+        setupFiles: ['test/support/workerProjectSetup.ts'],
       },
     ].map((test) => ({ extends: true, test })),
     sequence: { setupFiles: 'list' },

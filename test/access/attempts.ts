@@ -1,45 +1,22 @@
 /** Attempts one cell of the access table and reports whether it was allowed. */
-import { initializeApp } from 'firebase/app';
 import {
-  connectFirestoreEmulator,
   deleteDoc,
   doc,
   documentId,
   getDoc,
   getDocs,
-  getFirestore,
   query,
   setDoc,
-  setLogLevel,
   updateDoc,
   where,
 } from 'firebase/firestore/lite';
 import { recordConverter } from '../../data/recordConverter';
 import { Refusal } from '../../data/refusal';
-import { host, ports } from '../../dev/project';
 import { db } from '../../functions/core/store';
+import { getFirestoreClient } from '../support/firestoreClients';
 import { accessProjectId } from './database';
 import { callAs } from './fixture/context';
 import { formatRowTitle, resolveField } from './rows';
-
-setLogLevel('silent');
-
-const clientsByUid = new Map();
-
-// The Lite SDK sends each operation as its own request, so denied writes can run in parallel.
-function getClient(uid) {
-  if (!clientsByUid.has(uid)) {
-    const client = getFirestore(initializeApp({ projectId: accessProjectId }, `access-${uid}`));
-    connectFirestoreEmulator(
-      client,
-      host,
-      ports.firestore,
-      uid ? { mockUserToken: { sub: uid } } : {},
-    );
-    clientsByUid.set(uid, client);
-  }
-  return clientsByUid.get(uid);
-}
 
 /** Adds the resolved `path` and the stored `data` of the row's document. */
 export async function loadCollectionRow(row, ids) {
@@ -64,8 +41,9 @@ export const operations = {
 };
 
 export async function attemptOperation(operation, row, scope) {
+  const client = getFirestoreClient(accessProjectId, scope.uid);
   try {
-    await operations[operation](doc(getClient(scope.uid), row.path), row, scope);
+    await operations[operation](doc(client, row.path), row, scope);
     return true;
   } catch (error) {
     if (error.code === 'permission-denied') return false;

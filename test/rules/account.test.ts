@@ -1,3 +1,14 @@
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore/lite';
 import { sportLabels } from '../../data/sports';
 import { timeZoneLabels } from '../../data/timeZones';
 import { getDevMediaUrl } from '../../dev/mediaUrl';
@@ -18,26 +29,27 @@ beforeAll(async () => {
 
 test('a user and a pro profile are read by their owner and the admin only', async () => {
   for (const path of [`users/${jo.uid}`, `proProfiles/${jo.uid}`]) {
-    await assertSucceeds(getFirestoreAs(jo).doc(path).get());
-    await assertSucceeds(getFirestoreAs(admin).doc(path).get());
-    await assertFails(getFirestoreAs(pat).doc(path).get());
-    await assertFails(getFirestoreAs(null).doc(path).get());
+    await assertSucceeds(getDoc(doc(getFirestoreAs(jo), path)));
+    await assertSucceeds(getDoc(doc(getFirestoreAs(admin), path)));
+    await assertFails(getDoc(doc(getFirestoreAs(pat), path)));
+    await assertFails(getDoc(doc(getFirestoreAs(null), path)));
   }
 });
 
 test('only the owner edits their details, and nobody creates or deletes a user', async () => {
   const path = `users/${pat.uid}`;
   await assertSucceeds(
-    getFirestoreAs(pat)
-      .doc(path)
-      .update({ name: 'Pat Leigh', sports: Object.keys(sportLabels) }),
+    updateDoc(doc(getFirestoreAs(pat), path), {
+      name: 'Pat Leigh',
+      sports: Object.keys(sportLabels),
+    }),
   );
-  await assertFails(getFirestoreAs(jo).doc(path).update({ name: 'Pat Leigh' }));
-  await assertFails(getFirestoreAs(admin).doc(path).update({ name: 'Pat Leigh' }));
-  await assertFails(getFirestoreAs(pat).doc(path).delete());
+  await assertFails(updateDoc(doc(getFirestoreAs(jo), path), { name: 'Pat Leigh' }));
+  await assertFails(updateDoc(doc(getFirestoreAs(admin), path), { name: 'Pat Leigh' }));
+  await assertFails(deleteDoc(doc(getFirestoreAs(pat), path)));
   const uid = freshId();
   await assertFails(
-    getFirestoreAs({ uid }).doc(`users/${uid}`).set({ name: 'New', role: 'admin' }),
+    setDoc(doc(getFirestoreAs({ uid }), `users/${uid}`), { name: 'New', role: 'admin' }),
   );
 });
 
@@ -52,21 +64,23 @@ test.each([
   { photoUrl: 'https://example.com/photo.jpg' },
   { knownEmails: [] },
 ])('an owner cannot write %j to their user', (change) =>
-  assertFails(getFirestoreAs(pat).doc(`users/${pat.uid}`).update(change)),
+  assertFails(updateDoc(doc(getFirestoreAs(pat), `users/${pat.uid}`), change)),
 );
 
 test('an owner sets a photo from the media store', () =>
   assertSucceeds(
-    getFirestoreAs(pat)
-      .doc(`users/${pat.uid}`)
-      .update({ photoUrl: getDevMediaUrl('photo.jpg') }),
+    updateDoc(doc(getFirestoreAs(pat), `users/${pat.uid}`), {
+      photoUrl: getDevMediaUrl('photo.jpg'),
+    }),
   ));
 
 test('a pro edits what they offer, in any US zone', async () => {
-  const profile = getFirestoreAs(jo).doc(`proProfiles/${jo.uid}`);
+  const profile = doc(getFirestoreAs(jo), `proProfiles/${jo.uid}`);
   for (const timeZone of Object.keys(timeZoneLabels))
-    await assertSucceeds(profile.update({ timeZone, ratesCents: 7500 }));
-  await assertFails(getFirestoreAs(pat).doc(`proProfiles/${jo.uid}`).update({ ratesCents: 1 }));
+    await assertSucceeds(updateDoc(profile, { timeZone, ratesCents: 7500 }));
+  await assertFails(
+    updateDoc(doc(getFirestoreAs(pat), `proProfiles/${jo.uid}`), { ratesCents: 1 }),
+  );
 });
 
 test.each([
@@ -79,38 +93,44 @@ test.each([
   { timeZone: 'Mars/Olympus' },
   { paymentMethods: { card: false, zelle: '', cashapp: '', venmo: '', checkPayee: '' } },
 ])('a pro cannot write %j to their profile', (change) =>
-  assertFails(getFirestoreAs(jo).doc(`proProfiles/${jo.uid}`).update(change)),
+  assertFails(updateDoc(doc(getFirestoreAs(jo), `proProfiles/${jo.uid}`), change)),
 );
 
 test('a child’s profile is read by guardians only, and written by the server', async () => {
   await assertSucceeds(
-    getFirestoreAs(pat)
-      .collection('children')
-      .where('guardianIds', 'array-contains', pat.uid)
-      .get(),
+    getDocs(
+      query(
+        collection(getFirestoreAs(pat), 'children'),
+        where('guardianIds', 'array-contains', pat.uid),
+      ),
+    ),
   );
-  await assertFails(getFirestoreAs(jo).collection('children').get());
-  await assertFails(getFirestoreAs(jo).doc(`children/${childId}`).get());
+  await assertFails(getDocs(collection(getFirestoreAs(jo), 'children')));
+  await assertFails(getDoc(doc(getFirestoreAs(jo), `children/${childId}`)));
   await assertFails(
-    getFirestoreAs(pat).doc(`children/${childId}`).update({ 'permissions.media': true }),
+    updateDoc(doc(getFirestoreAs(pat), `children/${childId}`), { 'permissions.media': true }),
   );
 });
 
 test('a child reads their own user and writes nothing in it', async () => {
   const robin = await newChildLogin(childId);
-  await assertSucceeds(getFirestoreAs(robin).doc(`users/${robin.uid}`).get());
-  await assertFails(getFirestoreAs(robin).doc(`users/${robin.uid}`).update({ name: 'Rocket' }));
+  await assertSucceeds(getDoc(doc(getFirestoreAs(robin), `users/${robin.uid}`)));
   await assertFails(
-    getFirestoreAs(robin).doc(`users/${robin.uid}`).update({ 'child.permissions.media': true }),
+    updateDoc(doc(getFirestoreAs(robin), `users/${robin.uid}`), { name: 'Rocket' }),
+  );
+  await assertFails(
+    updateDoc(doc(getFirestoreAs(robin), `users/${robin.uid}`), {
+      'child.permissions.media': true,
+    }),
   );
 });
 
 test('a suspended user’s token opens nothing but their own user', async () => {
   const sam = await newParent();
   const ownChild = `children/${await addChild(sam)}`;
-  await assertSucceeds(getFirestoreAs(sam).doc(ownChild).get());
+  await assertSucceeds(getDoc(doc(getFirestoreAs(sam), ownChild)));
   await ref('users', sam.uid).update({ suspendedAt: new Date() });
-  await assertFails(getFirestoreAs(sam).doc(ownChild).get());
-  await assertFails(getFirestoreAs(sam).doc(`users/${sam.uid}`).update({ suspendedAt: null }));
-  await assertSucceeds(getFirestoreAs(sam).doc(`users/${sam.uid}`).get());
+  await assertFails(getDoc(doc(getFirestoreAs(sam), ownChild)));
+  await assertFails(updateDoc(doc(getFirestoreAs(sam), `users/${sam.uid}`), { suspendedAt: null }));
+  await assertSucceeds(getDoc(doc(getFirestoreAs(sam), `users/${sam.uid}`)));
 });

@@ -1,3 +1,14 @@
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore/lite';
 import { ref } from '../../functions/core/store';
 import {
   addWindow,
@@ -26,12 +37,9 @@ beforeAll(async () => {
   bookingId = await createConfirmedBooking(trainer, parent, parent.childId, { day });
 });
 
-const getDocument = (person, path) => getFirestoreAs(person).doc(path);
+const getDocument = (person, path) => doc(getFirestoreAs(person), path);
 const queryAs = (person, path, ...filter) =>
-  getFirestoreAs(person)
-    .collection(path)
-    .where(...filter)
-    .get();
+  getDocs(query(collection(getFirestoreAs(person), path), where(...filter)));
 
 describe('availability', () => {
   const buildWindow = (owner, fields = {}) => ({
@@ -46,7 +54,7 @@ describe('availability', () => {
     ...fields,
   });
   const createWindow = (person, window) =>
-    getDocument(person, `availability/${freshId()}`).set(window);
+    setDoc(getDocument(person, `availability/${freshId()}`), window);
 
   test('a trainer creates a window only for themselves', async () => {
     await assertSucceeds(createWindow(trainer, buildWindow(trainer)));
@@ -75,21 +83,21 @@ describe('availability', () => {
 
   test('only the owner updates a window, and cannot transfer it', async () => {
     const path = `availability/${await addWindow(trainer, day, { start: '05:00', end: '06:00' })}`;
-    await assertSucceeds(getDocument(trainer, path).update({ priceCents: 7500 }));
-    await assertFails(getDocument(otherTrainer, path).set(buildWindow(otherTrainer)));
-    await assertFails(getDocument(trainer, path).update({ trainerId: otherTrainer.uid }));
+    await assertSucceeds(updateDoc(getDocument(trainer, path), { priceCents: 7500 }));
+    await assertFails(setDoc(getDocument(otherTrainer, path), buildWindow(otherTrainer)));
+    await assertFails(updateDoc(getDocument(trainer, path), { trainerId: otherTrainer.uid }));
   });
 
   test('only the owner deletes a window', async () => {
     const path = `availability/${await addWindow(trainer, day, { start: '06:00', end: '07:00' })}`;
-    await assertFails(getDocument(otherTrainer, path).delete());
-    await assertSucceeds(getDocument(trainer, path).delete());
+    await assertFails(deleteDoc(getDocument(otherTrainer, path)));
+    await assertSucceeds(deleteDoc(getDocument(trainer, path)));
   });
 });
 
 describe('blocked dates', () => {
   const blockDate = (person, owner, id = `${owner.uid}_${day}`) =>
-    getDocument(person, `blockedDates/${id}`).set({ trainerId: owner.uid, date: day });
+    setDoc(getDocument(person, `blockedDates/${id}`), { trainerId: owner.uid, date: day });
 
   test('trainers and media pros block only their own dates', async () => {
     await assertSucceeds(blockDate(otherTrainer, otherTrainer));
@@ -102,8 +110,8 @@ describe('blocked dates', () => {
   test('only the owner unblocks a date', async () => {
     await blockDay(mediaPro, day);
     const path = `blockedDates/${mediaPro.uid}_${day}`;
-    await assertFails(getDocument(trainer, path).delete());
-    await assertSucceeds(getDocument(mediaPro, path).delete());
+    await assertFails(deleteDoc(getDocument(trainer, path)));
+    await assertSucceeds(deleteDoc(getDocument(mediaPro, path)));
   });
 });
 
@@ -143,7 +151,7 @@ test.each(['bookings', 'holds', 'childHolds', 'regulars', 'seatAlerts'])(
         ownerId: person.uid,
         userId: person.uid,
       };
-      await assertFails(getDocument(person, `${path}/${freshId()}`).set(fields));
+      await assertFails(setDoc(getDocument(person, `${path}/${freshId()}`), fields));
     }
   },
 );
@@ -152,26 +160,26 @@ describe('bookings', () => {
   const getBooking = (person) => getDocument(person, `bookings/${bookingId}`);
 
   test('among adults, only the pro and the guardians read a booking', async () => {
-    for (const person of [trainer, parent]) await assertSucceeds(getBooking(person).get());
+    for (const person of [trainer, parent]) await assertSucceeds(getDoc(getBooking(person)));
     for (const person of [otherTrainer, stranger, null])
-      await assertFails(getBooking(person).get());
+      await assertFails(getDoc(getBooking(person)));
   });
 
   test('neither party updates or deletes a booking', async () => {
     for (const person of [trainer, parent]) {
-      await assertFails(getBooking(person).update({ priceCents: 0 }));
-      await assertFails(getBooking(person).delete());
+      await assertFails(updateDoc(getBooking(person), { priceCents: 0 }));
+      await assertFails(deleteDoc(getBooking(person)));
     }
   });
 
   test('a child reads their own booking, not a sibling’s', async () => {
     const sibling = await newChildLogin(parent.childIds[1], { calendar: true });
-    await assertSucceeds(getBooking(child).get());
-    await assertFails(getBooking(sibling).get());
+    await assertSucceeds(getDoc(getBooking(child)));
+    await assertFails(getDoc(getBooking(sibling)));
   });
 
   test('a child without the calendar permission cannot read their booking', async () => {
-    await assertFails(getBooking(await newChildLogin(parent.childId)).get());
+    await assertFails(getDoc(getBooking(await newChildLogin(parent.childId))));
   });
 
   test('a rejected pro can no longer list their bookings', async () => {

@@ -8,7 +8,7 @@ import {
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { ref } from '../../functions/core/store';
 import { newProgram, newSignUp } from '../support/discover';
 import { addChild, freshId, newChildLogin, newParent, newPro } from '../support/people';

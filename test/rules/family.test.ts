@@ -1,3 +1,13 @@
+import {
+  collection,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  query,
+  updateDoc,
+  where,
+} from 'firebase/firestore/lite';
 import { getDevMediaUrl } from '../../dev/mediaUrl';
 import { digest } from '../../functions/core/digest';
 import {
@@ -38,7 +48,7 @@ beforeAll(async () => {
   });
 });
 
-const getDocument = (person, document) => getFirestoreAs(people[person]).doc(paths[document]);
+const getDocument = (person, document) => doc(getFirestoreAs(people[person]), paths[document]);
 
 test.each([
   ['parent', 'child'],
@@ -47,7 +57,7 @@ test.each([
   ['parent', 'consentCheck'],
   ['admin', 'consentCheck'],
   ['parent', 'invitation'],
-])('%s can read %s', (person, document) => assertSucceeds(getDocument(person, document).get()));
+])('%s can read %s', (person, document) => assertSucceeds(getDoc(getDocument(person, document))));
 
 test.each([
   ['guardian', 'sibling'],
@@ -62,7 +72,7 @@ test.each([
   ['admin', 'signInCode'],
   ['signedOut', 'signInCode'],
   ['parent', 'erasure'],
-])('%s cannot read %s', (person, document) => assertFails(getDocument(person, document).get()));
+])('%s cannot read %s', (person, document) => assertFails(getDoc(getDocument(person, document))));
 
 test.each([
   ['parent', 'child', { guardianIds: [] }],
@@ -76,17 +86,19 @@ test.each([
   ['parent', 'invitation', { childIds: ['other'] }],
   ['parent', 'signInCode', { codeDigest: 'other' }],
 ])('%s cannot update %s with %j', (person, document, fields) =>
-  assertFails(getDocument(person, document).update(fields)),
+  assertFails(updateDoc(getDocument(person, document), fields)),
 );
 
 describe('the pending invitations query', () => {
   const runQuery = (person) =>
-    getFirestoreAs(person)
-      .collection('guardianInvitations')
-      .where('parentId', '==', people.parent.uid)
-      .where('acceptedBy', '==', null)
-      .where('childIds', 'array-contains', childId)
-      .get();
+    getDocs(
+      query(
+        collection(getFirestoreAs(person), 'guardianInvitations'),
+        where('parentId', '==', people.parent.uid),
+        where('acceptedBy', '==', null),
+        where('childIds', 'array-contains', childId),
+      ),
+    );
 
   test('succeeds for the parent', async () => {
     expect((await runQuery(people.parent)).size).toBe(1);
@@ -97,11 +109,13 @@ describe('the pending invitations query', () => {
 
 describe('the consent form query', () => {
   const runQuery = (person) =>
-    getFirestoreAs(person)
-      .collection('consentChecks')
-      .where('status', '==', 'pending')
-      .limit(1)
-      .get();
+    getDocs(
+      query(
+        collection(getFirestoreAs(person), 'consentChecks'),
+        where('status', '==', 'pending'),
+        limit(1),
+      ),
+    );
 
   test('succeeds for an admin', () => assertSucceeds(runQuery(people.admin)));
 

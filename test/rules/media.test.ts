@@ -1,4 +1,16 @@
-import { serverTimestamp } from 'firebase/firestore';
+import {
+  addDoc,
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore/lite';
 import { maxCaptionLength, portfolioFileLimit } from '../../data/media/limits';
 import { ref } from '../../functions/core/store';
 import { createFamily, insertCompletedBooking } from '../functions/media/fixtures';
@@ -30,19 +42,21 @@ beforeAll(async () => {
   await family.call('submitReview', { bookingId: gig.id, stars: 4 });
 });
 
-const getItemRef = (person, itemId) => getFirestoreAs(person).doc(`mediaItems/${itemId}`);
+const getItemRef = (person, itemId) => doc(getFirestoreAs(person), `mediaItems/${itemId}`);
 
 const listItems = (person, bookingId) =>
-  getFirestoreAs(person)
-    .collection('mediaItems')
-    .where('ownerId', '==', pro.uid)
-    .where('bookingId', '==', bookingId)
-    .get();
+  getDocs(
+    query(
+      collection(getFirestoreAs(person), 'mediaItems'),
+      where('ownerId', '==', pro.uid),
+      where('bookingId', '==', bookingId),
+    ),
+  );
 
 function createItem(person, overrides = {}) {
   const { id, ...fields } = portfolioItem;
   const item = { ...fields, ownerId: person.uid, createdAt: serverTimestamp(), ...overrides };
-  return getItemRef(person, freshId()).set(item);
+  return setDoc(getItemRef(person, freshId()), item);
 }
 
 describe('a portfolio', () => {
@@ -81,26 +95,26 @@ describe('a portfolio', () => {
 
   test('can be captioned only by its owner', async () => {
     const change = { caption: 'The winner' };
-    await assertSucceeds(getItemRef(pro, portfolioItem.id).update(change));
-    await assertFails(getItemRef(people['another media pro'], portfolioItem.id).update(change));
+    await assertSucceeds(updateDoc(getItemRef(pro, portfolioItem.id), change));
+    await assertFails(updateDoc(getItemRef(people['another media pro'], portfolioItem.id), change));
   });
 
   test('can have an item deleted only by its owner', async () => {
     const { id } = await createPortfolioItem(pro);
-    await assertFails(getItemRef(people['another media pro'], id).delete());
-    await assertSucceeds(getItemRef(pro, id).delete());
+    await assertFails(deleteDoc(getItemRef(people['another media pro'], id)));
+    await assertSucceeds(deleteDoc(getItemRef(pro, id)));
   });
 });
 
 describe('a delivery', () => {
-  const getDeliveryRef = (person) => getFirestoreAs(person).doc(`deliveries/${gig.id}`);
+  const getDeliveryRef = (person) => doc(getFirestoreAs(person), `deliveries/${gig.id}`);
 
   test.each(['the pro', 'the parent', 'the child with the media permission'])(
     'can be read by %s',
     async (name) => {
-      await assertSucceeds(getDeliveryRef(people[name]).get());
+      await assertSucceeds(getDoc(getDeliveryRef(people[name])));
       await assertSucceeds(listItems(people[name], gig.id));
-      await assertSucceeds(getItemRef(people[name], deliveredItemId).get());
+      await assertSucceeds(getDoc(getItemRef(people[name], deliveredItemId)));
     },
   );
 
@@ -111,14 +125,14 @@ describe('a delivery', () => {
     'the child without the media permission',
     'a child who was not in the gig',
   ])('cannot be read by %s', async (name) => {
-    await assertFails(getDeliveryRef(people[name]).get());
+    await assertFails(getDoc(getDeliveryRef(people[name])));
     await assertFails(listItems(people[name], gig.id));
-    await assertFails(getItemRef(people[name], deliveredItemId).get());
+    await assertFails(getDoc(getItemRef(people[name], deliveredItemId)));
   });
 
   test('cannot be read through a query that omits bookingId', async () => {
-    const items = getFirestoreAs(people['another parent']).collection('mediaItems');
-    await assertFails(items.where('ownerId', '==', pro.uid).get());
+    const items = collection(getFirestoreAs(people['another parent']), 'mediaItems');
+    await assertFails(getDocs(query(items, where('ownerId', '==', pro.uid))));
   });
 
   test('cannot be read by its pro after a rejected background check', async () => {
@@ -126,39 +140,39 @@ describe('a delivery', () => {
     const { id: bookingId } = await insertCompletedBooking(rejectedPro, family);
     await rejectedPro.call('deliverFile', await prepareDeliveryInput(rejectedPro, bookingId));
     await ref('proProfiles', rejectedPro.uid).update({ verifyStatus: 'rejected' });
-    await assertFails(getFirestoreAs(rejectedPro).doc(`deliveries/${bookingId}`).get());
+    await assertFails(getDoc(doc(getFirestoreAs(rejectedPro), `deliveries/${bookingId}`)));
   });
 
   test.each(['the pro', 'the parent'])('cannot be written directly by %s', async (name) => {
-    await assertFails(getDeliveryRef(people[name]).update({ guardianIds: ['someone'] }));
+    await assertFails(updateDoc(getDeliveryRef(people[name]), { guardianIds: ['someone'] }));
     await assertFails(createItem(people[name], { bookingId: gig.id }));
-    await assertFails(getItemRef(people[name], deliveredItemId).delete());
+    await assertFails(deleteDoc(getItemRef(people[name], deliveredItemId)));
   });
 
   test('cannot have a file moved into the portfolio', async () => {
-    await assertFails(getItemRef(pro, deliveredItemId).update({ bookingId: null }));
+    await assertFails(updateDoc(getItemRef(pro, deliveredItemId), { bookingId: null }));
   });
 });
 
 describe('a review', () => {
-  const getReviewRef = (person) => getFirestoreAs(person).doc(`reviews/${gig.id}`);
+  const getReviewRef = (person) => doc(getFirestoreAs(person), `reviews/${gig.id}`);
 
   test('can be read by any adult', async () => {
-    await assertSucceeds(getReviewRef(people['another parent']).get());
+    await assertSucceeds(getDoc(getReviewRef(people['another parent'])));
   });
 
   test.each(['a signed-out user', 'the child with the media permission'])(
     'cannot be read by %s',
-    (name) => assertFails(getReviewRef(people[name]).get()),
+    (name) => assertFails(getDoc(getReviewRef(people[name]))),
   );
 
   test.each(['the pro', 'the parent'])('cannot be written directly by %s', async (name) => {
-    await assertFails(getReviewRef(people[name]).update({ stars: 5 }));
-    await assertFails(getReviewRef(people[name]).delete());
-    await assertFails(getFirestoreAs(people[name]).collection('reviews').add({ stars: 5 }));
+    await assertFails(updateDoc(getReviewRef(people[name]), { stars: 5 }));
+    await assertFails(deleteDoc(getReviewRef(people[name])));
+    await assertFails(addDoc(collection(getFirestoreAs(people[name]), 'reviews'), { stars: 5 }));
   });
 });
 
 test.each(['proProfiles', 'listings'])('a pro cannot write their own rating in %s', (path) =>
-  assertFails(getFirestoreAs(pro).doc(`${path}/${pro.uid}`).update({ ratingAvg: 5 })),
+  assertFails(updateDoc(doc(getFirestoreAs(pro), `${path}/${pro.uid}`), { ratingAvg: 5 })),
 );

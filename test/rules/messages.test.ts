@@ -1,4 +1,17 @@
-import { deleteField, serverTimestamp } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  deleteField,
+  doc,
+  getDoc,
+  getDocs,
+  orderBy,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore/lite';
 import { noPermissions } from '../../data/family/records';
 import { messagingPermissions } from '../../data/messages/records';
 import { getDevMediaUrl } from '../../dev/mediaUrl';
@@ -51,10 +64,10 @@ async function createConversation(peopleByRole, fields = {}) {
 }
 
 const getMessageRef = (person, conversationId, messageId) =>
-  getFirestoreAs(person).doc(`conversations/${conversationId}/messages/${messageId}`);
+  doc(getFirestoreAs(person), `conversations/${conversationId}/messages/${messageId}`);
 
 const sendMessage = (person, conversationId, { id = freshId(), ...fields } = {}) =>
-  getMessageRef(person, conversationId, id).set({
+  setDoc(getMessageRef(person, conversationId, id), {
     conversationId,
     senderId: person.uid,
     body: 'Hello',
@@ -63,15 +76,16 @@ const sendMessage = (person, conversationId, { id = freshId(), ...fields } = {})
     ...fields,
   });
 
-const getConversation = (person, id) => getFirestoreAs(person).doc(`conversations/${id}`).get();
+const getConversation = (person, id) => getDoc(doc(getFirestoreAs(person), `conversations/${id}`));
 
 const listMessages = (person, id) =>
-  getFirestoreAs(person).collection(`conversations/${id}/messages`).get();
+  getDocs(collection(getFirestoreAs(person), `conversations/${id}/messages`));
 
 const queryByMember = (person, member) =>
-  getFirestoreAs(person)
-    .collection('conversations')
-    .where('memberIds', 'array-contains', member.uid);
+  query(
+    collection(getFirestoreAs(person), 'conversations'),
+    where('memberIds', 'array-contains', member.uid),
+  );
 
 let parent, stranger, coach, admin, directId, announcementsId;
 
@@ -99,15 +113,15 @@ describe('conversations', () => {
   });
 
   test('a user lists only their own conversations', async () => {
-    await assertSucceeds(queryByMember(parent, parent).get());
-    await assertFails(queryByMember(stranger, parent).get());
+    await assertSucceeds(getDocs(queryByMember(parent, parent)));
+    await assertFails(getDocs(queryByMember(stranger, parent)));
   });
 
   test('no client creates, updates or deletes a conversation', async () => {
-    const conversations = getFirestoreAs(parent).collection('conversations');
-    await assertFails(conversations.doc(freshId()).set({ memberIds: [parent.uid] }));
-    await assertFails(conversations.doc(directId).update({ title: 'Renamed' }));
-    await assertFails(conversations.doc(directId).delete());
+    const conversations = collection(getFirestoreAs(parent), 'conversations');
+    await assertFails(setDoc(doc(conversations, freshId()), { memberIds: [parent.uid] }));
+    await assertFails(updateDoc(doc(conversations, directId), { title: 'Renamed' }));
+    await assertFails(deleteDoc(doc(conversations, directId)));
   });
 });
 
@@ -158,7 +172,7 @@ describe('sending', () => {
     const id = freshId();
     await sendMessage(parent, directId, { id });
     await assertFails(sendMessage(parent, directId, { id }));
-    await assertFails(getMessageRef(parent, directId, id).delete());
+    await assertFails(deleteDoc(getMessageRef(parent, directId, id)));
   });
 
   test('a removed member can get only a message that they sent', async () => {
@@ -166,8 +180,8 @@ describe('sending', () => {
     const id = freshId();
     await sendMessage(parent, conversationId, { id });
     await ref('conversations', conversationId).update({ memberIds: [] });
-    await assertSucceeds(getMessageRef(parent, conversationId, id).get());
-    await assertFails(getMessageRef(coach, conversationId, id).get());
+    await assertSucceeds(getDoc(getMessageRef(parent, conversationId, id)));
+    await assertFails(getDoc(getMessageRef(coach, conversationId, id)));
   });
 
   test('only staff send announcements', async () => {
@@ -230,10 +244,13 @@ describe.each(messagingPermissions)('the %s permission', (permission) => {
     const child = await createChild(grantedPermissions);
     const conversationId = await createConversation({ child }, { kind, permission });
     const listConversations = () =>
-      queryByMember(child, child)
-        .where('permission', 'in', [permission])
-        .orderBy('activeAt', 'desc')
-        .get();
+      getDocs(
+        query(
+          queryByMember(child, child),
+          where('permission', 'in', [permission]),
+          orderBy('activeAt', 'desc'),
+        ),
+      );
     return { child, conversationId, listConversations };
   }
 
@@ -294,73 +311,76 @@ describe('children and guardians', () => {
 
 describe('read marks', () => {
   const getReadMarks = (person, conversationId = announcementsId) =>
-    getFirestoreAs(person).collection(`conversations/${conversationId}/readMarks`);
+    collection(getFirestoreAs(person), `conversations/${conversationId}/readMarks`);
 
   test('a member writes only their own mark', async () => {
     const mark = { readAt: serverTimestamp() };
-    await assertSucceeds(getReadMarks(parent).doc(parent.uid).set(mark));
-    await assertFails(getReadMarks(coach).doc(parent.uid).set(mark));
-    await assertFails(getReadMarks(stranger).doc(stranger.uid).set(mark));
+    await assertSucceeds(setDoc(doc(getReadMarks(parent), parent.uid), mark));
+    await assertFails(setDoc(doc(getReadMarks(coach), parent.uid), mark));
+    await assertFails(setDoc(doc(getReadMarks(stranger), stranger.uid), mark));
   });
 
   test('readAt must be the server time', () =>
-    assertFails(
-      getReadMarks(parent)
-        .doc(parent.uid)
-        .set({ readAt: new Date(0) }),
-    ));
+    assertFails(setDoc(doc(getReadMarks(parent), parent.uid), { readAt: new Date(0) })));
 
   test('only staff list marks, and only on announcements', async () => {
-    await assertSucceeds(getReadMarks(coach).get());
-    await assertFails(getReadMarks(parent).get());
-    await assertFails(getReadMarks(coach, directId).get());
+    await assertSucceeds(getDocs(getReadMarks(coach)));
+    await assertFails(getDocs(getReadMarks(parent)));
+    await assertFails(getDocs(getReadMarks(coach, directId)));
   });
 });
 
 describe('inboxes', () => {
   const entry = { conversationId: 'any', sentAt: new Date() };
-  const getInbox = (person) => getFirestoreAs(person).doc(`inboxes/${stranger.uid}`);
+  const getInbox = (person) => doc(getFirestoreAs(person), `inboxes/${stranger.uid}`);
 
   beforeEach(() => ref('inboxes', stranger.uid).set({ unread: { first: entry } }));
 
   test('only the owner reads an inbox', async () => {
-    await assertSucceeds(getInbox(stranger).get());
-    await assertFails(getInbox(parent).get());
+    await assertSucceeds(getDoc(getInbox(stranger)));
+    await assertFails(getDoc(getInbox(parent)));
   });
 
   test('a query returns only the caller’s own inbox', async () => {
-    const inboxes = getFirestoreAs(parent).collection('inboxes');
-    await assertSucceeds(inboxes.where('__name__', '==', parent.uid).get());
-    await assertFails(inboxes.where('__name__', '==', stranger.uid).get());
-    await assertFails(inboxes.get());
+    const inboxes = collection(getFirestoreAs(parent), 'inboxes');
+    await assertSucceeds(getDocs(query(inboxes, where('__name__', '==', parent.uid))));
+    await assertFails(getDocs(query(inboxes, where('__name__', '==', stranger.uid))));
+    await assertFails(getDocs(inboxes));
   });
 
   test('only the owner mutes', async () => {
-    await assertSucceeds(getInbox(stranger).update({ mutedIds: ['any'] }));
-    await assertFails(getInbox(parent).update({ mutedIds: ['any'] }));
+    await assertSucceeds(updateDoc(getInbox(stranger), { mutedIds: ['any'] }));
+    await assertFails(updateDoc(getInbox(parent), { mutedIds: ['any'] }));
   });
 
   test('the owner removes unread entries but cannot add them', async () => {
-    await assertFails(getInbox(stranger).update({ 'unread.second': entry }));
-    await assertSucceeds(getInbox(stranger).update({ 'unread.first': deleteField() }));
+    await assertFails(updateDoc(getInbox(stranger), { 'unread.second': entry }));
+    await assertSucceeds(updateDoc(getInbox(stranger), { 'unread.first': deleteField() }));
   });
 });
 
 describe('blocks', () => {
   const getBlock = (person, owner) =>
-    getFirestoreAs(person).doc(`blocks/${owner.uid}_${stranger.uid}`);
+    doc(getFirestoreAs(person), `blocks/${owner.uid}_${stranger.uid}`);
   const createBlock = (person, owner) =>
-    getBlock(person, owner).set({ ownerId: owner.uid, blockedId: stranger.uid, name: 'Pat Lee' });
+    setDoc(getBlock(person, owner), {
+      ownerId: owner.uid,
+      blockedId: stranger.uid,
+      name: 'Pat Lee',
+    });
 
   test('an adult creates only their own block', async () => {
     await assertFails(createBlock(coach, parent));
     await assertSucceeds(createBlock(parent, parent));
   });
 
-  test.each(['get', 'delete'])('only the owner can %s a block', async (method) => {
+  test.each([
+    ['get', getDoc],
+    ['delete', deleteDoc],
+  ])('only the owner can %s a block', async (_, operation) => {
     await createBlock(parent, parent);
-    await assertFails(getBlock(stranger, parent)[method]());
-    await assertSucceeds(getBlock(parent, parent)[method]());
+    await assertFails(operation(getBlock(stranger, parent)));
+    await assertSucceeds(operation(getBlock(parent, parent)));
   });
 
   test('a child cannot block', async () => {
@@ -371,24 +391,24 @@ describe('blocks', () => {
 
 describe('notices', () => {
   const noticeId = freshId();
-  const getNotice = (person, id = noticeId) => getFirestoreAs(person).doc(`notices/${id}`);
+  const getNotice = (person, id = noticeId) => doc(getFirestoreAs(person), `notices/${id}`);
 
   beforeAll(() =>
     ref('notices', noticeId).create({ userId: parent.uid, title: 'Hello', readAt: null }),
   );
 
   test('only the recipient reads a notice', async () => {
-    await assertSucceeds(getNotice(parent).get());
-    await assertFails(getNotice(stranger).get());
+    await assertSucceeds(getDoc(getNotice(parent)));
+    await assertFails(getDoc(getNotice(stranger)));
   });
 
   test('only the recipient marks a notice read', async () => {
-    await assertSucceeds(getNotice(parent).update({ readAt: serverTimestamp() }));
-    await assertFails(getNotice(stranger).update({ readAt: serverTimestamp() }));
+    await assertSucceeds(updateDoc(getNotice(parent), { readAt: serverTimestamp() }));
+    await assertFails(updateDoc(getNotice(stranger), { readAt: serverTimestamp() }));
   });
 
   test('no client creates or edits a notice', async () => {
-    await assertFails(getNotice(parent, freshId()).set({ userId: parent.uid, title: 'Hello' }));
-    await assertFails(getNotice(parent).update({ title: 'Edited', readAt: serverTimestamp() }));
+    await assertFails(setDoc(getNotice(parent, freshId()), { userId: parent.uid, title: 'Hello' }));
+    await assertFails(updateDoc(getNotice(parent), { title: 'Edited', readAt: serverTimestamp() }));
   });
 });

@@ -1,3 +1,14 @@
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore/lite';
 import { getClientId, getTallyPath } from '../../data/money/records';
 import { ref } from '../../functions/core/store';
 import { addGuardian } from '../support/family';
@@ -7,13 +18,10 @@ import { assertFails, assertSucceeds, getFirestoreAs } from '../support/rules';
 
 let pro, parent, guardian, child, other, invoicePath, clientPath, tallyPath;
 
-const readAs = (person, path) => getFirestoreAs(person).doc(path).get();
+const readAs = (person, path) => getDoc(doc(getFirestoreAs(person), path));
 
 const queryInvoicesAs = (person, ...filter) =>
-  getFirestoreAs(person)
-    .collection('invoices')
-    .where(...filter)
-    .get();
+  getDocs(query(collection(getFirestoreAs(person), 'invoices'), where(...filter)));
 
 beforeAll(async () => {
   const [client, otherClient] = await Promise.all([newClient(), newClient()]);
@@ -56,8 +64,8 @@ test('a client document is read by its pro and its parent only', async () => {
 test('neither party updates or deletes an invoice, a tally or a client', async () => {
   for (const person of [pro, parent]) {
     for (const path of [invoicePath, tallyPath, clientPath]) {
-      await assertFails(getFirestoreAs(person).doc(path).update({ status: 'paid' }));
-      await assertFails(getFirestoreAs(person).doc(path).delete());
+      await assertFails(updateDoc(doc(getFirestoreAs(person), path), { status: 'paid' }));
+      await assertFails(deleteDoc(doc(getFirestoreAs(person), path)));
     }
   }
 });
@@ -65,19 +73,22 @@ test('neither party updates or deletes an invoice, a tally or a client', async (
 test('a pro cannot create an invoice or a client directly', async () => {
   const firestore = getFirestoreAs(pro);
   const parentId = other.parent.uid;
-  await assertFails(firestore.doc(`invoices/${freshId()}`).set({ issuerId: pro.uid }));
+  await assertFails(setDoc(doc(firestore, `invoices/${freshId()}`), { issuerId: pro.uid }));
   await assertFails(
-    firestore.doc(`clients/${getClientId(pro.uid, parentId)}`).set({ proId: pro.uid, parentId }),
+    setDoc(doc(firestore, `clients/${getClientId(pro.uid, parentId)}`), {
+      proId: pro.uid,
+      parentId,
+    }),
   );
 });
 
 test('a pro can edit their bio but not their plan', async () => {
-  const profile = getFirestoreAs(pro).doc(`proProfiles/${pro.uid}`);
+  const profile = doc(getFirestoreAs(pro), `proProfiles/${pro.uid}`);
   const farFuture = new Date('2099-01-01');
-  await assertSucceeds(profile.update({ bio: 'Updated.' }));
-  await assertFails(profile.update({ subStatus: 'active' }));
-  await assertFails(profile.update({ planEndsAt: farFuture }));
-  await assertFails(profile.update({ trialEndsAt: farFuture }));
+  await assertSucceeds(updateDoc(profile, { bio: 'Updated.' }));
+  await assertFails(updateDoc(profile, { subStatus: 'active' }));
+  await assertFails(updateDoc(profile, { planEndsAt: farFuture }));
+  await assertFails(updateDoc(profile, { trialEndsAt: farFuture }));
 });
 
 test('a lapsed pro reads their invoices, and a rejected pro does not', async () => {

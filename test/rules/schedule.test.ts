@@ -1,3 +1,15 @@
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  orderBy,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore/lite';
 import { getDayFromToday } from '../support/dates';
 import { newChildLogin, newPro } from '../support/people';
 import { assertFails, assertSucceeds, getFirestoreAs } from '../support/rules';
@@ -6,9 +18,9 @@ import { newFamilyOn, newTeam, removeFromTeam } from '../support/teams';
 
 let team, parent, otherParent, otherCoach, eventId, playerRecordPaths;
 
-const readDocument = (person, path) => getFirestoreAs(person).doc(path).get();
+const readDocument = (person, path) => getDoc(doc(getFirestoreAs(person), path));
 const queryByTeam = (person, name) =>
-  getFirestoreAs(person).collection(name).where('teamId', '==', team.id);
+  query(collection(getFirestoreAs(person), name), where('teamId', '==', team.id));
 
 beforeAll(async () => {
   [team, otherCoach] = await Promise.all([newTeam(), newPro('coach')]);
@@ -27,14 +39,14 @@ beforeAll(async () => {
 
 describe('events', () => {
   test('the team’s staff and guardians can list them', async () => {
-    await assertSucceeds(queryByTeam(team.coach, 'events').get());
-    await assertSucceeds(queryByTeam(parent, 'events').get());
+    await assertSucceeds(getDocs(queryByTeam(team.coach, 'events')));
+    await assertSucceeds(getDocs(queryByTeam(parent, 'events')));
   });
 
   test('another team’s coach and a signed-out client cannot read them', async () => {
     for (const person of [otherCoach, null]) {
       await assertFails(readDocument(person, `events/${eventId}`));
-      await assertFails(queryByTeam(person, 'events').get());
+      await assertFails(getDocs(queryByTeam(person, 'events')));
     }
   });
 
@@ -55,13 +67,15 @@ describe('events', () => {
 
 describe.each(['attendance', 'attendanceTotals', 'answerNotes'])('%s', (name) => {
   test('only staff can list the whole team', async () => {
-    await assertSucceeds(queryByTeam(team.coach, name).get());
-    await assertFails(queryByTeam(parent, name).get());
-    await assertFails(queryByTeam(otherCoach, name).get());
+    await assertSucceeds(getDocs(queryByTeam(team.coach, name)));
+    await assertFails(getDocs(queryByTeam(parent, name)));
+    await assertFails(getDocs(queryByTeam(otherCoach, name)));
   });
 
   test('a guardian reads only their own child’s', async () => {
-    await assertSucceeds(queryByTeam(parent, name).where('childId', '==', parent.childId).get());
+    await assertSucceeds(
+      getDocs(query(queryByTeam(parent, name), where('childId', '==', parent.childId))),
+    );
     await assertSucceeds(readDocument(parent, playerRecordPaths[name]));
     await assertFails(readDocument(otherParent, playerRecordPaths[name]));
   });
@@ -69,10 +83,13 @@ describe.each(['attendance', 'attendanceTotals', 'answerNotes'])('%s', (name) =>
 
 test('only staff can list attendance by player id', async () => {
   const readHistory = (person) =>
-    queryByTeam(person, 'attendance')
-      .where('playerId', '==', `${team.id}_${parent.childId}`)
-      .orderBy('start', 'desc')
-      .get();
+    getDocs(
+      query(
+        queryByTeam(person, 'attendance'),
+        where('playerId', '==', `${team.id}_${parent.childId}`),
+        orderBy('start', 'desc'),
+      ),
+    );
   await assertSucceeds(readHistory(team.coach));
   await assertFails(readHistory(otherParent));
 });
@@ -80,9 +97,9 @@ test('only staff can list attendance by player id', async () => {
 test('no client writes a schedule record', async () => {
   for (const firestore of [team.coach, parent].map(getFirestoreAs)) {
     for (const path of [`events/${eventId}`, ...Object.values(playerRecordPaths)]) {
-      await assertFails(firestore.doc(`${path}-new`).set({ teamId: team.id }));
-      await assertFails(firestore.doc(path).update({ teamId: team.id }));
-      await assertFails(firestore.doc(path).delete());
+      await assertFails(setDoc(doc(firestore, `${path}-new`), { teamId: team.id }));
+      await assertFails(updateDoc(doc(firestore, path), { teamId: team.id }));
+      await assertFails(deleteDoc(doc(firestore, path)));
     }
   }
 });

@@ -8,7 +8,7 @@ import {
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { ref } from '../../functions/core/store';
 import { addGuardian } from '../support/family';
 import { freshId, newChildLogin, newPro } from '../support/people';

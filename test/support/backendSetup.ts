@@ -1,4 +1,3 @@
 import '../../dev/emulatorEnv';
-import { closeClients } from './rules';
-
-afterAll(closeClients);
+// Vitest reruns a setup file for each test file, but evaluates its imports once.
+import './skipUnusedStackMapping';

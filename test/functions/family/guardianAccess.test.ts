@@ -1,3 +1,4 @@
+import { doc, getDoc } from 'firebase/firestore/lite';
 import { createConfirmedBooking } from '../../support/booking';
 import { findDocuments, getCollectionNames } from '../../support/databaseScan';
 import { getDayFromToday } from '../../support/dates';
@@ -19,7 +20,7 @@ async function filterReadable(person, documents) {
   const firestore = getFirestoreAs(person);
   async function canRead({ path }) {
     try {
-      return (await firestore.doc(path).get()).exists;
+      return (await getDoc(doc(firestore, path))).exists();
     } catch (error) {
       if (error.code !== 'permission-denied') throw error;
       return false;
