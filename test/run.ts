@@ -13,12 +13,19 @@ const runnerArgs = argv.slice(separatorIndex + 1);
 
 // In a test run, the JVM's optimizing compiler costs the Firestore emulator more CPU than it saves.
 process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+// Babel and gRPC allocate many short-lived objects, and a larger young generation is collected less often.
+process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
+
+/** Sequential, because the second export reuses the files that the first one transformed. */
+async function exportWebApps() {
+  await exportWebApp(productionWebApp);
+  await exportWebApp(devWebApp);
+}
 
 runScript(() =>
   withServers(async () => {
     const hasBrowserSuite = suites.includes('browser');
-    const webApps = hasBrowserSuite ? [devWebApp, productionWebApp] : [];
-    await Promise.all([startBackend(), ...webApps.map(exportWebApp)]);
+    await Promise.all([startBackend(), hasBrowserSuite && exportWebApps()]);
     // Browser tests run first, so that they wait for no backlog of the backend tests' triggers.
     if (hasBrowserSuite) {
       await runCommand('playwright', ['test', ...runnerArgs]);

@@ -26,20 +26,26 @@ export class PagePool {
   idlePages = [];
   reusablePages = new Set();
 
-  constructor(browser) {
+  constructor(browser, defaultViewport) {
     this.browser = browser;
+    this.defaultViewport = defaultViewport;
   }
 
-  /** A page with an `initScript` or `contextOptions` is not reused. */
-  async acquire({ initScript, ...contextOptions }) {
-    const isReusable = !initScript && Object.keys(contextOptions).length === 0;
-    if (isReusable && this.idlePages.length > 0) return this.idlePages.pop();
+  /** A page with any option other than `viewport` is not reused. */
+  async acquire({ viewport = this.defaultViewport, ...options }) {
+    const isReusable = Object.keys(options).length === 0;
+    const idlePage = isReusable ? this.idlePages.pop() : undefined;
+    const page = idlePage ?? (await this.createPage(options));
+    if (isReusable) this.reusablePages.add(page);
+    await page.setViewportSize(viewport);
+    return page;
+  }
 
+  async createPage({ initScript, ...contextOptions }) {
     const context = await this.browser.newContext(contextOptions);
     const page = await context.newPage();
     await page.goto(blankPath);
     if (initScript) await context.addInitScript(initScript);
-    if (isReusable) this.reusablePages.add(page);
     return page;
   }
 

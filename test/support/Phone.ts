@@ -23,8 +23,8 @@ export class Phone {
 
   text(words) {
     // Tabs that are not in front stay in the page, hidden only from assistive technology.
-    const inFront = this.page.locator(':not([aria-hidden="true"] *)');
-    return this.page.getByText(words).and(inFront).filter({ visible: true });
+    const notAriaHidden = 'xpath=self::*[not(ancestor::*[@aria-hidden="true"])]';
+    return this.page.getByText(words).locator(notAriaHidden).filter({ visible: true });
   }
 
   /** Waits until nothing is loading, because new content can move the button during the click. */

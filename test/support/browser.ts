@@ -34,7 +34,10 @@ const storeSignIn = (storedSignIn) =>
   localStorage.setItem('firebase:authUser:emulator:[DEFAULT]', storedSignIn);
 
 export const test = base.extend({
-  pagePool: [({ browser }, provide) => provide(new PagePool(browser)), { scope: 'worker' }],
+  pagePool: [
+    ({ browser }, provide, { project }) => provide(new PagePool(browser, project.use.viewport)),
+    { scope: 'worker' },
+  ],
 
   open: async ({ pagePool }, provide) => {
     const crashes = [];
