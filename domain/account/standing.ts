@@ -41,3 +41,7 @@ export const standingExplanations: Record<Exclude<Standing, 'good'>, string> = {
   lapsed: 'Your plan has lapsed. Subscribe to work with families again.',
   barred: 'Your account is not approved to work with families.',
 };
+
+/** What an admin confirms before rejecting or suspending a pro. */
+export const barringEffects =
+  'This hides their listings, cancels their future bookings, programs and team events, voids their open invoices, archives their teams, deletes those teams’ medical notes, and tells the families. Reversing the decision brings back only the listings.';

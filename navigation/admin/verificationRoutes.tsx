@@ -3,8 +3,10 @@ import { decisionsAbout } from '../../api/admin/reports';
 import { prosByStatus, proUnderReview, userUnderReview } from '../../api/admin/verification';
 import { call } from '../../api/call';
 import { AwaitRecord, useFeedback } from '../../components';
-import type { VerifyStatus } from '../../data/account/records';
+import type { User, VerifyStatus } from '../../data/account/records';
+import type { VerificationDecision } from '../../data/admin/calls';
 import { allLoaded, mapLoadable } from '../../data/loadable';
+import { barringEffects } from '../../domain/account/standing';
 import { useLive } from '../../hooks/useLive';
 import { useLivePages } from '../../hooks/useLivePages';
 import { VerificationQueueScreen } from '../../screens/admin/VerificationQueueScreen';
@@ -27,7 +29,7 @@ export function VerificationQueueRoute() {
 
 export function VerificationReviewRoute({ navigation, route }: RouteProps<'VerificationReview'>) {
   const { proId } = route.params;
-  const { toast } = useFeedback();
+  const { confirm, toast } = useFeedback();
   const state = mapLoadable(
     allLoaded({
       user: useLive(userUnderReview(proId)),
@@ -36,16 +38,28 @@ export function VerificationReviewRoute({ navigation, route }: RouteProps<'Verif
     }),
     ({ user, pro, decisions }) => user && pro && { user, pro, decisions },
   );
+
+  async function recordDecision({ name }: User, decision: VerificationDecision) {
+    if (decision.decision === 'reject') {
+      const isConfirmed = await confirm({
+        title: `Reject ${name}?`,
+        message: barringEffects,
+        confirmLabel: 'Yes, reject',
+        danger: true,
+      });
+      if (!isConfirmed) return;
+    }
+    await call('decideVerification', { proId, ...decision });
+    toast('Decision recorded');
+    navigation.goBack();
+  }
+
   return (
     <AwaitRecord title="Review a check" state={state}>
       {(subject) => (
         <VerificationReviewScreen
           {...subject}
-          onDecide={async (decision) => {
-            await call('decideVerification', { proId, ...decision });
-            toast('Decision recorded');
-            navigation.goBack();
-          }}
+          onDecide={(decision) => recordDecision(subject.user, decision)}
         />
       )}
     </AwaitRecord>

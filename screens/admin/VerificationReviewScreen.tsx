@@ -48,7 +48,7 @@ export function VerificationReviewScreen(props: VerificationReviewScreenProps) {
       />
       <DecisionFields
         form={form}
-        decisionHint="Rejecting hides their listings, cancels future bookings and voids open invoices."
+        decisionHint="Rejecting ends all their work with families."
         reasonHint="A rejected pro reads this."
       />
     </Screen>

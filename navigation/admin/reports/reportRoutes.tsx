@@ -3,7 +3,10 @@ import { decisionsAbout, reportById, reportsByStatus } from '../../../api/admin/
 import { userUnderReview } from '../../../api/admin/verification';
 import { call } from '../../../api/call';
 import { AwaitRecord, useFeedback } from '../../../components';
+import { isProRole } from '../../../data/account/records';
+import type { ReportDecision } from '../../../data/admin/reports/calls';
 import type { Report } from '../../../data/admin/reports/records';
+import { barringEffects } from '../../../domain/account/standing';
 import { useAccount } from '../../../hooks/account/useAccount';
 import { useDevice } from '../../../hooks/handedIn';
 import { useDraftId } from '../../../hooks/useDraftId';
@@ -42,11 +45,30 @@ export function ReportQueueRoute() {
 
 export function ReportReviewRoute({ navigation, route }: RouteProps<'ReportReview'>) {
   const { reportId } = route.params;
-  const { toast } = useFeedback();
+  const { confirm, toast } = useFeedback();
   const { otherApps } = useDevice();
   const state = useLive(reportById(reportId));
   const accused = useLive(state.data ? userUnderReview(state.data.accusedId) : null).data;
   const decisions = useLive(decisionsAbout(reportId)).data ?? [];
+
+  async function recordDecision({ accusedName }: Report, decision: ReportDecision) {
+    if (decision.outcome === 'suspended') {
+      const isConfirmed = await confirm({
+        title: `Suspend ${accusedName}?`,
+        message:
+          accused && !isProRole(accused.role)
+            ? 'They lose access until you lift the suspension. Their upcoming rides and duties are cancelled.'
+            : barringEffects,
+        confirmLabel: 'Yes, suspend',
+        danger: true,
+      });
+      if (!isConfirmed) return;
+    }
+    await call('decideReport', { reportId, ...decision });
+    toast('Decision recorded');
+    navigation.goBack();
+  }
+
   return (
     <AwaitRecord title="Review a report" state={state}>
       {(report) => (
@@ -57,11 +79,7 @@ export function ReportReviewRoute({ navigation, route }: RouteProps<'ReportRevie
           onLiftSuspension={
             accused?.suspendedAt ? () => call('liftSuspension', { userId: accused.id }) : undefined
           }
-          onDecide={async (decision) => {
-            await call('decideReport', { reportId, ...decision });
-            toast('Decision recorded');
-            navigation.goBack();
-          }}
+          onDecide={(decision) => recordDecision(report, decision)}
         />
       )}
     </AwaitRecord>

@@ -98,7 +98,7 @@ export function ReportReviewScreen({
             form={form}
             name="outcome"
             label="Decision"
-            hint="Suspending also removes the content. A suspended pro’s future bookings are cancelled and open invoices voided."
+            hint="Suspending also removes the content, and ends a pro’s work with families."
             options={outcomes}
           />
           <TextField

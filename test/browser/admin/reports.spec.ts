@@ -31,6 +31,8 @@ test('a parent reports a listing, and the admin suspends its owner', async ({ op
   await adminConsole.fill({ Reason: 'False claims.' });
   await adminConsole.audit('report-review');
   await adminConsole.tap('Record decision');
+  await adminConsole.expectText('archives their teams');
+  await adminConsole.tap('Yes, suspend');
   await adminConsole.expectText('Decision recorded');
 
   const coachPhone = await open(coach);
