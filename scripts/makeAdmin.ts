@@ -3,8 +3,9 @@ import { makeAdmin } from '../functions/admin/makeAdmin';
 import { runScript } from './runCommand';
 
 runScript(async () => {
-  const [email, name] = process.argv.slice(2);
-  if (!email || !name) throw new Error('Usage: npm run make-admin -- EMAIL "Full Name"');
+  const [email, name, ...extraArgs] = process.argv.slice(2);
+  if (!email || !name || extraArgs.length > 0)
+    throw new Error('Usage: npm run make-admin -- EMAIL "Full Name"');
   const passwordLink = await makeAdmin(email, name, new Date());
   console.log(`${name} is an admin. They choose their password here:\n${passwordLink}`);
 });

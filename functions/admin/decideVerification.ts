@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { checkResultLabels } from '../../data/admin/calls';
 import { pathTo } from '../../data/links';
 import { Refusal } from '../../data/refusal';
+import { standingExplanations, standingOf } from '../../domain/account/standing';
 import { readPro } from '../account/standing';
 import { handler } from '../core/handler';
 import { notify } from '../core/notify';
@@ -17,14 +18,23 @@ async function readLatestDecision(proId: string, tx: Transaction) {
     .sort((a, b) => +b.decidedAt - +a.decidedAt)[0];
 }
 
+async function describeApproval(proId: string, now: Date): Promise<string> {
+  const standing = standingOf(await readPro(proId), now);
+  return standing === 'good'
+    ? 'Families can now book and message you.'
+    : standingExplanations[standing];
+}
+
 const notifyDecisionStep = defineStep(
   'notifyVerificationDecision',
-  (context, { proId, approved }: { proId: string; approved: boolean }) =>
+  async (context, { proId, approved }: { proId: string; approved: boolean }) =>
     notify(context, [proId], {
       key: `verification/${context.now.toISOString()}`,
       topic: 'account',
       title: approved ? 'You’re verified' : 'Your background check was not approved',
-      body: approved ? 'Families can now book and message you.' : 'See why, and how to dispute it.',
+      body: approved
+        ? await describeApproval(proId, context.now)
+        : 'See why, and how to dispute it.',
       path: pathTo('Verification'),
       aboutIds: [],
     }),

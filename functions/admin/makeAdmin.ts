@@ -10,7 +10,13 @@ export async function makeAdmin(typedEmail: string, name: string, now: Date): Pr
   const [existing] = (await auth.getUsers([{ email }])).users;
   if (!existing) {
     const { uid } = await auth.createUser({ email });
-    await ref('users', uid).create(newUser({ id: uid, role: 'admin', name, createdAt: now }));
+    try {
+      await ref('users', uid).create(newUser({ id: uid, role: 'admin', name, createdAt: now }));
+    } catch (error) {
+      // A sign-in without a profile would make every later run refuse this address.
+      await auth.deleteUser(uid);
+      throw error;
+    }
   } else if ((await read(ref('users', existing.uid)))?.role !== 'admin') {
     // Sign-up does not prove that an address is one's own, so such an account is never promoted.
     throw new Error(

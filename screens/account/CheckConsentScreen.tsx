@@ -15,21 +15,29 @@ const consentForm = accountCalls.requestVerification.input;
 
 interface CheckConsentScreenProps {
   name: string;
+  email: string;
   onConsent: (consent: z.output<typeof consentForm>) => Promise<void>;
   /** Given during onboarding, where the check can be left for later. */
   onSkip?: () => unknown;
+  /** Given when the details of a pending check are being corrected. */
+  onCancelCorrection?: () => void;
 }
 
 /** The disclosure stands alone, with no other terms beside it, as the FCRA requires. */
-export function CheckConsentScreen({ name, onConsent, onSkip }: CheckConsentScreenProps) {
+export function CheckConsentScreen(props: CheckConsentScreenProps) {
+  const { name, email, onConsent, onSkip, onCancelCorrection } = props;
   const form = useForm(consentForm, { legalName: name, authorized: false }, onConsent);
   return (
     <Screen
       title="Verification"
-      subtitle="Not started"
+      subtitle={onCancelCorrection ? 'Correct your details' : 'Not started'}
+      onBack={onCancelCorrection}
       footer={
         <>
-          <SubmitButton form={form} label="Start my check" />
+          <SubmitButton
+            form={form}
+            label={onCancelCorrection ? 'Update my details' : 'Start my check'}
+          />
           {onSkip && <Button label="Do this later" look="link" onPress={onSkip} />}
         </>
       }
@@ -52,7 +60,13 @@ export function CheckConsentScreen({ name, onConsent, onSkip }: CheckConsentScre
           anything in it.
         </Text>
       </Card>
-      <TextField form={form} name="legalName" label="Full legal name" autoCapitalize="words" />
+      <TextField
+        form={form}
+        name="legalName"
+        label="Full legal name"
+        hint={`The agency will write to ${email}, your email in Settings.`}
+        autoCapitalize="words"
+      />
       <CheckField
         form={form}
         name="authorized"

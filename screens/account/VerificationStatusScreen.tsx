@@ -1,14 +1,26 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldX from 'lucide-react-native/icons/shield-x';
-import { Button, Card, Checklist, Outcome, Screen, Section, Text } from '../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  Checklist,
+  Facts,
+  Outcome,
+  Screen,
+  Section,
+  Text,
+} from '../../components';
 import { verifyBadges } from '../../components/account/verifyBadges';
+import type { ProProfile } from '../../data/account/records';
+import { standingExplanations } from '../../domain/account/standing';
 
 const outcomes = {
   pending: {
     icon: Hourglass,
     title: 'Your check is under way',
-    message: 'Families can see your listing now, and can book and message you once you’re clear.',
+    message: standingExplanations.unverified,
   },
   clear: {
     icon: ShieldCheck,
@@ -25,15 +37,16 @@ const outcomes = {
 
 interface VerificationStatusScreenProps {
   status: keyof typeof outcomes;
+  consent: ProProfile['checkConsent'];
   rejectionReason: string | null;
+  isLapsed: boolean;
+  onCorrectDetails: () => void;
+  onOpenPlan: () => void;
   onContinue?: () => unknown;
 }
 
-export function VerificationStatusScreen({
-  status,
-  rejectionReason,
-  onContinue,
-}: VerificationStatusScreenProps) {
+export function VerificationStatusScreen(props: VerificationStatusScreenProps) {
+  const { status, consent, rejectionReason, onContinue } = props;
   const done = status === 'clear';
   return (
     <Screen
@@ -42,6 +55,13 @@ export function VerificationStatusScreen({
       footer={onContinue && <Button label="Continue" onPress={onContinue} />}
     >
       <Outcome {...outcomes[status]} />
+      {props.isLapsed && (
+        <Banner
+          tone="attention"
+          message={standingExplanations.lapsed}
+          action={{ label: 'See your plan', onPress: props.onOpenPlan }}
+        />
+      )}
       {status === 'rejected' ? (
         <>
           <Section title="The reason">
@@ -69,6 +89,14 @@ export function VerificationStatusScreen({
             { title: 'Pinnie reviews the result', done },
           ]}
         />
+      )}
+      {status === 'pending' && consent && (
+        <Section
+          title="Your details"
+          link={{ label: 'Correct my details', onPress: props.onCorrectDetails }}
+        >
+          <Facts rows={{ 'Legal name': consent.legalName, Email: consent.email }} />
+        </Section>
       )}
     </Screen>
   );

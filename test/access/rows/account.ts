@@ -42,7 +42,7 @@ export const callRows = [
   {
     name: 'requestVerification',
     input: { legalName: 'Patricia Lee', authorized: true },
-    allowed: ['notStartedPro'],
+    allowed: ['notStartedPro', 'pendingPro'],
   },
   { name: 'exportData', input: {}, allowed: adults },
   {

@@ -1,10 +1,11 @@
 import { makeAdmin } from '../../../functions/admin/makeAdmin';
 import { spendAllowance } from '../../../functions/core/rateLimit';
 import { auth, collection, readAll, ref } from '../../../functions/core/store';
-import { expectRefusal, readStored } from '../../support/backend';
+import { callAt, expectRefusal, readStored } from '../../support/backend';
 import {
   callWith,
   decideCheck,
+  endTrial,
   freshEmail,
   freshId,
   newAdmin,
@@ -85,6 +86,30 @@ test('only an admin decides a check, only after consent, and the decision is rec
   );
 });
 
+test('a pending check takes a corrected name and the current email address', async () => {
+  const pro = await newPro('trainer', { verifyStatus: 'pending' });
+  const expected = { legalName: 'Joanna Park', email: freshEmail() };
+  const call = callAt(Date.now(), { ...pro, email: expected.email });
+
+  await call('requestVerification', { legalName: expected.legalName, authorized: true });
+
+  expect((await readStored('proProfiles', pro.uid)).checkConsent).toMatchObject(expected);
+});
+
+test('the approval of a lapsed pro tells them to subscribe', async () => {
+  const pro = await newPro('trainer', { verifyStatus: 'pending' });
+  await endTrial(pro);
+
+  await decideCheck(pro, 'approve');
+
+  expect(await readAll(collection('notices').where('userId', '==', pro.uid))).toContainEqual(
+    expect.objectContaining({
+      title: 'You’re verified',
+      body: expect.stringContaining('Subscribe'),
+    }),
+  );
+});
+
 test('a rejection needs a reason, and the pro cannot start over', async () => {
   const [jo, admin] = await Promise.all([newPro('coach', { verifyStatus: 'pending' }), newAdmin()]);
   const rejection = { proId: jo.uid, decision: 'reject', checkResult: 'records' };
@@ -131,6 +156,14 @@ test('the operator’s script makes an admin, and never promotes an existing acc
   await expect(makeAdmin((await newParent()).email, 'Pat', new Date())).rejects.toThrow(
     'already has a Pinnie account',
   );
+});
+
+test('the operator’s script can run again after the profile write failed', async () => {
+  const email = freshEmail();
+  // Firestore rejects an undefined field.
+  await expect(makeAdmin(email, undefined, new Date())).rejects.toThrow('undefined');
+
+  expect(await makeAdmin(email, 'Avery', new Date())).toContain('oobCode=');
 });
 
 test('a rate limit refuses past its allowance, until the hour is over', async () => {
