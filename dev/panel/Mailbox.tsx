@@ -6,13 +6,13 @@ import { useDevice } from '../../hooks/handedIn';
 import { useLive } from '../../hooks/useLive';
 import { devAction } from '../devAction';
 import { appUrl } from '../project';
+import { getPasswordResetCode, PasswordResetForm } from './PasswordResetForm';
 
 // Mail links to the browser's address; on a phone the same path opens in the app.
 const forThisDevice = (link: string) =>
   link.startsWith(appUrl) ? createURL(link.slice(appUrl.length)) : link;
 
 export function Mailbox() {
-  const { otherApps } = useDevice();
   return (
     <Loaded state={useLive(fetched('mailbox', () => devAction('readMail')))}>
       {(mail) =>
@@ -31,13 +31,7 @@ export function Mailbox() {
                 <Text variant="detail" selectable>
                   {text}
                 </Text>
-                {link ? (
-                  <Button
-                    small
-                    label="Open the link"
-                    onPress={() => otherApps.open(forThisDevice(link))}
-                  />
-                ) : null}
+                {link ? <LinkAction link={link} to={to} /> : null}
               </Card>
             );
           })
@@ -45,4 +39,11 @@ export function Mailbox() {
       }
     </Loaded>
   );
+}
+
+function LinkAction({ link, to }: { link: string; to: string }) {
+  const { otherApps } = useDevice();
+  const resetCode = getPasswordResetCode(link);
+  if (resetCode) return <PasswordResetForm code={resetCode} email={to} />;
+  return <Button small label="Open the link" onPress={() => otherApps.open(forThisDevice(link))} />;
 }

@@ -1,4 +1,3 @@
-import { devAction } from '../../../dev/devAction';
 import { auth, read, ref } from '../../../functions/core/store';
 import { expect, test } from '../../support/browser';
 import {
@@ -70,9 +69,16 @@ test('a wrong password is explained, a forgotten one is reset, and the profile i
   await pat.tap('Send the link');
   await pat.expectText('Check your email');
   await pat.audit('password-reset-sent');
-  expect(await devAction('readMail', email)).toMatchObject([{ subject: 'Reset your password' }]);
+
+  await pat.tap('Dev panel');
+  await pat.choose('Mailbox');
+  const resetForm = pat.page.getByRole('form', { name: email });
+  await pat.control('textbox', 'New password', resetForm).fill('a-new-password');
+  await pat.control('button', 'Set the password', resetForm).click();
+  await pat.expectText('Password changed');
+  await pat.tap('Close');
   await pat.tap('Back to sign in');
-  await pat.fill({ Password: password });
+  await pat.fill({ Password: 'a-new-password' });
   await pat.tap('Sign in');
 
   await pat.tab('Family');
@@ -168,13 +174,16 @@ test('a pro authorizes a check, and reads the admin’s reason for rejecting it'
   await jo.tab('Profile');
   await jo.audit('pro-profile');
   await jo.tap('Verification');
-  await jo.fill({ 'Full legal name': legalName });
   await jo.tap('Start my check');
   await jo.expectText('The check cannot start without your authorization.');
   await jo.audit('check-consent');
   await jo.choose('I have read the disclosure');
   await jo.tap('Start my check');
-  await jo.expectText('Your check is under way');
+  await jo.tap('Correct my details');
+  await jo.fill({ 'Full legal name': legalName });
+  await jo.choose('I have read the disclosure');
+  await jo.tap('Update my details');
+  await jo.expectText('Your check is under way', legalName, trainer.email);
   await jo.audit('check-pending');
 
   const admin = await open(await newAdmin(), {
@@ -187,6 +196,9 @@ test('a pro authorizes a check, and reads the admin’s reason for rejecting it'
   await admin.fill({ Reason: 'The report lists a disqualifying offense.' });
   await admin.audit('admin-review');
   await admin.tap('Record decision');
+  await admin.expectText('archives their teams');
+  await admin.audit('admin-reject-confirmation');
+  await admin.tap('Yes, reject');
   await admin.tab('Rejected');
   await admin.tap(new RegExp(legalName));
   await admin.expectText('Records found. The report lists');
