@@ -12,7 +12,7 @@ const handle = (decoration: RegExp, shape: RegExp, message: string) =>
 const normalizePastedText = (typed: string) =>
   typed.replace(/[\u202a-\u202e]/g, '').replace(/\u2011/g, '-');
 
-const isPhoneNumber = (typed: string) => /^\+?1?\d{10}$/.test(typed.replace(/[\s().-]/g, ''));
+const isPhoneNumber = (typed: string) => /^(\+?1)?[2-9]\d{9}$/.test(typed.replace(/[\s().-]/g, ''));
 
 export const paymentMethods = z
   .object({

@@ -49,3 +49,13 @@ test('every ZIP’s zone can be picked in the app', async () => {
   const zones = new Set((await allZipPlaces()).map((place) => place.timeZone));
   expect([...zones].sort()).toEqual(Object.keys(timeZoneLabels).sort());
 });
+
+test.each([
+  ['+1 512 555 0100', true],
+  ['1-512-555-0100', true],
+  ['+1 512 555 010', false],
+  ['1-512-555-010', false],
+  ['+45 12 34 56 78', false],
+])('%s is a valid Zelle number: %s', (zelle, expected) => {
+  expect(paymentMethods.safeParse({ zelle }).success).toBe(expected);
+});
