@@ -3,7 +3,6 @@ import { Fragment, type ComponentType, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Column } from './components';
-import { ErrorBoundary } from './components/ErrorBoundary';
 import { FeedbackProvider } from './components/FeedbackProvider';
 import type { Device } from './device';
 import { DeviceContext, ServicesContext } from './hooks/handedIn';
@@ -32,11 +31,7 @@ export function App({ connected, services, device, Surround = Fragment }: AppPro
           <ServicesContext value={services}>
             <DeviceContext value={device}>
               <FeedbackProvider onUnexpectedError={report}>
-                <Surround>
-                  <ErrorBoundary onError={report}>
-                    {connected ? <RootNavigator /> : <NotConnected />}
-                  </ErrorBoundary>
-                </Surround>
+                <Surround>{connected ? <RootNavigator /> : <NotConnected />}</Surround>
               </FeedbackProvider>
             </DeviceContext>
           </ServicesContext>

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Refusal, sentenceFor } from '../data/refusal';
 import { Button } from './Button';
+import { ErrorBoundary } from './ErrorBoundary';
 import { FeedbackContext, type Feedback, type Question } from './feedbackContext';
 import { Stack } from './layout';
 import { Sheet } from './Sheet';
@@ -42,10 +43,13 @@ export function FeedbackProvider({ onUnexpectedError, children }: FeedbackProvid
 
   return (
     <FeedbackContext value={feedback}>
-      <BottomSheetModalProvider>
-        {children}
-        {question && <ConfirmSheet {...question} />}
-      </BottomSheetModalProvider>
+      {/* Sheets render inside their provider, outside the boundary of the screen that opened them. */}
+      <ErrorBoundary onError={onUnexpectedError}>
+        <BottomSheetModalProvider>
+          {children}
+          {question && <ConfirmSheet {...question} />}
+        </BottomSheetModalProvider>
+      </ErrorBoundary>
       <Toasts toasts={[toast, notice]} />
     </FeedbackContext>
   );
