@@ -1,4 +1,5 @@
 import { newId } from '../api/store';
+import { getPhotoPath } from '../data/media/photoPaths';
 import { useIdentity } from '../stores/identity';
 import { useDevice, useServices } from './handedIn';
 
@@ -13,6 +14,6 @@ export function usePhotoUpload(directory: string): (() => Promise<string | null>
   if (!mediaStore || !uid) return undefined;
   return async () => {
     const photo = await photos.pick();
-    return photo && mediaStore.upload(photo, `users/${uid}/${directory}/${newId()}.jpg`);
+    return photo && mediaStore.upload(photo, getPhotoPath(uid, directory, newId()));
   };
 }

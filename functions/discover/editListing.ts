@@ -2,7 +2,7 @@
 import { proRoles } from '../../data/account/records';
 import type { Listing, ListingCore } from '../../data/discover/records';
 import { Refusal } from '../../data/refusal';
-import type { Task } from '../../data/tasks';
+import type { Task, TaskStep } from '../../data/tasks';
 import { standingExplanations, standingOf } from '../../domain/account/standing';
 import type { Owner } from '../../domain/discover/compose';
 import {
@@ -22,6 +22,7 @@ import { handler } from '../core/handler';
 import { notFound, read, ref } from '../core/store';
 import { stageTask, startTask } from '../core/tasks';
 import { requireMediaUrls } from '../media/mediaUrls';
+import { removeUnusedPhoto, removeUnusedPhotoStep } from '../media/unusedPhotos';
 import { requireCoach, requireRunning } from '../teams/access';
 import { requireOwnListing, updateListing } from './listingStore';
 import { syncProgramCopiesStep } from './programs/copies';
@@ -30,6 +31,16 @@ import { settleProgramStep } from './programs/settle';
 import { removeListing } from './removeListing';
 
 const ownerOptions = { roles: proRoles, limit: { perHour: 200 } };
+
+function listFollowUpSteps(
+  { id, type, ownerId, photoUrl }: Listing,
+  changed: ListingCore,
+): TaskStep[] {
+  const steps = isProgramType(type) ? [syncProgramCopiesStep(id), settleProgramStep(id)] : [];
+  if (photoUrl && photoUrl !== changed.photoUrl)
+    steps.push(removeUnusedPhotoStep({ ownerId, directory: 'listings', url: photoUrl }));
+  return steps;
+}
 
 /** Stores an owner's change, and carries it through to the families who signed up. */
 async function editOwnListing(
@@ -47,9 +58,9 @@ async function editOwnListing(
       const sentence = `${taken} are already taken. Waitlist or decline some sign-ups first.`;
       throw new Refusal('capacity-below-enrolled', sentence, 'capacity');
     }
-    if (!stored || !isProgramType(changed.type)) return changed;
-    task = stageTask(context, tx, [syncProgramCopiesStep(listingId), settleProgramStep(listingId)]);
-    return promoteWaitlist(context, tx, stored, changed);
+    if (!stored) return changed;
+    task = stageTask(context, tx, listFollowUpSteps(stored, changed));
+    return isProgramType(changed.type) ? promoteWaitlist(context, tx, stored, changed) : changed;
   });
   await startTask(context, task);
 }
@@ -118,5 +129,8 @@ export const deleteListing = handler(
       throw new Refusal('not-allowed', 'This listing can be hidden, but not deleted.');
     }
     await removeListing(context, listingId);
+    const { ownerId, photoUrl } = stored;
+    if (photoUrl)
+      await removeUnusedPhoto(context, { ownerId, directory: 'listings', url: photoUrl });
   },
 );

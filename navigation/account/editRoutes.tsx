@@ -4,6 +4,7 @@ import type { Profile, TypedProfile } from '../../data/account/profileFields';
 import { centsAsTyped } from '../../domain/cents';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useServices } from '../../hooks/handedIn';
+import { usePhotoMerge } from '../../hooks/usePhotoMerge';
 import { usePhotoUpload } from '../../hooks/usePhotoUpload';
 import { EditProfileScreen } from '../../screens/account/EditProfileScreen';
 import { PaymentHandlesScreen } from '../../screens/account/PaymentHandlesScreen';
@@ -13,12 +14,13 @@ function useProfileEditing(saveFields: (uid: string, profile: Profile) => Promis
   const navigation = useAppNavigation();
   const { toast } = useFeedback();
   const { user, pro } = useAccount();
+  const mergePhoto = usePhotoMerge(user.photoUrl);
   const profile: TypedProfile = {
     ...user,
     pro: pro && { ...pro, ratesCents: centsAsTyped(pro.ratesCents) },
   };
   async function onSave(edited: Profile) {
-    await saveFields(user.id, edited);
+    await saveFields(user.id, { ...edited, photoUrl: mergePhoto(edited.photoUrl) });
     toast('Saved');
     navigation.goBack();
   }

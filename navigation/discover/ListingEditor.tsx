@@ -5,6 +5,7 @@ import type { ListingCore } from '../../data/discover/records';
 import { composeListing, getListingZip } from '../../domain/discover/compose';
 import { placeOfZip } from '../../domain/zips';
 import { usePro } from '../../hooks/account/useAccount';
+import { usePhotoMerge } from '../../hooks/usePhotoMerge';
 import { usePhotoUpload } from '../../hooks/usePhotoUpload';
 import { useToday } from '../../hooks/useToday';
 import { ListingEditorScreen } from '../../screens/discover/editor/ListingEditorScreen';
@@ -26,6 +27,7 @@ export function ListingEditor({ title, listing, onBeforeSave, onSaved }: Listing
   const today = useToday();
   const capabilities = useListingCapabilities();
   const pickPhoto = usePhotoUpload('listings');
+  const mergePhoto = usePhotoMerge(listing.photoUrl);
 
   async function buildPreview(values: ListingFormValues) {
     const edited = { ...listing, ...values };
@@ -36,7 +38,8 @@ export function ListingEditor({ title, listing, onBeforeSave, onSaved }: Listing
   async function saveListing(values: ListingFormValues) {
     await onBeforeSave?.(values);
     const teamId = listing.teamId ?? undefined;
-    await call('saveListing', { ...values, listingId: listing.id, teamId });
+    const photoUrl = mergePhoto(values.photoUrl);
+    await call('saveListing', { ...values, photoUrl, listingId: listing.id, teamId });
     toast(values.publish ? 'Families can now find it in Discover' : 'Saved');
     onSaved();
   }
