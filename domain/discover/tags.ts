@@ -12,6 +12,7 @@ import {
 } from '../../data/discover/records';
 import type { ListingSearch } from '../../data/discover/search';
 import { listSports, type Sport } from '../../data/sports';
+import { stateNames } from '../../data/states';
 import { unique } from '../lists';
 import { folded } from '../words';
 import { isProgramType } from './content';
@@ -24,7 +25,8 @@ const maxSearchWords = 8;
 
 const typeSynonyms: Partial<Record<ListingType, string>> = {
   media: 'photographers photography videographers',
-  trainer: 'training coach lessons',
+  team: 'coaches clubs',
+  trainer: 'training coaches coaching private lessons',
 };
 
 const placeNameSynonyms = [
@@ -45,6 +47,7 @@ const normalizeAgeGroups = (text: string) =>
 /** The distinct words of `text`, in lower case, without accents and cut to `maxPrefixLength`. */
 function splitWords(text: string): string[] {
   const words = normalizeAgeGroups(folded(text))
+    .replace(/\bbeginners\b/g, 'beginner')
     .replace(/['’]/g, '')
     .split(/[^\p{L}\p{N}]+/u)
     .map((word) => [...word].slice(0, maxPrefixLength))
@@ -91,18 +94,20 @@ export function buildListingTags(listing: UntaggedListing): Listing['tags'] {
   ].join(' ');
   const words = splitWords(searchableText);
   const acceptedAgeGroups = listing.ageGroups.length > 0 ? listing.ageGroups : ageGroups;
+  const acceptedSkills = listing.skill ? [listing.skill] : Object.keys(skillLabels);
+  const stateName = stateNames[listing.town.slice(-2)] ?? '';
   const tags = toTags({
     type: [listing.type],
     sport: getListingSports(listing),
     age: acceptedAgeGroups,
-    skill: listing.skill ? [listing.skill] : Object.keys(skillLabels),
+    skill: acceptedSkills,
     word: [
       ...words.slice(0, maxWordsWithPrefixes).flatMap(getPrefixes),
       ...words.slice(maxWordsWithPrefixes),
       ...placeNameSynonyms
         .filter((synonyms) => synonyms.some((word) => words.includes(word)))
         .flat(),
-      ...acceptedAgeGroups.map(folded),
+      ...splitWords([...acceptedAgeGroups, ...acceptedSkills, stateName].join(' ')),
     ],
   });
   return Object.fromEntries(tags.map((tag) => [tag, true]));

@@ -37,3 +37,20 @@ test.each([
 ])('"%s" matches the town "%s"', (text, town) => {
   expect(matchesSearch({ town }, text)).toBe(true);
 });
+
+const beginnerTrainer = {
+  type: 'trainer',
+  skill: 'beginner',
+  owner: { name: 'Jo Park', sports: ['soccer'] },
+};
+
+test.each([
+  ['beginner soccer', true],
+  ['soccer for beginners', true],
+  ['private soccer coaches', true],
+  ['Austin, Texas', true],
+  ['elite soccer', false],
+  ['Austin, Minnesota', false],
+])('"%s" matches a beginners’ trainer in Austin, TX: %s', (text, expected) => {
+  expect(matchesSearch(beginnerTrainer, text)).toBe(expected);
+});
