@@ -71,9 +71,12 @@ export const createGroup = handler(
     const added = await requireAdultContacts(context, userIds);
     await saveConversation(context, conversationId, async (_, existing) => {
       if (!existing) return buildGroupSpec(context, title, [], added);
-      const { memberIds } = requireCustomGroup(context, existing);
-      if (isDeepStrictEqual(new Set(memberIds), new Set([context.caller.id, ...userIds])))
-        return null;
+      const group = requireCustomGroup(context, existing);
+      const hasSameMembers = isDeepStrictEqual(
+        new Set(group.memberIds),
+        new Set([context.caller.id, ...userIds]),
+      );
+      if (hasSameMembers && group.title === title) return null;
       const message = 'This group was created before your last edits. You’ll find it in Messages.';
       throw new Refusal('already-created', message);
     });

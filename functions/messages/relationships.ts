@@ -10,8 +10,6 @@ import { queryGuardedChildren } from '../family/guardianship';
 import { buildChildParticipants, readActiveTeams } from './childConversations';
 import { buildParticipants, type Participant } from './saveConversation';
 
-const maxClientCount = 1000;
-
 /** The other user's role in a conversation with the caller, and the caller's `ownRole`. */
 export interface Relationship extends Participant {
   ownRole: MemberRole;
@@ -66,7 +64,7 @@ async function readClientPartyIds(ownField: 'proId' | 'parentId', userId: string
     ownField === 'proId' ? getClientId(userId, otherId) : getClientId(otherId, userId);
   const clients = target
     ? await readByIds('clients', [getId(target.id)])
-    : await readAll(collection('clients').where(ownField, '==', userId).limit(maxClientCount));
+    : await readAll(collection('clients').where(ownField, '==', userId));
   return clients.map((client) => client[otherField]);
 }
 

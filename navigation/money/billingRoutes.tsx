@@ -1,5 +1,5 @@
 import { call } from '../../api/call';
-import { watchClientsOfPro } from '../../api/money/clients';
+import { watchAllClientsOfPro } from '../../api/money/clients';
 import { known } from '../../api/source';
 import { watchTeam } from '../../api/teams/teams';
 import { AwaitRecord, useFeedback } from '../../components';
@@ -15,8 +15,6 @@ import { BillRosterScreen } from '../../screens/money/BillRosterScreen';
 import { NewInvoiceScreen } from '../../screens/money/NewInvoiceScreen';
 import type { RouteProps } from '../types';
 
-const maxClientCount = 2000;
-
 export function NewInvoiceRoute({ navigation, route }: RouteProps<'NewInvoice'>) {
   const { payerId, teamId } = route.params ?? {};
   const { user } = useAccount();
@@ -24,7 +22,7 @@ export function NewInvoiceRoute({ navigation, route }: RouteProps<'NewInvoice'>)
   const invoiceId = useDraftId();
   const defaults = useInvoiceDefaults();
   const state = allLoaded({
-    clients: useLive(watchClientsOfPro(user.id, maxClientCount)),
+    clients: useLive(watchAllClientsOfPro(user.id)),
     team: useLive(teamId ? watchTeam(teamId) : known('teams/none', null)),
   });
   return (

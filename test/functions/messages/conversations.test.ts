@@ -131,7 +131,7 @@ describe('groups', () => {
     const groupId = freshId();
     const conversationId = await createGroup([sam.uid], { groupId });
     await sam.call('renameGroup', { conversationId, title: ' Rides ' });
-    await createGroup([sam.uid], { groupId });
+    await expectRefusal('already-created', createGroup([sam.uid], { groupId }));
     expect((await readConversation(conversationId)).title).toBe('Rides');
   });
 
@@ -152,6 +152,12 @@ describe('groups', () => {
     const groupId = freshId();
     await createGroup([sam.uid, team.coach.uid], { groupId });
     await expectRefusal('already-created', createGroup([sam.uid], { groupId }));
+  });
+
+  test('createGroup resent with another title is refused', async () => {
+    const groupId = freshId();
+    await createGroup([sam.uid], { groupId });
+    await expectRefusal('already-created', createGroup([sam.uid], { groupId, title: 'Rides' }));
   });
 
   test('an unrelated user cannot be added', () =>
