@@ -41,13 +41,14 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
       ListHeaderComponent={
         <Stack>
           {header}
-          <LoadStatus state={state} />
+          {!state.isPastFirstPage && <LoadStatus state={state} />}
         </Stack>
       }
       ListEmptyComponent={state.data && !state.loading ? <EmptyState {...empty} /> : null}
       ListFooterComponent={
         <Stack>
           {state.data && state.loading && <Spinner />}
+          {state.isPastFirstPage && <LoadStatus state={state} />}
           {!isFirstLoad && footer}
         </Stack>
       }

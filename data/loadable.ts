@@ -10,6 +10,8 @@ export interface Loadable<Data> {
 export interface Paged<Item> extends Loadable<Item[]> {
   /** Absent once the last page is in. */
   loadMore?: () => void;
+  /** True once `loadMore` has been called. */
+  isPastFirstPage?: boolean;
 }
 
 /** Wraps `data` that is already in memory. */

@@ -30,6 +30,7 @@ export function useLivePages<Item>(
   return {
     ...status,
     data: isDenied ? undefined : (data ?? request?.previousItems),
+    isPastFirstPage: request !== undefined,
     loadMore:
       data && data.length >= count
         ? () => setLastRequest({ listKey, count: count + pageSize, previousItems: data })

@@ -29,7 +29,7 @@ export function Clients() {
   );
   return (
     <ClientList
-      clients={{ ...state, loadMore: clientPages.loadMore }}
+      clients={{ ...clientPages, ...state }}
       canContact={useStanding() === 'good'}
       onMessage={({ parentId }) => startConversation(parentId)}
       onInvoice={({ parentId }) => navigate('NewInvoice', { payerId: parentId })}

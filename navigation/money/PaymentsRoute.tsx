@@ -21,7 +21,7 @@ export function PaymentsRoute({ navigation }: RouteProps<'Payments'>) {
   const all = mapLoadable(allLoaded({ unsettled, settled }), mergeInvoiceLists);
   return (
     <PaymentsScreen
-      invoices={{ ...all, loadMore: settled.loadMore }}
+      invoices={{ ...settled, ...all }}
       now={useNow()}
       onOpen={(invoiceId) => navigation.navigate('Invoice', { invoiceId })}
     />

@@ -64,7 +64,7 @@ export function DiscoverScreen(props: DiscoverScreenProps) {
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const filterLabels = getFilterLabels(filters);
   const hasResults = Boolean(results.data?.length);
-  const isLastPage = hasResults && !results.loadMore && !results.loading;
+  const isLastPage = hasResults && !results.loadMore && !results.loading && !results.error;
 
   const widerMiles = searchDistances.find((miles) => miles > filters.miles);
   const widenAction = widerMiles && {
