@@ -16,7 +16,7 @@ const rateWording: Record<ProRole, { label: string; hint: string }> = {
   coach: { label: 'Usual season fee', hint: 'Each team or program sets its own fee.' },
   trainer: {
     label: 'Rate per session',
-    hint: 'Per child. Each weekly window can have its own price.',
+    hint: 'Per child, for hours that you add. Existing hours keep their prices, set under Availability.',
   },
   media: { label: 'Rate per hour', hint: 'A gig’s price is this rate times its length.' },
 };

@@ -109,6 +109,8 @@ export interface Hold {
   start: Date;
   end: Date;
   seats: number;
+  /** Only a training session has one. A gig's place is the family's, and stays private. */
+  place?: string;
   /** When an unconfirmed hold stops counting; null once confirmed. */
   expiresAt: Date | null;
 }

@@ -87,7 +87,7 @@ export interface Enrollment {
   waitlist: string[];
 }
 
-/** The fields of a listing that are not derived from other data. */
+/** The fields of a listing that `composeListing` does not derive. */
 export interface ListingCore extends ListingContent, Enrollment {
   /** A trainer's or media pro's own listing has their uid. */
   id: string;
@@ -99,6 +99,8 @@ export interface ListingCore extends ListingContent, Enrollment {
   chosenStatus: ListingStatus;
   /** The owner cannot publish past this. */
   takenDown: 'archived' | 'removed' | null;
+  /** The distinct prices of a trainer's weekly windows, ascending. They replace `feeCents`. */
+  windowPricesCents?: number[];
   createdAt: Date;
 }
 

@@ -12,13 +12,14 @@ const isSameSpan = (a: Span, b: Span): boolean => +a.start === +b.start && +a.en
 
 /** The hold on the booking's own slot, plus one on the target slot of a pending move. */
 export function getBookingHolds(booking: Booking): Hold[] {
-  const { holdId, status, move, childIds } = booking;
+  const { holdId, kind, status, move, childIds } = booking;
   if (!openStatuses.includes(status)) return [];
-  const buildHold = ({ start, end }: Span, expiresAt: Date | null) => ({
+  const buildHold = ({ start, end, place }: Span & { place: string }, expiresAt: Date | null) => ({
     holdId,
     start,
     end,
     seats: childIds.length,
+    ...(kind === 'training' && { place }),
     expiresAt,
   });
   const own = buildHold(booking, status === 'requested' ? getRequestExpiry(booking) : null);
@@ -48,3 +49,7 @@ export function countSeatsLeft(slot: Slot, holds: readonly Hold[], now: Date): n
   if (during.some((hold) => !isSameSpan(hold, slot))) return 0;
   return Math.max(0, slot.capacity - sum(during.map((hold) => hold.seats)));
 }
+
+/** A slot that has bookings stays at their place, so editing a window never splits a group. */
+export const getSlotPlace = (slot: Slot, holds: readonly Hold[], now: Date): string =>
+  findOverlappingHolds(slot, holds, now)[0]?.place ?? slot.place;

@@ -3,7 +3,13 @@ import type { Booking, Hold } from '../../data/booking/records';
 import { dayIn, shiftDay } from '../time';
 import { counted } from '../words';
 import type { DayRange } from './days';
-import { countSeatsLeft, findOverlappingHolds, getBookingHolds, omitBookingHolds } from './holds';
+import {
+  countSeatsLeft,
+  findOverlappingHolds,
+  getBookingHolds,
+  getSlotPlace,
+  omitBookingHolds,
+} from './holds';
 import { hasSamePrice } from './moves';
 import { listWeeklyStarts } from './series';
 import { listSlots, type Schedule, type Slot } from './slots';
@@ -49,7 +55,8 @@ export function listSlotOptions(
 
   return listSlots(sources, days, now).map((slot) => {
     const seatsLeft = countSeatsLeft(slot, proHolds, now);
-    return { ...slot, seatsLeft, state: getState(slot, seatsLeft) };
+    const place = getSlotPlace(slot, proHolds, now);
+    return { ...slot, place, seatsLeft, state: getState(slot, seatsLeft) };
   });
 }
 

@@ -11,6 +11,7 @@ import {
 } from '../../data/discover/records';
 import { listSports } from '../../data/sports';
 import { formatPrice } from '../cents';
+import { unique } from '../lists';
 import { instantAt } from '../time';
 import { formatDay, formatSpan } from '../timeLabels';
 import { counted } from '../words';
@@ -64,10 +65,13 @@ const priceUnits: Partial<Record<ListingType, string>> = {
   team: 'a season',
 };
 
-/** `$60 a session`, `Free`, or null where no price is stated. */
-export function formatFee({ type, feeCents }: Listing): string | null {
-  if (feeCents === null) return null;
-  return feeCents === 0 ? 'Free' : `${formatPrice(feeCents)} ${priceUnits[type] ?? 'a child'}`;
+/** `$60 a session`, `$20–$60 a session`, `Free`, or null where no price is stated. */
+export function formatFee({ type, feeCents, windowPricesCents = [] }: Listing): string | null {
+  const lowest = windowPricesCents[0] ?? feeCents;
+  const highest = windowPricesCents.at(-1) ?? feeCents;
+  if (lowest === null || highest === null) return null;
+  if (highest === 0) return 'Free';
+  return `${unique([lowest, highest]).map(formatPrice).join('–')} ${priceUnits[type] ?? 'a child'}`;
 }
 
 export function formatAvailability(listing: Listing): string {

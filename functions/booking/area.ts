@@ -1,10 +1,11 @@
 import type { bookingCalls } from '../../data/booking/calls';
 import type { Area } from '../core/area';
+import { onAvailabilityWritten } from './availabilityTrigger';
 import { cancelBooking, decideLateFee, respondBooking, respondSeries } from './responses';
 import { requestMove, respondMove, withdrawMove } from './moves';
 import { setAutoConfirm } from './regulars';
 import { createBooking, createSeries } from './requests';
-import { clearSeatAlerts, onAvailabilityWritten, setSeatAlert } from './seatAlerts';
+import { clearSeatAlerts, setSeatAlert } from './seatAlerts';
 import { settleBookings } from './settleBookings';
 
 export const bookingArea = {

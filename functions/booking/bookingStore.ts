@@ -32,8 +32,8 @@ interface BookingUpdate {
   ids: readonly string[];
   /** Maps the stored bookings to their next state. An identical object is not written. */
   plan(current: Booking[]): Booking[];
-  /** Throws if a changed booking conflicts with `otherHolds`. */
-  validate?(booking: Booking, otherHolds: OtherHolds): void;
+  /** Returns the changed booking to store, or throws if it conflicts with `otherHolds`. */
+  reconcileWithHolds?(booking: Booking, otherHolds: OtherHolds): Booking;
 }
 
 function getOtherHolds(booking: Booking, buckets: LoadedBucket[]): OtherHolds {
@@ -74,7 +74,7 @@ function getDueTimeAfterChange(booking: Booking, now: Date): Date | null {
   return nextDueTime && isReminderOverdue ? min([nextDueTime, later(now, hourMs)]) : nextDueTime;
 }
 
-async function attemptCommit(context: Context, { ids, plan, validate }: BookingUpdate) {
+async function attemptCommit(context: Context, { ids, plan, reconcileWithHolds }: BookingUpdate) {
   const { now } = context;
   const snapshots = (await db.getAll(
     ...ids.map((id) => ref('bookings', id)),
@@ -89,16 +89,18 @@ async function attemptCommit(context: Context, { ids, plan, validate }: BookingU
   if (replaced.some((before) => hasLostHold(before, changed, buckets, now)))
     throw buildExpiredRefusal();
 
+  const reconciled = changed.map(
+    (booking) => reconcileWithHolds?.(booking, getOtherHolds(booking, buckets)) ?? booking,
+  );
   const batch = db.batch();
-  stageBuckets(batch, buckets, changed, now);
-  for (const booking of changed) {
-    validate?.(booking, getOtherHolds(booking, buckets));
+  stageBuckets(batch, buckets, reconciled, now);
+  for (const booking of reconciled) {
     const { id, ...fields } = { ...booking, dueAt: getDueTimeAfterChange(booking, now) };
     const lastUpdateTime = snapshots.find((snapshot) => snapshot.id === id)?.updateTime;
     if (lastUpdateTime) batch.update(ref('bookings', id), fields, { lastUpdateTime });
     else batch.create(ref('bookings', id), { id, ...fields });
   }
-  const task = stageTask(context, batch, listFollowUpSteps(context, replaced, changed));
+  const task = stageTask(context, batch, listFollowUpSteps(context, replaced, reconciled));
   await batch.commit();
   return { bookings: planned, task };
 }

@@ -1,7 +1,7 @@
 /** Refusals for a full slot or a double-booked child. The rules are in domain/booking/holds. */
 import type { Booking } from '../../data/booking/records';
 import { Refusal } from '../../data/refusal';
-import { findOverlappingHolds, countSeatsLeft } from '../../domain/booking/holds';
+import { findOverlappingHolds, countSeatsLeft, getSlotPlace } from '../../domain/booking/holds';
 import type { Slot } from '../../domain/booking/slots';
 import { dayIn, type Span } from '../../domain/time';
 import { formatDay } from '../../domain/timeLabels';
@@ -23,15 +23,14 @@ export function requireChildrenFree(
   throw new Refusal('child-busy', sentence);
 }
 
-export function requireSeats(
-  booking: Booking,
-  slot: Slot,
-  otherHolds: OtherHolds,
-  now: Date,
-): void {
+/** Throws unless `slot` has room. Returns `booking`, or its pending move, at the slot's place. */
+export function joinSlot(booking: Booking, slot: Slot, otherHolds: OtherHolds, now: Date): Booking {
   requireChildrenFree(booking, slot, otherHolds, now);
   const left = countSeatsLeft(slot, otherHolds.proHolds, now);
-  if (left >= booking.childIds.length) return;
-  const state = left === 0 ? 'is full' : `has only ${counted(left, 'seat')} left`;
-  throw new Refusal('slot-full', `That slot on ${formatDay(slot.day)} ${state}.`);
+  if (left < booking.childIds.length) {
+    const state = left === 0 ? 'is full' : `has only ${counted(left, 'seat')} left`;
+    throw new Refusal('slot-full', `That slot on ${formatDay(slot.day)} ${state}.`);
+  }
+  const place = getSlotPlace(slot, otherHolds.proHolds, now);
+  return booking.move ? { ...booking, move: { ...booking.move, place } } : { ...booking, place };
 }

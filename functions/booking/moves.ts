@@ -15,7 +15,7 @@ import { proHandlerOptions, requireStandingFor } from './responses';
 import { updateBookings } from './bookingStore';
 import { readSchedule, getCoveringSpan } from './schedule';
 import { isRegular } from './regulars';
-import { requireSeats } from './capacity';
+import { joinSlot } from './capacity';
 
 export const requestMove = handler(
   'requestMove',
@@ -42,8 +42,8 @@ export const requestMove = handler(
             ? booking
             : applyMoveRequest(booking, requireSlot(schedule, start, now), regular, now);
         }),
-      validate: (booking, otherHolds) =>
-        requireSeats(booking, requireSlot(schedule, start, now), otherHolds, now),
+      reconcileWithHolds: (booking, otherHolds) =>
+        joinSlot(booking, requireSlot(schedule, start, now), otherHolds, now),
     });
   },
 );

@@ -14,7 +14,7 @@ import { waitForAll } from '../core/waitForAll';
 import type { OtherHolds } from './bookingStore';
 import { readSchedule, getCoveringSpan } from './schedule';
 import { readParties, submitRequest } from './submit';
-import { requireChildrenFree, requireSeats } from './capacity';
+import { requireChildrenFree, joinSlot } from './capacity';
 
 type SingleRequest = ParsedInput<'createBooking'>;
 
@@ -23,9 +23,9 @@ function getSessionTerms(schedule: Schedule, start: Date, seats: number, now: Da
   return { start, end, place, timeZone: schedule.timeZone, priceCents: priceCents * seats };
 }
 
-const createSeatValidator =
+const createSlotReconciler =
   (schedule: Schedule, now: Date) => (booking: Booking, otherHolds: OtherHolds) =>
-    requireSeats(booking, requireSlot(schedule, booking.start, now), otherHolds, now);
+    joinSlot(booking, requireSlot(schedule, booking.start, now), otherHolds, now);
 
 async function requestSession(context: CallContext, request: SingleRequest): Promise<void> {
   const { bookingId, proId, childIds, start, quotedCents } = request;
@@ -37,7 +37,7 @@ async function requestSession(context: CallContext, request: SingleRequest): Pro
     startsById: { [bookingId]: start },
     quotedCents,
     getTerms: () => getSessionTerms(schedule, start, childIds.length, context.now),
-    validate: createSeatValidator(schedule, context.now),
+    reconcileWithHolds: createSlotReconciler(schedule, context.now),
   });
 }
 
@@ -73,9 +73,10 @@ async function requestGig(context: CallContext, request: SingleRequest): Promise
       const priceCents = getGigPriceCents(schedule.hourlyCents, span);
       return { ...span, place, eventId, priceCents, timeZone: schedule.timeZone };
     },
-    validate(booking, otherHolds) {
+    reconcileWithHolds(booking, otherHolds) {
       requireChildrenFree(booking, span, otherHolds, context.now);
       requireProFree(otherHolds.proHolds);
+      return booking;
     },
   });
 }
@@ -116,7 +117,7 @@ export const createSeries = handler(
         ...getSessionTerms(schedule, start, request.childIds.length, context.now),
         seriesId,
       }),
-      validate: createSeatValidator(schedule, context.now),
+      reconcileWithHolds: createSlotReconciler(schedule, context.now),
     });
   },
 );

@@ -6,6 +6,9 @@ import { requireOpenPro } from '../account/standing';
 import type { CallContext, Context } from '../core/context';
 import { collection, readAll } from '../core/store';
 
+export const queryWindows = (trainerId: string) =>
+  collection('availability').where('trainerId', '==', trainerId).limit(maxWindows);
+
 export function requireNotSelf({ caller }: CallContext, proId: string): void {
   if (proId === caller.id) throw new Refusal('own-listing', 'You can’t book yourself.');
 }
@@ -29,7 +32,7 @@ export async function readSchedule(
 ): Promise<Schedule & { hourlyCents: number | null }> {
   const [pro, windows, blocked] = await Promise.all([
     requireOpenPro(context, proId),
-    readAll(collection('availability').where('trainerId', '==', proId).limit(maxWindows)),
+    readAll(queryWindows(proId)),
     // The pro's zone is not loaded yet, so the range is widened by one UTC day on each side.
     readAll(
       collection('blockedDates')

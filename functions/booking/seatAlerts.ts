@@ -13,7 +13,6 @@ import { handler } from '../core/handler';
 import { sweep } from '../core/job';
 import { notify } from '../core/notify';
 import { collection, read, readAll, readByIds, ref } from '../core/store';
-import { onWrite } from '../core/trigger';
 import { readSchedule, requireNotSelf, getCoveringSpan } from './schedule';
 
 async function notifySeatOpen(context: Context, alert: SeatAlert, day: string, timeZone: string) {
@@ -82,10 +81,6 @@ export const setSeatAlert = handler(
     await checkSlot(context, schedule, start, [alert]);
   },
 );
-
-export const onAvailabilityWritten = onWrite('availability', async (context, { after }) => {
-  if (after) await announceOpenSeats(context, after.trainerId);
-});
 
 export const clearSeatAlerts = sweep({
   schedule: 'every 24 hours',

@@ -23,7 +23,7 @@ interface Submission {
   matchesTerms?(stored: Booking): boolean;
   /** Throws if `start` is not bookable. */
   getTerms(start: Date): Terms;
-  validate(booking: Booking, otherHolds: OtherHolds): void;
+  reconcileWithHolds(booking: Booking, otherHolds: OtherHolds): Booking;
 }
 
 export async function readParties(
@@ -60,7 +60,7 @@ export async function readParties(
 export async function submitRequest(
   context: CallContext,
   { fields, regular }: Awaited<ReturnType<typeof readParties>>,
-  { startsById, quotedCents, matchesTerms = () => true, getTerms, validate }: Submission,
+  { startsById, quotedCents, matchesTerms = () => true, getTerms, reconcileWithHolds }: Submission,
 ): Promise<void> {
   const ids = Object.keys(startsById);
 
@@ -107,10 +107,10 @@ export async function submitRequest(
   }
 
   try {
-    await updateBookings(context, { ids, plan, validate });
+    await updateBookings(context, { ids, plan, reconcileWithHolds });
   } catch (error) {
     if (!isRefusal(error, 'child-busy')) throw error;
     // The conflicting hold can be a duplicate request's, committed after the bookings were read.
-    await updateBookings(context, { ids, plan, validate });
+    await updateBookings(context, { ids, plan, reconcileWithHolds });
   }
 }

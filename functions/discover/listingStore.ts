@@ -10,7 +10,7 @@ type ListingUpdate = (
   stored: Listing | undefined,
   owner: Owner,
   tx: Transaction,
-) => ListingCore | undefined | Promise<ListingCore>;
+) => ListingCore | undefined | Promise<ListingCore | undefined>;
 
 export const queryOwnerListings = (ownerId: string) =>
   collection('listings').where('ownerId', '==', ownerId);

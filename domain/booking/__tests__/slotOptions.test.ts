@@ -70,3 +70,16 @@ test('a series preview gives the reason for each unavailable week', () => {
     ],
   });
 });
+
+test('only a slot with a booking keeps the window’s earlier place', () => {
+  const holds = getBookingHolds(buildSession({ place: 'Earlier Park' }));
+  expect(listOptions({ holds }).map(({ place }) => place)).toEqual([
+    'Earlier Park',
+    'Milburn Park',
+  ]);
+});
+
+test('the hold of a gig does not reveal its place', () => {
+  const [hold] = getBookingHolds(buildSession({ kind: 'media', place: '12 Home Street' }));
+  expect(hold).not.toHaveProperty('place');
+});

@@ -1,3 +1,4 @@
+import { formatTime } from '../../timeLabels';
 import { TZDate } from '@date-fns/tz';
 import fc from 'fast-check';
 import { shiftDay, timeAt, weekdayOf } from '../../time';
@@ -19,6 +20,18 @@ test('T1: a weekly slot keeps its wall-clock time across a DST transition', () =
     '2027-03-14T20:00',
     '2027-03-21T20:00',
   ]);
+});
+
+test('T1: that slot is shown as 3:00 PM on every date', () => {
+  const windows = [buildWindow({ weekday: 0, start: '15:00', end: '16:30', slotMinutes: 90 })];
+  const slots = listSlots(
+    buildSchedule({ windows }),
+    { first: '2027-03-07', last: '2027-03-21' },
+    now,
+  );
+  expect(slots.map(({ start }) => formatTime(start, 'America/Chicago'))).toEqual(
+    Array(3).fill(expect.stringMatching(/^3:00 PM/)),
+  );
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { formatAddress, formatAges, formatAvailability } from '../format';
+import { formatAddress, formatAges, formatAvailability, formatFee } from '../format';
 import { formatMiles } from '../geo';
 
 test.each([
@@ -32,4 +32,13 @@ test.each([
   [{ registrationOpen: true, capacity: 5, enrolledCount: 5 }, 'Waitlist only'],
 ])('formats the availability of %j as %s', (listing, expected) => {
   expect(formatAvailability(listing)).toBe(expected);
+});
+
+test.each([
+  [[], '$60 a session'],
+  [[7500], '$75 a session'],
+  [[2000, 4000, 7500], '$20–$75 a session'],
+  [[0], 'Free'],
+])('a trainer with a $60 rate and the window prices %j shows %s', (windowPricesCents, expected) => {
+  expect(formatFee({ type: 'trainer', feeCents: 6000, windowPricesCents })).toBe(expected);
 });

@@ -285,3 +285,29 @@ describe('media gigs', () => {
     await expectRefusal('invalid-input', requestGig(pat, allocateMonday(), '11:00', '10:00'));
   });
 });
+
+describe('after a window with a booking at 17:00 moves from the park to the gym', () => {
+  let pro, monday;
+
+  beforeEach(async () => {
+    pro = await createPermanentPro();
+    monday = allocateMonday();
+    await addWindow(pro, monday, { capacity: 3, place: 'Park' });
+    await requestSession(pro, pat, getSlotStart(monday, '17:00'));
+    await addWindow(pro, monday, { capacity: 3, place: 'Gym' });
+  });
+
+  test.each([
+    ['17:00', 'Park'],
+    ['18:00', 'Gym'],
+  ])('a request for %s is at the %s', async (time, place) => {
+    const bookingId = await requestSession(pro, sam, getSlotStart(monday, time));
+    expect(await readBooking(bookingId)).toMatchObject({ place });
+  });
+
+  test('a move to 17:00 is to the park', async () => {
+    const bookingId = await bookSession(pro, sam, getSlotStart(monday, '18:00'));
+    await callAs(sam)('requestMove', { bookingId, start: getSlotStart(monday, '17:00') });
+    expect(await readBooking(bookingId)).toMatchObject({ place: 'Gym', move: { place: 'Park' } });
+  });
+});

@@ -2,6 +2,7 @@ import { dayMs, later } from '../../../domain/time';
 import { ref } from '../../../functions/core/store';
 import { listingReportable } from '../../../functions/discover/reportable';
 import { callAt, expectRefusal, readStored, runJob, waitUntil } from '../../support/backend';
+import { addWindow } from '../../support/booking';
 import { getDayFromToday } from '../../support/dates';
 import { buildCampInput, newProgram } from '../../support/discover';
 import { endTrial, newParent, newPro } from '../../support/people';
@@ -32,6 +33,17 @@ describe('a pro’s own listing', () => {
       status: 'published',
       verified: true,
     }));
+
+  test('follows the prices of the weekly windows', async () => {
+    const pro = await newPro('trainer');
+    await addWindow(pro, getDayFromToday(1), { priceCents: 10000 });
+    const windowId = await addWindow(pro, getDayFromToday(2), { priceCents: 2000 });
+    await waitForFields(pro.uid, { windowPricesCents: [2000, 10000] });
+
+    await ref('availability', windowId).delete();
+
+    await waitForFields(pro.uid, { windowPricesCents: [10000] });
+  });
 
   test('contains no payment handle', async () => {
     expect(JSON.stringify(await readStored('listings', trainer.uid))).not.toMatch(
