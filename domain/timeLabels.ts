@@ -18,6 +18,10 @@ export const weekdayNames = [
 /** The phone's zone. On the server it is UTC, so times in mail and notices name their zone. */
 export const localZone = (): string => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
+/** `Central time`, or undefined in the reader's own zone. */
+export const formatZoneHint = (zone: string): string | undefined =>
+  zone === localZone() ? undefined : `${timeZoneLabels[zone] ?? zone} time`;
+
 const dayPatterns = {
   /** Monday, March 1 */
   long: 'EEEE, MMMM d',

@@ -2,7 +2,7 @@ import { Facts, Loaded, Section, Text } from '..';
 import type { Availability } from '../../data/booking/records';
 import type { Loadable } from '../../data/loadable';
 import { formatPrice } from '../../domain/cents';
-import { formatTimeOfDay, weekdayNames } from '../../domain/timeLabels';
+import { formatTimeOfDay, formatZoneHint, weekdayNames } from '../../domain/timeLabels';
 
 function formatWindow({ start, end, slotMinutes, capacity, priceCents }: Availability): string {
   const groupSize = capacity === 1 ? 'One to one' : `Group of ${capacity}`;
@@ -17,10 +17,16 @@ const formatWeekday = (windows: Availability[], weekday: number) =>
     .map(formatWindow)
     .join('\n');
 
+interface WeeklyHoursProps {
+  windows: Loadable<Availability[]>;
+  timeZone: string;
+}
+
 /** A trainer's weekly availability, on their listing. */
-export function WeeklyHours({ windows }: { windows: Loadable<Availability[]> }) {
+export function WeeklyHours({ windows, timeZone }: WeeklyHoursProps) {
+  const zoneHint = formatZoneHint(timeZone);
   return (
-    <Section title="Weekly hours">
+    <Section title={zoneHint ? `Weekly hours · ${zoneHint}` : 'Weekly hours'}>
       <Loaded state={windows}>
         {(loaded) =>
           loaded.length === 0 ? (

@@ -55,6 +55,7 @@ function BookFlow({ listing, initialDay }: { listing: Listing; initialDay?: stri
   return (
     <BookScreen
       proName={listing.owner.name}
+      ageGroups={listing.ageGroups}
       familyChildren={familyChildren}
       childIds={childIds}
       picker={picker}

@@ -15,7 +15,7 @@ export function ListingSections({ listing }: { listing: Listing }) {
   const windows = useLive(type === 'trainer' ? watchWindows(ownerId) : null);
   return (
     <ListingDetails listing={listing} {...capabilities}>
-      {type === 'trainer' && <WeeklyHours windows={windows} />}
+      {type === 'trainer' && <WeeklyHours windows={windows} timeZone={listing.timeZone} />}
       {type === 'media' && <PortfolioPreview proId={ownerId} />}
       {!isProgramType(type) && <ReviewsPreview proId={ownerId} />}
     </ListingDetails>

@@ -21,10 +21,10 @@ import {
   TimeField,
   useForm,
 } from '../../components';
+import { GuardianWarning } from '../../components/booking/GuardianWarning';
 import type { Listing } from '../../data/discover/records';
 import type { Child } from '../../data/family/records';
 import { gigFields, type GigFields } from '../../data/media/gigFields';
-import { timeZoneLabels } from '../../data/timeZones';
 import { getBookableDays } from '../../domain/booking/days';
 import { getGigPriceCents } from '../../domain/booking/gigs';
 import { responseTimeoutHours } from '../../domain/booking/status';
@@ -32,7 +32,7 @@ import { formatPrice } from '../../domain/cents';
 import { formatFee } from '../../domain/discover/format';
 import { formatMinutes, getDurationOptions, getProposedSpan } from '../../domain/media/proposal';
 import { later, minuteMs, type Span } from '../../domain/time';
-import { localZone } from '../../domain/timeLabels';
+import { formatZoneHint } from '../../domain/timeLabels';
 
 export const proposeGigTitle = 'Propose a shoot';
 
@@ -82,9 +82,9 @@ export function ProposeGigScreen(props: ProposeGigScreenProps) {
 function ProposalForm(props: ProposeGigScreenProps) {
   const { listing, familyChildren, initialValues, timeZone, now, onDayChange } = props;
   const form = useForm(gigFields, initialValues, props.onSubmit);
-  const [day, time, minutes] = useWatch({
+  const [childIds, day, time, minutes] = useWatch({
     control: form.control,
-    name: ['day', 'time', 'minutes'],
+    name: ['childIds', 'day', 'time', 'minutes'],
   });
   useEffect(() => onDayChange(day), [day, onDayChange]);
 
@@ -123,6 +123,9 @@ function ProposalForm(props: ProposeGigScreenProps) {
         label="Who is it for?"
         options={familyChildren.map(({ id, firstName }) => ({ value: id, label: firstName }))}
       />
+      <GuardianWarning
+        selectedChildren={familyChildren.filter(({ id }) => childIds.includes(id))}
+      />
       <DateField form={form} name="day" label="Date" earliest={first} latest={last} />
       <Row gap="md" style={{ alignItems: 'flex-start' }}>
         <Stack grow>
@@ -151,8 +154,4 @@ function ProposalForm(props: ProposeGigScreenProps) {
       />
     </Screen>
   );
-}
-
-function formatZoneHint(timeZone: string): string | undefined {
-  return timeZone === localZone() ? undefined : `${timeZoneLabels[timeZone] ?? timeZone} time`;
 }

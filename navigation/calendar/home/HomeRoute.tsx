@@ -46,6 +46,9 @@ export function HomeRoute() {
   // Discover is a tab for parents and a pushed screen for pros.
   const openDiscover = () =>
     isParent ? navigate('Tabs', { screen: 'Discover' }) : navigate('Explore');
+  const hasRequestsAsPro = requests.data?.some(({ proId }) => proId === user.id);
+  const openRequests = () =>
+    hasRequestsAsPro ? navigate('Tabs', { screen: 'Bookings' }) : navigate('MyBookings');
 
   return (
     <HomeScreen
@@ -79,6 +82,7 @@ export function HomeRoute() {
       onAnswer={({ eventId, childId }, answer) => call('answerEvent', { eventId, childId, answer })}
       onOpen={openPath}
       onOpenCalendar={() => navigate('Tabs', { screen: 'Calendar' })}
+      onOpenRequests={openRequests}
       onOpenDiscover={isChild ? undefined : openDiscover}
       onAddChild={isParent && hasNoChildren ? () => navigate('AddChild') : undefined}
     />

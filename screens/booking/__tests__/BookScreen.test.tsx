@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Refusal } from '../../../data/refusal';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { BookScreen } from '../book/BookScreen';
 
@@ -19,10 +20,11 @@ const buildScreen = (selectedSlot, onSubmit = jest.fn()) => (
   <BookScreen
     proName="Jo Park"
     now={new Date('2027-01-20T12:00Z')}
+    ageGroups={['U9', 'U10']}
     childIds={['robin', 'sky']}
     familyChildren={buildLoaded([
-      { id: 'robin', firstName: 'Robin', birthYear: 2018 },
-      { id: 'sky', firstName: 'Sky', birthYear: 2020 },
+      { id: 'robin', firstName: 'Robin', birthYear: 2018, guardianIds: ['pat', 'sam'] },
+      { id: 'sky', firstName: 'Sky', birthYear: 2020, guardianIds: ['pat'] },
     ])}
     picker={{
       timeZone: 'America/Chicago',
@@ -75,4 +77,26 @@ test('blocks the request when the slot is taken during review', async () => {
   screen.rerender(buildScreen(undefined));
   expect(screen.getByText('That time is no longer available.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled();
+});
+
+test('a refusal is cleared by going back a step', async () => {
+  await openReviewStep(() => Promise.reject(new Refusal('slot-full', 'That slot is full.')));
+  act(() => jest.advanceTimersByTime(1000));
+  await pressButton('Send request');
+  expect(screen.getByText('That slot is full.')).toBeOnTheScreen();
+
+  await pressButton('Back');
+  await pressButton('Continue');
+
+  expect(screen.queryByText('That slot is full.')).toBeNull();
+});
+
+test('warns only about the child who is outside the trainer’s age groups', () => {
+  renderScreen(buildScreen(openSlot));
+  expect(screen.getByText(/This trainer works with U9–U10/)).toHaveTextContent(/^Age 7/);
+});
+
+test('warns that a guardian of only one child will not see the booking', () => {
+  renderScreen(buildScreen(openSlot));
+  expect(screen.getByText(/Not every guardian of Robin will see/)).toBeOnTheScreen();
 });

@@ -48,7 +48,6 @@ export function BookScreen(props: BookScreenProps) {
   const { proName, picker, preview, childIds, familyChildren, onSubmit } = props;
   const [stepIndex, setStepIndex] = useState(0);
   const step = steps[stepIndex] ?? steps[0];
-  const showPreviousStep = () => setStepIndex(stepIndex - 1);
 
   const { selectedSlot } = picker;
   const slots = preview.data?.openSlots ?? [];
@@ -58,6 +57,12 @@ export function BookScreen(props: BookScreenProps) {
   const form = useForm(noteFields, { note: '' }, ({ note }) =>
     onSubmit({ slots, note, quotedCents }),
   );
+
+  function showPreviousStep() {
+    // A refusal concerns the choices that are about to change.
+    form.clearErrors('root');
+    setStepIndex(stepIndex - 1);
+  }
 
   const footer = (
     <>

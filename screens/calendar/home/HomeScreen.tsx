@@ -41,6 +41,7 @@ interface HomeScreenProps {
   onAnswer: (question: AttendanceQuestion, answer: Answer) => Promise<void>;
   onOpen: (path: string) => void;
   onOpenCalendar: () => void;
+  onOpenRequests: () => void;
   /** Undefined for a child. */
   onOpenDiscover?: () => void;
   /** Defined only for a parent with no children. */
@@ -92,7 +93,10 @@ function HomeSections(props: HomeScreenProps) {
       <LoadFailureBanner sources={props.sectionSources} />
       <OpenQuestions {...props} />
       {requests.length > 0 && (
-        <Section title="Pending requests">
+        <Section
+          title="Pending requests"
+          link={{ label: 'All requests', onPress: props.onOpenRequests }}
+        >
           {requests.map((booking) => (
             <BookingRow
               key={booking.id}

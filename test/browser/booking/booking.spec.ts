@@ -10,6 +10,7 @@ import {
 } from '../../support/booking';
 import { expect, test } from '../../support/browser';
 import { getDayFromToday } from '../../support/dates';
+import { createUniqueWord } from '../../support/discover';
 import { newAdmin, newChildLogin, newPro } from '../../support/people';
 import { getUpcomingMonday, openDay } from './steps';
 
@@ -17,9 +18,10 @@ test('a cleared trainer adds hours, a parent books, and both calendars show it c
   open,
 }) => {
   const monday = getUpcomingMonday();
+  const searchWord = createUniqueWord();
   const [admin, trainer, parent] = await Promise.all([
     newAdmin(),
-    newPro('trainer', { verifyStatus: 'pending' }),
+    newPro('trainer', { verifyStatus: 'pending', bio: searchWord }),
     createFamily('Pat Lee', ['Robin', 'Sky']),
   ]);
   // The queue is oldest first, and also holds other tests' pros.
@@ -53,7 +55,11 @@ test('a cleared trainer adds hours, a parent books, and both calendars show it c
   await trainerPhone.expectText('Monday, 5:00 PM – 7:00 PM', '60 min · One-to-one · $60');
   await trainerPhone.tap('Back');
 
-  const parentPhone = await open(parent, { path: `/listing/${trainer.uid}` });
+  const parentPhone = await open(parent);
+  await parentPhone.tab('Discover');
+  await parentPhone.fill({ Search: searchWord });
+  await expect(parentPhone.text(/ mi · /)).toHaveCount(1);
+  await parentPhone.tap('Jo Park');
   await parentPhone.tap('Book');
   await parentPhone.choose('Robin');
   await parentPhone.audit('book-children');

@@ -83,6 +83,8 @@ test('Home shows a pending request to both sides, and the parent’s invoice and
   await trainerPhone.expectText('Pending requests', 'Pat Lee');
   await expect(trainerPhone.control('button', 'Outstanding')).toContainText('$60');
   await trainerPhone.audit('home-trainer');
+  await trainerPhone.tap('All requests');
+  await expect(trainerPhone.control('button', 'Confirm for Robin')).toBeVisible();
 });
 
 test('an unread message on Home opens its thread', async ({ open }) => {
