@@ -31,6 +31,8 @@ export interface RosterEntry {
   childId: string | null;
   status: 'invited' | 'active' | 'removed';
   firstName: string;
+  /** The coach's name for the player before a family joined. A later import still matches it. */
+  enteredFirstName?: string;
   lastInitial: string;
   birthYear: number | null;
   /** Text, since `07` and `00` are numbers on a shirt. */

@@ -18,7 +18,7 @@ export interface JoiningChild {
   child: Child;
   /** The player, added by name, whom the parent says this child is. */
   claimed?: RosterEntry;
-  /** Supplies the last initial and jersey. */
+  /** Supplies the details that the coach entered. */
   previousSeasonEntry?: RosterEntry;
   /** True if the family did not ask to join this team. */
   isAddedByCoach?: boolean;
@@ -113,6 +113,7 @@ async function planActivation(
     id: `${teamId}_${child.id}`,
     lastInitial: previousSeasonEntry?.lastInitial ?? getInitial(parentLastNames.at(-1) ?? ''),
     jersey: previousSeasonEntry?.jersey ?? '',
+    enteredFirstName: previousSeasonEntry?.enteredFirstName ?? '',
     ...earlier,
     ...copy,
     teamId,
@@ -161,7 +162,13 @@ export async function activateChildren(
       claimedIds.add(named.id);
       const [id, duplicateId] = isOnTeam ? [own.id, named.id] : [named.id, own.id];
       const lastInitial = named.lastInitial || own.lastInitial;
-      tx.set(ref('rosters', id), { ...own, lastInitial, jersey: named.jersey || own.jersey });
+      const jersey = named.jersey || own.jersey;
+      tx.set(ref('rosters', id), {
+        ...own,
+        lastInitial,
+        jersey,
+        enteredFirstName: named.firstName,
+      });
       if (earlier) {
         tx.delete(ref('rosters', duplicateId));
         mergeSteps.push(mergeAttendanceStep({ teamId: team.id, childId: child.id, duplicateId }));

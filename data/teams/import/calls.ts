@@ -10,11 +10,15 @@ const maxEmailsPerPlayer = 10;
 
 export const importedEvent = z.object({
   fields: eventFields,
+  /** False when `fields.allDay` comes from an empty time cell. */
+  hasStartTime: z.boolean().default(true),
   /** False when `fields.endTime` comes from the default length and not from the file. */
   hasEndTime: z.boolean(),
   /** Null when the file does not state it. */
   status: z.enum(['scheduled', 'cancelled']).nullable(),
   result: score.nullable(),
+  /** True for the 0-0 that league software exports for a game that has not been played. */
+  hasPlaceholderScore: z.boolean().default(false),
 });
 
 export type ImportedEvent = z.output<typeof importedEvent>;

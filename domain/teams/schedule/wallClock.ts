@@ -50,7 +50,7 @@ export function toEventFields(event: EventDetails): EventFields {
 export const toEventFieldsInZone = (event: EventDetails, timeZone: string): EventFields =>
   toEventFields(event.allDay ? event : { ...event, timeZone });
 
-const shiftEventFields = (fields: EventFields, days: number): EventFields => ({
+export const shiftEventFields = (fields: EventFields, days: number): EventFields => ({
   ...fields,
   day: shiftDay(fields.day, days),
   lastDay: fields.lastDay && shiftDay(fields.lastDay, days),
@@ -67,28 +67,48 @@ export function expandOccurrences(first: EventFields, repeat: Repeat | null): Ev
 
 const countExtraDays = ({ day, lastDay }: EventFields) => daysBetween(day, lastDay || day);
 
-/** Applies the difference between `before` and `after` to a later `occurrence` of the series. */
-export function applySeriesEdit(
-  occurrence: EventFields,
+export const listChangedFields = (before: EventFields, after: EventFields) =>
+  (Object.keys(after) as (keyof EventFields)[]).filter((field) => after[field] !== before[field]);
+
+/** Applies the difference between `before` and `after` to `target`, and puts it on `day`. */
+function applyDifference(
+  target: EventFields,
   before: EventFields,
   after: EventFields,
+  day: string,
 ): EventFields {
-  const changedFields = (Object.keys(after) as (keyof EventFields)[]).filter(
-    (field) => after[field] !== before[field],
-  );
+  const changedFields = listChangedFields(before, after);
   // Start and end are copied together; otherwise `endTime` could precede `startTime`.
   const hasTimeChanged =
     countExtraDays(before) !== countExtraDays(after) ||
     changedFields.some((field) => ['allDay', 'startTime', 'endTime'].includes(field));
-  const timing = hasTimeChanged ? after : occurrence;
-  const day = shiftDay(occurrence.day, daysBetween(before.day, after.day));
+  const timing = hasTimeChanged ? after : target;
   return {
-    ...occurrence,
+    ...target,
     ...Object.fromEntries(changedFields.map((field) => [field, after[field]])),
     day,
-    lastDay: shiftDay(day, countExtraDays(timing)),
+    lastDay: timing.lastDay && shiftDay(day, countExtraDays(timing)),
     allDay: timing.allDay,
     startTime: timing.startTime,
     endTime: timing.endTime,
   };
 }
+
+/** Applies an edit to a later `occurrence` of the series. A new date moves only the same weekday. */
+export function applySeriesEdit(
+  occurrence: EventFields,
+  before: EventFields,
+  after: EventFields,
+): EventFields {
+  const isSameWeekday = weekdayOf(occurrence.day) === weekdayOf(before.day);
+  const day = shiftDay(occurrence.day, isSameWeekday ? daysBetween(before.day, after.day) : 0);
+  return applyDifference(occurrence, before, after, day);
+}
+
+/** Applies a form's changes to the `current` event, which may have changed since `initial`. */
+export const mergeEventEdit = (
+  current: EventFields,
+  initial: EventFields,
+  edited: EventFields,
+): EventFields =>
+  applyDifference(current, initial, edited, edited.day === initial.day ? current.day : edited.day);

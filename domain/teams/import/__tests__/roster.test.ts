@@ -143,6 +143,16 @@ describe('matching', () => {
     expect(preview).toMatchObject({ rows: [], problems: [{ line: 2 }], invitations: [] });
   });
 
+  test('a player who joined under another first name is not added again', () => {
+    const entry = buildEntry({
+      childId: 'child',
+      firstName: 'Avie',
+      enteredFirstName: 'Ava',
+      jersey: '7',
+    });
+    expect(getActions(previewRoster(lines, { roster: [entry] }))).toEqual(['unchanged']);
+  });
+
   test('a family that has joined is not invited', () => {
     expect(
       previewRoster(lines, { roster: [buildEntry({ childId: 'child' })] }).invitations,

@@ -62,3 +62,39 @@ test('a similar game is added when the user keeps both', () => {
 test('a line repeated in the file is added once', () => {
   expect(getActions(previewSchedule([header, otters, otters]))).toEqual(['add']);
 });
+
+test('an empty time cell keeps the stored time', () => {
+  expect(previewAgain(['3/13/27,,Otters,Elm Park,']).rows[0].changeSummary).toBe(
+    'Place is now Elm Park (was Oak Park).',
+  );
+});
+
+test('"TBD" replaces the stored time', () => {
+  expect(previewAgain(['3/13/27,TBD,Otters,Oak Park,']).rows[0].changeSummary).toContain(
+    'Time is now',
+  );
+});
+
+describe('a score of 0-0, imported again after the game', () => {
+  const scoreHeader = 'Date,Time,Opponent,Location,Score';
+  const row = '3/13/27,9am,Otters,Oak Park,0-0';
+  const [game] = buildImportedEvents([scoreHeader, row]);
+
+  const previewAfterGame = (line, event) =>
+    previewSchedule([scoreHeader, line], { events: [event], today: '2027-03-14' }).rows[0];
+
+  test('changes nothing if the row is unchanged', () => {
+    expect(previewAfterGame(row, { ...game, location: 'Field 9' }).action).toBe('unchanged');
+  });
+
+  test('does not replace a recorded result', () => {
+    const playedGame = { ...game, result: { us: 3, them: 1 } };
+    expect(previewAfterGame('3/13/27,9am,Otters,Elm Park,0-0', playedGame).changeSummary).toBe(
+      'Place is now Elm Park (was Oak Park).',
+    );
+  });
+
+  test('is a tie if the row had no score before', () => {
+    expect(previewAfterGame(row, events[0]).changeSummary).toBe('Result: Tied 0–0.');
+  });
+});

@@ -1,11 +1,11 @@
 /** Matches imported rows to stored players. The preview and the server run the same plan. */
 import type { ImportedPlayer } from '../../../../data/teams/import/calls';
 import type { RosterEntry } from '../../../../data/teams/records';
-import { grouped } from '../../../lists';
+import { unique } from '../../../lists';
 import { addMatches, getUnmatchedRecords } from '../matching';
 import { getNameKey } from '../names';
 
-type PlayerDetails = Omit<ImportedPlayer, 'emails'>;
+type PlayerDetails = Omit<ImportedPlayer, 'emails'> & Pick<RosterEntry, 'enteredFirstName'>;
 
 export interface PlannedPlayer {
   /** The player after the import. */
@@ -39,6 +39,26 @@ const isCompatible = (a: PlayerDetails, b: PlayerDetails): boolean =>
   isEqualOrMissing(getNameKey(a.lastInitial), getNameKey(b.lastInitial)) &&
   isEqualOrMissing(a.birthYear, b.birthYear);
 
+const listNameKeys = ({ firstName, enteredFirstName }: PlayerDetails): string[] =>
+  unique([firstName, enteredFirstName || firstName].map(getNameKey));
+
+function indexByName<Player extends PlayerDetails>(players: Player[]): Map<string, Player[]> {
+  const playersByName = new Map<string, Player[]>();
+  for (const player of players) {
+    for (const key of listNameKeys(player))
+      playersByName.set(key, [...(playersByName.get(key) ?? []), player]);
+  }
+  return playersByName;
+}
+
+const findCompatible = <Player extends PlayerDetails>(
+  playersByName: Map<string, Player[]>,
+  player: PlayerDetails,
+) =>
+  listNameKeys(player)
+    .flatMap((key) => playersByName.get(key) ?? [])
+    .filter((other) => isCompatible(player, other));
+
 function planUpdate(row: ImportedPlayer, storedEntry: RosterEntry): PlannedPlayer {
   const values = {
     ...row,
@@ -70,17 +90,8 @@ export function planRosterImport(
   addMatches(matches, rows, entries, sameDetails);
   addMatches(matches, rows, entries, sameNameAndJersey);
 
-  const unmatchedRows = grouped(
-    rows.filter((row) => !matches.has(row)),
-    getFirstNameKey,
-  );
-  const unmatchedEntries = grouped(getUnmatchedRecords(matches, entries), getFirstNameKey);
-  const findCompatible = <Player extends PlayerDetails>(
-    playersByName: Map<string, Player[]>,
-    player: PlayerDetails,
-  ) =>
-    playersByName.get(getFirstNameKey(player))?.filter((other) => isCompatible(player, other)) ??
-    [];
+  const unmatchedRows = indexByName(rows.filter((row) => !matches.has(row)));
+  const unmatchedEntries = indexByName(getUnmatchedRecords(matches, entries));
 
   return rows.map((row): PlannedPlayer => {
     const match = matches.get(row);

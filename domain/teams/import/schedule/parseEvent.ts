@@ -2,6 +2,7 @@ import { importedEvent, type ImportedEvent } from '../../../../data/teams/import
 import type { Score } from '../../../../data/teams/schedule/records';
 import { unique } from '../../../lists';
 import { instantAt, timeIn } from '../../../time';
+import { isScoreless } from '../../schedule/results';
 import { validateRow, type RowOutcome } from '../parseRows';
 import { parseBoolean, RowError } from '../values';
 import { parseDateParts } from './dates';
@@ -121,10 +122,11 @@ export function parseEvent(cells: ScheduleCells, options: EventOptions): RowOutc
   if (isBye(cells, matchup)) return { skipReason: 'No event on this date' };
 
   assertTeamZone(cells.timeZone, options.timeZone);
-  const { hasEndTime, ...timing } = parseTiming(cells, options);
+  const { hasStartTime, hasEndTime, ...timing } = parseTiming(cells, options);
   assertStartExists(timing.day, timing.startTime, options.timeZone);
-  // League software exports 0-0 for games that have not been played.
-  const canHaveResult = matchup.kind === 'game' && timing.day <= options.today;
+  const score = matchup.kind === 'game' ? parseResult(cells, matchup, options) : null;
+  const hasPlaceholderScore = isScoreless(score) && timing.day >= options.today;
+  const isPlayed = timing.day <= options.today && !hasPlaceholderScore;
   const values = {
     fields: {
       ...matchup,
@@ -133,9 +135,11 @@ export function parseEvent(cells: ScheduleCells, options: EventOptions): RowOutc
       uniform: cells.uniform,
       notes: cells.notes,
     },
+    hasStartTime,
     hasEndTime,
     status,
-    result: canHaveResult ? parseResult(cells, matchup, options) : null,
+    result: isPlayed ? score : null,
+    hasPlaceholderScore,
   };
   return { values: validateRow(importedEvent, values, propertyLabels) };
 }

@@ -3,14 +3,15 @@ import type { ImportedEvent } from '../../../../data/teams/import/calls';
 import type { Team } from '../../../../data/teams/records';
 import type { EventFields } from '../../../../data/teams/schedule/eventFields';
 import type { TeamEvent } from '../../../../data/teams/schedule/records';
-import { formatResult } from '../../schedule/results';
+import { daysBetween } from '../../../time';
+import { formatResult, isScoreless } from '../../schedule/results';
 import {
   applyCancellation,
   applyEdit,
   applyRestoration,
   buildEvent,
 } from '../../schedule/revisions';
-import { toEventDetails, toEventFieldsInZone } from '../../schedule/wallClock';
+import { shiftEventFields, toEventDetails, toEventFieldsInZone } from '../../schedule/wallClock';
 import { addMatches, getUnmatchedRecords } from '../matching';
 import { getNameKey } from '../names';
 
@@ -42,8 +43,16 @@ const serializeFields = (fields: EventFields): string =>
   JSON.stringify(fields, Object.keys(fields).sort());
 
 /** Identifies a row's content. An event with this `importKey` keeps any later manual edits. */
-export const getImportKey = ({ fields, status, result }: ImportedEvent): string =>
-  [serializeFields(fields), status, result?.us, result?.them].join('|');
+export function getImportKey({
+  fields,
+  status,
+  result,
+  hasPlaceholderScore,
+}: ImportedEvent): string {
+  // The key of an unchanged row must not change when the day of its placeholder score passes.
+  const score = hasPlaceholderScore ? { us: 0, them: 0 } : result;
+  return [serializeFields(fields), status, score?.us, score?.them].join('|');
+}
 
 export const buildImportedEvent = (
   id: string,
@@ -110,14 +119,26 @@ function findSimilarMatches(
   return matches;
 }
 
+/** Returns `values.fields`, with the stored start or end where the row states none. */
+function mergeTiming(stored: EventFields, values: ImportedEvent): EventFields {
+  const { fields, hasStartTime, hasEndTime } = values;
+  if (!hasStartTime && !stored.allDay && !fields.lastDay) {
+    const { lastDay, startTime, endTime } = shiftEventFields(
+      stored,
+      daysBetween(stored.day, fields.day),
+    );
+    return { ...fields, allDay: false, lastDay, startTime, endTime };
+  }
+  const keepsEnd =
+    !hasEndTime && fields.day === stored.day && fields.startTime === stored.startTime;
+  return keepsEnd ? { ...fields, lastDay: stored.lastDay, endTime: stored.endTime } : fields;
+}
+
 /** An empty cell or a missing column never erases a stored value. */
-function mergeFields(stored: EventFields, { fields, hasEndTime }: ImportedEvent): EventFields {
-  const isSameDay = fields.day === stored.day;
-  const keepsEnd = !hasEndTime && isSameDay && fields.startTime === stored.startTime;
+function mergeFields(stored: EventFields, values: ImportedEvent): EventFields {
+  const fields = mergeTiming(stored, values);
   return {
     ...fields,
-    lastDay: keepsEnd ? stored.lastDay : fields.lastDay,
-    endTime: keepsEnd ? stored.endTime : fields.endTime,
     name: fields.name || stored.name,
     location: fields.location || stored.location,
     opponent: fields.opponent || stored.opponent,
@@ -150,7 +171,8 @@ export function applyImportedRow(
     event = applyCancellation(event, '');
     sentences.push('It is cancelled.');
   }
-  const { result } = values;
+  // 0-0 may be a placeholder that the league never filled in.
+  const result = event.result && isScoreless(values.result) ? null : values.result;
   if (result && (result.us !== event.result?.us || result.them !== event.result.them)) {
     event = { ...event, result };
     sentences.push(`Result: ${formatResult(result)}.`);

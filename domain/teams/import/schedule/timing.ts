@@ -15,7 +15,7 @@ import type { TimingOptions } from './timingOptions';
 type Timing = Pick<
   EventFields,
   'day' | 'lastDay' | 'allDay' | 'startTime' | 'endTime' | 'arriveMinutesEarly'
-> & { hasEndTime: boolean };
+> & { hasStartTime: boolean; hasEndTime: boolean };
 
 const untimedPattern = /^(tb[acd]|all ?day)?$/i;
 
@@ -55,9 +55,11 @@ export function parseTiming(cells: ScheduleCells, options: TimingOptions): Timin
   if (extraDayCount < 0) throw new RowError('The end date is before the start date.');
   const getLastDay = (dayOffset: number) => (dayOffset > 0 ? shiftDay(day, dayOffset) : '');
 
-  if (parseBoolean(cells.allDay, 'All day') || untimedPattern.test(cells.startTime)) {
+  const isAllDay = parseBoolean(cells.allDay, 'All day');
+  if (isAllDay || untimedPattern.test(cells.startTime)) {
     const untimed = { allDay: true, startTime: '', endTime: '', arriveMinutesEarly: 0 };
-    return { ...untimed, day, lastDay: getLastDay(extraDayCount), hasEndTime: true };
+    const hasStartTime = Boolean(isAllDay || cells.startTime);
+    return { ...untimed, day, lastDay: getLastDay(extraDayCount), hasStartTime, hasEndTime: true };
   }
 
   const endCell = untimedPattern.test(cells.endTime) ? '' : cells.endTime;
@@ -73,6 +75,7 @@ export function parseTiming(cells: ScheduleCells, options: TimingOptions): Timin
     startTime: timeAt(start),
     endTime: timeAt(end % dayMinutes),
     arriveMinutesEarly: parseArrivalMinutes(cells.arrival, start, maxMinutesEarly),
+    hasStartTime: true,
     hasEndTime: Boolean(endCell || duration),
   };
 }

@@ -1,5 +1,5 @@
 import { eventFields } from '../../../../data/teams/schedule/eventFields';
-import { applySeriesEdit, expandOccurrences, toEventDetails } from '../wallClock';
+import { applySeriesEdit, expandOccurrences, mergeEventEdit, toEventDetails } from '../wallClock';
 
 const practice = eventFields.parse({
   kind: 'practice',
@@ -34,4 +34,17 @@ test('a series edit moves a later event by the same number of days', () => {
   expect(applySeriesEdit(laterEvent, practice, { ...practice, day: '2027-03-03' }).day).toBe(
     '2027-03-10',
   );
+});
+
+test('moving a Tuesday of a series leaves its Thursdays', () => {
+  const thursday = { ...practice, day: '2027-03-04' };
+  expect(applySeriesEdit(thursday, practice, { ...practice, day: '2027-03-01' })).toEqual(thursday);
+});
+
+test('an edit keeps what another coach changed while the form was open', () => {
+  const moved = { ...practice, day: '2027-03-05', startTime: '11:00', endTime: '12:00' };
+  expect(mergeEventEdit(moved, practice, { ...practice, uniform: 'Blue' })).toEqual({
+    ...moved,
+    uniform: 'Blue',
+  });
 });
