@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   ChoiceField,
@@ -10,12 +11,19 @@ import {
   useForm,
 } from '../../../components';
 import { RepeatFields, WhenFields } from '../../../components/teams/schedule/WhenFields';
+import { Refusal } from '../../../data/refusal';
 import type { Team } from '../../../data/teams/records';
 import { eventForm, scopeLabels, type EventForm } from '../../../data/teams/schedule/calls';
 import type { EventFields } from '../../../data/teams/schedule/eventFields';
 import { eventKindLabels, sideLabels, type TeamEvent } from '../../../data/teams/schedule/records';
 import { unique } from '../../../domain/lists';
-import { toEventFields } from '../../../domain/teams/schedule/wallClock';
+import { weekdayOf } from '../../../domain/time';
+import { weekdayNames } from '../../../domain/timeLabels';
+import {
+  listChangedFields,
+  mergeEventEdit,
+  toEventFields,
+} from '../../../domain/teams/schedule/wallClock';
 
 interface EventFormScreenProps {
   team: Pick<Team, 'name' | 'timeZone'>;
@@ -49,22 +57,35 @@ const getArrivalOptions = (current: number) =>
     label: value === 0 ? 'At the start' : `${value} minutes early`,
   }));
 
+const describeSeriesEdit = ({ day }: EventFields) =>
+  `Later events get only what you change here. A new date moves the later ${weekdayNames[weekdayOf(day)]}s.`;
+
 export function EventFormScreen({ team, editing, copying, onSave }: EventFormScreenProps) {
   const fresh = copying ? { ...toEventFields(copying), day: '', lastDay: '' } : blankEvent;
-  const initial = editing ? toEventFields(editing) : fresh;
+  const [initial] = useState(editing ? toEventFields(editing) : fresh);
   const hasOpponent = ({ kind }: Pick<EventFields, 'kind'>) =>
     kind === 'game' || (kind === initial.kind && Boolean(initial.opponent || initial.homeOrAway));
+
+  function saveEvent({ event, ...options }: EventForm) {
+    const edited = hasOpponent(event) ? event : { ...event, opponent: '', homeOrAway: null };
+    if (!editing) return onSave({ ...options, event: edited });
+    if (options.scope === 'following' && listChangedFields(initial, edited).length === 0) {
+      const sentence =
+        'You haven’t changed anything. To give later events this time or place, edit the next one.';
+      throw new Refusal('no-changes', sentence);
+    }
+    return onSave({ ...options, event: mergeEventEdit(toEventFields(editing), initial, edited) });
+  }
 
   const form = useForm(
     eventForm,
     { event: initial, repeat: null, scope: 'one', tellFamilies: true },
-    ({ event, ...rest }) =>
-      onSave({
-        ...rest,
-        event: hasOpponent(event) ? event : { ...event, opponent: '', homeOrAway: null },
-      }),
+    saveEvent,
   );
-  const [kind, allDay] = useWatch({ control: form.control, name: ['event.kind', 'event.allDay'] });
+  const [kind, allDay, scope] = useWatch({
+    control: form.control,
+    name: ['event.kind', 'event.allDay', 'scope'],
+  });
 
   return (
     <Screen
@@ -73,7 +94,13 @@ export function EventFormScreen({ team, editing, copying, onSave }: EventFormScr
       footer={<SubmitButton form={form} label={editing ? 'Save changes' : 'Add to schedule'} />}
     >
       {Boolean(editing?.seriesId) && (
-        <ChoiceField form={form} name="scope" label="Change" options={optionsOf(scopeLabels)} />
+        <ChoiceField
+          form={form}
+          name="scope"
+          label="Change"
+          hint={scope === 'following' ? describeSeriesEdit(initial) : undefined}
+          options={optionsOf(scopeLabels)}
+        />
       )}
       <ChoiceField
         form={form}
