@@ -24,7 +24,12 @@ export const isTeamListing = ({ type, teamId }: Pick<ListingCore, 'type' | 'team
 export const canDelete = (listing: ListingCore): boolean =>
   isProgramType(listing.type) && !isTeamListing(listing);
 
-const noDates: ProgramDates = { startDate: null, endDate: null, startTime: null, endTime: null };
+export const noDates: ProgramDates = {
+  startDate: null,
+  endDate: null,
+  startTime: null,
+  endTime: null,
+};
 
 type TypedContent = ListingContent & { type: ListingType };
 

@@ -14,7 +14,6 @@ import {
 } from '../../domain/discover/content';
 import { hiddenExplanations } from '../../domain/discover/format';
 import { hasFinished } from '../../domain/discover/visibility';
-import { counted } from '../../domain/words';
 import { placeOfZip } from '../../domain/zips';
 import { requireNotBarred } from '../account/standing';
 import type { CallContext } from '../core/context';
@@ -53,11 +52,6 @@ async function editOwnListing(
   let task: Task | null = null;
   await updateListing(context, key, async (stored, owner, tx) => {
     const changed = change(stored, owner);
-    if (changed.capacity !== null && changed.capacity < changed.enrolledCount) {
-      const taken = counted(changed.enrolledCount, 'spot');
-      const sentence = `${taken} are already taken. Waitlist or decline some sign-ups first.`;
-      throw new Refusal('capacity-below-enrolled', sentence, 'capacity');
-    }
     if (!stored) return changed;
     task = stageTask(context, tx, listFollowUpSteps(stored, changed));
     return isProgramType(changed.type) ? promoteWaitlist(context, tx, stored, changed) : changed;

@@ -82,7 +82,7 @@ async function removeJoinedPlayer(
   tx.update(ref('rosters', entry.id), { removedAt: now });
   return [
     ...steps,
-    endTeamRegistrationsStep({ teamId, childId }),
+    endTeamRegistrationsStep({ teamId, childId, change }),
     notifyPlayerChangeStep({ teamId, childId, actorId: caller.id, change }),
   ];
 }

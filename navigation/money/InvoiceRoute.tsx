@@ -37,7 +37,7 @@ function useInvoiceView(invoice: Invoice): InvoiceViewProps {
   const { navigate } = useAppNavigation();
   const { files } = useDevice();
   const now = useNow();
-  const { bookingId, registrationId } = invoice;
+  const { bookingId } = invoice;
   const links: MenuItem[] = [];
   if (invoice.status === 'paid') {
     const file = { name: `pinnie-receipt-${invoice.paidOn}.txt`, mimeType: 'text/plain' };
@@ -47,10 +47,6 @@ function useInvoiceView(invoice: Invoice): InvoiceViewProps {
   if (bookingId) {
     const onPress = () => navigate('Booking', { bookingId });
     links.push({ icon: CalendarDays, title: 'View booking', onPress });
-  }
-  if (registrationId) {
-    const onPress = () => navigate('Registration', { registrationId });
-    links.push({ icon: CalendarDays, title: 'View registration', onPress });
   }
   return { invoice, now, links };
 }
@@ -73,10 +69,16 @@ function PayerView({ invoice }: { invoice: Invoice }) {
   const { clipboard, otherApps } = useDevice();
   const view = useInvoiceView(invoice);
   const openReport = () => navigate('Report', { kind: 'invoice', targetId: invoice.id });
+  const { registrationId } = invoice;
+  const links = [...view.links];
+  if (registrationId) {
+    const onPress = () => navigate('Registration', { registrationId });
+    links.push({ icon: CalendarDays, title: 'View registration', onPress });
+  }
   return (
     <PayInvoiceScreen
       {...view}
-      links={[...view.links, { icon: Flag, title: 'Report this invoice', onPress: openReport }]}
+      links={[...links, { icon: Flag, title: 'Report this invoice', onPress: openReport }]}
       onPayByCard={useCardPayment(invoice)}
       onReportPaid={(method) => call('reportInvoicePaid', { invoiceId: invoice.id, method })}
       onCopy={clipboard.copy}

@@ -5,6 +5,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { call } from '../../api/call';
 import { useFeedback } from '../../components';
 import type { MenuItem } from '../../components/Menu';
+import { daysToPay } from '../../domain/discover/programs/signUp';
 import { isStaffRole } from '../../domain/teams/viewer';
 import { useAccount } from '../../hooks/account/useAccount';
 import type { TeamPlayer } from '../../hooks/teams/usePlayer';
@@ -35,7 +36,7 @@ export function usePlayerMenu({ team, role, canManage, player }: TeamPlayer): Me
   async function leaveTeam(leavingChildId: string) {
     const isConfirmed = await confirm({
       title: `Take ${firstName} off ${team.name}?`,
-      message: 'The coach is told. To come back, you’ll need a new invitation.',
+      message: `The coach is told. To come back, you’ll need a new invitation. A registration fee is voided only within ${daysToPay} days of acceptance.`,
       confirmLabel: 'Leave team',
       danger: true,
     });

@@ -38,10 +38,13 @@ export function OwnListingScreen({ listing, children, ...actions }: OwnListingSc
 
   async function confirmAndDelete() {
     const hasSignUps = countSignUps(listing) > 0;
+    const exception = listing.teamId
+      ? ' Accepted players stay on the team, with their invoices.'
+      : '';
     const isConfirmed = await confirm({
       title: `Delete ${listing.title}?`,
       message: hasSignUps
-        ? 'Upcoming sign-ups are cancelled, the families are told, and their invoices are voided or marked for a refund. This can’t be undone.'
+        ? `Upcoming sign-ups are cancelled, the families are told, and their invoices are voided or marked for a refund.${exception} This can’t be undone.`
         : 'This can’t be undone.',
       confirmLabel: 'Yes, delete',
       danger: true,

@@ -26,8 +26,11 @@ export interface Registration {
   guardianIds: string[];
   note: string;
   status: RegistrationStatus;
-  /** What caused the current status. `roster` is the child's removal from the team. */
-  cause: 'family' | 'organizer' | 'waitlist' | 'cancellation' | 'roster';
+  /**
+   * What caused the current status. `roster` is the child's removal from the team, and `closure`
+   * the end of a sign-up that was still undecided after its program finished.
+   */
+  cause: 'family' | 'organizer' | 'waitlist' | 'cancellation' | 'closure' | 'roster';
   /** Frozen at sign-up. */
   feeCents: number;
   /** The latest acceptance's invoice. */

@@ -12,7 +12,7 @@ import { getProgramDates, hasDateRange } from '../content';
 import { hasBegun, hasFinished, isOpenToFamilies } from '../visibility';
 import { countSignUps, isActive } from './enrollment';
 
-const daysToPay = 14;
+export const daysToPay = 14;
 /** The waitlist can accept a child minutes before the first day, without the family's action. */
 const withdrawalGraceMs = dayMs;
 
@@ -37,7 +37,7 @@ export const statusByDecision: Record<Decision, RegistrationStatus> = {
 
 /** Only the organizer can undo a decline. */
 export const canSignUpAgain = ({ status, cause }: Registration): boolean =>
-  status === 'withdrawn' || cause === 'cancellation';
+  status === 'withdrawn' || cause === 'cancellation' || cause === 'closure';
 
 export const canDecide = (registration: Registration): boolean => !canSignUpAgain(registration);
 

@@ -56,7 +56,7 @@ export async function notifyStatusChange(
   registration: Registration,
 ): Promise<void> {
   const { cause, program } = registration;
-  if (cause === 'roster') return;
+  if (cause === 'roster' || cause === 'closure') return;
   if (cause !== 'family') {
     const { title } = describeStatus(registration);
     await notifyFamily(context, registration, { title, body: program.title });

@@ -21,7 +21,9 @@ import { handler } from '../../core/handler';
 import { retryOnConflict } from '../../core/retryOnConflict';
 import { db, notFound, read, readByIds, ref } from '../../core/store';
 import { stageTask, startTask } from '../../core/tasks';
+import { waitForAll } from '../../core/waitForAll';
 import { readOwnChild } from '../../family/guardianship';
+import { requireNotBlockedByPro } from '../../messages/blocks';
 import { buildProgramCopy } from './copies';
 import { writeEnrollment } from './enrollment';
 import { settleProgramStep } from './settle';
@@ -132,7 +134,10 @@ export const registerChildren = handler(
       Promise.all(childIds.map((childId) => readOwnChild(context, childId))),
     ]);
     if (!listing || listing.status === 'draft') throw notFound('program');
-    await requireOpenPro(context, listing.ownerId);
+    await waitForAll([
+      requireOpenPro(context, listing.ownerId),
+      requireNotBlockedByPro(listing.ownerId, context.caller.id),
+    ]);
 
     const task = await retryOnConflict(() => attemptSignUp(context, listingId, children, note));
     await startTask(context, task);

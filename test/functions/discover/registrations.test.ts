@@ -4,6 +4,7 @@ import { transitionRegistration } from '../../../functions/discover/programs/enr
 import { callAt, expectRefusal, readStored } from '../../support/backend';
 import { getDayFromToday } from '../../support/dates';
 import { buildCampInput, newProgram, newSignUp, registerChild } from '../../support/discover';
+import { writeBlock } from '../../support/messages';
 import { addChild, newPro } from '../../support/people';
 import {
   createFamilies,
@@ -37,6 +38,12 @@ async function readNoticeTitles(person, path) {
 }
 
 describe('registerChildren', () => {
+  test('refuses a parent whom the organizer has blocked', async () => {
+    const organizer = await newPro('coach');
+    await writeBlock(organizer, family);
+    await expectRefusal('blocked', signUp(await newProgram(organizer)));
+  });
+
   test('takes one spot when it is sent twice at once', async () => {
     const listingId = await newProgram(coach);
 

@@ -28,12 +28,12 @@ beforeEach(async () => {
 
 const readRosterChildIds = async () => (await readStored('teams', team.id)).childIds;
 
-/** Opens one spot on the team, signs both children up and accepts the first. */
-async function fillTeam() {
+/** Opens one spot on the team, signs `applicants` up and accepts the first. */
+async function fillTeam(applicants = families) {
   const call = callAt(new Date(), coach);
   await call('setRegistrationTerms', { listingId: team.listingId, capacity: 1, feeCents: 18000 });
   await call('setListingStatus', { listingId: team.listingId, status: 'published' });
-  const ids = await registerFamilies(families, team.listingId);
+  const ids = await registerFamilies(applicants, team.listingId);
   await decideRegistration(coach, ids[0], 'accept');
   return ids;
 }
@@ -107,6 +107,50 @@ test('removing a player passes the spot to the waitlist, for the coach to decide
   await removeFromTeam(team, families[0].childId);
 
   expect(await readStatuses(ids)).toEqual(['withdrawn', 'submitted']);
+});
+
+test.each([
+  [1, 'void'],
+  [15, 'open'],
+])('leaving the team %i days after acceptance leaves the invoice %s', async (dayCount, status) => {
+  const [family] = await createFamilies(['Cy']);
+  const [registrationId] = await fillTeam([family]);
+  const { id: invoiceId } = await readInvoice(registrationId);
+
+  const call = callAt(Date.now() + dayCount * dayMs, family);
+  await call('leaveTeam', { teamId: team.id, childId: family.childId });
+
+  expect(await readStored('invoices', invoiceId)).toMatchObject({ status });
+});
+
+describe('deleting a tryout', () => {
+  let listingId, registrationId;
+
+  beforeEach(async () => {
+    listingId = await newTryout(coach, team.id);
+    [registrationId] = await registerFamilies([families[0]], listingId);
+  });
+
+  const readNotices = () => readNoticesByPath(families[0], pathTo('Registration', registrationId));
+
+  test('after its date does not tell an undecided family that it was cancelled', async () => {
+    await callAt(Date.now() + 40 * dayMs, coach)('deleteListing', { listingId });
+    expect(await readNotices()).toEqual([]);
+  });
+
+  test('before its date cancels only the date for an accepted child', async () => {
+    await decideRegistration(coach, registrationId, 'accept');
+
+    await coach.call('deleteListing', { listingId });
+
+    expect(await readStored('registrations', registrationId)).toMatchObject({
+      status: 'accepted',
+      program: { startDate: null },
+    });
+    expect(await readNotices()).toContainEqual(
+      expect.objectContaining({ title: 'Fall Tryout was cancelled' }),
+    );
+  });
 });
 
 test('a coach cannot create a tryout for another coach’s team', async () => {

@@ -76,9 +76,13 @@ test('a listing that an admin removed accepts nobody automatically', async () =>
   expect(await readStatuses(ids)).toEqual(['withdrawn', 'submitted', 'waitlisted']);
 });
 
-test('the capacity cannot go below the spots taken', async () => {
-  const { listingId } = await createFullCamp(2);
-  await expectRefusal('capacity-below-enrolled', setCapacity(listingId, 1));
+test('after the capacity goes below the spots taken, a freed spot promotes nobody', async () => {
+  const { listingId, ids } = await createFullCamp(2);
+  await setCapacity(listingId, 1);
+
+  await decideRegistration(coach, ids[1], 'waitlist');
+
+  expect(await readStatuses(ids)).toEqual(['submitted', 'waitlisted', 'waitlisted']);
 });
 
 test('the organizer cannot accept beyond the capacity', async () => {
