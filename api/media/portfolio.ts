@@ -1,5 +1,4 @@
 import {
-  deleteDoc,
   limit,
   orderBy,
   query,
@@ -38,5 +37,3 @@ export const addToPortfolio = (ownerId: string, id: string, file: StoredFile) =>
 
 export const captionPortfolioItem = (id: string, caption: string) =>
   write(() => updateDoc(record('mediaItems', id), { caption }));
-
-export const removeFromPortfolio = (id: string) => write(() => deleteDoc(record('mediaItems', id)));

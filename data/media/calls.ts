@@ -26,5 +26,5 @@ export const captionFields = z.object({ caption: text(maxCaptionLength) });
 export const mediaCalls = {
   deliverFile: takes(storedFile.extend({ itemId: id, bookingId: id })),
   captionDeliveredFile: takes(captionFields.extend({ itemId: id })),
-  removeDeliveredFile: takes(z.object({ itemId: id })),
+  removeMediaItem: takes(z.object({ itemId: id })),
 };

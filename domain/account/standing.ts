@@ -44,4 +44,4 @@ export const standingExplanations: Record<Exclude<Standing, 'good'>, string> = {
 
 /** What an admin confirms before rejecting or suspending a pro. */
 export const barringEffects =
-  'This hides their listings, cancels their future bookings, programs and team events, voids their open invoices, archives their teams, deletes those teams’ medical notes, and tells the families. Reversing the decision brings back only the listings.';
+  'This hides their listings, cancels their future bookings, programs and team events, voids their open invoices, archives their teams, deletes those teams’ medical notes, and tells the families. Reversing the decision brings back only the listings that were not removed after a report.';

@@ -1,7 +1,7 @@
 /** Album operations shared by calls, takedowns and erasure. */
 import type { Booking } from '../../data/booking/records';
 import type { Album, Delivery, GigSummary, MediaItem } from '../../data/media/records';
-import { getAlbumDirectory, getItemDirectory } from '../../domain/media/paths';
+import { getAlbumDirectory } from '../../domain/media/paths';
 import type { Context } from '../core/context';
 import { collection, db, deleteByQuery, read, readAll, ref } from '../core/store';
 
@@ -29,9 +29,8 @@ export const adjustCounts = (
   [type]: counts[type] + delta,
 });
 
-// Files are deleted before their records, so that a retry can still derive their paths.
-export async function removeItem({ services }: Context, item: MediaItem): Promise<void> {
-  await services.mediaStore?.remove(getItemDirectory(item));
+/** Call it after deleting the item's files, so that a retry can still derive their paths. */
+export async function deleteItemRecord(item: MediaItem): Promise<void> {
   await db.runTransaction(async (tx) => {
     if (!(await read(ref('mediaItems', item.id), tx))) return;
     const delivery = item.bookingId && (await read(ref('deliveries', item.bookingId), tx));

@@ -13,7 +13,7 @@ import { notify } from '../core/notify';
 import { notFound, read, ref } from '../core/store';
 import { defineStep, runTransactionWithTask } from '../core/tasks';
 import { waitForAll } from '../core/waitForAll';
-import { getGigSummary, adjustCounts, removeItem } from './albums';
+import { getGigSummary, adjustCounts } from './albums';
 import { requireMediaUrls } from './mediaUrls';
 
 const notifyDeliveryStep = defineStep('notifyDelivery', async (context, bookingId: string) => {
@@ -90,14 +90,5 @@ export const captionDeliveredFile = handler(
   async (context, { itemId, caption }) => {
     if (!(await readOwnFile(context, itemId))) throw notFound('file');
     await ref('mediaItems', itemId).update({ caption });
-  },
-);
-
-export const removeDeliveredFile = handler(
-  'removeDeliveredFile',
-  { roles: ['media'] },
-  async (context, { itemId }) => {
-    const item = await readOwnFile(context, itemId);
-    if (item) await removeItem(context, item);
   },
 );

@@ -1,8 +1,9 @@
 import type { User } from '../../data/account/records';
 import { mediaTypeLabels, type MediaItem } from '../../data/media/records';
+import { getItemDirectory } from '../../domain/media/paths';
 import type { Reportable } from '../core/reportable';
 import { notFound, read, ref } from '../core/store';
-import { removeItem } from './albums';
+import { deleteItemRecord } from './albums';
 
 async function canViewItem({ id, child }: User, { bookingId }: MediaItem): Promise<boolean> {
   if (!bookingId) return !child;
@@ -27,8 +28,10 @@ export const mediaReportable: Reportable = {
     };
   },
 
-  async remove(context, { targetId }) {
+  async remove({ services }, { targetId }) {
     const item = await read(ref('mediaItems', targetId));
-    if (item) await removeItem(context, item);
+    if (!item) return;
+    await services.mediaStore?.remove(getItemDirectory(item));
+    await deleteItemRecord(item);
   },
 };

@@ -34,6 +34,13 @@ export interface Evidence {
   reported: boolean;
 }
 
+/** A file at the MediaStore `path`, or a directory that holds it, served at `url`. */
+export interface RetainedFile {
+  ownerId: string;
+  path: string;
+  url: string;
+}
+
 export interface Report {
   id: string;
   kind: ReportKind;
@@ -49,6 +56,8 @@ export interface Report {
   accusedId: string;
   accusedName: string;
   evidence: Evidence[];
+  /** Files in `evidence` that their owner has removed. They are deleted with the decision. */
+  retainedFiles?: RetainedFile[];
   /** Everyone whom the report names or quotes. */
   aboutIds: string[];
   status: keyof typeof reportStatusLabels;

@@ -4,6 +4,7 @@ import type { TaskStep } from '../../../data/tasks';
 import { handler } from '../../core/handler';
 import { notFound, read, ref } from '../../core/store';
 import { defineStep, disableDeferral, runTransactionWithTask } from '../../core/tasks';
+import { removeUnlessReportedStep } from '../../media/reportedFiles';
 import { recordDecision } from '../recordDecision';
 import { readPerson } from './people';
 import { reportables } from './reportables';
@@ -31,7 +32,8 @@ export const decideReport = handler(
     runTransactionWithTask(disableDeferral(context), async (tx) => {
       const report = await read(ref('reports', reportId), tx);
       if (!report) throw notFound('report');
-      const steps = listOutcomeSteps(report, outcome);
+      const fileSteps = (report.retainedFiles ?? []).map(removeUnlessReportedStep);
+      const steps = [...listOutcomeSteps(report, outcome), ...fileSteps];
       if (report.status === outcome) return steps;
       if (report.status !== 'open')
         throw new Refusal('already-decided', 'This report has already been decided.');

@@ -98,7 +98,7 @@ export function ReportReviewScreen({
             form={form}
             name="outcome"
             label="Decision"
-            hint="Suspending also removes the content, and ends a pro’s work with families."
+            hint="Removal is permanent; a removed listing keeps its sign-ups. Suspending also removes the content, and ends a pro’s work with families."
             options={outcomes}
           />
           <TextField

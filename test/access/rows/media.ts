@@ -36,5 +36,5 @@ export const callRows = [
     input: { itemId: 'delivered', caption: 'Goal' },
     allowed: unbarredPros,
   },
-  { name: 'removeDeliveredFile', input: { itemId: 'delivered' }, allowed: unbarredPros },
+  { name: 'removeMediaItem', input: { itemId: 'delivered' }, allowed: unbarredPros },
 ];

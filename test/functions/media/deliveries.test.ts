@@ -124,13 +124,13 @@ describe('captionDeliveredFile', () => {
   });
 });
 
-describe('removeDeliveredFile', () => {
+describe('removeMediaItem', () => {
   test('updates the count and the cover once when repeated', async () => {
     const gig = await insertCompletedBooking(pro, family);
     const firstItem = await deliverFile(gig);
     const secondItem = await deliverFile(gig);
-    await pro.call('removeDeliveredFile', { itemId: firstItem.id });
-    await pro.call('removeDeliveredFile', { itemId: firstItem.id });
+    await pro.call('removeMediaItem', { itemId: firstItem.id });
+    await pro.call('removeMediaItem', { itemId: firstItem.id });
     expect(await readStored('deliveries', gig.id)).toMatchObject({
       counts: { photo: 1, video: 0 },
       coverUrl: secondItem.thumbnailUrl,
@@ -140,19 +140,39 @@ describe('removeDeliveredFile', () => {
   test('deletes the stored file', async () => {
     const item = await deliverFile(await insertCompletedBooking(pro, family));
     expect(isFileStored(item)).toBe(true);
-    await pro.call('removeDeliveredFile', { itemId: item.id });
+    await pro.call('removeMediaItem', { itemId: item.id });
     expect(isFileStored(item)).toBe(false);
   });
 
   test('deletes the delivery with its last file', async () => {
     const item = await deliverFile(await insertCompletedBooking(pro, family));
-    await pro.call('removeDeliveredFile', { itemId: item.id });
+    await pro.call('removeMediaItem', { itemId: item.id });
     expect(await readStored('deliveries', item.bookingId)).toBeUndefined();
   });
 
   test('rejects another pro', async () => {
     const item = await deliverFile(await insertCompletedBooking(pro, family));
-    await expectRefusal('not-found', lapsedPro.call('removeDeliveredFile', { itemId: item.id }));
+    await expectRefusal('not-found', lapsedPro.call('removeMediaItem', { itemId: item.id }));
+  });
+});
+
+describe('a reported item that its owner removes', () => {
+  let item, reportId;
+
+  beforeEach(async () => {
+    item = await createPortfolioItem(pro);
+    reportId = await submitReport(family, 'media', item.id);
+    await pro.call('removeMediaItem', { itemId: item.id });
+  });
+
+  test('leaves the portfolio', async () => {
+    expect(await readStored('mediaItems', item.id)).toBeUndefined();
+  });
+
+  test('keeps its file until the report is decided', async () => {
+    expect(isFileStored(item)).toBe(true);
+    await removeReportedContent(reportId);
+    expect(isFileStored(item)).toBe(false);
   });
 });
 
