@@ -1,5 +1,6 @@
 /** The queries behind a calendar, for one viewer and one time span. */
 import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
+import type { TeamEvent } from '../../data/teams/schedule/records';
 import { chunked } from '../../domain/lists';
 import { dayIn, dayMs, later, shiftDay, type Span } from '../../domain/time';
 import { liveList, merged } from '../source';
@@ -51,6 +52,13 @@ function bookingQueries(viewer: CalendarViewer, span: Span, statuses: string[]) 
   );
 }
 
+function buildEventQueries(teamIds: string[], span: Span, status: TeamEvent['status'] | null) {
+  const statusFilters = status ? [where('status', '==', status)] : [];
+  return chunked(teamIds, teamsPerQuery).map((ids) =>
+    query(records('events'), where('teamId', 'in', ids), ...statusFilters, ...during(span)),
+  );
+}
+
 /** Program dates are local days, so the range starts a day before the UTC day of `span.start`. */
 const buildProgramFilters = (fieldPrefix: '' | 'program.', span: Span) => [
   where(`${fieldPrefix}startDate`, '<=', dayIn(span.end, 'UTC')),
@@ -78,10 +86,7 @@ export function calendarSources(viewer: CalendarViewer, { span, storedAs, count 
     );
   const applyLimit = <Stored>(unlimited: Query<Stored>) =>
     count ? query(unlimited, limit(count)) : unlimited;
-  const stillOn = count ? [where('status', '==', 'scheduled')] : [];
-  const eventQueries = chunked(viewer.teamIds, teamsPerQuery).map((teamIds) =>
-    query(records('events'), where('teamId', 'in', teamIds), ...stillOn, ...during(span)),
-  );
+  const eventQueries = buildEventQueries(viewer.teamIds, span, count ? 'scheduled' : null);
   return {
     bookings: sourceOf(
       'bookings',
@@ -100,10 +105,15 @@ export function calendarSources(viewer: CalendarViewer, { span, storedAs, count 
 }
 
 /** What no longer shows, but which an earlier export may have put in another calendar. */
-export async function fetchCalledOff(viewer: CalendarViewer, span: Span) {
-  const [registrations, ...bookings] = await Promise.all([
+export async function fetchCalledOff(
+  viewer: CalendarViewer,
+  archivedTeamIds: string[],
+  span: Span,
+) {
+  const [registrations, bookings, events] = await Promise.all([
     fetchAll(buildRegistrationQuery(viewer, span, ['withdrawn', 'declined'])),
-    ...bookingQueries(viewer, span, ['declined', 'cancelled']).map(fetchAll),
+    Promise.all(bookingQueries(viewer, span, ['declined', 'cancelled']).map(fetchAll)),
+    Promise.all(buildEventQueries(archivedTeamIds, span, 'cancelled').map(fetchAll)),
   ]);
-  return { registrations, bookings: bookings.flat(), events: [], listings: [] };
+  return { registrations, bookings: bookings.flat(), events: events.flat(), listings: [] };
 }

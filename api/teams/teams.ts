@@ -1,6 +1,6 @@
 import { and, limit, or, orderBy, query, where } from 'firebase/firestore';
 import { liveList, liveRecord, mapDeniedToNull } from '../source';
-import { record, records } from '../store';
+import { fetchAll, record, records } from '../store';
 import { getTeamKey } from './cacheKeys';
 
 /** The lists of a team that someone may be in, with the id that they would be there under. */
@@ -34,3 +34,19 @@ export const watchArchivedTeams = (memberships: Memberships, count: number) =>
       limit(count),
     ),
   );
+
+const queryTeamsArchivedSince = (memberships: Memberships, since: Date) =>
+  query(
+    records('teams'),
+    and(buildMemberFilter(memberships), where('archivedAt', '>', since)),
+    orderBy('archivedAt', 'desc'),
+  );
+
+export const watchTeamsArchivedSince = (memberships: Memberships, since: Date) =>
+  liveList(
+    `teams/archived-since/${Object.entries(memberships).join()}/${+since}`,
+    queryTeamsArchivedSince(memberships, since),
+  );
+
+export const fetchTeamsArchivedSince = (memberships: Memberships, since: Date) =>
+  fetchAll(queryTeamsArchivedSince(memberships, since));

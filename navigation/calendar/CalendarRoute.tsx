@@ -10,6 +10,7 @@ import { unique } from '../../domain/lists';
 import { formatDay } from '../../domain/timeLabels';
 import { counted } from '../../domain/words';
 import { useAccount } from '../../hooks/account/useAccount';
+import { useArchivedTeams } from '../../hooks/calendar/useArchivedTeams';
 import { useCalendarExport } from '../../hooks/calendar/useCalendarExport';
 import { useCalendarItems } from '../../hooks/calendar/useCalendarItems';
 import { useHousehold } from '../../hooks/calendar/useHousehold';
@@ -27,7 +28,6 @@ export function CalendarRoute() {
 function Calendar() {
   const { user, pro } = useAccount();
   const today = useToday();
-  const household = useHousehold();
   const exportItems = useCalendarExport();
   const [choices, setChoices] = useState<CalendarChoices>({
     view: 'agenda',
@@ -44,10 +44,9 @@ function Calendar() {
   const ahead = { ...daysOfMonths(today.slice(0, 7), agenda.months), first: today };
   const inMonth = choices.view === 'month';
   const days = inMonth ? daysOfMonths(month) : ahead;
-  const loaded = useCalendarItems(household, {
-    span: spanCovering(days),
-    storedAs: inMonth ? month : 'agenda',
-  });
+  const span = spanCovering(days);
+  const household = useArchivedTeams(useHousehold(), days.first < today ? span.start : null);
+  const loaded = useCalendarItems(household, { span, storedAs: inMonth ? month : 'agenda' });
   // Keeps the previous items, and so the scroll position, while a longer agenda loads.
   const items = loaded.loading && !inMonth ? { ...loaded, data: agenda.shown } : loaded;
 

@@ -31,6 +31,15 @@ async function openDevTools(phone) {
   await phone.choose('Tools');
 }
 
+/** Taps Export, and returns the value of `propertyName` for each event in the file. */
+async function exportEventValues(phone, propertyName) {
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Export')]);
+  const calendar = ICAL.Component.fromString(readFileSync(await download.path(), 'utf8'));
+  return calendar
+    .getAllSubcomponents('vevent')
+    .map((event) => event.getFirstPropertyValue(propertyName));
+}
+
 test('with calendar permission denied, Export shares every visible event @check-11', async ({
   open,
 }) => {
@@ -45,12 +54,8 @@ test('with calendar permission denied, Export shares every visible event @check-
   await phone.expectText('Pinnie doesn’t have permission to use your calendar.');
   await expect(phone.control('switch', 'Sync to device')).toBeDisabled();
   await phone.audit('calendar-sync-denied');
-  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Export')]);
 
-  const calendar = ICAL.Component.fromString(readFileSync(await download.path(), 'utf8'));
-  const summaries = calendar
-    .getAllSubcomponents('vevent')
-    .map((event) => event.getFirstPropertyValue('summary'));
+  const summaries = await exportEventValues(phone, 'summary');
   expect(summaries.sort()).toEqual([
     'Robin: Game vs. Río Rovers',
     'Robin: Summer Skills Camp',
@@ -98,4 +103,36 @@ test('an item in the month view opens its detail', async ({ open }) => {
 
   await phone.tap('Game vs. Río Rovers');
   await phone.expectText('Is Robin going?', 'Oak Park, Field 3');
+});
+
+test.describe('after a season is archived', () => {
+  const playedDay = getDayFromToday(-2);
+  let formerParent;
+
+  test.beforeAll(async () => {
+    const team = await newTeam();
+    formerParent = await newFamilyOn(team);
+    await addEvent(team.coach, team.id, { day: playedDay });
+    await addEvent(team.coach, team.id, { day: gameDay });
+    await team.coach.call('archiveTeam', { teamId: team.id });
+    await createConfirmedBooking(await newPro('trainer'), formerParent, formerParent.childId, {
+      day: gameDay,
+    });
+  });
+
+  test('the month view still has its past game', async ({ open }) => {
+    const phone = await open(formerParent);
+    await phone.tab('Calendar');
+    await phone.choose('Month');
+    if (playedDay.slice(0, 7) !== getDayFromToday(0).slice(0, 7)) await phone.tap('Previous month');
+    await phone.tap(`${formatDay(playedDay)}, 1 item`);
+    await phone.expectText('Game vs. Río Rovers');
+  });
+
+  test('C4: the export cancels its future game', async ({ open }) => {
+    const phone = await open(formerParent);
+    await phone.tab('Calendar');
+    await phone.tap('Sync and export');
+    expect((await exportEventValues(phone, 'status')).sort()).toEqual(['CANCELLED', 'CONFIRMED']);
+  });
 });
