@@ -1,4 +1,4 @@
-import { folded } from './words';
+import { escapePattern, folded } from './words';
 
 /** Replaces the name of a deleted account on the records that other people keep. */
 export const erasedName = 'Former member';
@@ -42,4 +42,25 @@ export function excludeSharedWords(name: string, otherNames: string[]): string {
   return listFoldedWords(name)
     .filter((word) => !otherWords.includes(word))
     .join(' ');
+}
+
+/** A phone number matches with any punctuation. */
+function getContactPattern(contact: string): string {
+  const digits = contact.replace(/[\s().+-]/g, '');
+  if (!/^\d{10,11}$/.test(digits)) return escapePattern(contact);
+  return `1?${digits.slice(-10).split('').join('[\\s().-]{0,2}')}`;
+}
+
+/** Redacts each email address, handle or phone number in `contacts` from `text`, ignoring case. */
+export function redactContacts(text: string, contacts: readonly string[]): string {
+  // Longest first, because a handle can be the start of an email address.
+  const patterns = contacts
+    .filter(Boolean)
+    .sort((a, b) => b.length - a.length)
+    .map(getContactPattern);
+  if (patterns.length === 0) return text;
+  return text.replace(
+    new RegExp(`(^|\\W)(?:${patterns.join('|')})(?!\\w)`, 'gi'),
+    `$1${placeholder}`,
+  );
 }

@@ -54,6 +54,8 @@ export interface Booking {
   status: BookingStatus;
   /** The total for all children, frozen at request time. */
   priceCents: number;
+  /** How many erased children `priceCents` also covers. */
+  erasedChildCount?: number;
   invoiceId: string | null;
   /** Identifies its holds. Random, because any adult can read holds, and a review reveals `id`. */
   holdId: string;

@@ -52,6 +52,8 @@ export interface Invoice {
   /** The adults on the family's side who may see and pay it. */
   guardianIds: string[];
   childIds: string[];
+  /** How many erased children `totalCents` also covers. */
+  erasedChildCount?: number;
   /** First names, by child id. */
   childNames: Record<string, string>;
   teamId: string | null;

@@ -1,4 +1,4 @@
-import { excludeSharedWords, withoutName } from '../withoutName';
+import { excludeSharedWords, redactContacts, withoutName } from '../withoutName';
 
 test('withoutName ignores case and accents', () => {
   expect(withoutName('zoe-and-ZOË.jpg', 'Zoë')).toBe('…-and-….jpg');
@@ -25,4 +25,15 @@ test.each([
   ['Mia Rose', ['Mia'], 'rose'],
 ])('excludeSharedWords of %j and %j is %j', (name, otherNames, expected) => {
   expect(excludeSharedWords(name, otherNames)).toBe(expected);
+});
+
+test.each([
+  ['Venmo @MWebb, please', 'Venmo @…, please'],
+  ['Zelle mwebb@example.com.', 'Zelle ….'],
+  ['Call 512.555.0134 or 15125550134', 'Call … or …'],
+  ['mwebber is someone else', 'mwebber is someone else'],
+])('redactContacts turns "%s" into "%s"', (text, expected) => {
+  expect(redactContacts(text, ['mwebb', '', 'mwebb@example.com', '+1 (512) 555-0134'])).toBe(
+    expected,
+  );
 });

@@ -2,6 +2,7 @@
 import type { Decision } from '../../data/booking/calls';
 import type { Booking, Move } from '../../data/booking/records';
 import { Refusal } from '../../data/refusal';
+import { countBilledChildren } from '../money/family';
 import { recordChange } from './transitions';
 import type { Slot } from './slots';
 import { isLateAt, getPendingMove } from './status';
@@ -10,7 +11,7 @@ export const canMoveAt = (booking: Booking, now: Date): boolean =>
   booking.kind === 'training' && booking.status === 'confirmed' && now < booking.start;
 
 export const hasSamePrice = (booking: Booking, slot: Slot): boolean =>
-  slot.priceCents * booking.childIds.length === booking.priceCents;
+  slot.priceCents * countBilledChildren(booking) === booking.priceCents;
 
 const getMovedFields = ({ start, end, place }: Omit<Move, 'requestedAt'>) => ({
   start,

@@ -1,6 +1,7 @@
 /** Transitions for when a child or user on a booking is changed or erased. */
 import type { Booking } from '../../data/booking/records';
 import type { Child } from '../../data/family/records';
+import { countBilledChildren } from '../money/family';
 import { erasedName } from '../withoutName';
 import { applyCancellation } from './transitions';
 import { getSharedGuardianIds } from './sides';
@@ -30,8 +31,10 @@ export function removeChild(booking: Booking, childId: string, now: Date): Booki
   const next = { ...booking, childIds, childNames, note: '' };
   if (childIds.length === 0) return cancelIfOpen(next, 'family', now);
   const notYetBilled = booking.kind === 'training' && booking.status === 'requested';
+  if (!notYetBilled)
+    return { ...next, erasedChildCount: countBilledChildren(booking) - childIds.length };
   const share = childIds.length / booking.childIds.length;
-  return notYetBilled ? { ...next, priceCents: Math.round(booking.priceCents * share) } : next;
+  return { ...next, priceCents: Math.round(booking.priceCents * share) };
 }
 
 /** Also clears text that the user entered: `place` comes from the trainer, or from the parent for a gig. */

@@ -1,10 +1,9 @@
 /** The pattern of a media store's URLs. It is valid in RE2, for the rules, and in JavaScript. */
+import { escapePattern } from '../words';
 
 // No segment starts with `.` or `%`, so a dot segment cannot leave the prefix on a shared host.
 const segmentPattern = String.raw`[\w~-][^/\\?#\s]*`;
 const queryPattern = String.raw`(\?\S*)?`;
-
-const escapePattern = (text: string) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
 /** Matches the URLs of files under any of `prefixes`, each of which ends with a slash. */
 export const buildUrlPattern = (prefixes: readonly string[]): string =>

@@ -44,3 +44,9 @@ export const getBillablePlayers = (roster: readonly RosterEntry[], coachId: stri
       player.parentId !== null &&
       player.parentId !== coachId,
   );
+
+/** How many children the total of an invoice or a booking covers. */
+export const countBilledChildren = ({
+  childIds,
+  erasedChildCount = 0,
+}: Pick<Invoice, 'childIds' | 'erasedChildCount'>): number => childIds.length + erasedChildCount;

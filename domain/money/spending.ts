@@ -1,5 +1,6 @@
 import type { ProRole } from '../../data/account/records';
 import type { Invoice } from '../../data/money/records';
+import { countBilledChildren } from './family';
 
 export const spendingLabels: Record<ProRole, string> = {
   coach: 'Dues',
@@ -10,10 +11,12 @@ export const spendingLabels: Record<ProRole, string> = {
 export type Spending = Record<ProRole, number>;
 
 /** Siblings share a bill evenly; odd cents go to the first, so that the shares add up. */
-function getChildShare({ childIds, totalCents }: Invoice, childId: string): number {
+function getChildShare(invoice: Invoice, childId: string): number {
+  const { childIds, totalCents } = invoice;
   const index = childIds.indexOf(childId);
   if (index < 0) return 0;
-  return Math.floor(totalCents / childIds.length) + (index < totalCents % childIds.length ? 1 : 0);
+  const childCount = countBilledChildren(invoice);
+  return Math.floor(totalCents / childCount) + (index < totalCents % childCount ? 1 : 0);
 }
 
 export function getChildSpending(childId: string, paidInvoices: readonly Invoice[]): Spending {

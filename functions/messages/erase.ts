@@ -6,7 +6,8 @@ import { getMessagesPath, getReadMarksPath } from '../../data/messages/ids';
 import type { Conversation, Message } from '../../data/messages/records';
 import { getLoginIds } from '../../domain/family/login';
 import { isCustomGroup } from '../../domain/messages/access';
-import { redactAllMatches, withoutName, type Redactor } from '../../domain/withoutName';
+import { redactAllMatches, type Redactor } from '../../domain/withoutName';
+import { createUserRedactor } from '../account/privacy/userRedactor';
 import type { Context } from '../core/context';
 import { collection, db, pagesOf, ref } from '../core/store';
 import { createGuardianRedactor } from '../family/guardianRedactor';
@@ -77,7 +78,7 @@ async function deleteConversation({ id, memberIds }: Conversation) {
 }
 
 export async function eraseUser(context: Context, user: User): Promise<void> {
-  const redact: Redactor = (text) => withoutName(text, user.name);
+  const redact = await createUserRedactor(user);
   await forEachConversation('referencedIds', user.id, async (conversation) => {
     await redactConversation(conversation, user.id, redact);
     await writeInBatches(queryMessagesBySender(conversation.id, user.id), (batch, message) =>

@@ -5,7 +5,11 @@ import type { ProProfile, User } from '../../data/account/records';
 import type { Child } from '../../data/family/records';
 import type { Invoice } from '../../data/money/records';
 import { unique } from '../../domain/lists';
-import { getChildFields, getInvoiceGuardianIds } from '../../domain/money/family';
+import {
+  countBilledChildren,
+  getChildFields,
+  getInvoiceGuardianIds,
+} from '../../domain/money/family';
 import { isUnpaid } from '../../domain/money/invoice';
 import { resolvePayMethods } from '../../domain/money/methods';
 import { forceCancelInvoice } from '../../domain/money/transitions';
@@ -77,7 +81,8 @@ export const eraseChildFromInvoice = (invoiceId: string, child: Child): Promise<
   updateInvoice(invoiceId, (invoice, tx) => {
     const childIds = invoice.childIds.filter((id) => id !== child.id);
     const items = redactItemLabels(invoice, child.firstName);
-    return applyCurrentFamily({ ...invoice, childIds, items }, tx);
+    const erasedChildCount = countBilledChildren(invoice) - childIds.length;
+    return applyCurrentFamily({ ...invoice, childIds, erasedChildCount, items }, tx);
   });
 
 /** Removes the name and handles of `user`. The amounts stay for the other party's records. */

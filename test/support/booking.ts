@@ -48,7 +48,7 @@ export async function createRequestedBooking(pro, parent, childIds, options = {}
     const end = later(new Date(request.start), hourMs).toISOString();
     await parent.call('createBooking', { end, place: 'Milburn Park', ...request, kind: 'media' });
   } else {
-    await addWindow(pro, day, { start: time, end: '23:55' });
+    await addWindow(pro, day, { start: time, end: '23:55', capacity: request.childIds.length });
     await parent.call('createBooking', request);
   }
   return request.bookingId;

@@ -118,7 +118,7 @@ async function addTrainingHistory({ parent, trainer }, child, signature, day) {
     time: '09:00',
   });
   await bookingDevActions.finishBooking(bookingId);
-  await parent.call('submitReview', { bookingId, stars: 5, text: signature });
+  await parent.call('submitReview', { bookingId, stars: 5, text: `${signature} ${parent.email}` });
   await trainer.call('replyToReview', {
     bookingId,
     reply: `Thanks, ${parent.name} and ${child.name}!`,
@@ -140,8 +140,9 @@ async function addMediaHistory({ parent, mediaPro }, child, signature, day) {
 
 async function addMessageHistory({ parent, coach, trainer, admin }, child, signature) {
   const { conversationId } = await parent.call('startConversation', { userId: trainer.uid });
-  await sendMessage(conversationId, parent, signature);
-  const messageId = await sendMessage(conversationId, trainer, `This is ${trainer.name}.`);
+  await sendMessage(conversationId, parent, `${signature} Write to ${parent.email}.`);
+  const introduction = `This is ${getPersonalTerms(trainer).join(', ')}.`;
+  const messageId = await sendMessage(conversationId, trainer, introduction);
 
   const reportId = freshId();
   const report = { reportId, kind: 'message', targetId: messageId, conversationId };

@@ -1,3 +1,4 @@
+import { hasSamePrice } from '../moves';
 import { removeChild, removeUser, syncChildren } from '../participants';
 import { buildSession } from './fixtures';
 
@@ -26,6 +27,11 @@ test('erasing one child keeps the sibling’s request at the sibling’s share o
     childIds: ['sky'],
     priceCents: 6000,
   });
+});
+
+test('after one child is erased, the sibling’s confirmed session can move at the same rate', () => {
+  const session = removeChild({ ...request, status: 'confirmed' }, 'robin', now);
+  expect(hasSamePrice(session, { priceCents: 6000 })).toBe(true);
 });
 
 test('erasing a child removes their name', () => {

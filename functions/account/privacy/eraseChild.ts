@@ -10,11 +10,12 @@ import { noPermissions, type Child } from '../../../data/family/records';
 import { getLoginIds } from '../../../domain/family/login';
 import type { Context } from '../../core/context';
 import { handler } from '../../core/handler';
-import { db, read, ref } from '../../core/store';
+import { db, read, readAll, ref } from '../../core/store';
 import { defineStep, disableDeferral, storeDelayedTask } from '../../core/tasks';
 import { deleteLoginUser } from '../../family/childLogins';
-import { readChildAsParent } from '../../family/guardianship';
+import { queryGuardedChildren, readChildAsParent } from '../../family/guardianship';
 import { lifecycles } from '../../lifecycles';
+import { propagateChild } from '../../propagate';
 import { deleteUserResources, eraseNoticesAbout } from './cleanup';
 
 export function startChildErasure(tx: Transaction, child: Child, now: Date): void {
@@ -51,12 +52,21 @@ const repeatErasureStep = defineStep('repeatChildErasure', (context, ids: ChildI
   return eraseChildData(context, anonymousChild, context.now);
 });
 
+/** A record that a sibling shared with `child` becomes readable by the sibling's other guardians. */
+async function propagateSiblings(context: Context, child: Child): Promise<void> {
+  for (const sibling of await readAll(queryGuardedChildren(child.parentId))) {
+    if (sibling.guardianIds.some((id) => !child.guardianIds.includes(id)))
+      await propagateChild(context, sibling.id);
+  }
+}
+
 export async function finishChildErasure(
   context: Context,
   { child, startedAt }: ChildErasure,
 ): Promise<void> {
   const { id, parentId, loginUserId, pastLoginIds } = child;
   await eraseChildData(context, child, startedAt);
+  await propagateSiblings(context, child);
   const steps = [repeatErasureStep({ id, parentId, loginUserId, pastLoginIds })];
   await storeDelayedTask({ id: `child-erasure-${id}`, steps, createdAt: startedAt });
   await ref('childErasures', id).delete();

@@ -2,12 +2,8 @@
 import type { Report } from '../../../data/admin/reports/records';
 import type { Child } from '../../../data/family/records';
 import { getLoginIds } from '../../../domain/family/login';
-import {
-  erasedName,
-  redactAllMatches,
-  withoutName,
-  type Redactor,
-} from '../../../domain/withoutName';
+import { erasedName, redactAllMatches, type Redactor } from '../../../domain/withoutName';
+import { createUserRedactor } from '../../account/privacy/userRedactor';
 import type { Lifecycle } from '../../core/lifecycle';
 import { collection, pagesOf, readAll, ref } from '../../core/store';
 import { createGuardianRedactor } from '../../family/guardianRedactor';
@@ -77,9 +73,9 @@ export const reportsLifecycle: Lifecycle = {
     }
   },
 
-  eraseUser: (_, user) =>
+  eraseUser: async (_, user) =>
     redactRecordsAbout(user.id, {
-      redact: (text) => withoutName(text, user.name),
+      redact: await createUserRedactor(user),
       userIds: [user.id],
     }),
 

@@ -1,6 +1,7 @@
 import type { Review } from '../../../data/booking/reviews/records';
 import { formatByline } from '../../../domain/booking/reviews/byline';
-import { erasedName, withoutName, type Redactor } from '../../../domain/withoutName';
+import { erasedName, type Redactor } from '../../../domain/withoutName';
+import { createUserRedactor } from '../../account/privacy/userRedactor';
 import type { Lifecycle } from '../../core/lifecycle';
 import { collection, deleteByQuery, pagesOf, readAll, ref } from '../../core/store';
 import { createGuardianRedactor } from '../../family/guardianRedactor';
@@ -34,9 +35,10 @@ export const reviewsLifecycle: Lifecycle = {
   },
 
   async eraseUser(_, user) {
+    const redact = await createUserRedactor(user);
     // `stars` is kept, so that deleting an account changes no rating.
     await updateAuthorReviews(user.id, (review) => ({
-      ...redactReview(review, (text) => withoutName(text, user.name)),
+      ...redactReview(review, redact),
       authorName: erasedName,
     }));
     await deleteByQuery(queryProReviews(user.id));

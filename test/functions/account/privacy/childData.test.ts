@@ -1,11 +1,13 @@
 import { devServices } from '../../../../dev/functions/services';
+import { getChildSpending } from '../../../../domain/money/spending';
 import { hourMs } from '../../../../domain/time';
 import { ref } from '../../../../functions/core/store';
 import { callAt, expectRefusal, readStored, runJob } from '../../../support/backend';
+import { createConfirmedBooking, createFamily } from '../../../support/booking';
 import { findDocuments } from '../../../support/databaseScan';
-import { createChildLogin } from '../../../support/family';
+import { addGuardian, createChildLogin } from '../../../support/family';
 import { addHistory, createAdults, createChild, createLateNotice } from '../../../support/history';
-import { addChild, newParent } from '../../../support/people';
+import { addChild, newParent, newPro } from '../../../support/people';
 
 let adults, child, sibling, history;
 
@@ -116,4 +118,24 @@ test('finishChildErasures completes an interrupted erasure', async () => {
 
   await runJob('finishChildErasures', Date.now() + hourMs, [childId]);
   expect(await findDocuments([name])).toEqual([]);
+});
+
+describe('after one of two children on a $120 booking is erased', () => {
+  let parent, guardian, bookingId;
+
+  beforeAll(async () => {
+    parent = await createFamily('Pat Lee', ['Maya', 'Leo']);
+    guardian = await addGuardian(parent, [parent.childId]);
+    bookingId = await createConfirmedBooking(await newPro('trainer'), parent, parent.childIds);
+    await parent.call('eraseChild', { childId: parent.childIds[1] });
+  });
+
+  test('a guardian of only the remaining child can read the booking', async () => {
+    expect((await readStored('bookings', bookingId)).guardianIds).toContain(guardian.uid);
+  });
+
+  test('the remaining child’s spending counts $60 of its invoice', async () => {
+    const invoice = await readStored('invoices', `booking-${bookingId}`);
+    expect(getChildSpending(parent.childId, [invoice]).trainer).toBe(6000);
+  });
 });
