@@ -32,7 +32,7 @@ const getProNoun = ({ kind }: Booking): string => (kind === 'media' ? 'media pro
 function describeCancellation(booking: Booking, when: string): ChangeText {
   const title = booking.lateCancellation ? 'Late cancellation' : 'Booking cancelled';
   const verb = booking.lateCancellation ? 'Cancelled late' : 'Cancelled';
-  if (booking.closedBy === 'family') return addressToPro(title, `${verb} by the family: ${when}.`);
+  if (booking.closedBy === 'family') return addressToBoth(title, `${verb} by the family: ${when}.`);
   return booking.closedBy === 'pro'
     ? addressToFamily(title, `${verb} by the ${getProNoun(booking)}: ${when}.`)
     : addressToFamily(title, `Cancelled because this pro is no longer on Pinnie: ${when}.`);

@@ -3,7 +3,6 @@ import type { Booking, BookingSide } from '../../data/booking/records';
 import { pathTo } from '../../data/links';
 import type { TaskStep } from '../../data/tasks';
 import { canFreeSeats, describeChange, type ChangeText } from '../../domain/booking/changeText';
-import { getThreadBookingId } from '../../domain/booking/series';
 import { formatBookedChildren } from '../../domain/booking/sides';
 import { notifyPro } from '../account/notifyPro';
 import type { CallContext, Context } from '../core/context';
@@ -48,9 +47,9 @@ const publishChangeStep = defineStep(
     const booking = await read(ref('bookings', bookingId));
     if (!booking) return;
     const key = `${bookingId}-${sequence}`;
-    const threadBooking = { ...booking, id: getThreadBookingId(booking) };
-    await postBookingUpdate(context, threadBooking, key, text, actorId);
-    await notifySides(context, booking, recipients, {
+    await postBookingUpdate(context, booking, key, text, actorId);
+    const guardianIds = booking.guardianIds.filter((id) => id !== actorId);
+    await notifySides(context, { ...booking, guardianIds }, recipients, {
       key: `booking/${key}`,
       topic: 'bookings',
       title,

@@ -9,6 +9,7 @@ import { formatCents } from '../../domain/cents';
 import type { CallContext } from '../core/context';
 import { newId, notFound, read, ref } from '../core/store';
 import { readOwnChild } from '../family/guardianship';
+import { requireNotBlockedByPro } from '../messages/blocks';
 import { updateBookings, type OtherHolds } from './bookingStore';
 import { requireNotSelf } from './schedule';
 import { isRegular } from './regulars';
@@ -32,10 +33,11 @@ export async function readParties(
 ) {
   const { caller, now } = context;
   requireNotSelf(context, proId);
-  const [pro, regular, ...children] = await Promise.all([
+  const [pro, regular, children] = await Promise.all([
     read(ref('users', proId)),
     isRegular(proId, caller.id),
-    ...childIds.map((childId) => readOwnChild(context, childId)),
+    Promise.all(childIds.map((childId) => readOwnChild(context, childId))),
+    requireNotBlockedByPro(proId, caller.id),
   ]);
   if (!pro || pro.deletedAt || pro.role !== roleByKind[kind]) throw notFound('pro');
   const guardianIds = getSharedGuardianIds(children);

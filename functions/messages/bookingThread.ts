@@ -1,6 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import type { Booking } from '../../data/booking/records';
 import { getBookingThreadId, getMessagesPath, getReadMarksPath } from '../../data/messages/ids';
+import { getThreadBookingId } from '../../domain/booking/series';
 import { dayIn, timeIn } from '../../domain/time';
 import { formatDay, formatTimeOfDay } from '../../domain/timeLabels';
 import type { Context } from '../core/context';
@@ -32,6 +33,22 @@ async function canAdvanceReadMark(conversationId: string, userId: string, readAt
   return conversation?.memberIds.includes(userId) && (!readMark || readMark.readAt < readAt);
 }
 
+/** Creates the booking's thread, or retitles it after a move. Returns its id. */
+async function saveThread(context: Context, booking: Booking): Promise<string> {
+  const threadBookingId = getThreadBookingId(booking);
+  const conversationId = getBookingThreadId(threadBookingId);
+  const spec = buildBookingSpec({ ...booking, id: threadBookingId });
+  const stored = await read(ref('conversations', conversationId));
+  if (!stored) {
+    await saveConversation(context, conversationId, async (_, existing) =>
+      existing ? null : spec,
+    );
+  } else if (booking.id === threadBookingId && stored.title !== spec.title) {
+    await ref('conversations', conversationId).update({ title: spec.title });
+  }
+  return conversationId;
+}
+
 /** Adds the system message `text` to the booking's thread, creating the thread. Idempotent per `key`. */
 export async function postBookingUpdate(
   context: Context,
@@ -40,12 +57,7 @@ export async function postBookingUpdate(
   text: string,
   actorId: string | null = null,
 ): Promise<void> {
-  const conversationId = getBookingThreadId(booking.id);
-  if (!(await read(ref('conversations', conversationId)))) {
-    await saveConversation(context, conversationId, async (_, existing) =>
-      existing ? null : buildBookingSpec(booking),
-    );
-  }
+  const conversationId = await saveThread(context, booking);
   const id = digest(`${conversationId}/${key}`).slice(0, 24);
   const message = {
     id,

@@ -17,7 +17,7 @@ export function ChildGuardians({ child }: { child: Child }) {
     const name = child.guardianNames[guardianId];
     const confirmed = await confirm({
       title: `Remove ${name}?`,
-      message: `They lose ${child.firstName}’s calendar, conversations, bookings and invoices right away.`,
+      message: `They lose ${child.firstName}’s calendar, conversations, bookings and invoices right away. Their booking requests that are still waiting are cancelled.`,
       confirmLabel: 'Remove guardian',
       danger: true,
     });

@@ -1,3 +1,4 @@
+import { getBookingThreadId } from '../../../data/messages/ids';
 import { range } from '../../../domain/lists';
 import { shiftDay } from '../../../domain/time';
 import * as holdBuckets from '../../../functions/booking/holdBuckets';
@@ -12,6 +13,8 @@ import {
   createPermanentPro,
   getSlotStart,
 } from '../../support/booking';
+import { addGuardian } from '../../support/family';
+import { readConversation, writeBlock } from '../../support/messages';
 import { addChild, freshId, newPro } from '../../support/people';
 import {
   createMondayAllocator,
@@ -310,4 +313,32 @@ describe('after a window with a booking at 17:00 moves from the park to the gym'
     await callAs(sam)('requestMove', { bookingId, start: getSlotStart(monday, '17:00') });
     expect(await readBooking(bookingId)).toMatchObject({ place: 'Gym', move: { place: 'Park' } });
   });
+});
+
+test('a parent whom the pro has blocked cannot request a session', async () => {
+  const family = await createFamily();
+  await writeBlock(trainer, family);
+  await expectRefusal('blocked', requestSession(trainer, family, getSlotStart(allocateMonday())));
+});
+
+test('a confirmed move retitles the booking’s thread', async () => {
+  const monday = allocateMonday();
+  const bookingId = await bookSession(trainer, sam, getSlotStart(monday, '17:00'));
+  const move = { bookingId, start: getSlotStart(monday, '18:00') };
+  await callAs(sam)('requestMove', move);
+
+  await callAs(trainer)('respondMove', { ...move, decision: 'confirm' });
+
+  expect((await readConversation(getBookingThreadId(bookingId))).title).toContain('6:00 PM');
+});
+
+test('a family’s cancellation notifies only the guardian who did not cancel', async () => {
+  const parent = await createFamily();
+  const guardian = await addGuardian(parent, parent.childIds);
+  const bookingId = await requestSession(trainer, parent, getSlotStart(allocateMonday()));
+
+  await callAs(parent)('cancelBooking', { bookingId });
+
+  expect(await readNoticeTitles(guardian, bookingId)).toEqual(['Booking cancelled']);
+  expect(await readNoticeTitles(parent, bookingId)).toEqual([]);
 });
