@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { devWebApp, getServeArgs, getWebAppUrl, productionWebApp } from './dev/run/webApps';
 import { findChromium } from './scripts/findChromium';
@@ -26,7 +27,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   fullyParallel: true,
   forbidOnly: true,
-  workers: 3,
+  workers: Math.min(3, availableParallelism()),
   reporter: 'list',
   use: {
     baseURL: runningApp ?? getWebAppUrl(devWebApp),

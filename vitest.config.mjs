@@ -30,7 +30,7 @@ export default defineConfig({
     setupFiles: ['test/support/backendSetup.ts'],
     projects: [
       {
-        name: 'access',
+        name: 'isolated-access',
         include: ['test/{access,faults}/*.test.ts'],
         setupFiles: ['test/access/setup.ts', 'test/faults/databaseRouting.ts'],
         isolate: true,
@@ -49,7 +49,7 @@ export default defineConfig({
         server: { deps: { inline: ['@firebase/firestore'] } },
       },
       {
-        name: 'worker-project',
+        name: 'isolated-worker',
         include: ['test/{rules,functions}/**/*.test.ts'],
         exclude: [...sharedProjectFiles, appApiFile],
         setupFiles: ['test/support/workerProjectSetup.ts'],
