@@ -17,7 +17,7 @@ export const importedEvent = z.object({
   /** Null when the file does not state it. */
   status: z.enum(['scheduled', 'cancelled']).nullable(),
   result: score.nullable(),
-  /** True for the 0-0 that league software exports for a game that has not been played. */
+  /** True for a 0-0 that is not marked as a tie. League software exports that for unplayed games. */
   hasPlaceholderScore: z.boolean().default(false),
 });
 

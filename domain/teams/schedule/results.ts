@@ -23,5 +23,3 @@ export function getSeasonRecord(events: readonly TeamEvent[]): SeasonRecord | nu
   }
   return record;
 }
-
-export const isScoreless = (score: Score | null): boolean => score?.us === 0 && score.them === 0;

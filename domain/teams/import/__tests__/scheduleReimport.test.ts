@@ -87,6 +87,14 @@ describe('a score of 0-0, imported again after the game', () => {
     expect(previewAfterGame(row, { ...game, location: 'Field 9' }).action).toBe('unchanged');
   });
 
+  test.each([
+    ['3/13/27,9am,Otters,Elm Park,0-0', 'Place is now Elm Park (was Oak Park).'],
+    ['3/13/27,9am,Otters - cancelled,Oak Park,0-0', 'It is cancelled.'],
+    ['3/13/27,9am,Otters,Oak Park,T 0-0', 'Result: Tied 0–0.'],
+  ])('is a tie only if it is now marked as one: %s', (line, expected) => {
+    expect(previewAfterGame(line, game).changeSummary).toBe(expected);
+  });
+
   test('does not replace a recorded result', () => {
     const playedGame = { ...game, result: { us: 3, them: 1 } };
     expect(previewAfterGame('3/13/27,9am,Otters,Elm Park,0-0', playedGame).changeSummary).toBe(

@@ -2,7 +2,6 @@ import { importedEvent, type ImportedEvent } from '../../../../data/teams/import
 import type { Score } from '../../../../data/teams/schedule/records';
 import { unique } from '../../../lists';
 import { instantAt, timeIn } from '../../../time';
-import { isScoreless } from '../../schedule/results';
 import { validateRow, type RowOutcome } from '../parseRows';
 import { parseBoolean, RowError } from '../values';
 import { parseDateParts } from './dates';
@@ -77,6 +76,9 @@ function parseResult(cells: ScheduleCells, matchup: Matchup, options: EventOptio
     : { us: first, them: second };
 }
 
+const isMarkedAsPlayed = ({ result, outcome, status }: ScheduleCells): boolean =>
+  /\b[td]/i.test(`${result} ${outcome}`) || /^(final|played|complete)/i.test(status);
+
 /** True for a bye. Without a start time, `Spring break - no game` in any text cell counts too. */
 function isBye(cells: ScheduleCells, { opponent, name }: Matchup): boolean {
   const subject = opponent || name;
@@ -125,8 +127,10 @@ export function parseEvent(cells: ScheduleCells, options: EventOptions): RowOutc
   const { hasStartTime, hasEndTime, ...timing } = parseTiming(cells, options);
   assertStartExists(timing.day, timing.startTime, options.timeZone);
   const score = matchup.kind === 'game' ? parseResult(cells, matchup, options) : null;
-  const hasPlaceholderScore = isScoreless(score) && timing.day >= options.today;
-  const isPlayed = timing.day <= options.today && !hasPlaceholderScore;
+  const hasPlaceholderScore = score?.us === 0 && score.them === 0 && !isMarkedAsPlayed(cells);
+  const isPlayed = hasPlaceholderScore
+    ? timing.day < options.today && status !== 'cancelled'
+    : timing.day <= options.today;
   const values = {
     fields: {
       ...matchup,

@@ -4,7 +4,7 @@ import type { Team } from '../../../../data/teams/records';
 import type { EventFields } from '../../../../data/teams/schedule/eventFields';
 import type { TeamEvent } from '../../../../data/teams/schedule/records';
 import { daysBetween } from '../../../time';
-import { formatResult, isScoreless } from '../../schedule/results';
+import { formatResult } from '../../schedule/results';
 import {
   applyCancellation,
   applyEdit,
@@ -42,16 +42,14 @@ interface PlanOptions {
 const serializeFields = (fields: EventFields): string =>
   JSON.stringify(fields, Object.keys(fields).sort());
 
+const placeholderScoreKey = 'placeholder';
+
 /** Identifies a row's content. An event with this `importKey` keeps any later manual edits. */
-export function getImportKey({
-  fields,
-  status,
-  result,
-  hasPlaceholderScore,
-}: ImportedEvent): string {
+export function getImportKey(values: ImportedEvent): string {
+  const { fields, hasStartTime, status, result, hasPlaceholderScore } = values;
   // The key of an unchanged row must not change when the day of its placeholder score passes.
-  const score = hasPlaceholderScore ? { us: 0, them: 0 } : result;
-  return [serializeFields(fields), status, score?.us, score?.them].join('|');
+  const scoreKey = hasPlaceholderScore ? placeholderScoreKey : [result?.us, result?.them].join();
+  return [serializeFields(fields), hasStartTime, status, scoreKey].join('|');
 }
 
 export const buildImportedEvent = (
@@ -171,8 +169,11 @@ export function applyImportedRow(
     event = applyCancellation(event, '');
     sentences.push('It is cancelled.');
   }
-  // 0-0 may be a placeholder that the league never filled in.
-  const result = event.result && isScoreless(values.result) ? null : values.result;
+  const isPlaceholderStale =
+    event.result !== null ||
+    event.status === 'cancelled' ||
+    event.importKey?.endsWith(placeholderScoreKey);
+  const result = values.hasPlaceholderScore && isPlaceholderStale ? null : values.result;
   if (result && (result.us !== event.result?.us || result.them !== event.result.them)) {
     event = { ...event, result };
     sentences.push(`Result: ${formatResult(result)}.`);
