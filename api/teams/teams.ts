@@ -46,6 +46,7 @@ export const watchTeamsArchivedSince = (memberships: Memberships, since: Date) =
   liveList(
     `teams/archived-since/${Object.entries(memberships).join()}/${+since}`,
     queryTeamsArchivedSince(memberships, since),
+    { stored: true },
   );
 
 export const fetchTeamsArchivedSince = (memberships: Memberships, since: Date) =>

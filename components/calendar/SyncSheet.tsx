@@ -41,11 +41,11 @@ export function SyncSheet({ sync, exportable, onExport, onClose }: SyncSheetProp
         />
       ) : null}
       <Stack gap="sm">
-        <Button label="Export (.ics file)" icon={Share} disabled={!exportable} onPress={onExport} />
+        <Button label="Export (.ics file)" icon={Share} onPress={onExport} />
         <Text variant="detail" color="secondary" centered>
           {exportable
             ? `${exportable}, for Google, Apple or Outlook.`
-            : 'There is nothing in this view to export.'}
+            : 'This view is empty, so the file would hold only cancellations.'}
         </Text>
       </Stack>
     </Sheet>

@@ -22,5 +22,10 @@ const registrationBadges: Record<RegistrationStatus, BadgeProps> = {
   withdrawn: { label: 'Withdrawn', tone: 'finished' },
 };
 
+const badgesByCause: Partial<Record<Registration['cause'], BadgeProps>> = {
+  cancellation: { label: 'Cancelled', tone: 'problem' },
+  closure: { label: 'Closed', tone: 'finished' },
+};
+
 export const getRegistrationBadge = ({ status, cause }: Registration): BadgeProps =>
-  cause === 'cancellation' ? { label: 'Cancelled', tone: 'problem' } : registrationBadges[status];
+  badgesByCause[cause] ?? registrationBadges[status];

@@ -79,7 +79,7 @@ export function describeChange(
     case 'moved':
       return addressToFamily('Session moved', `Moved to ${when}.`);
     case 'autoMoved':
-      return addressToPro('A regular has moved a session', `Moved to ${when}.`);
+      return addressToBoth('Session moved', `Moved to ${when}.`);
     case 'moveDeclined':
       return addressToFamily('Move declined', `The move was declined. ${stays}`);
     case 'moveWithdrawn':

@@ -55,13 +55,14 @@ function buildProgramItems(
 }
 
 export function buildRegistrationItems(registration: Registration): CalendarItem[] {
-  const { id, program, childId, status, sequence } = registration;
+  const { id, program, childId, status, sequence, isDateCancelled } = registration;
   // A child attends a tryout before the decision; any other program only after acceptance.
   if (status === 'submitted' && program.type !== 'tryout') return [];
+  const isAttending = (status === 'submitted' || status === 'accepted') && !isDateCancelled;
   return buildProgramItems(program, {
     id: `registration-${id}`,
     childIds: [childId],
-    status: status === 'submitted' || status === 'accepted' ? 'confirmed' : 'cancelled',
+    status: isAttending ? 'confirmed' : 'cancelled',
     sequence,
     path: pathTo('Registration', id),
   });

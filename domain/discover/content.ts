@@ -24,7 +24,7 @@ export const isTeamListing = ({ type, teamId }: Pick<ListingCore, 'type' | 'team
 export const canDelete = (listing: ListingCore): boolean =>
   isProgramType(listing.type) && !isTeamListing(listing);
 
-export const noDates: ProgramDates = {
+const noDates: ProgramDates = {
   startDate: null,
   endDate: null,
   startTime: null,

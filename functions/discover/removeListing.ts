@@ -1,7 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import type { Context } from '../core/context';
 import { failedWith, ref } from '../core/store';
-import { cancelProgram, cancelTryoutForAccepted } from './programs/cancel';
+import { cancelProgram } from './programs/cancel';
 
 /** Closes first so that nobody signs up meanwhile, and deletes last so that a retry can finish. */
 export async function removeListing(context: Context, listingId: string): Promise<void> {
@@ -10,6 +10,5 @@ export async function removeListing(context: Context, listingId: string): Promis
     if (!failedWith(error, GrpcStatus.NOT_FOUND)) throw error;
   });
   await cancelProgram(context, listingId);
-  await cancelTryoutForAccepted(context, listingId);
   await document.delete();
 }

@@ -1,7 +1,7 @@
 import { fetchCalledOff } from '../../api/calendar/sources';
 import { fetchTeamsArchivedSince, type Memberships } from '../../api/teams/teams';
 import type { CalendarItem, DayRange } from '../../data/calendar/items';
-import { isRefusal } from '../../data/refusal';
+import { isRefusal, Refusal } from '../../data/refusal';
 import { maxRepeatDays } from '../../data/teams/schedule/eventFields';
 import { entriesWithin, spanCovering } from '../../domain/calendar/days';
 import { toIcs } from '../../domain/calendar/ics';
@@ -48,6 +48,7 @@ export function useCalendarExport() {
     const cancelledItems = await fetchCancelledItems(household, memberships, days, now);
     const all = [...items, ...cancelledItems].filter(matchesFilter);
     const inRange = unique(entriesWithin(all, days).map(({ item }) => item));
+    if (inRange.length === 0) throw new Refusal('nothing-to-export', 'There is nothing to export.');
     await files.shareText(
       { name: 'pinnie.ics', mimeType: 'text/calendar' },
       toIcs(inRange, household.names, now),

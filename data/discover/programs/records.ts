@@ -31,6 +31,8 @@ export interface Registration {
    * the end of a sign-up that was still undecided after its program finished.
    */
   cause: 'family' | 'organizer' | 'waitlist' | 'cancellation' | 'closure' | 'roster';
+  /** Set when a team's tryout is cancelled after this acceptance, which stands. */
+  isDateCancelled?: boolean;
   /** Frozen at sign-up. */
   feeCents: number;
   /** The latest acceptance's invoice. */

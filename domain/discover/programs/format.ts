@@ -12,6 +12,9 @@ export function describeStatus({ status, cause, childName, program, teamId }: Re
       message: 'It is no longer going ahead on Pinnie. You owe nothing more for it.',
     };
   }
+  if (cause === 'closure') {
+    return { title: `${childName}’s sign-up is closed`, message: 'This program has finished.' };
+  }
   if (cause === 'roster') {
     return {
       title: `${childName} is no longer on the team`,

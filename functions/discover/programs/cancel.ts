@@ -1,13 +1,28 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import type { Registration } from '../../../data/discover/programs/records';
-import { noDates } from '../../../domain/discover/content';
 import { isActive } from '../../../domain/discover/programs/enrollment';
 import { hasFinished } from '../../../domain/discover/visibility';
 import type { Context } from '../../core/context';
-import { pagesOf, readAll, ref } from '../../core/store';
+import { pagesOf, ref } from '../../core/store';
 import { disableDeferral } from '../../core/tasks';
 import { transitionRegistration } from './enrollment';
 import { notifyFamily } from './notices';
 import { queryRegistrations } from './queries';
+
+/** Cancels an upcoming tryout's date for a child whom it has already put on the team. */
+async function cancelTryoutDate(context: Context, registration: Registration): Promise<void> {
+  const { id, program, childName, isDateCancelled } = registration;
+  if (program.type !== 'tryout' || isDateCancelled || hasFinished(program, context.now)) return;
+  await notifyFamily(context, registration, {
+    key: `tryout-cancelled/${id}`,
+    title: `${program.title} was cancelled`,
+    body: `${childName} doesn’t need to go.`,
+  });
+  await ref('registrations', id).update({
+    isDateCancelled: true,
+    sequence: FieldValue.increment(1),
+  });
+}
 
 /**
  * Cancels the program's registrations, except those of `exemptChildIds`. Their families are
@@ -30,23 +45,7 @@ export async function cancelProgram(
         isCancellable(current) ? { status: 'declined', cause } : null,
       );
     }
-  }
-}
-
-/** Takes an upcoming tryout off the calendars of the children whom it has already put on the team. */
-export async function cancelTryoutForAccepted(context: Context, listingId: string): Promise<void> {
-  const accepted = queryRegistrations('listingId', listingId).where('status', '==', 'accepted');
-  for (const registration of await readAll(accepted)) {
-    const { id, program, childName, sequence } = registration;
-    if (!program.startDate || hasFinished(program, context.now)) continue;
-    await notifyFamily(context, registration, {
-      key: `tryout-cancelled/${id}`,
-      title: `${program.title} was cancelled`,
-      body: `${childName} stays on the team.`,
-    });
-    await ref('registrations', id).update({
-      program: { ...program, ...noDates },
-      sequence: sequence + 1,
-    });
+    for (const registration of page.filter(({ status, teamId }) => status === 'accepted' && teamId))
+      await cancelTryoutDate(context, registration);
   }
 }

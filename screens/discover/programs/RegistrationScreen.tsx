@@ -44,7 +44,7 @@ interface RegistrationScreenProps {
 
 export function RegistrationScreen(props: RegistrationScreenProps) {
   const { registration, waitlistPosition, invoice, links, now, onOpenInvoice, onWithdraw } = props;
-  const { status, program, childName, feeCents, note } = registration;
+  const { status, program, childName, feeCents, note, isDateCancelled } = registration;
   const { confirm } = useFeedback();
 
   async function confirmAndWithdraw() {
@@ -74,8 +74,8 @@ export function RegistrationScreen(props: RegistrationScreenProps) {
           [listingTypeLabels[program.type]]: program.title,
           Status: getRegistrationBadge(registration).label,
           Waitlist: waitlistPosition !== null && `Number ${waitlistPosition} in line`,
-          When: formatDays(program),
-          Time: formatHours(program),
+          When: isDateCancelled ? 'Cancelled' : formatDays(program),
+          Time: !isDateCancelled && formatHours(program),
           Where: program.address,
           Fee: formatPrice(feeCents),
           Note: note,

@@ -145,7 +145,7 @@ describe('deleting a tryout', () => {
 
     expect(await readStored('registrations', registrationId)).toMatchObject({
       status: 'accepted',
-      program: { startDate: null },
+      isDateCancelled: true,
     });
     expect(await readNotices()).toContainEqual(
       expect.objectContaining({ title: 'Fall Tryout was cancelled' }),
