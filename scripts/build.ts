@@ -1,5 +1,6 @@
 /** Production bundles for iOS, Android, web and Cloud Functions, in dist/production. */
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { build } from 'esbuild';
 import { z } from 'zod';
 import { prepareFunctionsBundle } from './functionsBundle';
@@ -10,7 +11,9 @@ const sourceMap = z.object({ sources: z.array(z.string()) });
 
 async function bundleApp(): Promise<string[]> {
   const flags = ['--platform', 'all', '--no-bytecode', '--source-maps'];
-  await runCommand('expo', ['export', ...flags, '--output-dir', appDirectory]);
+  // On two cores, Metro's default is to transform every file in its main process.
+  const workerFlags = ['--max-workers', String(availableParallelism())];
+  await runCommand('expo', ['export', ...flags, ...workerFlags, '--output-dir', appDirectory]);
   return readdirSync(appDirectory, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.map'))
     .flatMap(
